@@ -1,0 +1,78 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+/** The directories of src/ that each layer may import, besides itself and lib. */
+const ALLOWED_IMPORTS = {
+  navigation: ['screens', 'state', 'services', 'api', 'components', 'theme'],
+  screens: ['navigation', 'state', 'services', 'api', 'interfaces', 'components', 'theme'],
+  state: ['services', 'api', 'database', 'interfaces', 'locales', 'theme'],
+  services: ['api', 'database', 'interfaces', 'locales'],
+  api: ['interfaces'],
+  database: ['interfaces'],
+  adapters: ['interfaces'],
+  components: ['theme'],
+  interfaces: [],
+  locales: [],
+  theme: [],
+  lib: [],
+};
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
+  target: `src/${layer}`,
+  from: 'src',
+  except: [...new Set([layer, 'lib', ...allowedLayers])].map((directory) => `./${directory}`),
+  message: 'Imports run one way; see docs/architecture.md.',
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['server', 'ios', 'android', '.data', '**/dist', '**/.expo', 'src/api/schema.ts']),
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+      'no-empty': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      // tsc reports these, and the rules parse every imported package.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'index.ts'],
+    ignores: TEST_FILES,
+    languageOptions: { parser: typescriptEslint.parser, parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      'import/no-nodejs-modules': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: ['src', 'index.ts'], from: ['dev', 'test'] }] },
+      ],
+    },
+  },
+  {
+    files: ['src/{services,api,database}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', 'expo', 'expo-*'], paths: ['zustand'] },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,25 @@
+import type { Crypto } from './crypto';
+import type { Device } from './device';
+import type { FileSystem } from './file-system';
+import type { HttpClient } from './http-client';
+import type { KeyValueStore } from './key-value-store';
+import type { MediaLibrary } from './media-library';
+import type { NetworkMonitor } from './network-monitor';
+import type { Notifications } from './notifications';
+import type { PowerMonitor } from './power-monitor';
+import type { Sqlite } from './sqlite';
+
+/** Everything that the app needs from a phone. An entry point supplies it. */
+export interface Adapters {
+  crypto: Crypto;
+  device: Device;
+  fileSystem: FileSystem;
+  httpClient: HttpClient;
+  keyValueStore: KeyValueStore;
+  mediaLibrary: MediaLibrary;
+  networkMonitor: NetworkMonitor;
+  notifications: Notifications;
+  powerMonitor: PowerMonitor;
+  secureStore: KeyValueStore;
+  sqlite: Sqlite;
+}

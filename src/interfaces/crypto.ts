@@ -1,0 +1,4 @@
+export interface Crypto {
+  /** Cryptographically secure. */
+  getRandomBytes(byteCount: number): Uint8Array;
+}
