@@ -1,0 +1,35 @@
+import type { Device } from '../../src/interfaces/device';
+import type { FakeAsset } from './fake-asset';
+import { FakeCrypto } from './fake-crypto';
+import { FakeDevice } from './fake-device';
+import { type FakeFile, FakeFileSystem } from './fake-file-system';
+import { FakeHttpClient, type FetchFunction } from './fake-http-client';
+import { FakeMediaLibrary } from './fake-media-library';
+import { FakeNetworkMonitor } from './fake-network-monitor';
+import { FakeNotifications } from './fake-notifications';
+import { FakePowerMonitor } from './fake-power-monitor';
+
+interface PortableFakeOptions {
+  platform: Device['platform'];
+  fetch: FetchFunction;
+  files?: Map<string, FakeFile>;
+  assets?: Map<string, FakeAsset>;
+}
+
+export type PortableFakes = ReturnType<typeof createPortableFakes>;
+
+/** The fakes that run both in Node and in the browser preview. */
+export function createPortableFakes({ platform, fetch, files, assets }: PortableFakeOptions) {
+  const fileSystem = new FakeFileSystem(files);
+  const networkMonitor = new FakeNetworkMonitor();
+  return {
+    crypto: new FakeCrypto(),
+    device: new FakeDevice(platform),
+    fileSystem,
+    httpClient: new FakeHttpClient(fetch, fileSystem, networkMonitor),
+    mediaLibrary: new FakeMediaLibrary(platform, fileSystem, networkMonitor, assets),
+    networkMonitor,
+    notifications: new FakeNotifications(),
+    powerMonitor: new FakePowerMonitor(),
+  };
+}
