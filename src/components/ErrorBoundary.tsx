@@ -1,0 +1,28 @@
+import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
+
+/** Replaces a tree that failed to render with a screen that mounts it again. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
+  }
+}
+
+function CrashScreen({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation('common');
+  return (
+    <Screen>
+      <ErrorState title={t('crash.title')} message={t('crash.message')} onRetry={onRetry} />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { useTheme } from '../theme/ThemeProvider';
+import { useFieldStyles } from './use-field-styles';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed TextInput with no frame or label. Forms use TextField. */
+export function Input({ style, ...props }: InputProps) {
+  const { colors, scheme } = useTheme();
+  const styles = useFieldStyles();
+  return (
+    <TextInput
+      keyboardAppearance={scheme}
+      placeholderTextColor={colors.textTertiary}
+      selectionColor={colors.accent}
+      cursorColor={colors.accentText}
+      style={[styles.input, style]}
+      {...props}
+    />
+  );
+}

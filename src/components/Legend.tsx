@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { hues } from '../theme/colors';
+import { radii, spacing } from '../theme/tokens';
+import type { Segment } from './SegmentedBar';
+import { Text } from './Text';
+
+export function Legend({ segments }: { segments: readonly Segment[] }) {
+  return (
+    <View style={styles.legend}>
+      {segments.map(({ label, hue }) => (
+        <View key={label} style={styles.entry}>
+          <View style={[styles.dot, { backgroundColor: hues[hue].fill }]} />
+          <Text variant="caption" color="textTertiary">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, columnGap: spacing.sm },
+  entry: { minWidth: '30%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.capsule },
+});

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { spacing } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
+import { Checkbox } from './Checkbox';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface ListRowProps {
+  /** A string, or nested Text elements. */
+  title: ReactNode;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  leading?: ReactNode;
+  value?: string;
+  /** Status icons after the text. */
+  indicators?: ReactNode;
+  hasChevron?: boolean;
+  /** Controls that are pressed separately from the row. */
+  trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** When defined, the row is a checkbox. */
+  isSelected?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = 'textTertiary',
+  leading,
+  value,
+  indicators,
+  hasChevron = false,
+  children,
+  isSelected,
+  accessibilityLabel,
+  ...rowProps
+}: ListRowProps) {
+  const isLargeText = useLargeText();
+  const isSelectable = isSelected !== undefined;
+  const valueText = value ? (
+    <Text variant="subheadMedium" color="textSecondary" isTabular>
+      {value}
+    </Text>
+  ) : null;
+
+  return (
+    <Row
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      {...rowProps}
+    >
+      {isSelectable && <Checkbox isChecked={isSelected} />}
+      {leading}
+      <View style={styles.text}>
+        <Text
+          variant="subheadMedium"
+          numberOfLines={isLargeText ? undefined : 1}
+          ellipsizeMode="middle"
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {isLargeText && valueText}
+        {children ? <View style={styles.detail}>{children}</View> : null}
+      </View>
+      {indicators ? <View style={styles.indicators}>{indicators}</View> : null}
+      {!isLargeText && valueText}
+      {hasChevron && <Icon name="chevron-forward" size="sm" color="textTertiary" />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, gap: spacing.xxs },
+  detail: { paddingTop: spacing.xs },
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

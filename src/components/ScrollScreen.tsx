@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+
+import { useTheme } from '../theme/ThemeProvider';
+import { spacing } from '../theme/tokens';
+import { Screen, type ScreenProps } from './Screen';
+import { useBottomInset } from './use-bottom-inset';
+
+export interface ScrollScreenProps extends ScreenProps, Pick<ScrollViewProps, 'refreshControl'> {
+  /** Pinned below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+interface ContentSpacing {
+  gutter: number;
+  gap: number;
+}
+
+/** The layout behind GroupedScreen and FormScreen. */
+export function ScrollScreen({
+  header,
+  background = 'background',
+  footer,
+  refreshControl,
+  gutter,
+  gap,
+  children,
+}: ScrollScreenProps & ContentSpacing) {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const contentSpacing = {
+    gap,
+    paddingHorizontal: gutter,
+    paddingBottom: footer ? spacing.md : bottomInset,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      // Edge-to-edge Android does not resize the window, so it needs padding as iOS does.
+      behavior="padding"
+      // The keyboard covers the bars that bottomInset clears.
+      keyboardVerticalOffset={spacing.md - bottomInset}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      <Screen header={header} background={background}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={styles.fill}
+          contentContainerStyle={[styles.content, contentSpacing]}
+        >
+          {children}
+        </ScrollView>
+        {footer ? (
+          <View style={[styles.footer, { paddingHorizontal: gutter, paddingBottom: bottomInset }]}>
+            {footer}
+          </View>
+        ) : null}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingTop: spacing.md },
+});

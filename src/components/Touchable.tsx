@@ -1,0 +1,45 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { playHaptic, type HapticEffect } from '../theme/haptics';
+import { opacities, sizes } from '../theme/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
+  haptic?: HapticEffect;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a target of at least 44 points that dims when pressed or disabled. */
+export function Touchable({ onPress, haptic, disabled, style, ...props }: TouchableProps) {
+  function handlePress() {
+    if (haptic) playHaptic(haptic);
+    onPress?.();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});
