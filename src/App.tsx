@@ -1,0 +1,34 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { ToastProvider } from './components/ToastProvider';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
+import type { Services } from './services/create-services';
+import { ServicesProvider } from './state/ServicesProvider';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+// RootNavigator hides the splash screen.
+void preventAutoHideAsync();
+
+export function App({ services }: { services: Services }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesProvider services={services}>
+          <ThemeProvider preference="system">
+            <ErrorBoundary>
+              <ToastProvider>
+                <ThemedNavigationContainer>
+                  <RootNavigator />
+                </ThemedNavigationContainer>
+              </ToastProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,24 @@
+import backup from './en/backup.json';
+import common from './en/common.json';
+import errors from './en/errors.json';
+import files from './en/files.json';
+import home from './en/home.json';
+import navigation from './en/navigation.json';
+import onboarding from './en/onboarding.json';
+import settings from './en/settings.json';
+import signIn from './en/sign-in.json';
+import storage from './en/storage.json';
+
+/** One namespace for each feature. */
+export const englishResources = {
+  backup,
+  common,
+  errors,
+  files,
+  home,
+  navigation,
+  onboarding,
+  settings,
+  signIn,
+  storage,
+};

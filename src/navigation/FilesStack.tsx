@@ -1,0 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { FilesStackParams } from './routes';
+import { FolderScreen } from '../screens/files/FolderScreen';
+
+const Stack = createNativeStackNavigator<FilesStackParams>();
+
+export function FilesStack() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Folder" component={FolderScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { MainTabs } from './MainTabs';
+import type { MainStackParams } from './routes';
+import { BackupItemsScreen } from '../screens/backup/BackupItemsScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { AccountScreen } from '../screens/settings/AccountScreen';
+
+const Stack = createNativeStackNavigator<MainStackParams>();
+
+export function MainStack() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="BackupItems" component={BackupItemsScreen} />
+    </Stack.Navigator>
+  );
+}

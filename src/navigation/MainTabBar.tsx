@@ -1,0 +1,30 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import type { TabParams } from './routes';
+import type { IconName } from '../components/Icon';
+import { TabBar } from '../components/TabBar';
+
+const TAB_ICONS: Record<keyof TabParams, { icon: IconName; selectedIcon: IconName }> = {
+  Home: { icon: 'home-outline', selectedIcon: 'home' },
+  Files: { icon: 'folder-outline', selectedIcon: 'folder' },
+  Settings: { icon: 'settings-outline', selectedIcon: 'settings' },
+};
+
+export function MainTabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation('navigation');
+  const tabs = state.routes.map((route) => {
+    const name = route.name as keyof TabParams;
+    return { key: route.name, label: t(`tabs.${name}`), ...TAB_ICONS[name] };
+  });
+  const selectedName = state.routeNames[state.index] ?? 'Home';
+
+  function selectTab(name: string) {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    // The selected tab's stack pops to its root on this event.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (name !== selectedName) navigation.navigate(name);
+  }
+
+  return <TabBar tabs={tabs} selectedKey={selectedName} onSelect={selectTab} />;
+}

@@ -1,0 +1,51 @@
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignInStackParams = {
+  Email: undefined;
+  Code: { email: string };
+};
+
+export type OnboardingStackParams = {
+  PhotoAccessStep: undefined;
+  AlbumsStep: undefined;
+  ConditionsStep: undefined;
+  NotificationsStep: undefined;
+};
+
+export type FilesStackParams = {
+  /** Without params it shows the root folder. */
+  Folder: { folderId: string; name: string; parentName: string } | undefined;
+};
+
+export type TabParams = {
+  Home: undefined;
+  Files: NavigatorScreenParams<FilesStackParams> | undefined;
+  Settings: undefined;
+};
+
+/** The signed-in app. Every screen after `Tabs` covers the tab bar. */
+export type MainStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Account: undefined;
+  Backup: undefined;
+  BackupItems: { listName: 'queued' | 'skipped' };
+};
+
+export type SignInScreenProps<Name extends keyof SignInStackParams> = NativeStackScreenProps<
+  SignInStackParams,
+  Name
+>;
+
+export type OnboardingScreenProps<Name extends keyof OnboardingStackParams> =
+  NativeStackScreenProps<OnboardingStackParams, Name>;
+
+export type MainScreenProps<Name extends keyof MainStackParams> = NativeStackScreenProps<
+  MainStackParams,
+  Name
+>;
+
+export type FilesScreenProps<Name extends keyof FilesStackParams> = CompositeScreenProps<
+  NativeStackScreenProps<FilesStackParams, Name>,
+  MainScreenProps<'Tabs'>
+>;

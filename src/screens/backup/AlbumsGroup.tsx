@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AlbumsPlaceholder } from './AlbumsPlaceholder';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { formatBytes } from '../../lib/format-bytes';
+import { useAlbumsQuery } from '../../state/library';
+import { sizes } from '../../theme/tokens';
+import { AssetThumbnail } from '../common/AssetThumbnail';
+
+/** A phone can have hundreds of albums, and each row decodes a cover. */
+const INITIAL_ROW_COUNT = 6;
+const ROW_COUNT_INCREMENT = 30;
+
+interface AlbumsGroupProps {
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+}
+
+export function AlbumsGroup({ selectedIds, onChange }: AlbumsGroupProps) {
+  const { t } = useTranslation('backup');
+  const { data: albums = [] } = useAlbumsQuery();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+
+  function setAlbumSelected(albumId: string, isSelected: boolean) {
+    const otherIds = selectedIds.filter((id) => id !== albumId);
+    onChange(isSelected ? [...otherIds, albumId] : otherIds);
+  }
+
+  return (
+    <SettingsGroup label={t('albums.label')}>
+      {albums.length === 0 && <AlbumsPlaceholder />}
+      {albums.slice(0, rowCount).map((album) => (
+        <SwitchRow
+          key={album.id}
+          leading={<AssetThumbnail assetId={album.coverAssetId} size={sizes.touchTarget} />}
+          label={album.name}
+          description={t('itemTotals', {
+            count: album.assetCount,
+            size: formatBytes(album.sizeBytes),
+          })}
+          value={selectedIds.includes(album.id)}
+          onValueChange={(isSelected) => setAlbumSelected(album.id, isSelected)}
+        />
+      ))}
+      {albums.length > rowCount && (
+        <ListRow
+          title={t('albums.showMore')}
+          indicators={<Icon name="chevron-down" size="sm" color="textTertiary" />}
+          onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
+        />
+      )}
+    </SettingsGroup>
+  );
+}

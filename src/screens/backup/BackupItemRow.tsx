@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { formatBytes } from '../../lib/format-bytes';
+import {
+  type BackupItem,
+  type SkipReason,
+  useBackUpAssetsMutation,
+  useUploadedBytes,
+} from '../../state/backup';
+import { sizes } from '../../theme/tokens';
+import { AssetThumbnail } from '../common/AssetThumbnail';
+import { useErrorToast } from '../common/use-error-toast';
+
+export function BackupItemRow({ item }: { item: BackupItem }) {
+  if (item.state === 'queued' || item.state === 'verified') return <ProgressRow item={item} />;
+  return <SkippedRow item={item} skipReason={item.state} />;
+}
+
+function ProgressRow({ item }: { item: BackupItem }) {
+  const { t } = useTranslation('backup');
+  const uploadedBytes = useUploadedBytes(item.assetId) ?? item.uploadedBytes;
+  const hasStarted = uploadedBytes > 0;
+  const size = formatBytes(item.sizeBytes);
+
+  return (
+    <ListRow
+      leading={<ItemThumbnail item={item} />}
+      title={item.fileName}
+      subtitle={
+        hasStarted
+          ? t('item.progress', { uploadedSize: formatBytes(uploadedBytes), size })
+          : t('item.waiting', { size })
+      }
+    >
+      {hasStarted && (
+        <ProgressBar size="small" progress={uploadedBytes / item.sizeBytes} label={item.fileName} />
+      )}
+    </ListRow>
+  );
+}
+
+function SkippedRow({ item, skipReason }: { item: BackupItem; skipReason: SkipReason }) {
+  const { t } = useTranslation('backup');
+  const backUpAssets = useBackUpAssetsMutation();
+  const showError = useErrorToast();
+  const actionName = skipReason === 'trashed' || skipReason === 'deleted' ? 'backUp' : 'retry';
+
+  return (
+    <ListRow
+      leading={<ItemThumbnail item={item} />}
+      title={item.fileName}
+      subtitle={t(`skipReasons.${skipReason}`)}
+      trailing={
+        <Button
+          variant="text"
+          size="small"
+          label={t(`item.${actionName}`)}
+          accessibilityLabel={t(`item.${actionName}Named`, { name: item.fileName })}
+          onPress={() => backUpAssets.mutate([item.assetId], { onError: showError })}
+        />
+      }
+    />
+  );
+}
+
+function ItemThumbnail({ item }: { item: BackupItem }) {
+  const type = item.mediaType === 'video' ? 'video' : 'image';
+  return <AssetThumbnail assetId={item.assetId} type={type} size={sizes.touchTarget} />;
+}

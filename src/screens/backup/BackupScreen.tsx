@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { AlbumsGroup } from './AlbumsGroup';
+import { BackupItemsGroup } from './BackupItemsGroup';
+import { BackupStatusCard } from './BackupStatusCard';
+import { ConditionRows } from './ConditionRows';
+import { useUpdateBackupSettings } from './use-update-backup-settings';
+import { GroupedScreen } from '../../components/GroupedScreen';
+import { Header } from '../../components/Header';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useBackLink } from '../../navigation/use-back-link';
+import { useBackupSettings } from '../../state/backup';
+
+export function BackupScreen() {
+  const { t } = useTranslation('backup');
+  const backLink = useBackLink();
+  const settings = useBackupSettings();
+  const updateSettings = useUpdateBackupSettings();
+
+  return (
+    <GroupedScreen header={<Header back={backLink} title={t('title')} />}>
+      <BackupStatusCard />
+      <SettingsGroup>
+        <SwitchRow
+          icon="cloud-upload-outline"
+          label={t('settings.enabled')}
+          description={t('settings.enabledDescription')}
+          value={settings.isEnabled}
+          onValueChange={(isEnabled) => updateSettings({ isEnabled, isPaused: false })}
+        />
+        <ConditionRows />
+      </SettingsGroup>
+      <AlbumsGroup
+        selectedIds={settings.albumIds}
+        onChange={(albumIds) => updateSettings({ albumIds })}
+      />
+      <BackupItemsGroup listName="queued" />
+      <BackupItemsGroup listName="skipped" />
+    </GroupedScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BackupStatusSummary } from './BackupStatusSummary';
+import { PauseButton } from './PauseButton';
+import { getStatusName } from './status-presentation';
+import { useStatusAction } from './use-status-action';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useBackupStatus } from '../../state/backup';
+import { spacing } from '../../theme/tokens';
+
+interface BackupStatusCardProps {
+  /** Opens the Backup screen. */
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export function BackupStatusCard({ onPress, children }: BackupStatusCardProps) {
+  const statusName = useBackupStatus(getStatusName);
+  const action = useStatusAction(statusName, onPress);
+  const hasPauseButton = statusName === 'running' || statusName === 'user';
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        {onPress ? (
+          <Touchable onPress={onPress} style={[styles.row, styles.link]}>
+            <BackupStatusSummary />
+            {!hasPauseButton && <Icon name="chevron-forward" size="sm" color="textTertiary" />}
+          </Touchable>
+        ) : (
+          <BackupStatusSummary />
+        )}
+        {hasPauseButton && <PauseButton />}
+      </View>
+      {children}
+      {action && <Button variant={statusName === 'off' ? 'primary' : 'secondary'} {...action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  link: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { ListSkeleton } from '../../components/Skeleton';
+import { getErrorMessage } from '../../state/error-messages';
+import { gutters } from '../../theme/tokens';
+
+/** The end of a paged list while its next page loads, or after that has failed. */
+export function NextPageFooter({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) return <ListSkeleton rowCount={2} />;
+  if (!query.isFetchNextPageError) return null;
+
+  return (
+    <View style={styles.footer}>
+      <Banner
+        tone="danger"
+        message={getErrorMessage(query.error)}
+        action={{ label: t('tryAgain'), onPress: () => void query.fetchNextPage() }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { padding: gutters.list },
+});

@@ -1,0 +1,64 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { NextPageFooter } from './NextPageFooter';
+import { useRefreshControl } from './use-refresh-control';
+import { ErrorState } from '../../components/ErrorState';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useBottomInset } from '../../components/use-bottom-inset';
+import { getErrorMessage } from '../../state/error-messages';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  renderItem: ListRenderItem<Item>;
+  emptyState: ReactNode;
+}
+
+/** A list over an infinite query, with its loading, error and empty states and pull to refresh. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+}: PagedListProps<Item>) {
+  const paddingBottom = useBottomInset();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  if (query.isPending) return <ListSkeleton />;
+  if (!query.data?.length) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.placeholder, { paddingBottom }]}
+      >
+        {query.data ? (
+          emptyState
+        ) : (
+          <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={(item) => item.id}
+      renderItem={renderItem}
+      onEndReached={loadNextPage}
+      ListFooterComponent={<NextPageFooter query={query} />}
+      refreshControl={refreshControl}
+      // By default FlashList holds the first visible row in place, which hides a new row above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1 },
+});

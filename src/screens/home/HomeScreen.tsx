@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { AccountButton } from './AccountButton';
+import { BackupStrip } from './BackupStrip';
+import { CloudUsage } from './CloudUsage';
+import { PhoneUsage } from './PhoneUsage';
+import { Card } from '../../components/Card';
+import { GroupedScreen } from '../../components/GroupedScreen';
+import { Header } from '../../components/Header';
+import { useMainNavigation } from '../../navigation/use-main-navigation';
+import { usePlanQuery } from '../../state/plan';
+import { BackupStatusCard } from '../backup/BackupStatusCard';
+import { QuotaBanner } from '../common/QuotaBanner';
+import { StaleDataBanner } from '../common/StaleDataBanner';
+import { useRefreshControl } from '../common/use-refresh-control';
+
+export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const navigation = useMainNavigation();
+  const planQuery = usePlanQuery();
+  const refreshControl = useRefreshControl(planQuery.refetch);
+
+  return (
+    <GroupedScreen
+      header={<Header title={t('title')} actions={<AccountButton />} />}
+      refreshControl={refreshControl}
+    >
+      <StaleDataBanner query={planQuery} />
+      <QuotaBanner />
+      <BackupStatusCard onPress={() => navigation.navigate('Backup')}>
+        <BackupStrip />
+      </BackupStatusCard>
+      <Card>
+        <CloudUsage onPress={() => navigation.navigate('Tabs', { screen: 'Files' })} />
+        <PhoneUsage />
+      </Card>
+    </GroupedScreen>
+  );
+}

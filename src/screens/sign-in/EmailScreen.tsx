@@ -1,0 +1,69 @@
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Introduction } from './Introduction';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormScreen } from '../../components/FormScreen';
+import { TextField } from '../../components/TextField';
+import { isValidEmail, normalizeEmail } from '../../lib/email-address';
+import type { SignInScreenProps } from '../../navigation/routes';
+import { getErrorMessage } from '../../state/error-messages';
+import { useRequestCodeMutation, useSessionState } from '../../state/session';
+
+export function EmailScreen({ navigation }: SignInScreenProps<'Email'>) {
+  const { t } = useTranslation(['signIn', 'errors']);
+  const session = useSessionState();
+  const expiredEmail = session.status === 'signed_out' ? session.expiredEmail : null;
+  const form = useForm({ defaultValues: { email: expiredEmail ?? '' } });
+  const requestCode = useRequestCodeMutation();
+
+  const submitForm = form.handleSubmit((values) => {
+    if (requestCode.isPending) return;
+    const email = normalizeEmail(values.email);
+    requestCode.mutate(email, {
+      onSuccess: () => navigation.navigate('Code', { email }),
+      onError: (error) => form.setError('email', { message: getErrorMessage(error) }),
+    });
+  });
+
+  return (
+    <FormScreen
+      footer={
+        <>
+          {expiredEmail !== null && <Banner message={t('sessionExpired')} />}
+          <Controller
+            control={form.control}
+            name="email"
+            rules={{ validate: (email) => isValidEmail(email) || t('errors:api.invalid_email') }}
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={field.ref}
+                label={t('email.label')}
+                placeholder={t('email.placeholder')}
+                hint={t('email.hint')}
+                error={fieldState.error?.message}
+                value={field.value}
+                onChangeText={field.onChange}
+                onBlur={field.onBlur}
+                onSubmitEditing={() => void submitForm()}
+                autoCapitalize="none"
+                autoComplete="email"
+                autoCorrect={false}
+                inputMode="email"
+                enterKeyHint="send"
+              />
+            )}
+          />
+          <Button
+            label={t('email.submit')}
+            isLoading={requestCode.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <Introduction />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile } from '../../components/IconTile';
+import { Logo } from '../../components/Logo';
+import { Text } from '../../components/Text';
+import { sizes, spacing } from '../../theme/tokens';
+
+const BENEFITS = [
+  { name: 'backup', icon: 'cloud-upload-outline' },
+  { name: 'space', icon: 'shield-checkmark-outline' },
+  { name: 'privacy', icon: 'eye-off-outline' },
+] as const;
+
+export function Introduction() {
+  const { t } = useTranslation('signIn');
+  return (
+    <View style={styles.container}>
+      <Logo hasWordmark />
+      <View style={styles.pitch}>
+        <Text role="heading" variant="largeTitle" style={styles.headline}>
+          {t('headline')}
+        </Text>
+        {BENEFITS.map(({ name, icon }) => (
+          <View key={name} accessible style={styles.benefit}>
+            <IconTile icon={icon} size={sizes.touchTarget} />
+            <View style={styles.benefitText}>
+              <Text variant="calloutStrong">{t(`benefits.${name}.title`)}</Text>
+              <Text variant="footnote" color="textSecondary">
+                {t(`benefits.${name}.description`)}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.lg },
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  headline: { marginBottom: spacing.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  benefitText: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,78 @@
+import { startBackupScheduler } from './backup/backup-scheduler';
+import { type BackupService, createBackupService } from './backup/backup-service';
+import { LibraryService } from './library/library-service';
+import { loadOnboarding, type Onboarding } from './onboarding';
+import { createAccountStorage, QUERY_CACHE_KEY } from './session/account-storage';
+import { createUploader, type Uploader } from './uploads/uploader';
+import type { ApiClient } from '../api/client';
+import type { Schemas } from '../api/types';
+import { openAccountDatabase } from '../database/account-database';
+import type { Adapters } from '../interfaces/adapters';
+import type { KeyValueStore } from '../interfaces/key-value-store';
+
+interface AccountDependencies {
+  adapters: Adapters;
+  api: ApiClient;
+  user: Schemas['User'];
+}
+
+/** Everything that exists only while one account is signed in. */
+export interface AccountServices {
+  user: Schemas['User'];
+  api: ApiClient;
+  storage: KeyValueStore;
+  onboarding: Onboarding;
+  uploader: Uploader;
+  library: LibraryService;
+  backup: BackupService;
+  /** Starts the work that accompanies the UI, once. A headless task does not call it. */
+  startForegroundTasks(): void;
+  /** Stops all work and closes the database. Local data is kept. */
+  dispose(): Promise<void>;
+  /** Deletes local copies of cloud content. Sign-out calls it after `dispose`. */
+  clearCachedContent(): Promise<void>;
+}
+
+/** Reads only local data, so it succeeds offline. */
+export async function openAccountServices({
+  adapters,
+  api,
+  user,
+}: AccountDependencies): Promise<AccountServices> {
+  const storage = createAccountStorage(adapters.keyValueStore, user.id);
+  const onboarding = await loadOnboarding(storage);
+  const database = await openAccountDatabase(adapters.sqlite, user.id);
+  const uploader = createUploader({ api, fileSystem: adapters.fileSystem });
+  const library = new LibraryService({ database, api, mediaLibrary: adapters.mediaLibrary });
+  const backup = await createBackupService({ adapters, database, api, uploader, library });
+
+  let foregroundTasks: { stop(): Promise<void> | void }[] | undefined;
+
+  return {
+    user,
+    api,
+    storage,
+    onboarding,
+    uploader,
+    library,
+    backup,
+
+    startForegroundTasks() {
+      if (foregroundTasks) return;
+      void uploader.sweepStagingArea();
+      foregroundTasks = [startBackupScheduler({ adapters, backup, library })];
+    },
+
+    async dispose() {
+      await Promise.all((foregroundTasks ?? []).map((task) => task.stop()));
+      await backup.dispose();
+      await library.dispose();
+      await database.close();
+      storage.close();
+    },
+
+    async clearCachedContent() {
+      await storage.removeItem(QUERY_CACHE_KEY);
+    },
+  };
+}

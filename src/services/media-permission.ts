@@ -1,0 +1,5 @@
+import type { MediaPermission } from '../interfaces/media-library';
+
+export function canReadLibrary(permission: MediaPermission | null): boolean {
+  return permission?.access === 'full' || permission?.access === 'limited';
+}

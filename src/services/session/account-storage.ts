@@ -1,0 +1,28 @@
+import type { KeyValueStore } from '../../interfaces/key-value-store';
+
+/** Holds the persisted server replies, such as folder listings. */
+export const QUERY_CACHE_KEY = 'query-cache';
+
+export interface AccountStorage extends KeyValueStore {
+  /** Discards later writes, so that a throttled one cannot restore what sign-out removed. */
+  close(): void;
+}
+
+/** A view of `keyValueStore` that holds only the keys of the account with `userId`. */
+export function createAccountStorage(keyValueStore: KeyValueStore, userId: string): AccountStorage {
+  const keyPrefix = `account.${userId}.`;
+  let isClosed = false;
+
+  return {
+    getItem: (key) => keyValueStore.getItem(keyPrefix + key),
+    removeItem: (key) => keyValueStore.removeItem(keyPrefix + key),
+    async setItem(key, value) {
+      if (!isClosed) {
+        await keyValueStore.setItem(keyPrefix + key, value);
+      }
+    },
+    close() {
+      isClosed = true;
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { ApiError, NetworkError } from '../api/errors';
+import { i18n } from '../locales/i18n';
+
+/** Maps any error to the text that users see. An API code without wording fails the type check. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) {
+    // A newer server can send a code that this build does not have.
+    return i18n.t([`errors:api.${error.code}`, 'errors:api.unknown']);
+  }
+  if (error instanceof NetworkError) {
+    return i18n.t(onlineManager.isOnline() ? 'errors:unreachable' : 'errors:offline');
+  }
+  return i18n.t('errors:unexpected');
+}

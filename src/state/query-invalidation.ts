@@ -1,0 +1,63 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import { queryKeys } from './query-keys';
+import type { Unsubscribe } from '../interfaces/subscription';
+import { sleep } from '../lib/sleep';
+import type { AccountServices } from '../services/account-services';
+
+const LOCAL_REFRESH_INTERVAL_MS = 250;
+const SERVER_REFRESH_INTERVAL_MS = 2_000;
+
+/** Refreshes the queries whose data the account's services change in the background. */
+export function subscribeToServiceChanges(
+  { library, backup }: AccountServices,
+  queryClient: QueryClient,
+): Unsubscribe {
+  const refreshLibrary = throttleRefresh(queryClient, queryKeys.library, LOCAL_REFRESH_INTERVAL_MS);
+  const refreshBackup = throttleRefresh(queryClient, queryKeys.backup, LOCAL_REFRESH_INTERVAL_MS);
+  const refreshFiles = throttleRefresh(queryClient, queryKeys.files, SERVER_REFRESH_INTERVAL_MS);
+  const refreshPlan = throttleRefresh(queryClient, queryKeys.plan, SERVER_REFRESH_INTERVAL_MS);
+
+  const subscriptions = [
+    library.store.subscribe((state, previousState) => {
+      if (state.revision !== previousState.revision) refreshLibrary();
+    }),
+    backup.statusStore.subscribe((status, previousStatus) => {
+      if (status.revision !== previousStatus.revision) refreshBackup();
+      if (status.verifiedCount !== previousStatus.verifiedCount) {
+        refreshFiles();
+        refreshPlan();
+      }
+    }),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+/**
+ * Returns a function that invalidates `queryKey` at most once per `intervalMs`. It never cancels a
+ * fetch, because a stream of changes would then keep a slow query from ever finishing.
+ */
+export function throttleRefresh(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  intervalMs: number,
+): () => void {
+  let isStale = false;
+  let isRefreshing = false;
+
+  async function refreshUntilCurrent(): Promise<void> {
+    isRefreshing = true;
+    while (isStale) {
+      // A fetch in progress may have read its data before the change, so it needs another pass.
+      isStale = queryClient.isFetching({ queryKey }) > 0;
+      await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      await sleep(intervalMs);
+    }
+    isRefreshing = false;
+  }
+
+  return () => {
+    isStale = true;
+    if (!isRefreshing) void refreshUntilCurrent();
+  };
+}

@@ -1,0 +1,8 @@
+/** The first element of every query key. Invalidating one refreshes all the queries under it. */
+export const queryKeys = {
+  backup: ['backup'],
+  device: ['device'],
+  files: ['files'],
+  library: ['library'],
+  plan: ['plan'],
+} as const;
