@@ -17,8 +17,9 @@ export interface FileEntry {
   uri: string;
   name: string;
   isDirectory: boolean;
+  /** 0 for a directory. */
   sizeBytes: number;
-  /** Unix time in milliseconds. */
+  /** Unix time in milliseconds; 0 for a directory. */
   modifiedAt: number;
 }
 
@@ -43,7 +44,7 @@ export interface FileSystem {
   appendBytes(fileUri: string, bytes: Uint8Array): Promise<void>;
   /** Replaces the destination. The source may be a picked `content://` URI. */
   copyFile(sourceUri: string, destinationUri: string): Promise<void>;
-  /** Replaces the destination. */
+  /** Replaces the destination. Rejects if the source ends before the range does. */
   copyFileRange(sourceUri: string, range: RangeCopy): Promise<void>;
   /** Replaces the destination. */
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;

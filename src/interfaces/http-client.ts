@@ -27,6 +27,6 @@ export interface HttpClient {
   fetch(request: Request): Promise<Response>;
   /** Streams the request body from disk. */
   uploadFile(request: FileUploadRequest): Promise<TransferResponse>;
-  /** Streams the response body to disk. */
+  /** Streams the response body to disk. A rejected call can leave a partial destination file. */
   downloadFile(request: FileDownloadRequest): Promise<TransferResponse>;
 }

@@ -5,7 +5,7 @@ export interface MediaPermission {
   /** Under `limited` access, an asset that is not listed may still exist. */
   access: 'undetermined' | 'denied' | 'limited' | 'full';
   canAskAgain: boolean;
-  /** False on Android without ACCESS_MEDIA_LOCATION, where reads return bytes with GPS zeroed. */
+  /** False on Android without ACCESS_MEDIA_LOCATION, where no read returns the original bytes. */
   canReadOriginals: boolean;
 }
 
@@ -42,7 +42,7 @@ export interface MediaAsset extends AssetVersion {
   mediaType: 'photo' | 'video';
   /** Unix time in milliseconds. */
   capturedAt: number;
-  /** Minutes east of UTC at the capture. */
+  /** Minutes east of UTC in the phone's time zone on the capture date. */
   captureOffsetMinutes: number;
   width: number;
   height: number;
@@ -54,6 +54,7 @@ export interface MediaAsset extends AssetVersion {
   resources: MediaResource[];
 }
 
+/** List and read only with `limited` or `full` access: before that, iOS shows its prompt. */
 export interface MediaLibrary {
   getPermission(): Promise<MediaPermission>;
   /** Shows the system prompt, so call it only after a tap. */
@@ -70,7 +71,10 @@ export interface MediaLibrary {
   getDisplayUri(assetId: string): string;
   /** Streams the unmodified bytes through SHA-256. Rejects if they cannot be read. */
   hashResource(resourceId: string, options: ReadOptions): Promise<FileDigest>;
-  /** Copies several ranges in one pass, because iOS reads a resource only from its start. */
+  /**
+   * Copies several ranges in one pass, because iOS reads a resource only from its start.
+   * Rejects if the resource ends before a range does.
+   */
   copyResourceRanges(
     resourceId: string,
     ranges: readonly RangeCopy[],
