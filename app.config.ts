@@ -1,0 +1,86 @@
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import { withLocalNotificationsOnly } from './plugins/with-local-notifications-only';
+import { parseApiUrl } from './src/lib/parse-api-url';
+import { darkColors, lightColors } from './src/theme/colors';
+
+const APPLICATION_ID = 'app.tuckaway.mobile';
+const PHOTOS_PURPOSE =
+  'Tuckaway reads your photos and videos to back them up and to find the ones you can safely remove from this phone.';
+
+// Fails the release build, instead of the released app, on a missing or clear-text URL.
+if (process.env.NODE_ENV === 'production') {
+  parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
+}
+
+const config: ExpoConfig = {
+  name: 'Tuckaway',
+  slug: 'tuckaway',
+  scheme: 'tuckaway',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: lightColors.accent,
+    },
+    // A restored asset index would describe another phone's library.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-build-properties',
+      {
+        // Android 11 and later share one storage model.
+        android: { minSdkVersion: 30 },
+        // The iOS 27 SDK requires the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: PHOTOS_PURPOSE, cameraPermission: false, microphonePermission: false },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: PHOTOS_PURPOSE,
+        savePhotosPermission: false,
+        granularPermissions: ['photo', 'video'],
+        // Without it, Android zeroes the GPS tags of every file that the app reads.
+        isAccessMediaLocationEnabled: true,
+        preventAutomaticLimitedAccessAlert: true,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.accent }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 200,
+        backgroundColor: lightColors.background,
+        dark: { image: './assets/splash-icon.png', backgroundColor: darkColors.background },
+      },
+    ],
+  ],
+};
+
+export default withLocalNotificationsOnly(config);

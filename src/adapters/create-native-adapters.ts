@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Adapters } from '../interfaces/adapters';
+import { createCrypto } from './crypto';
+import { createDevice } from './device';
+import { createFileSystem } from './file-system';
+import { createHttpClient } from './http-client';
+import { createMediaLibrary } from './media-library';
+import { createNetworkMonitor } from './network-monitor';
+import { createNotifications } from './notifications';
+import { createPowerMonitor } from './power-monitor';
+import { createSecureStore } from './secure-store';
+import { createSqlite } from './sqlite';
+
+export function createNativeAdapters(): Adapters {
+  return {
+    crypto: createCrypto(),
+    device: createDevice(),
+    fileSystem: createFileSystem(),
+    httpClient: createHttpClient(),
+    keyValueStore: AsyncStorage,
+    mediaLibrary: createMediaLibrary(),
+    networkMonitor: createNetworkMonitor(),
+    notifications: createNotifications(),
+    powerMonitor: createPowerMonitor(),
+    secureStore: createSecureStore(),
+    sqlite: createSqlite(),
+  };
+}
