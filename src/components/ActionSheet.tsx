@@ -1,13 +1,13 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '../theme/themed-styles';
-import { gutters, spacing } from '../theme/tokens';
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { RowLabel } from './RowLabel';
 import { Sheet, type SheetHeaderProps } from './Sheet';
 import { Touchable } from './Touchable';
+import { createThemedStyles } from '../theme/themed-styles';
+import { gutters, spacing } from '../theme/tokens';
 
 const ROW_HEIGHT = 56;
 
@@ -29,7 +29,12 @@ interface ActionSheetProps extends SheetHeaderProps {
  * Runs the chosen action only after the sheet has left the screen, because iOS cannot present a
  * system picker or share sheet while a modal is being dismissed.
  */
-export function ActionSheet({ isVisible, actions, onClose, ...headerProps }: ActionSheetProps) {
+export function ActionSheet({
+  isVisible,
+  actions,
+  onClose,
+  ...headerProps
+}: ActionSheetProps): ReactNode {
   const styles = useStyles();
   const [chosenAction, setChosenAction] = useState<SheetAction | null>(null);
   const sections = [
@@ -72,7 +77,7 @@ function ActionRow({
   isSelected,
   disabled,
   onPress,
-}: SheetAction) {
+}: SheetAction): ReactNode {
   const styles = useStyles();
   const color = isDestructive ? 'danger' : 'textPrimary';
   return (

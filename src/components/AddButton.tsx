@@ -1,16 +1,18 @@
-import { createThemedStyles } from '../theme/themed-styles';
-import { radii, shadows, sizes, spacing } from '../theme/tokens';
+import type { ReactNode } from 'react';
+
 import type { Action } from './action';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useBottomInset } from './use-bottom-inset';
+import { createThemedStyles } from '../theme/themed-styles';
+import { radii, shadows, sizes, spacing } from '../theme/tokens';
 
 const EDGE_OFFSET = 20;
 
 /** The padding that a list adds to `useBottomInset` so that its last row clears the button. */
 export const ADD_BUTTON_CLEARANCE = sizes.addButton + spacing.md;
 
-export function AddButton({ label, onPress }: Action) {
+export function AddButton({ label, onPress }: Action): ReactNode {
   const styles = useStyles();
   const bottom = useBottomInset();
   return (

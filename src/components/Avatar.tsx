@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Text } from './Text';
 import { createThemedStyles } from '../theme/themed-styles';
 import { radii, sizes } from '../theme/tokens';
-import { Text } from './Text';
 
 const INITIAL_SIZE_RATIO = 0.42;
 
@@ -14,7 +15,7 @@ interface AvatarProps {
   isOwn?: boolean;
 }
 
-export function Avatar({ name, size = sizes.tile, isOwn = false }: AvatarProps) {
+export function Avatar({ name, size = sizes.tile, isOwn = false }: AvatarProps): ReactNode {
   const styles = useStyles();
   const [initial = ''] = name.trim();
   return (

@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { tones, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { radii, spacing } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
 const badgeTones = { ...tones, media: { foreground: 'onMedia', surface: 'mediaScrim' } } as const;
 
@@ -15,7 +16,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, surface } = badgeTones[tone];
   return (

@@ -1,14 +1,15 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { tones, type Tone } from '../theme/colors';
-import { useTheme } from '../theme/ThemeProvider';
-import { radii, spacing } from '../theme/tokens';
-import { useLargeText } from '../theme/use-large-text';
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { toneIcons } from './tone-icons';
 import { Touchable } from './Touchable';
+import { tones, type Tone } from '../theme/colors';
+import { useTheme } from '../theme/ThemeProvider';
+import { radii, spacing } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 
 interface BannerProps {
   message: string;
@@ -24,7 +25,7 @@ export function Banner({
   tone = 'accent',
   icon = toneIcons[tone],
   action,
-}: BannerProps) {
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useLargeText();
   const { foreground, surface, border } = tones[tone];

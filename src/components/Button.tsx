@@ -1,14 +1,15 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../theme/colors';
-import type { HapticEffect } from '../theme/haptics';
-import { useTheme } from '../theme/ThemeProvider';
-import { radii, sizes, spacing } from '../theme/tokens';
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/colors';
+import type { HapticEffect } from '../theme/haptics';
+import { useTheme } from '../theme/ThemeProvider';
+import { radii, sizes, spacing } from '../theme/tokens';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
 
@@ -41,7 +42,7 @@ export function Button({
   isLoading = false,
   disabled = false,
   accessibilityLabel = label,
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { color, fill, haptic } = variants[variant];
   const isSmall = size === 'small';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Touchable } from './Touchable';
 import { createThemedStyles } from '../theme/themed-styles';
 import { radii, spacing } from '../theme/tokens';
-import { Touchable } from './Touchable';
 
 interface CardProps {
   /** Makes the whole card one button, so it must not contain other controls. */
@@ -13,7 +13,7 @@ interface CardProps {
   children: ReactNode;
 }
 
-export function Card({ onPress, accessibilityLabel, style, children }: CardProps) {
+export function Card({ onPress, accessibilityLabel, style, children }: CardProps): ReactNode {
   const styles = useStyles();
   const props = { 'aria-label': accessibilityLabel, style: [styles.card, style], children };
   return onPress ? <Touchable onPress={onPress} {...props} /> : <View {...props} />;

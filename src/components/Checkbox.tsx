@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from './Icon';
 import { createThemedStyles } from '../theme/themed-styles';
 import { iconSizes, radii } from '../theme/tokens';
-import { Icon } from './Icon';
 
 interface CheckboxProps {
   isChecked: boolean;
@@ -10,7 +11,7 @@ interface CheckboxProps {
 }
 
 /** Only the circle: the row or tile around it is the touch target and carries the checked state. */
-export function Checkbox({ isChecked, isOnMedia = false }: CheckboxProps) {
+export function Checkbox({ isChecked, isOnMedia = false }: CheckboxProps): ReactNode {
   const styles = useStyles();
   return (
     <View

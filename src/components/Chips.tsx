@@ -1,12 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { createThemedStyles } from '../theme/themed-styles';
-import { gutters, radii, spacing } from '../theme/tokens';
 import type { ChoiceProps } from './choice-props';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { createThemedStyles } from '../theme/themed-styles';
+import { gutters, radii, spacing } from '../theme/tokens';
 
 interface ChipsProps<Value extends string | number> extends ChoiceProps<Value> {
   /** Horizontal padding inside the scrolling area. */
@@ -19,7 +19,7 @@ export function Chips<Value extends string | number>({
   value,
   onChange,
   gutter = gutters.list,
-}: ChipsProps<Value>) {
+}: ChipsProps<Value>): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);

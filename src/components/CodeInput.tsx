@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { opacities, spacing } from '../theme/tokens';
 import { FieldError } from './FieldError';
 import { Input } from './Input';
 import { Text } from './Text';
 import { useFieldStyles } from './use-field-styles';
+import { opacities, spacing } from '../theme/tokens';
 
 const CODE_LENGTH = 6;
 const BOX_HEIGHT = 56;
@@ -20,6 +20,13 @@ interface CodeInputProps {
   disabled?: boolean;
 }
 
+/** A whole code that is pasted after `previousCode` replaces it. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const addedDigits = digits.slice(previousCode.length);
+  return (addedDigits.length >= CODE_LENGTH ? addedDigits : digits).slice(0, CODE_LENGTH);
+}
+
 /** Six boxes under one transparent input, so that paste, autofill and backspace work natively. */
 export function CodeInput({
   label,
@@ -28,14 +35,14 @@ export function CodeInput({
   onComplete,
   error,
   disabled = false,
-}: CodeInputProps) {
+}: CodeInputProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
   // `maxLength` would truncate a pasted "123 456", and `editable={false}` would close the keyboard.
   function handleChangeText(text: string) {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const code = parseCode(text, value);
     if (disabled || code === value) return;
     onChangeText(code);
     if (code.length === CODE_LENGTH) onComplete(code);

@@ -1,14 +1,15 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Text } from './Text';
 import { formatCount } from '../lib/format-number';
 import { createThemedStyles } from '../theme/themed-styles';
 import { radii, spacing } from '../theme/tokens';
-import { Text } from './Text';
 
 const DIAMETER = 18;
 const MAX_DISPLAYED_COUNT = 99;
 
-export function CountBadge({ count }: { count: number }) {
+export function CountBadge({ count }: { count: number }): ReactNode {
   const styles = useStyles();
   if (count === 0) return null;
   return (

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
-import { gutters, radii, sizes, spacing } from '../theme/tokens';
 import type { Action } from './action';
 import { Button } from './Button';
 import { Overlay, type OverlayControlProps } from './Overlay';
 import { Text } from './Text';
+import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
+import { gutters, radii, sizes, spacing } from '../theme/tokens';
 
 const PADDING = 20;
 
@@ -34,7 +34,7 @@ export function Dialog({
   cancelLabel,
   children,
   ...overlayProps
-}: DialogProps) {
+}: DialogProps): ReactNode {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();

@@ -1,14 +1,16 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../theme/colors';
-import { gutters, spacing } from '../theme/tokens';
 import type { Action } from './action';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import type { Tone } from '../theme/colors';
+import { gutters, spacing } from '../theme/tokens';
 
 const TILE_SIZE = 96;
+const ACTION_MIN_WIDTH = 160;
 const TEXT_MAX_WIDTH = 300;
 
 interface EmptyStateProps {
@@ -19,7 +21,7 @@ interface EmptyStateProps {
   tone?: Tone;
 }
 
-export function EmptyState({ icon, title, message, action, tone }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, action, tone }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={TILE_SIZE} />
@@ -31,7 +33,11 @@ export function EmptyState({ icon, title, message, action, tone }: EmptyStatePro
           {message}
         </Text>
       </View>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -44,5 +50,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: gutters.form,
   },
+  action: { minWidth: ACTION_MIN_WIDTH },
   text: { maxWidth: TEXT_MAX_WIDTH, gap: spacing.sm },
 });

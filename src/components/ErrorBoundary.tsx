@@ -8,17 +8,17 @@ import { Screen } from './Screen';
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
   override state = { hasError: false };
 
-  static getDerivedStateFromError() {
+  static getDerivedStateFromError(): { hasError: boolean } {
     return { hasError: true };
   }
 
-  override render() {
+  override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
   }
 }
 
-function CrashScreen({ onRetry }: { onRetry: () => void }) {
+function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation('common');
   return (
     <Screen>

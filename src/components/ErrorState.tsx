@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
@@ -10,7 +11,7 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation('common');
   useAnnouncement(message);
   return (

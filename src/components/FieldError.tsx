@@ -1,11 +1,12 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
+import { spacing } from '../theme/tokens';
 
-export function FieldError({ message }: { message: string }) {
+export function FieldError({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
     <View style={styles.row}>

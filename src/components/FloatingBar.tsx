@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
-import { gutters, radii, sizes, spacing } from '../theme/tokens';
-import { useLargeText } from '../theme/use-large-text';
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useBottomInset } from './use-bottom-inset';
+import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
+import { gutters, radii, sizes, spacing } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 
 /** The padding that a list adds to `useBottomInset` so that its last row clears the bar. */
 export const FLOATING_BAR_CLEARANCE = 140;
@@ -24,7 +24,7 @@ interface FloatingBarProps {
   children?: ReactNode;
 }
 
-export function FloatingBar({ actions, children }: FloatingBarProps) {
+export function FloatingBar({ actions, children }: FloatingBarProps): ReactNode {
   const styles = useStyles();
   const bottom = useBottomInset();
   return (
@@ -41,7 +41,13 @@ export function FloatingBar({ actions, children }: FloatingBarProps) {
   );
 }
 
-function BulkActionButton({ icon, label, onPress, isDestructive, disabled }: BulkAction) {
+function BulkActionButton({
+  icon,
+  label,
+  onPress,
+  isDestructive,
+  disabled,
+}: BulkAction): ReactNode {
   const styles = useStyles();
   const isLargeText = useLargeText();
   const color = isDestructive ? 'danger' : 'textPrimary';

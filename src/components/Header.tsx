@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { gutters, sizes, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { gutters, sizes, spacing } from '../theme/tokens';
 
 interface BackLinkProps {
   /** The name of the previous screen. */
@@ -21,7 +21,7 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, back, actions }: HeaderProps) {
+export function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
   const heading = title ? (
     <Text
       role="heading"
@@ -49,7 +49,7 @@ export function Header({ title, subtitle, back, actions }: HeaderProps) {
   );
 }
 
-function BackLink({ label, onPress }: BackLinkProps) {
+function BackLink({ label, onPress }: BackLinkProps): ReactNode {
   const { t } = useTranslation('common');
   return (
     <Touchable

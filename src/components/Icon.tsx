@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
@@ -14,7 +15,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 'md', color = 'textPrimary', label }: IconProps) {
+export function Icon({ name, size = 'md', color = 'textPrimary', label }: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Ionicons

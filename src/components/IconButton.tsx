@@ -1,9 +1,11 @@
-import type { ColorName } from '../theme/colors';
-import { createThemedStyles } from '../theme/themed-styles';
-import { radii, sizes } from '../theme/tokens';
+import type { ReactNode } from 'react';
+
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/colors';
+import { createThemedStyles } from '../theme/themed-styles';
+import { radii, sizes } from '../theme/tokens';
 
 interface IconButtonProps extends Action {
   icon: IconName;
@@ -20,7 +22,7 @@ export function IconButton({
   variant = 'plain',
   color,
   disabled,
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   const defaultColor = variant === 'media' ? 'onMedia' : 'textPrimary';
   return (

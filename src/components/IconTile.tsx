@@ -1,10 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { IconName } from './Icon';
 import { hues, tones, type Hue, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { sizes } from '../theme/tokens';
-import type { IconName } from './Icon';
 
 export const TILE_RADIUS_RATIO = 0.27;
 
@@ -17,7 +18,12 @@ interface IconTileProps {
   tone?: Tone;
 }
 
-export function IconTile({ icon, size = sizes.tile, hue, tone = 'accent' }: IconTileProps) {
+export function IconTile({
+  icon,
+  size = sizes.tile,
+  hue,
+  tone = 'accent',
+}: IconTileProps): ReactNode {
   const { colors } = useTheme();
   const { surface, foreground } = tones[tone];
   const { fill, glyph } = hue ? hues[hue] : { fill: colors[surface], glyph: colors[foreground] };

@@ -1,15 +1,15 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
 import { useFieldStyles } from './use-field-styles';
+import { useTheme } from '../theme/ThemeProvider';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
 /** A themed TextInput with no frame or label. Forms use TextField. */
-export function Input({ style, ...props }: InputProps) {
+export function Input({ style, ...props }: InputProps): ReactNode {
   const { colors, scheme } = useTheme();
   const styles = useFieldStyles();
   return (

@@ -1,11 +1,12 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { hues } from '../theme/colors';
-import { radii, spacing } from '../theme/tokens';
 import type { Segment } from './SegmentedBar';
 import { Text } from './Text';
+import { hues } from '../theme/colors';
+import { radii, spacing } from '../theme/tokens';
 
-export function Legend({ segments }: { segments: readonly Segment[] }) {
+export function Legend({ segments }: { segments: readonly Segment[] }): ReactNode {
   return (
     <View style={styles.legend}>
       {segments.map(({ label, hue }) => (

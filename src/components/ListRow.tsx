@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../theme/colors';
-import { spacing } from '../theme/tokens';
-import { useLargeText } from '../theme/use-large-text';
 import { Checkbox } from './Checkbox';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
+import type { ColorName } from '../theme/colors';
+import { spacing } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 
 interface ListRowProps {
   /** A string, or nested Text elements. */
@@ -43,7 +43,7 @@ export function ListRow({
   isSelected,
   accessibilityLabel,
   ...rowProps
-}: ListRowProps) {
+}: ListRowProps): ReactNode {
   const isLargeText = useLargeText();
   const isSelectable = isSelected !== undefined;
   const valueText = value ? (

@@ -1,22 +1,20 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import { lightColors } from '../theme/colors';
-import { markElements } from '../theme/mark';
-import { spacing } from '../theme/tokens';
 import { Text } from './Text';
+import { markTileElements } from '../theme/mark';
+import { spacing } from '../theme/tokens';
 
-const logoXml = `<svg viewBox="0 0 100 100">
-  <rect width="100" height="100" rx="24" fill="${lightColors.accent}"/>${markElements}
-</svg>`;
+const logoXml = `<svg viewBox="0 0 100 100">${markTileElements}</svg>`;
 
 interface LogoProps {
   size?: number;
   hasWordmark?: boolean;
 }
 
-export function Logo({ size = 44, hasWordmark = false }: LogoProps) {
+export function Logo({ size = 44, hasWordmark = false }: LogoProps): ReactNode {
   const { t } = useTranslation('common');
   return (
     <View accessible role="img" aria-label={t('appName')} style={styles.logo}>

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
-import { createThemedStyles } from '../theme/themed-styles';
-import { createOverlayQueue, OverlayQueueContext } from './overlay-queue';
+import { createOverlayStore, OverlayStoreContext } from './overlay-store';
 import { ToastOutlet } from './ToastOutlet';
 import { useOverlayPresentation } from './use-overlay-presentation';
+import { createThemedStyles } from '../theme/themed-styles';
 
 export interface OverlayControlProps {
   isVisible: boolean;
@@ -27,10 +28,12 @@ export function Overlay({
   onDismissed,
   onBackdropPress,
   children,
-}: OverlayProps) {
+}: OverlayProps): ReactNode {
   const styles = useStyles();
-  const presentation = useOverlayPresentation(isVisible, onDismissed);
-  const [nestedQueue] = useState(createOverlayQueue);
+  const [nestedStore] = useState(createOverlayStore);
+  const hasNestedOverlay = useStore(nestedStore, (state) => state.presentedId !== null);
+  // On iOS, dismissing a modal that presents another dismisses only the inner one.
+  const presentation = useOverlayPresentation(isVisible || hasNestedOverlay, onDismissed);
 
   return (
     <Modal
@@ -52,7 +55,7 @@ export function Overlay({
           onPress={() => onBackdropPress()}
           style={StyleSheet.absoluteFill}
         />
-        <OverlayQueueContext value={nestedQueue}>
+        <OverlayStoreContext value={nestedStore}>
           <KeyboardAvoidingView
             behavior="padding"
             onAccessibilityEscape={onClose}
@@ -61,7 +64,7 @@ export function Overlay({
             {children}
           </KeyboardAvoidingView>
           <ToastOutlet />
-        </OverlayQueueContext>
+        </OverlayStoreContext>
       </GestureHandlerRootView>
     </Modal>
   );

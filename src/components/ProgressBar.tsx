@@ -1,11 +1,12 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useAnimatedProgress } from './use-animated-progress';
 import type { ColorName } from '../theme/colors';
 import { createThemedStyles } from '../theme/themed-styles';
 import { useTheme } from '../theme/ThemeProvider';
 import { barHeights, radii } from '../theme/tokens';
-import { useAnimatedProgress } from './use-animated-progress';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -21,7 +22,7 @@ export function ProgressBar({
   label,
   color = 'accent',
   size = 'regular',
-}: ProgressBarProps) {
+}: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { fraction, animatedFraction, accessibilityProps } = useAnimatedProgress(progress, label);

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { Circle, Svg } from 'react-native-svg';
 
+import { Text } from './Text';
+import { useAnimatedProgress } from './use-animated-progress';
 import { formatPercent } from '../lib/format-number';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-import { Text } from './Text';
-import { useAnimatedProgress } from './use-animated-progress';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -31,7 +31,7 @@ export function ProgressRing({
   size = DEFAULT_SIZE,
   color = 'accent',
   children,
-}: ProgressRingProps) {
+}: ProgressRingProps): ReactNode {
   const { colors } = useTheme();
   const { fraction, animatedFraction, accessibilityProps } = useAnimatedProgress(progress, label);
   const strokeWidth = size * STROKE_WIDTH_RATIO;

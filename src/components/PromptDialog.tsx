@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Dialog } from './Dialog';
@@ -31,7 +31,7 @@ export function PromptDialog({
   isLoading = false,
   isSecure = false,
   ...dialogProps
-}: PromptDialogProps) {
+}: PromptDialogProps): ReactNode {
   const { control, handleSubmit, reset } = useForm({ defaultValues: { text: initialValue } });
   const normalizeText = (text: string) => (isSecure ? text : text.trim());
   const isEmpty = normalizeText(useWatch({ control, name: 'text' })) === '';

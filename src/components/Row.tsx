@@ -1,10 +1,10 @@
 import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '../theme/themed-styles';
-import { gutters, sizes, spacing } from '../theme/tokens';
 import { IsInGroupContext } from './SettingsGroup';
 import { Touchable, type TouchableProps } from './Touchable';
+import { createThemedStyles } from '../theme/themed-styles';
+import { gutters, sizes, spacing } from '../theme/tokens';
 
 interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
   /** Sits beside the pressable area, since a screen reader cannot reach a control inside another. */
@@ -13,7 +13,7 @@ interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
 }
 
 /** The padding, divider and press handling behind ListRow, SettingsRow and SwitchRow. */
-export function Row({ trailing, children, ...touchableProps }: RowProps) {
+export function Row({ trailing, children, ...touchableProps }: RowProps): ReactNode {
   const styles = useStyles();
   const isInGroup = useContext(IsInGroupContext);
   const isPressable = Boolean(touchableProps.onPress ?? touchableProps.onLongPress);

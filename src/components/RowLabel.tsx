@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from './Text';
 import type { ColorName } from '../theme/colors';
 import { spacing } from '../theme/tokens';
-import { Text } from './Text';
 
 interface RowLabelProps {
   label: string;
@@ -13,7 +14,7 @@ interface RowLabelProps {
 }
 
 /** The text of a settings row or an action sheet row. */
-export function RowLabel({ label, description, value, color }: RowLabelProps) {
+export function RowLabel({ label, description, value, color }: RowLabelProps): ReactNode {
   return (
     <View style={styles.container}>
       <View style={styles.line}>

@@ -12,7 +12,7 @@ export interface ScreenProps {
 }
 
 /** A screen that does not scroll by itself. Its list pads its end with `useBottomInset`. */
-export function Screen({ header, background = 'background', children }: ScreenProps) {
+export function Screen({ header, background = 'background', children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const safeAreaStyle = { paddingTop: top, paddingLeft: left, paddingRight: right };

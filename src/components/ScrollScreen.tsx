@@ -7,10 +7,10 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
-import { spacing } from '../theme/tokens';
 import { Screen, type ScreenProps } from './Screen';
 import { useBottomInset } from './use-bottom-inset';
+import { useTheme } from '../theme/ThemeProvider';
+import { spacing } from '../theme/tokens';
 
 export interface ScrollScreenProps extends ScreenProps, Pick<ScrollViewProps, 'refreshControl'> {
   /** Pinned below the scrolling content and above the keyboard. */
@@ -31,7 +31,7 @@ export function ScrollScreen({
   gutter,
   gap,
   children,
-}: ScrollScreenProps & ContentSpacing) {
+}: ScrollScreenProps & ContentSpacing): ReactNode {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const contentSpacing = {

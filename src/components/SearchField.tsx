@@ -1,12 +1,13 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { gutters, radii, spacing } from '../theme/tokens';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { useFieldStyles } from './use-field-styles';
+import { gutters, radii, spacing } from '../theme/tokens';
 
 interface SearchFieldProps {
   value: string;
@@ -16,7 +17,12 @@ interface SearchFieldProps {
 }
 
 /** Takes the place of a screen's header while the user searches. */
-export function SearchField({ value, onChangeText, placeholder, onCancel }: SearchFieldProps) {
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  onCancel,
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation('common');
   const fieldStyles = useFieldStyles();
   return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { gutters, spacing } from '../theme/tokens';
 import { Text } from './Text';
+import { gutters, spacing } from '../theme/tokens';
 
-export function SectionLabel({ children }: { children: ReactNode }) {
+export function SectionLabel({ children }: { children: ReactNode }): ReactNode {
   return (
     <Text role="heading" variant="overline" color="textTertiary" style={styles.label}>
       {children}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { hues, type Hue } from '../theme/colors';
@@ -19,7 +20,12 @@ interface SegmentedBarProps {
   size?: keyof typeof barHeights;
 }
 
-export function SegmentedBar({ segments, total, label, size = 'regular' }: SegmentedBarProps) {
+export function SegmentedBar({
+  segments,
+  total,
+  label,
+  size = 'regular',
+}: SegmentedBarProps): ReactNode {
   const styles = useStyles();
   const visibleSegments = segments.filter((segment) => segment.value > 0);
   const usedValue = visibleSegments.reduce((sum, segment) => sum + segment.value, 0);

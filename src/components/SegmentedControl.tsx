@@ -1,17 +1,18 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '../theme/themed-styles';
-import { radii, spacing } from '../theme/tokens';
-import { useLargeText } from '../theme/use-large-text';
 import type { ChoiceProps } from './choice-props';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { createThemedStyles } from '../theme/themed-styles';
+import { radii, spacing } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 
 export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>) {
+}: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   const isLargeText = useLargeText();
   return (

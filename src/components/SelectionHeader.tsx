@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { gutters, spacing } from '../theme/tokens';
-import { useLargeText } from '../theme/use-large-text';
 import { Button } from './Button';
 import { Text } from './Text';
+import { gutters, spacing } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 
 interface SelectionHeaderProps {
   count: number;
@@ -18,7 +19,7 @@ export function SelectionHeader({
   onCancel,
   isAllSelected = false,
   onToggleAll,
-}: SelectionHeaderProps) {
+}: SelectionHeaderProps): ReactNode {
   const { t } = useTranslation('common');
   const isLargeText = useLargeText();
   const heading = (

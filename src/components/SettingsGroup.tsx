@@ -1,10 +1,10 @@
 import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '../theme/themed-styles';
-import { gutters, radii, spacing } from '../theme/tokens';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
+import { createThemedStyles } from '../theme/themed-styles';
+import { gutters, radii, spacing } from '../theme/tokens';
 
 export const IsInGroupContext = createContext(false);
 
@@ -14,7 +14,7 @@ interface SettingsGroupProps {
   children: ReactNode;
 }
 
-export function SettingsGroup({ label, note, children }: SettingsGroupProps) {
+export function SettingsGroup({ label, note, children }: SettingsGroupProps): ReactNode {
   const styles = useStyles();
   return (
     <View>

@@ -25,7 +25,7 @@ export function SettingsRow({
   isDestructive = false,
   disabled,
   trailing,
-}: SettingsRowProps) {
+}: SettingsRowProps): ReactNode {
   const hasChevron = onPress !== undefined && !isDestructive && !trailing;
   return (
     <Row

@@ -5,12 +5,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '../theme/themed-styles';
-import { gutters, radii, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayControlProps } from './Overlay';
 import { Text } from './Text';
 import { useSheetMotion } from './use-sheet-motion';
+import { createThemedStyles } from '../theme/themed-styles';
+import { gutters, radii, spacing } from '../theme/tokens';
 
 const heightFractions = { half: 0.5, tall: 0.72, full: 0.9 };
 
@@ -28,7 +28,7 @@ interface SheetProps extends OverlayControlProps, SheetHeaderProps {
   children: ReactNode;
 }
 
-export function Sheet({ onDismissed, ...panelProps }: SheetProps) {
+export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactNode {
   const { isVisible, onClose } = panelProps;
   return (
     <Overlay
@@ -48,7 +48,7 @@ function SheetPanel({
   footer,
   children,
   ...headerProps
-}: Omit<SheetProps, 'onDismissed'>) {
+}: Omit<SheetProps, 'onDismissed'>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -74,7 +74,7 @@ function SheetPanel({
   );
 }
 
-function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps) {
+function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps): ReactNode {
   const { t } = useTranslation('common');
   const styles = useStyles();
   return (
@@ -117,7 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
     paddingStart: gutters.list,
     paddingEnd: spacing.sm,
   },

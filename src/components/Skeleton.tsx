@@ -8,11 +8,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { Card } from './Card';
+import { Row } from './Row';
 import { motion } from '../theme/motion';
 import { useTheme } from '../theme/ThemeProvider';
 import { barHeights, radii, sizes, spacing } from '../theme/tokens';
-import { Card } from './Card';
-import { Row } from './Row';
 
 const PULSE_MIN_OPACITY = 0.5;
 const TITLE_WIDTHS = ['62%', '45%', '74%', '53%'] as const;
@@ -24,7 +24,7 @@ interface SkeletonProps {
 }
 
 /** One pulsing block. */
-export function Skeleton({ width = '100%', height, radius = radii.sm }: SkeletonProps) {
+export function Skeleton({ width = '100%', height, radius = radii.sm }: SkeletonProps): ReactNode {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -42,7 +42,7 @@ export function Skeleton({ width = '100%', height, radius = radii.sm }: Skeleton
   return <Animated.View style={[blockStyle, pulseStyle]} />;
 }
 
-export function ListSkeleton({ rowCount = 8 }: { rowCount?: number }) {
+export function ListSkeleton({ rowCount = 8 }: { rowCount?: number }): ReactNode {
   return (
     <LoadingRegion>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -63,7 +63,7 @@ interface GridSkeletonProps {
   rowCount?: number;
 }
 
-export function GridSkeleton({ columnCount = 4, rowCount = 6 }: GridSkeletonProps) {
+export function GridSkeleton({ columnCount = 4, rowCount = 6 }: GridSkeletonProps): ReactNode {
   return (
     <LoadingRegion>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
@@ -79,7 +79,7 @@ export function GridSkeleton({ columnCount = 4, rowCount = 6 }: GridSkeletonProp
   );
 }
 
-export function CardSkeleton() {
+export function CardSkeleton(): ReactNode {
   return (
     <LoadingRegion>
       <Card>
@@ -91,7 +91,7 @@ export function CardSkeleton() {
   );
 }
 
-function LoadingRegion({ children }: { children: ReactNode }) {
+function LoadingRegion({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('common');
   return (
     <View accessible role="progressbar" aria-label={t('loading')} aria-busy style={styles.region}>

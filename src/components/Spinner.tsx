@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -9,7 +10,7 @@ interface SpinnerProps {
   size?: 'small' | 'large';
 }
 
-export function Spinner({ color = 'textTertiary', size = 'small' }: SpinnerProps) {
+export function Spinner({ color = 'textTertiary', size = 'small' }: SpinnerProps): ReactNode {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
   return <ActivityIndicator aria-label={t('loading')} color={colors[color]} size={size} />;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { RowLabel } from './RowLabel';
+import { useTheme } from '../theme/ThemeProvider';
 
 interface SwitchRowProps {
   label: string;
@@ -25,7 +25,7 @@ export function SwitchRow({
   value,
   onValueChange,
   disabled,
-}: SwitchRowProps) {
+}: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Row

@@ -1,13 +1,14 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
-import { gutters, radii, sizes, spacing } from '../theme/tokens';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTabBarOffset } from './use-bottom-inset';
+import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
+import { gutters, radii, sizes, spacing } from '../theme/tokens';
 
 interface Tab<Key extends string> {
   key: Key;
@@ -24,7 +25,11 @@ interface TabBarProps<Key extends string> {
   onSelect: (key: Key) => void;
 }
 
-export function TabBar<Key extends string>({ tabs, selectedKey, onSelect }: TabBarProps<Key>) {
+export function TabBar<Key extends string>({
+  tabs,
+  selectedKey,
+  onSelect,
+}: TabBarProps<Key>): ReactNode {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const bottom = useTabBarOffset();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -22,7 +23,7 @@ export function Text({
   isTabular,
   style,
   ...props
-}: TextProps) {
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   const variantStyle = textVariants[variant];
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,7 +28,7 @@ export function TextField({
   onFocus,
   onBlur,
   ...inputProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactNode {
   const { t } = useTranslation('common');
   const styles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);

@@ -2,10 +2,10 @@ import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { motion } from '../theme/motion';
-import { createThemedStyles } from '../theme/themed-styles';
 import { TILE_RADIUS_RATIO } from './IconTile';
 import { TypeTile, type FileType } from './TypeTile';
+import { motion } from '../theme/motion';
+import { createThemedStyles } from '../theme/themed-styles';
 
 interface ThumbnailProps extends Pick<ImageProps, 'cachePolicy' | 'recyclingKey'> {
   source?: ImageSource | null;
@@ -26,7 +26,7 @@ export function Thumbnail({
   cachePolicy = 'memory-disk',
   recyclingKey = source?.uri,
   children,
-}: ThumbnailProps) {
+}: ThumbnailProps): ReactNode {
   const styles = useStyles();
   // A list recycles this component for other files, so a failure is remembered by source.
   const [failedSourceKey, setFailedSourceKey] = useState<string | null>(null);
@@ -41,6 +41,7 @@ export function Thumbnail({
           cachePolicy={cachePolicy}
           recyclingKey={recyclingKey}
           contentFit="cover"
+          testID="thumbnail-image"
           transition={motion.fade.duration}
           onError={() => setFailedSourceKey(sourceKey)}
           accessibilityIgnoresInvertColors

@@ -1,18 +1,18 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Action } from './action';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { useOverlayState } from './overlay-store';
+import { Text } from './Text';
+import { toneIcons } from './tone-icons';
 import { tones, type Tone } from '../theme/colors';
 import { motion } from '../theme/motion';
 import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
 import { gutters, radii, spacing } from '../theme/tokens';
-import type { Action } from './action';
-import { Button } from './Button';
-import { Icon } from './Icon';
-import { useOverlayQueue } from './overlay-queue';
-import { Text } from './Text';
-import { toneIcons } from './tone-icons';
 
 export interface Toast {
   message: string;
@@ -26,11 +26,11 @@ export const CurrentToastContext = createContext<Toast | null>(null);
  * Displays the current toast. A modal covers everything outside it, so the root and every overlay
  * have an outlet, and only the one that no overlay covers renders.
  */
-export function ToastOutlet() {
+export function ToastOutlet(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const toast = useContext(CurrentToastContext);
-  const isCovered = useOverlayQueue((queue) => queue.overlayIds.length > 0);
+  const isCovered = useOverlayState().presentedId !== null;
   if (!toast || isCovered) return null;
 
   return (

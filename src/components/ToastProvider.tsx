@@ -1,8 +1,8 @@
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
 
-import { playHaptic } from '../theme/haptics';
 import { CurrentToastContext, ToastOutlet, type Toast } from './ToastOutlet';
 import { useAnnouncement } from './use-announcement';
+import { playHaptic } from '../theme/haptics';
 
 const DURATION_MS = 2500;
 const EXTENDED_DURATION_MS = 6000;
@@ -13,7 +13,7 @@ type ShowToast = (options: Pick<Toast, 'message'> & Partial<Toast>) => void;
 const ShowToastContext = createContext<ShowToast | null>(null);
 
 /** Shows one toast at a time; a new toast replaces the current one. */
-export function ToastProvider({ children }: { children: ReactNode }) {
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   useAnnouncement(toast?.message);
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -16,7 +17,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** The base of every control: a target of at least 44 points that dims when pressed or disabled. */
-export function Touchable({ onPress, haptic, disabled, style, ...props }: TouchableProps) {
+export function Touchable({
+  onPress,
+  haptic,
+  disabled,
+  style,
+  ...props
+}: TouchableProps): ReactNode {
   function handlePress() {
     if (haptic) playHaptic(haptic);
     onPress?.();
@@ -31,7 +38,7 @@ export function Touchable({ onPress, haptic, disabled, style, ...props }: Toucha
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />

@@ -1,6 +1,8 @@
-import type { Hue } from '../theme/colors';
+import type { ReactNode } from 'react';
+
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import type { Hue } from '../theme/colors';
 
 const tiles = {
   folder: { icon: 'folder', hue: 'ochre' },
@@ -20,6 +22,6 @@ interface TypeTileProps {
   size?: number;
 }
 
-export function TypeTile({ type, size }: TypeTileProps) {
+export function TypeTile({ type, size }: TypeTileProps): ReactNode {
   return <IconTile {...tiles[type]} size={size} />;
 }

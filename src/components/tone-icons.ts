@@ -1,5 +1,5 @@
-import type { Tone } from '../theme/colors';
 import type { IconName } from './Icon';
+import type { Tone } from '../theme/colors';
 
 export const toneIcons: Record<Tone, IconName> = {
   neutral: 'information-circle',

@@ -1,32 +1,33 @@
-import { useEffect, useId } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent, useId } from 'react';
+import { Platform, type ModalProps } from 'react-native';
 
-import { useOverlayQueue } from './overlay-queue';
+import { useOverlayState } from './overlay-store';
 
-/** Returns the Modal props that present an overlay once its earlier siblings are dismissed. */
-export function useOverlayPresentation(isVisible: boolean, onDismissed?: () => void) {
+/** Returns the Modal props that present an overlay once no sibling overlay is on screen. */
+export function useOverlayPresentation(
+  isVisible: boolean,
+  onDismissed?: () => void,
+): Pick<ModalProps, 'visible' | 'onShow' | 'onDismiss'> {
   const overlayId = useId();
-  const isFirstInQueue = useOverlayQueue((queue) => queue.overlayIds[0] === overlayId);
-  const enqueueOverlay = useOverlayQueue((queue) => queue.enqueueOverlay);
-  const removeOverlay = useOverlayQueue((queue) => queue.removeOverlay);
+  const { presentedId, acquirePresentation, releasePresentation } = useOverlayState();
+  const isPresented = presentedId === overlayId;
 
   function handleDismiss() {
-    if (isVisible) return;
-    removeOverlay(overlayId);
-    onDismissed?.();
+    releasePresentation(overlayId);
+    if (!isVisible) onDismissed?.();
   }
 
-  useEffect(() => {
-    if (isVisible) enqueueOverlay(overlayId);
-    else if (!isFirstInQueue) removeOverlay(overlayId);
-  }, [isVisible, isFirstInQueue, overlayId, enqueueOverlay, removeOverlay]);
-
-  useEffect(() => () => removeOverlay(overlayId), [overlayId, removeOverlay]);
-
   // Android removes a Modal immediately and never calls its onDismiss.
+  const handleAndroidDismiss = useEffectEvent(handleDismiss);
   useEffect(() => {
-    if (Platform.OS === 'android' && isFirstInQueue) handleDismiss();
-  });
+    if (Platform.OS === 'android' && isPresented && !isVisible) handleAndroidDismiss();
+  }, [isPresented, isVisible]);
 
-  return { visible: isVisible && isFirstInQueue, onDismiss: handleDismiss };
+  useEffect(() => () => releasePresentation(overlayId), [overlayId, releasePresentation]);
+
+  return {
+    visible: isVisible && (isPresented || presentedId === null),
+    onShow: () => acquirePresentation(overlayId),
+    onDismiss: handleDismiss,
+  };
 }

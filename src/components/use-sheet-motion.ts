@@ -1,7 +1,12 @@
 import { useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  type AnimatedStyle,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '../theme/motion';
@@ -10,8 +15,13 @@ const DRAG_ACTIVATION_DISTANCE = 8;
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
 
+interface SheetMotion {
+  slideStyle: AnimatedStyle<ViewStyle>;
+  dragGesture: PanGesture;
+}
+
 /** Slides a sheet in and out with `isVisible`, and calls `onClose` after a downward drag. */
-export function useSheetMotion(isVisible: boolean, onClose: () => void) {
+export function useSheetMotion(isVisible: boolean, onClose: () => void): SheetMotion {
   const { height: windowHeight } = useWindowDimensions();
   const translateY = useSharedValue(windowHeight);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));

@@ -20,7 +20,7 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-export function ThemeProvider({ preference, children }: ThemeProviderProps) {
+export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;

@@ -1,7 +1,7 @@
 import { hues, lightColors } from './colors';
 
 /** The geometry of the mark, a photo tucked into a pocket, in a 100 by 100 view box. */
-export const markShapes = {
+const markShapes = {
   photoTransform: 'rotate(9 51 40)',
   photoFrame: 'M35 16h32a4.5 4.5 0 0 1 4.5 4.5V62h-41V20.5A4.5 4.5 0 0 1 35 16z',
   photoImage: 'M36 20h30a1.5 1.5 0 0 1 1.5 1.5V58h-33V21.5A1.5 1.5 0 0 1 36 20z',
@@ -22,3 +22,21 @@ export const markElements = `
   </g>
   <path d="${markShapes.pocket}" fill="${lightColors.onAccent}"/>
   <path d="${markShapes.stitches}" stroke="${lightColors.accent}" stroke-width="2" stroke-linecap="round"/>`;
+
+/** The mark on its rounded accent tile. */
+export const markTileElements = `
+  <rect width="100" height="100" rx="24" fill="${lightColors.accent}"/>${markElements}`;
+
+/** The mark in white on transparency, for the icons that Android tints. */
+export const markSilhouetteElements = `
+  <mask id="silhouette">
+    <g transform="${markShapes.photoTransform}" fill="white">
+      <path d="${markShapes.photoFrame}"/>
+      <path d="${markShapes.photoImage}" fill="black"/>
+      <path d="${markShapes.sun}"/>
+      <path d="${markShapes.hills}" stroke="white" stroke-width="0.5"/>
+    </g>
+    <path d="${markShapes.pocket}" fill="white" stroke="black" stroke-width="6" paint-order="stroke"/>
+    <path d="${markShapes.stitches}" stroke="black" stroke-width="2" stroke-linecap="round"/>
+  </mask>
+  <rect width="100" height="100" fill="white" mask="url(#silhouette)"/>`;

@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { ListRow } from './ListRow';
+import { renderComponent } from '../../test/render-component';
+
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+it('is a checkbox in selection mode', async () => {
+  await renderComponent(<ListRow title="Lease.pdf" isSelected onPress={jest.fn()} />);
+
+  expect(screen.getByRole('checkbox', { name: 'Lease.pdf' })).toBeChecked();
+});
+
+it('truncates its title at the default font scale', async () => {
+  setFontScale(1);
+
+  await renderComponent(<ListRow title="Lease.pdf" />);
+
+  expect(screen.getByText('Lease.pdf').props.numberOfLines).toBe(1);
+});
+
+it.each([1.3, Math.fround(1.3)])('wraps its title at font scale %d', async (fontScale) => {
+  setFontScale(fontScale);
+
+  await renderComponent(<ListRow title="Lease.pdf" />);
+
+  expect(screen.getByText('Lease.pdf').props.numberOfLines).toBeUndefined();
+});
