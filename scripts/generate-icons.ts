@@ -1,9 +1,9 @@
 // Renders the mark in src/theme/mark.ts to the PNG files in assets/.
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../e2e/support/find-chromium';
 import { lightColors } from '../src/theme/colors';
 import { markElements, markSilhouetteElements, markTileElements } from '../src/theme/mark';
 
@@ -49,8 +49,7 @@ const icons = [
 ];
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const { name, sizePixels, elements } of icons) {
