@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { useBottomInset } from './use-bottom-inset';
 
+type ScrollAreaProps = Pick<ScrollViewProps, 'refreshControl' | 'children'>;
+
 /** Fills the rest of a Screen and scrolls an empty or error state clear of the tab bar. */
-export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
+export function ScrollArea({ refreshControl, children }: ScrollAreaProps): ReactNode {
   const paddingBottom = useBottomInset();
   return (
     <ScrollView
-      alwaysBounceVertical={false}
+      alwaysBounceVertical={refreshControl !== undefined}
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
     >
