@@ -15,7 +15,20 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "kind",
-            sa.Enum("send_mail", "purge_account", name="jobkind", native_enum=False, length=64),
+            sa.Enum(
+                "send_mail",
+                "delete_objects",
+                "verify_object",
+                "scrub_object",
+                "repair_file",
+                "create_thumbnail",
+                "create_preview",
+                "convert_file",
+                "purge_account",
+                name="jobkind",
+                native_enum=False,
+                length=64,
+            ),
             nullable=False,
         ),
         sa.Column("subject_id", sa.Uuid(), nullable=False),
@@ -665,7 +678,20 @@ def upgrade() -> None:
         sa.Column("object_key", sa.Uuid(), nullable=False),
         sa.Column("file_id", sa.Uuid(), nullable=False),
         sa.Column("source_mime_type", sa.Text(), nullable=False),
-        sa.Column("mime_type", sa.Text(), nullable=False),
+        sa.Column(
+            "target_format",
+            sa.Enum(
+                "jpg",
+                "png",
+                "webp",
+                "pdf",
+                "mp4",
+                name="targetformat",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "state",
             sa.Enum(
