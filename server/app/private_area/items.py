@@ -1,0 +1,140 @@
+"""The tree of locked files and folders."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session
+
+from app.access.service import create_not_found_error
+from app.errors import ApiError, ErrorCode
+from app.files.content import StoredContent
+from app.files.tree import MAX_DEPTH
+from app.models.file_item import FileItem, ItemKind
+from app.models.locked_item import LockedItem
+from app.models.private_lock import PrivateLock
+from app.private_area.schemas import (
+    CreateLockedFolderRequest,
+    LockedItemPage,
+    LockedItemResponse,
+    LockedUploadFields,
+)
+from app.users.owner_lock import LockedOwner, lock_owner
+
+PAGE_SIZE = 500
+
+
+def require_locked_item(session: Session, owner_id: UUID, item_id: UUID) -> LockedItem:
+    """Return the owner's item, trashed or not."""
+    item = session.get(LockedItem, item_id)
+    if item is None or item.owner_id != owner_id:
+        raise create_not_found_error(item_id)
+    return item
+
+
+def find_folder_depth(session: Session, owner_id: UUID, folder_id: UUID | None) -> int | None:
+    """Return 0 for the root, or None if the folder is missing or in the trash."""
+    if folder_id is None:
+        return 0
+    columns = select(LockedItem.parent_id, LockedItem.trashed_at)
+    path = columns.where(
+        LockedItem.id == folder_id,
+        LockedItem.owner_id == owner_id,
+        LockedItem.kind == ItemKind.FOLDER,
+    ).cte(recursive=True)
+    path = path.union_all(columns.join(path, LockedItem.id == path.c.parent_id))
+    trash_times = session.scalars(select(path.c.trashed_at)).all()
+    return len(trash_times) if trash_times and not any(trash_times) else None
+
+
+def require_locked_parent(session: Session, owner_id: UUID, parent_id: UUID | None) -> None:
+    depth = find_folder_depth(session, owner_id, parent_id)
+    if depth is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"Locked folder {parent_id} does not exist.")
+    if depth >= MAX_DEPTH:
+        raise ApiError(ErrorCode.NESTING_TOO_DEEP, f"Nesting exceeds {MAX_DEPTH} levels.")
+
+
+def require_current_lock(session: Session, owner_id: UUID, lock_id: UUID) -> None:
+    """Refuse a file that was encrypted for a master key that a reset has destroyed."""
+    if session.scalar(select(PrivateLock.id).where(PrivateLock.user_id == owner_id)) != lock_id:
+        raise ApiError(ErrorCode.PRIVATE_AREA_LOCKED, f"lockId={lock_id} is not the current lock.")
+
+
+def list_children(
+    session: Session, owner_id: UUID, *, parent_id: UUID | None, cursor: UUID | None
+) -> LockedItemPage:
+    if parent_id is not None and find_folder_depth(session, owner_id, parent_id) is None:
+        raise create_not_found_error(parent_id)
+    is_child = (LockedItem.parent_id == parent_id) & LockedItem.trashed_at.is_(None)
+    return list_items(session, owner_id, is_child, cursor)
+
+
+def list_unpurged_copies(session: Session, owner_id: UUID, cursor: UUID | None) -> LockedItemPage:
+    return list_items(session, owner_id, LockedItem.source_id.is_not(None), cursor)
+
+
+def list_items(
+    session: Session, owner_id: UUID, condition: ColumnElement[bool], cursor: UUID | None
+) -> LockedItemPage:
+    """Page by id. Only the phone can decrypt the names and sort by them."""
+    statement = select(LockedItem).where(LockedItem.owner_id == owner_id, condition)
+    if cursor is not None:
+        statement = statement.where(LockedItem.id >= cursor)
+    items = session.scalars(statement.order_by(LockedItem.id).limit(PAGE_SIZE + 1)).all()
+    return LockedItemPage(
+        items=[LockedItemResponse.model_validate(item) for item in items[:PAGE_SIZE]],
+        next_cursor=items[PAGE_SIZE].id if len(items) > PAGE_SIZE else None,
+    )
+
+
+def create_locked_folder(
+    session: Session, owner_id: UUID, request: CreateLockedFolderRequest
+) -> LockedItem:
+    lock_owner(session, owner_id)
+    folder = session.get(LockedItem, request.id)
+    if folder is None:
+        require_locked_parent(session, owner_id, request.parent_id)
+        folder = LockedItem(owner_id=owner_id, kind=ItemKind.FOLDER, **request.model_dump())
+        session.add(folder)
+        session.flush()
+    elif folder.owner_id != owner_id or folder.kind != ItemKind.FOLDER:
+        raise ApiError(ErrorCode.ID_CONFLICT, f"id={request.id} is in use.")
+    return folder
+
+
+def create_locked_file(
+    session: Session,
+    owner: LockedOwner,
+    *,
+    item_id: UUID,
+    parent_id: UUID | None,
+    source_id: UUID | None,
+    fields: LockedUploadFields,
+    content: StoredContent,
+) -> LockedItem:
+    """Insert a file and add its size to the owner's `used_bytes`. The caller checks the quota."""
+    owned_source_id = select(FileItem.id).filter_by(id=source_id, owner_id=owner.id)
+    item = LockedItem(
+        id=item_id,
+        owner_id=owner.id,
+        parent_id=parent_id,
+        kind=ItemKind.FILE,
+        size_bytes=content.size_bytes,
+        sha256=content.sha256,
+        object_key=content.object_key,
+        source_id=session.scalar(owned_source_id),
+        **fields.model_dump(exclude={"lock_id"}),
+    )
+    owner.used_bytes += content.size_bytes
+    session.add(item)
+    session.flush()
+    return item
+
+
+def update_metadata(
+    session: Session, owner_id: UUID, item_id: UUID, encrypted_metadata: str
+) -> LockedItem:
+    lock_owner(session, owner_id)
+    item = require_locked_item(session, owner_id, item_id)
+    item.encrypted_metadata = encrypted_metadata
+    return item

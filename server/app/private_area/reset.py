@@ -1,0 +1,57 @@
+"""Resetting a forgotten passphrase. The delay lets the owner stop someone who has their phone."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from app.adapters.mailer import Mail
+from app.clock import get_current_time
+from app.mail.service import queue_mail
+from app.models.private_lock import PrivateLock
+from app.models.user import User
+from app.private_area.locks import require_lock_for_update
+from app.private_area.trash import purge_locked_items
+from app.sessions.service import Caller
+from app.users.owner_lock import lock_owner
+
+RESET_DELAY = timedelta(days=7)
+
+
+def schedule_reset(session: Session, caller: Caller) -> PrivateLock:
+    """Start the delay and announce it by mail, unless a reset is already pending."""
+    lock = require_lock_for_update(session, caller.user_id)
+    if lock.reset_at is None:
+        lock.reset_at = get_current_time() + RESET_DELAY
+        mail = Mail(
+            recipient=caller.email,
+            subject=f"Your locked files will be deleted in {RESET_DELAY.days} days",
+            body=(
+                "Someone signed in to your Tuckaway account asked to reset the private area. "
+                f"On {lock.reset_at:%d %B %Y at %H:%M} UTC its passphrase and every locked file "
+                "will be deleted. Your other files are not affected.\n\n"
+                "To keep your locked files, unlock the private area before then. If this wasn't "
+                "you, first sign out your other devices in Settings."
+            ),
+        )
+        queue_mail(session, mail, user_id=caller.user_id)
+    return lock
+
+
+def list_due_reset_user_ids(session: Session) -> list[UUID]:
+    is_due = PrivateLock.reset_at <= get_current_time()
+    statement = select(User.id).join(PrivateLock).where(is_due, User.deleted_at.is_(None))
+    return list(session.scalars(statement))
+
+
+def apply_reset(session: Session, user_id: UUID) -> None:
+    """Delete the lock and every locked item, unless an unlock has just canceled the reset."""
+    owner = lock_owner(session, user_id)
+    deleted_lock_id = session.scalar(
+        delete(PrivateLock)
+        .where(PrivateLock.user_id == user_id, PrivateLock.reset_at <= get_current_time())
+        .returning(PrivateLock.id)
+    )
+    if deleted_lock_id is not None:
+        purge_locked_items(session, owner)

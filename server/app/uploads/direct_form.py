@@ -1,0 +1,89 @@
+"""Streams the multipart body of a direct upload.
+
+FastAPI's own form handling would spool the file to disk first, and do so before authentication.
+"""
+
+from collections.abc import Iterator
+
+from fastapi.exceptions import RequestValidationError
+from pydantic import ValidationError
+from python_multipart import MultipartParser
+from python_multipart.exceptions import FormParserError
+from python_multipart.multipart import parse_options_header
+
+from app.adapters.object_store import PART_SIZE_BYTES
+from app.errors import ApiError, ErrorCode
+from app.uploads.schemas import UploadRequest
+from app.web.body_limit import MAX_JSON_BODY_BYTES
+
+_FORM_SCHEMA = {
+    "type": "object",
+    "required": ["metadata", "file"],
+    "properties": {
+        "metadata": {"type": "string", "description": "An UploadRequest as JSON"},
+        "file": {"type": "string", "format": "binary", "description": "At most one part"},
+    },
+}
+DIRECT_FORM_OPENAPI = {
+    "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": _FORM_SCHEMA}}}
+}
+
+
+class DirectUploadForm:
+    """The fields `metadata` and `file`, in either order."""
+
+    def __init__(self, content_type: str, body: Iterator[bytes]) -> None:
+        self.file_size_bytes = 0
+        self._boundary = parse_options_header(content_type)[1].get(b"boundary", b"")
+        self._body = body
+        self._metadata = bytearray()
+        self._file_chunks: list[bytes] = []
+        self._header_value = b""
+        self._field_name: bytes | None = None
+
+    def read_file(self) -> Iterator[bytes]:
+        """Consume the whole body, and yield the content of `file`."""
+        try:
+            parser = MultipartParser(
+                self._boundary,
+                {
+                    "on_header_value": self._collect_header_value,
+                    "on_header_end": self._read_field_name,
+                    "on_part_data": self._collect_field_data,
+                },
+            )
+            for chunk in self._body:
+                parser.write(chunk)
+                yield from self._file_chunks
+                self._file_chunks.clear()
+        except FormParserError:
+            raise ApiError(ErrorCode.BAD_REQUEST, "The body is not multipart/form-data.") from None
+
+    def parse_metadata(self) -> UploadRequest:
+        """Call after `read_file`."""
+        try:
+            return UploadRequest.model_validate_json(self._metadata)
+        except ValidationError as error:
+            details = [{**detail, "loc": ("metadata", *detail["loc"])} for detail in error.errors()]
+            raise RequestValidationError(details) from None
+
+    def _collect_header_value(self, data: bytes, start: int, end: int) -> None:
+        self._header_value += data[start:end]
+
+    def _read_field_name(self) -> None:
+        value, parameters = parse_options_header(self._header_value)
+        self._header_value = b""
+        if value == b"form-data":
+            self._field_name = parameters.get(b"name")
+
+    def _collect_field_data(self, data: bytes, start: int, end: int) -> None:
+        if self._field_name == b"file":
+            self._file_chunks.append(data[start:end])
+            self.file_size_bytes += end - start
+            if self.file_size_bytes > PART_SIZE_BYTES:
+                raise ApiError(ErrorCode.BODY_TOO_LARGE, f"file exceeds {PART_SIZE_BYTES} bytes.")
+        elif self._field_name == b"metadata":
+            self._metadata += data[start:end]
+            if len(self._metadata) > MAX_JSON_BODY_BYTES:
+                message = f"metadata exceeds {MAX_JSON_BODY_BYTES} bytes."
+                raise ApiError(ErrorCode.BODY_TOO_LARGE, message)
