@@ -28,8 +28,7 @@ function findCaptures(source, pattern) {
 function findMethodNames(typescriptSource) {
   const root = parse(Lang.TypeScript, typescriptSource).root();
   const methods = root.findAll({ rule: { kind: 'method_signature' } });
-  const names = methods.map((method) => method.field('name').text());
-  return names.filter((name) => name !== 'constructor').sort();
+  return methods.map((method) => method.field('name').text()).sort();
 }
 
 describe.each(MODULE_IMPLEMENTATIONS)(

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Adapters } from '../interfaces/adapters';
 import { createCrypto } from './crypto';
 import { createDevice } from './device';
 import { createFileSystem } from './file-system';
@@ -11,6 +10,7 @@ import { createNotifications } from './notifications';
 import { createPowerMonitor } from './power-monitor';
 import { createSecureStore } from './secure-store';
 import { createSqlite } from './sqlite';
+import type { Adapters } from '../interfaces/adapters';
 
 export function createNativeAdapters(): Adapters {
   return {

@@ -1,8 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { prepareDestination } from './prepare-destination';
 import { DeviceMedia } from '../../modules/device-media/device-media';
 import type { ByteRange, FileEntry, FileSystem } from '../interfaces/file-system';
-import { prepareDestination } from './prepare-destination';
 
 export function createFileSystem(): FileSystem {
   return {

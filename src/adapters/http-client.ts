@@ -1,13 +1,13 @@
 import { File, UploadType } from 'expo-file-system';
 
+import { prepareDestination } from './prepare-destination';
+import { rejectOnAbort } from './reject-on-abort';
 import type {
   FileDownloadRequest,
   FileUploadRequest,
   HttpClient,
   TransferResponse,
 } from '../interfaces/http-client';
-import { prepareDestination } from './prepare-destination';
-import { rejectOnAbort } from './reject-on-abort';
 
 /**
  * The iOS default, `background`, keeps sending on any network while the app is suspended, and

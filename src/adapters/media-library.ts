@@ -1,5 +1,7 @@
 import { addListener } from 'expo-media-library';
 
+import { getMediaPermission, requestMediaPermission } from './media-permission';
+import { rejectOnAbort } from './reject-on-abort';
 import {
   type AssetPage,
   DeviceMedia,
@@ -14,8 +16,6 @@ import type {
 } from '../interfaces/media-library';
 import { throwIfAborted } from '../lib/abort';
 import { splitIntoBatches } from '../lib/batches';
-import { getMediaPermission, requestMediaPermission } from './media-permission';
-import { rejectOnAbort } from './reject-on-abort';
 
 // A native result is converted on the JavaScript thread, so these sizes bound each pause.
 const PAGE_SIZE = 2000;
