@@ -1,0 +1,98 @@
+import type { SqliteConnection, SqlValue } from '../interfaces/sqlite';
+
+/** What a query needs: the database itself, or one of its open transactions. */
+export interface SqlExecutor {
+  executeScript(sql: string): Promise<void>;
+  /** Resolves to the number of changed rows. */
+  runStatement(sql: string, parameters?: readonly SqlValue[]): Promise<number>;
+  selectRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
+}
+
+/**
+ * Runs statements and transactions one at a time. They share one connection, where a statement
+ * issued during another caller's transaction would otherwise join it and be rolled back with it.
+ */
+export class Database implements SqlExecutor {
+  private readonly executor: SqlExecutor;
+  private lastOperation: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly connection: SqliteConnection) {
+    this.executor = {
+      executeScript: (sql) => connection.executeScript(sql),
+      runStatement: async (sql, parameters = []) =>
+        (await connection.runStatement(sql, parameters)).changedRowCount,
+      selectRows: (sql, parameters = []) => connection.selectRows(sql, parameters),
+    };
+  }
+
+  executeScript(sql: string): Promise<void> {
+    return this.enqueueOperation(() => this.executor.executeScript(sql));
+  }
+
+  runStatement(sql: string, parameters?: readonly SqlValue[]): Promise<number> {
+    return this.enqueueOperation(() => this.executor.runStatement(sql, parameters));
+  }
+
+  selectRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]> {
+    return this.enqueueOperation(() => this.executor.selectRows<Row>(sql, parameters));
+  }
+
+  /** `operation` must query through `transaction`: a call on the database itself would deadlock. */
+  runTransaction<Result>(
+    operation: (transaction: SqlExecutor) => Promise<Result>,
+  ): Promise<Result> {
+    return this.enqueueOperation(async () => {
+      await this.executor.executeScript('BEGIN IMMEDIATE');
+      try {
+        const result = await operation(this.executor);
+        await this.executor.executeScript('COMMIT');
+        return result;
+      } catch (error) {
+        // On a full disk SQLite has rolled back already, and ROLLBACK's error would hide the cause.
+        await Promise.allSettled([this.executor.executeScript('ROLLBACK')]);
+        throw error;
+      }
+    });
+  }
+
+  close(): Promise<void> {
+    return this.enqueueOperation(() => this.connection.close());
+  }
+
+  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = this.lastOperation.then(operation, operation);
+    this.lastOperation = result;
+    return result;
+  }
+}
+
+/** For a statement that always returns a row, such as an aggregate without GROUP BY. */
+export async function selectSingleRow<Row>(
+  database: SqlExecutor,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<Row> {
+  const [row] = await database.selectRows<Row>(sql, parameters);
+  if (row === undefined) throw new Error(`Expected one row from: ${sql}`);
+  return row;
+}
+
+/** For rows with arrays or booleans: parses the `json` column, built with `json_object()`. */
+export async function selectJsonRows<Row>(
+  database: SqlExecutor,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<Row[]> {
+  const rows = await database.selectRows<{ json: string }>(sql, parameters);
+  return rows.map((row) => JSON.parse(row.json) as Row);
+}
+
+/** For a list of ids or hashes: returns the `value` column. */
+export async function selectValues(
+  database: SqlExecutor,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<string[]> {
+  const rows = await database.selectRows<{ value: string }>(sql, parameters);
+  return rows.map((row) => row.value);
+}

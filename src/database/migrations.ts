@@ -1,0 +1,22 @@
+import { type Database, selectSingleRow } from './database';
+import { BACKUP_SCHEMA } from './schema/backup';
+import { LIBRARY_SCHEMA } from './schema/library';
+
+/** Append only: `user_version` is the number of these scripts that a database has applied. */
+export const MIGRATIONS: readonly string[] = [LIBRARY_SCHEMA, BACKUP_SCHEMA];
+
+export function applyMigrations(database: Database, migrations: readonly string[]): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const row = await selectSingleRow<{ user_version: number }>(transaction, 'PRAGMA user_version');
+    const appliedCount = row.user_version;
+    if (appliedCount > migrations.length) {
+      throw new Error(
+        `Database user_version ${appliedCount} is newer than the supported ${migrations.length}`,
+      );
+    }
+    for (const script of migrations.slice(appliedCount)) {
+      await transaction.executeScript(script);
+    }
+    await transaction.executeScript(`PRAGMA user_version = ${migrations.length}`);
+  });
+}

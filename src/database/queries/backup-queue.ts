@@ -1,0 +1,53 @@
+import { type Database, selectValues, type SqlExecutor } from '../database';
+
+/** An `unchecked` asset awaits hashing or its lookup; an `uploadable` one has had both. */
+type QueueStage = 'unchecked' | 'uploadable';
+
+const STAGE_CONDITIONS: Record<QueueStage, string> = {
+  unchecked: `cloud_state = 'unknown'`,
+  uploadable: `cloud_state NOT IN ('unknown', 'stored')`,
+};
+
+/** Returns the requested assets first, then the newest. Each of the two groups stops at `limit`. */
+export async function selectQueuedAssetIds(
+  database: SqlExecutor,
+  stage: QueueStage,
+  limit: number,
+): Promise<string[]> {
+  // Two queries stop early in an index; one query ordered by both keys would sort the whole queue.
+  const selectGroup = (condition: string) =>
+    selectValues(
+      database,
+      `SELECT id AS value FROM backup_items
+       WHERE state = 'queued' AND ${STAGE_CONDITIONS[stage]} AND ${condition}
+       ORDER BY captured_at DESC, id LIMIT ?`,
+      [limit],
+    );
+  const requestedIds = await selectGroup('id IN backup_requests');
+  const otherIds = await selectGroup('id NOT IN backup_requests');
+  return [...requestedIds, ...otherIds];
+}
+
+/** Queues the assets whatever their album, their last failure, or their removal from the cloud. */
+export function insertBackupRequests(
+  database: Database,
+  assetIds: readonly string[],
+): Promise<void> {
+  const assetIdsJson = JSON.stringify(assetIds);
+  return database.runTransaction(async (transaction) => {
+    await transaction.runStatement(
+      `INSERT OR IGNORE INTO backup_requests (asset_id)
+       SELECT id FROM assets
+       WHERE id IN (SELECT value FROM json_each(?)) AND cloud_state NOT IN ('stored', 'excluded')`,
+      [assetIdsJson],
+    );
+    await transaction.runStatement(
+      'DELETE FROM backup_failures WHERE asset_id IN (SELECT value FROM json_each(?))',
+      [assetIdsJson],
+    );
+  });
+}
+
+export async function deleteBackupRequests(database: SqlExecutor): Promise<void> {
+  await database.runStatement('DELETE FROM backup_requests');
+}

@@ -1,0 +1,38 @@
+import type { Schemas } from '../../api/types';
+import type { BackupAsset } from '../../database/queries/backup-assets';
+
+const MINUTE_MS = 60_000;
+const MIN_CAPTURED_AT = Date.UTC(1800, 0);
+const MAX_CAPTURED_AT = Date.UTC(2200, 0);
+
+/** The fields that an upload and a registration have in common. */
+type AssetMetadata = Omit<Schemas['AssetRegistration'], 'replacesAssetKey' | 'resources'>;
+
+export function toMediaMetadata(asset: BackupAsset): AssetMetadata {
+  return {
+    assetKey: asset.assetKey,
+    capturedAt: new Date(getCaptureTime(asset)).toISOString(),
+    captureOffsetMinutes: asset.captureOffsetMinutes,
+    width: toPositiveInteger(asset.width),
+    height: toPositiveInteger(asset.height),
+    durationMs: toPositiveInteger(asset.durationMs),
+    albumNames: asset.albumNames,
+    favorite: asset.isFavorite,
+  };
+}
+
+/** The year on the clock at the place of the capture, whatever the phone's time zone is now. */
+export function getCaptureYear(asset: BackupAsset): number {
+  return new Date(getCaptureTime(asset) + asset.captureOffsetMinutes * MINUTE_MS).getUTCFullYear();
+}
+
+/** Some apps write a capture time in the wrong unit, which the server would refuse. */
+function getCaptureTime({ capturedAt, modifiedAt }: BackupAsset): number {
+  const isPlausible = (time: number) => time >= MIN_CAPTURED_AT && time < MAX_CAPTURED_AT;
+  return [capturedAt, modifiedAt].find(isPlausible) ?? 0;
+}
+
+/** A platform reports 0 or -1 for a file that it cannot decode. */
+function toPositiveInteger(value: number | null): number | null {
+  return value !== null && value > 0 ? Math.round(value) : null;
+}

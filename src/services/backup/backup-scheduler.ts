@@ -1,0 +1,60 @@
+import type { BackupService } from './backup-service';
+import type { Adapters } from '../../interfaces/adapters';
+import { CoalescingTask } from '../../lib/coalescing-task';
+import type { LibraryService } from '../library/library-service';
+
+export const FIRST_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+/** Android sends no event for an edit, and nothing announces that quota was freed. */
+export const RESCAN_INTERVAL_MS = 15 * 60_000;
+
+interface SchedulerDependencies {
+  adapters: Pick<Adapters, 'device' | 'mediaLibrary'>;
+  backup: BackupService;
+  library: LibraryService;
+}
+
+export interface BackupScheduler {
+  /** Resolves when the scheduler's run has ended. */
+  stop(): Promise<void>;
+}
+
+/** Decides when to scan and run while the app is open. Every scan ends by requesting a run. */
+export function startBackupScheduler(dependencies: SchedulerDependencies): BackupScheduler {
+  const { adapters, backup, library } = dependencies;
+  const lifetime = new AbortController();
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const runTask = new CoalescingTask(async () => {
+    clearTimeout(timer);
+    const outcome = await backup.runBackup({ signal: lifetime.signal });
+    if (outcome === 'server_unreachable' || outcome === 'error') {
+      timer = setTimeout(requestRun, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    } else {
+      timer = setTimeout(requestScan, RESCAN_INTERVAL_MS);
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+    }
+  });
+  const requestRun = (): void => void runTask.requestRun();
+  const requestScan = (): void => void library.scan();
+
+  const subscriptions = [
+    backup.addWorkListener(requestRun),
+    adapters.mediaLibrary.addChangeListener(requestScan),
+    adapters.device.addAppStateListener((appState) => {
+      if (appState === 'active') requestScan();
+    }),
+  ];
+  requestScan();
+
+  return {
+    async stop() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      lifetime.abort();
+      await runTask.waitUntilIdle();
+      clearTimeout(timer);
+    },
+  };
+}

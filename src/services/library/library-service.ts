@@ -1,0 +1,129 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { hashAssets, type HashingDependencies } from './hash-assets';
+import { HashStateTracker } from './hash-state-tracker';
+import { scanLibrary } from './scan-library';
+import type { ApiClient } from '../../api/client';
+import { type AlbumSummary, selectAlbums } from '../../database/queries/albums';
+import { selectIndexedHashes } from '../../database/queries/hash-states';
+import {
+  type LibraryTotals,
+  type SelectionTotals,
+  selectLibraryTotals,
+  selectSelectionTotals,
+} from '../../database/queries/library-totals';
+import type { AssetVersion, MediaPermission } from '../../interfaces/media-library';
+import { AbortError, throwIfAborted } from '../../lib/abort';
+import { CoalescingTask } from '../../lib/coalescing-task';
+
+const SCAN_PROGRESS_INTERVAL_MS = 2_000;
+
+export interface LibraryState {
+  /** Null until the first scan has read it. */
+  permission: MediaPermission | null;
+  scanState: 'pending' | 'scanning' | 'finished' | 'failed';
+  /** Changes when a scan or `refreshCloudStates` has written to the index. */
+  revision: number;
+}
+
+interface LibraryDependencies extends HashingDependencies {
+  api: ApiClient;
+}
+
+/** The index of all the phone's photos and videos, with their hashes and cloud states. */
+export class LibraryService {
+  readonly store = createStore<LibraryState>(() => ({
+    permission: null,
+    scanState: 'pending',
+    revision: 0,
+  }));
+  readonly hashStates: HashStateTracker;
+  private readonly scanTask = new CoalescingTask(() => this.runScan());
+  private readonly lifetime = new AbortController();
+  private lastPublishedAt = 0;
+
+  constructor(private readonly dependencies: LibraryDependencies) {
+    this.hashStates = new HashStateTracker(dependencies.database, dependencies.api);
+  }
+
+  /** Reads the permission and updates the index. A failure is reported through `scanState`. */
+  scan(): Promise<void> {
+    return this.scanTask.requestRun();
+  }
+
+  /** Shows the system prompt, and starts a scan without waiting for it. */
+  async requestPermission(): Promise<MediaPermission> {
+    const permission = await this.dependencies.mediaLibrary.requestPermission();
+    this.store.setState({ permission, scanState: 'scanning' });
+    void this.scan();
+    return permission;
+  }
+
+  async refreshPermission(): Promise<MediaPermission> {
+    const permission = await this.dependencies.mediaLibrary.getPermission();
+    if (!shallow(permission, this.store.getState().permission)) this.store.setState({ permission });
+    return permission;
+  }
+
+  /** Only full access has albums. */
+  async listAlbums(): Promise<AlbumSummary[]> {
+    const hasFullAccess = this.store.getState().permission?.access === 'full';
+    return hasFullAccess ? selectAlbums(this.dependencies.database) : [];
+  }
+
+  getLibraryTotals(): Promise<LibraryTotals> {
+    return selectLibraryTotals(this.dependencies.database);
+  }
+
+  getSelectionTotals(albumIds: readonly string[]): Promise<SelectionTotals> {
+    return selectSelectionTotals(this.dependencies.database, albumIds);
+  }
+
+  /** Hashes those of `assetIds` that have no hashes yet, and returns the ones it could not read. */
+  hashAssets(assetIds: readonly string[], signal: AbortSignal): Promise<AssetVersion[]> {
+    return hashAssets(this.dependencies, assetIds, signal);
+  }
+
+  /** Call after cloud files changed: with their hashes, or with `'all'` if those are not known. */
+  async refreshCloudStates(hashes: readonly string[] | 'all'): Promise<void> {
+    const { signal } = this.lifetime;
+    if (hashes === 'all') {
+      await this.hashStates.lookUpStaleHashes(0, signal);
+    } else {
+      const indexedHashes = await selectIndexedHashes(this.dependencies.database, hashes);
+      await this.hashStates.lookUpHashes(indexedHashes, signal);
+    }
+    this.publishRevision();
+  }
+
+  async dispose(): Promise<void> {
+    this.lifetime.abort();
+    await this.scanTask.waitUntilIdle();
+  }
+
+  private async runScan(): Promise<void> {
+    const { signal } = this.lifetime;
+    const onProgress = () => {
+      if (Date.now() - this.lastPublishedAt >= SCAN_PROGRESS_INTERVAL_MS) this.publishRevision();
+    };
+    try {
+      throwIfAborted(signal);
+      this.store.setState({ scanState: 'scanning' });
+      const { access } = await this.refreshPermission();
+      if (access === 'full' || access === 'limited') {
+        await scanLibrary({ ...this.dependencies, access, signal, onProgress });
+      }
+      this.publishRevision({ scanState: 'finished' });
+    } catch (error) {
+      if (error instanceof AbortError) return;
+      console.error('Media library scan failed', error);
+      this.publishRevision({ scanState: 'failed' });
+    }
+  }
+
+  private publishRevision(changes?: Partial<LibraryState>): void {
+    this.lastPublishedAt = Date.now();
+    this.store.setState(({ revision }) => ({ ...changes, revision: revision + 1 }));
+  }
+}
