@@ -1,0 +1,63 @@
+import type { MediaAsset } from '../../src/interfaces/media-library';
+import {
+  type ByteSource,
+  concatenateSources,
+  createByteSource,
+} from '../../test/fakes/byte-source';
+import type { PortableFakes } from '../../test/fakes/create-portable-fakes';
+import type { FakeAssetOptions } from '../../test/fakes/fake-asset';
+
+type SampleAsset = FakeAssetOptions & { content: ByteSource };
+
+/** Written by dev/sample_data. */
+interface Manifest {
+  assets: SampleAsset[];
+  largeVideo: SampleAsset;
+  cameraShots: [SampleAsset, ...SampleAsset[]];
+}
+
+/** Adds the generated photos and videos to the fake media library. */
+export class CameraRoll {
+  constructor(private readonly fakes: Pick<PortableFakes, 'device' | 'mediaLibrary'>) {}
+
+  /** Adds everything except the large video. Favorites form the limited selection. */
+  async addSamples(): Promise<MediaAsset[]> {
+    const { device, mediaLibrary } = this.fakes;
+    const { assets } = await fetchManifest();
+    return assets.map((asset) =>
+      mediaLibrary.addAsset({
+        ...asset,
+        isInLimitedSelection: Boolean(asset.isFavorite),
+        // MediaStore has one file per asset and no burst ids.
+        ...(device.platform === 'android' && { extraResources: [], burstId: null }),
+      }),
+    );
+  }
+
+  /** Adds a playable video of 200 MB, which uploads in 24 parts. */
+  async addLargeVideo(): Promise<MediaAsset> {
+    return this.fakes.mediaLibrary.addAsset((await fetchManifest()).largeVideo);
+  }
+
+  async takePhoto(options: FakeAssetOptions = {}): Promise<MediaAsset> {
+    const { mediaLibrary } = this.fakes;
+    const { cameraShots } = await fetchManifest();
+    const shotIndex = mediaLibrary.listAllAssets().length % cameraShots.length;
+    const { content, displayUri, width, height } = cameraShots[shotIndex] ?? cameraShots[0];
+    const now = new Date();
+    return mediaLibrary.addAsset({
+      // Decoders ignore bytes after the end of a JPEG, and these make its hash unique.
+      content: concatenateSources([content, createByteSource(crypto.randomUUID())]),
+      capturedAt: now.getTime(),
+      captureOffsetMinutes: -now.getTimezoneOffset(),
+      displayUri,
+      width,
+      height,
+      ...options,
+    });
+  }
+}
+
+async function fetchManifest(): Promise<Manifest> {
+  return (await fetch('/samples/camera-roll.json')).json();
+}

@@ -1,0 +1,32 @@
+import { createLocalStorageStore, PersistentMap, persistStore } from './persistence';
+import { createSqlite } from '../../src/adapters/sqlite';
+import type { Adapters } from '../../src/interfaces/adapters';
+import type { Device } from '../../src/interfaces/device';
+import { createPortableFakes, type PortableFakes } from '../../test/fakes/create-portable-fakes';
+
+export type PreviewAdapters = Adapters & PortableFakes;
+
+/** What a phone keeps on disk is kept in browser storage, so a reload acts as a kill. */
+export async function createPreviewAdapters(
+  platform: Device['platform'],
+): Promise<PreviewAdapters> {
+  const fakes = createPortableFakes({
+    platform,
+    fetch,
+    files: await PersistentMap.load('files'),
+    assets: await PersistentMap.load('assets'),
+  });
+
+  fakes.mediaLibrary.setAccess('undetermined');
+  persistStore('media-library', fakes.mediaLibrary.store);
+  persistStore('network-monitor', fakes.networkMonitor.store);
+  persistStore('notifications', fakes.notifications.store);
+  persistStore('power-monitor', fakes.powerMonitor.store);
+
+  return {
+    ...fakes,
+    keyValueStore: createLocalStorageStore('key-value-store'),
+    secureStore: createLocalStorageStore('secure-store'),
+    sqlite: createSqlite(),
+  };
+}

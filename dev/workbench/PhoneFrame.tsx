@@ -1,0 +1,21 @@
+import { server } from './server';
+import { connectPhone, useWorkbenchStore } from './workbench-store';
+import { createPhonePath } from '../phone/launch-options';
+
+export function PhoneFrame() {
+  const { platform, screenSize, colorScheme, isErasing, launchCount } = useWorkbenchStore();
+
+  return (
+    <div className="phone-frame" data-size={screenSize}>
+      {!isErasing && (
+        <iframe
+          key={launchCount}
+          title="Phone"
+          src={createPhonePath({ platform, apiUrl: server.apiUrl })}
+          style={{ colorScheme }}
+          onLoad={(event) => connectPhone(event.currentTarget)}
+        />
+      )}
+    </div>
+  );
+}

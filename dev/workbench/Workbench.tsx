@@ -1,0 +1,38 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+
+import { PhoneFrame } from './PhoneFrame';
+import { AccountSection } from './sections/AccountSection';
+import { CameraSection } from './sections/CameraSection';
+import { ConditionsSection } from './sections/ConditionsSection';
+import { DeviceSection } from './sections/DeviceSection';
+import { MailSection } from './sections/MailSection';
+import { PermissionsSection } from './sections/PermissionsSection';
+import { useWorkbenchStore } from './workbench-store';
+
+const queryClient = new QueryClient();
+
+export function Workbench() {
+  const phone = useWorkbenchStore((state) => state.phone);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <main className="workbench">
+        <PhoneFrame />
+        <aside>
+          <h1>Tuckaway preview</h1>
+          <p className="note">The real app and server, on a simulated phone.</p>
+          {phone && (
+            <div className="sections">
+              <AccountSection phone={phone} />
+              <MailSection />
+              <CameraSection phone={phone} />
+              <ConditionsSection phone={phone} />
+              <PermissionsSection phone={phone} />
+              <DeviceSection />
+            </div>
+          )}
+        </aside>
+      </main>
+    </QueryClientProvider>
+  );
+}
