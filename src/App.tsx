@@ -1,4 +1,5 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -13,7 +14,7 @@ import { ThemeProvider } from './theme/ThemeProvider';
 // RootNavigator hides the splash screen.
 void preventAutoHideAsync();
 
-export function App({ services }: { services: Services }) {
+export function App({ services }: { services: Services }): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

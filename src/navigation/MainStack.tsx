@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 
 import { MainTabs } from './MainTabs';
 import type { MainStackParams } from './routes';
@@ -8,7 +9,7 @@ import { AccountScreen } from '../screens/settings/AccountScreen';
 
 const Stack = createNativeStackNavigator<MainStackParams>();
 
-export function MainStack() {
+export function MainStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TabParams } from './routes';
@@ -11,7 +12,7 @@ const TAB_ICONS: Record<keyof TabParams, { icon: IconName; selectedIcon: IconNam
   Settings: { icon: 'settings-outline', selectedIcon: 'settings' },
 };
 
-export function MainTabBar({ state, navigation }: BottomTabBarProps) {
+export function MainTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation('navigation');
   const tabs = state.routes.map((route) => {
     const name = route.name as keyof TabParams;

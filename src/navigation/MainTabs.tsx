@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 
 import { FilesStack } from './FilesStack';
 import { MainTabBar } from './MainTabBar';
@@ -8,7 +9,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-export function MainTabs() {
+export function MainTabs(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

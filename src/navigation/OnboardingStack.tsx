@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 
 import type { OnboardingStackParams } from './routes';
 import { AlbumsStepScreen } from '../screens/onboarding/AlbumsStepScreen';
@@ -8,7 +9,7 @@ import { PhotoAccessStepScreen } from '../screens/onboarding/PhotoAccessStepScre
 
 const Stack = createNativeStackNavigator<OnboardingStackParams>();
 
-export function OnboardingStack() {
+export function OnboardingStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="PhotoAccessStep" component={PhotoAccessStepScreen} />

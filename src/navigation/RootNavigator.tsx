@@ -1,5 +1,5 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { MainStack } from './MainStack';
 import { OnboardingStack } from './OnboardingStack';
@@ -11,7 +11,7 @@ import { useSessionState } from '../state/session';
 import { useFontsReady } from '../theme/fonts';
 
 /** Chooses the navigator for the session's state. The splash screen stays until there is one. */
-export function RootNavigator() {
+export function RootNavigator(): ReactNode {
   const session = useSessionState();
   const isReady = useFontsReady() && session.status !== 'restoring';
 
@@ -29,6 +29,6 @@ export function RootNavigator() {
   );
 }
 
-function SignedInNavigator() {
+function SignedInNavigator(): ReactNode {
   return useIsOnboardingCompleted() ? <MainStack /> : <OnboardingStack />;
 }

@@ -5,7 +5,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTheme } from '../theme/ThemeProvider';
 
 /** Colors the status bar, and the background that shows during screen transitions. */
-export function ThemedNavigationContainer({ children }: { children: ReactNode }) {
+export function ThemedNavigationContainer({ children }: { children: ReactNode }): ReactNode {
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -13,12 +13,12 @@ import type { KeyValueStore } from '../interfaces/key-value-store';
 interface AccountDependencies {
   adapters: Adapters;
   api: ApiClient;
-  user: Schemas['User'];
+  user: Schemas['UserResponse'];
 }
 
 /** Everything that exists only while one account is signed in. */
 export interface AccountServices {
-  user: Schemas['User'];
+  user: Schemas['UserResponse'];
   api: ApiClient;
   storage: KeyValueStore;
   onboarding: Onboarding;

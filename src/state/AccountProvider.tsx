@@ -1,5 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { createQueryClient } from './query-client';
 import { subscribeToServiceChanges } from './query-invalidation';
@@ -13,7 +13,7 @@ interface AccountProviderProps {
   children: ReactNode;
 }
 
-export function AccountProvider({ account, children }: AccountProviderProps): ReactElement {
+export function AccountProvider({ account, children }: AccountProviderProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(account.storage));
 

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { createQueryClient } from './query-client';
@@ -13,7 +13,7 @@ interface ServicesProviderProps {
   children: ReactNode;
 }
 
-export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactNode {
   const { device, networkMonitor } = services.adapters;
   const [signedOutQueryClient] = useState(createQueryClient);
 

@@ -10,7 +10,7 @@ import type { Schemas } from '../api/types';
 /** Lists the children of `folderId`, or of the root when it is undefined. */
 export function useFolderItemsQuery(
   folderId: string | undefined,
-): UseInfiniteQueryResult<Schemas['FileItem'][]> {
+): UseInfiniteQueryResult<Schemas['FileItemResponse'][]> {
   const { api } = useAccount();
   return useInfiniteQuery({
     ...PERSISTED_QUERY_OPTIONS,
@@ -20,6 +20,6 @@ export function useFolderItemsQuery(
       unwrapResponse(
         api.GET('/files', { params: { query: { parent: folderId, cursor } }, signal }),
       ),
-    select: flattenPages<Schemas['FileItem']>,
+    select: flattenPages<Schemas['FileItemResponse']>,
   });
 }

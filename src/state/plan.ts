@@ -6,7 +6,7 @@ import { useAccount } from './services-context';
 import { unwrapResponse } from '../api/client';
 import type { Schemas } from '../api/types';
 
-export function usePlanQuery(): UseQueryResult<Schemas['Plan']> {
+export function usePlanQuery(): UseQueryResult<Schemas['PlanResponse']> {
   const { api } = useAccount();
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,

@@ -1,8 +1,7 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { type QueryClient, type QueryKey, timeoutManager } from '@tanstack/react-query';
 
 import { queryKeys } from './query-keys';
 import type { Unsubscribe } from '../interfaces/subscription';
-import { sleep } from '../lib/sleep';
 import type { AccountServices } from '../services/account-services';
 
 const LOCAL_REFRESH_INTERVAL_MS = 250;
@@ -51,7 +50,7 @@ export function throttleRefresh(
       // A fetch in progress may have read its data before the change, so it needs another pass.
       isStale = queryClient.isFetching({ queryKey }) > 0;
       await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-      await sleep(intervalMs);
+      await new Promise((resolve) => timeoutManager.setTimeout(resolve, intervalMs));
     }
     isRefreshing = false;
   }

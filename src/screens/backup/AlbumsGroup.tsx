@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlbumsPlaceholder } from './AlbumsPlaceholder';
@@ -16,11 +16,11 @@ const INITIAL_ROW_COUNT = 6;
 const ROW_COUNT_INCREMENT = 30;
 
 interface AlbumsGroupProps {
-  selectedIds: string[];
+  selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
 }
 
-export function AlbumsGroup({ selectedIds, onChange }: AlbumsGroupProps) {
+export function AlbumsGroup({ selectedIds, onChange }: AlbumsGroupProps): ReactNode {
   const { t } = useTranslation('backup');
   const { data: albums = [] } = useAlbumsQuery();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);

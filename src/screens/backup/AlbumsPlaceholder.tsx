@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,7 @@ import { spacing } from '../../theme/tokens';
 import { usePhotoAccessAction } from '../common/use-photo-access-action';
 
 /** Says why there is no album to list, and what to do about it. */
-export function AlbumsPlaceholder() {
+export function AlbumsPlaceholder(): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
   const permission = useMediaPermission();
   const scanState = useScanState();
@@ -37,7 +38,7 @@ export function AlbumsPlaceholder() {
   return <Explanation message={t('albums.empty')} />;
 }
 
-function Explanation({ message, action }: { message: string; action?: Action }) {
+function Explanation({ message, action }: { message: string; action?: Action }): ReactNode {
   return (
     <View style={styles.explanation}>
       <Text color="textSecondary">{message}</Text>

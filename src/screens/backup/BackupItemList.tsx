@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupItemRow } from './BackupItemRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { ScrollArea } from '../../components/ScrollArea';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import type { MainStackParams } from '../../navigation/routes';
@@ -13,23 +14,31 @@ import { getErrorMessage } from '../../state/error-messages';
 
 const PAGE_SIZE = 100;
 
-export function BackupItemList({ listName }: MainStackParams['BackupItems']) {
+export function BackupItemList({ listName }: MainStackParams['BackupItems']): ReactNode {
   const { t } = useTranslation('backup');
   const bottomInset = useBottomInset();
   // Items leave the head of the list during a backup, so it grows by limit and not by cursor.
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data: items, error, refetch } = useBackupItemsQuery(listName, limit);
 
-  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+  if (error) {
+    return (
+      <ScrollArea>
+        <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+      </ScrollArea>
+    );
+  }
   if (!items) return <ListSkeleton />;
   if (items.length === 0) {
     return (
-      <EmptyState
-        icon="checkmark-circle-outline"
-        tone="success"
-        title={t(`lists.${listName}.emptyTitle`)}
-        message={t(`lists.${listName}.emptyMessage`)}
-      />
+      <ScrollArea>
+        <EmptyState
+          icon="checkmark-circle-outline"
+          tone="success"
+          title={t(`lists.${listName}.emptyTitle`)}
+          message={t(`lists.${listName}.emptyMessage`)}
+        />
+      </ScrollArea>
     );
   }
   return (

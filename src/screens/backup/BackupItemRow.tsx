@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -14,12 +15,12 @@ import { sizes } from '../../theme/tokens';
 import { AssetThumbnail } from '../common/AssetThumbnail';
 import { useErrorToast } from '../common/use-error-toast';
 
-export function BackupItemRow({ item }: { item: BackupItem }) {
+export function BackupItemRow({ item }: { item: BackupItem }): ReactNode {
   if (item.state === 'queued' || item.state === 'verified') return <ProgressRow item={item} />;
   return <SkippedRow item={item} skipReason={item.state} />;
 }
 
-function ProgressRow({ item }: { item: BackupItem }) {
+function ProgressRow({ item }: { item: BackupItem }): ReactNode {
   const { t } = useTranslation('backup');
   const uploadedBytes = useUploadedBytes(item.assetId) ?? item.uploadedBytes;
   const hasStarted = uploadedBytes > 0;
@@ -42,7 +43,7 @@ function ProgressRow({ item }: { item: BackupItem }) {
   );
 }
 
-function SkippedRow({ item, skipReason }: { item: BackupItem; skipReason: SkipReason }) {
+function SkippedRow({ item, skipReason }: { item: BackupItem; skipReason: SkipReason }): ReactNode {
   const { t } = useTranslation('backup');
   const backUpAssets = useBackUpAssetsMutation();
   const showError = useErrorToast();
@@ -66,7 +67,7 @@ function SkippedRow({ item, skipReason }: { item: BackupItem; skipReason: SkipRe
   );
 }
 
-function ItemThumbnail({ item }: { item: BackupItem }) {
+function ItemThumbnail({ item }: { item: BackupItem }): ReactNode {
   const type = item.mediaType === 'video' ? 'video' : 'image';
   return <AssetThumbnail assetId={item.assetId} type={type} size={sizes.touchTarget} />;
 }

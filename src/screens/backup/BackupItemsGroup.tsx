@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupItemRow } from './BackupItemRow';
@@ -11,7 +12,7 @@ import { useBackupItemsQuery, useBackupStatus } from '../../state/backup';
 const PREVIEW_ROW_COUNT = 5;
 
 /** The first items of a backup list, with a link to the rest. Hidden while the list is empty. */
-export function BackupItemsGroup({ listName }: MainStackParams['BackupItems']) {
+export function BackupItemsGroup({ listName }: MainStackParams['BackupItems']): ReactNode {
   const { t } = useTranslation('backup');
   const navigation = useMainNavigation();
   const { data: items = [] } = useBackupItemsQuery(listName, PREVIEW_ROW_COUNT);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupItemList } from './BackupItemList';
@@ -10,7 +11,7 @@ import { useBackLink } from '../../navigation/use-back-link';
 import { useBackupStatus, useRetryBackupMutation } from '../../state/backup';
 import { useErrorToast } from '../common/use-error-toast';
 
-export function BackupItemsScreen({ route }: MainScreenProps<'BackupItems'>) {
+export function BackupItemsScreen({ route }: MainScreenProps<'BackupItems'>): ReactNode {
   const { listName } = route.params;
   const { t } = useTranslation('backup');
   const backLink = useBackLink();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlbumsGroup } from './AlbumsGroup';
@@ -12,7 +13,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useBackLink } from '../../navigation/use-back-link';
 import { useBackupSettings } from '../../state/backup';
 
-export function BackupScreen() {
+export function BackupScreen(): ReactNode {
   const { t } = useTranslation('backup');
   const backLink = useBackLink();
   const settings = useBackupSettings();

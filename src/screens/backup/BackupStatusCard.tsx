@@ -18,7 +18,7 @@ interface BackupStatusCardProps {
   children?: ReactNode;
 }
 
-export function BackupStatusCard({ onPress, children }: BackupStatusCardProps) {
+export function BackupStatusCard({ onPress, children }: BackupStatusCardProps): ReactNode {
   const statusName = useBackupStatus(getStatusName);
   const action = useStatusAction(statusName, onPress);
   const hasPauseButton = statusName === 'running' || statusName === 'user';

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,7 @@ const RING_COLORS: Record<Tone, ColorName> = {
   danger: 'accent',
 };
 
-export function BackupStatusSummary() {
+export function BackupStatusSummary(): ReactNode {
   const { t } = useTranslation('backup');
   const isLargeText = useLargeText();
   const status = useBackupStatus((current) => current);

@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateBackupSettings } from './use-update-backup-settings';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useBackupSettings } from '../../state/backup';
 
-export function ConditionRows() {
+export function ConditionRows(): ReactNode {
   const { t } = useTranslation('backup');
   const settings = useBackupSettings();
   const updateSettings = useUpdateBackupSettings();

@@ -1,4 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { getErrorMessage } from '../../state/error-messages';
 import { gutters } from '../../theme/tokens';
 
 /** The end of a paged list while its next page loads, or after that has failed. */
-export function NextPageFooter({ query }: { query: UseInfiniteQueryResult }) {
+export function NextPageFooter({ query }: { query: UseInfiniteQueryResult }): ReactNode {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) return <ListSkeleton rowCount={2} />;
   if (!query.isFetchNextPageError) return null;

@@ -1,11 +1,11 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { NextPageFooter } from './NextPageFooter';
 import { useRefreshControl } from './use-refresh-control';
 import { ErrorState } from '../../components/ErrorState';
+import { ScrollArea } from '../../components/ScrollArea';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import { getErrorMessage } from '../../state/error-messages';
@@ -21,7 +21,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
-}: PagedListProps<Item>) {
+}: PagedListProps<Item>): ReactNode {
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
 
@@ -32,16 +32,13 @@ export function PagedList<Item extends { id: string }>({
   if (query.isPending) return <ListSkeleton />;
   if (!query.data?.length) {
     return (
-      <ScrollView
-        refreshControl={refreshControl}
-        contentContainerStyle={[styles.placeholder, { paddingBottom }]}
-      >
+      <ScrollArea refreshControl={refreshControl}>
         {query.data ? (
           emptyState
         ) : (
           <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
         )}
-      </ScrollView>
+      </ScrollArea>
     );
   }
   return (
@@ -58,7 +55,3 @@ export function PagedList<Item extends { id: string }>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { flexGrow: 1 },
-});

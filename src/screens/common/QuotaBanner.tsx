@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
@@ -7,7 +8,7 @@ import { getQuotaUsage } from '../../services/quota-usage';
 import { usePlanQuery } from '../../state/plan';
 
 /** Appears only when cloud storage is almost full or full. */
-export function QuotaBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+export function QuotaBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation('storage');
   const { data: plan } = usePlanQuery();
   if (!plan) return null;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
@@ -11,7 +12,7 @@ interface StaleDataBannerProps {
 }
 
 /** Gives the age of cached data while the phone is offline or after a refetch has failed. */
-export function StaleDataBanner({ query, style }: StaleDataBannerProps) {
+export function StaleDataBanner({ query, style }: StaleDataBannerProps): ReactNode {
   const { t } = useTranslation(['errors', 'common']);
   const isOnline = useIsOnline();
   if (query.data === undefined || (isOnline && !query.isRefetchError)) return null;

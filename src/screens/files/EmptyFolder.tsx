@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 
-export function EmptyFolder({ isRoot }: { isRoot: boolean }) {
+export function EmptyFolder({ isRoot }: { isRoot: boolean }): ReactNode {
   const { t } = useTranslation('files');
   const navigation = useMainNavigation();
   const textKey = isRoot ? 'emptyRoot' : 'emptyFolder';

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
@@ -6,7 +7,13 @@ import { TypeTile } from '../../components/TypeTile';
 import { formatBytes } from '../../lib/format-bytes';
 import { formatAge } from '../../lib/format-date';
 
-export function FileRow({ item, onPress }: { item: Schemas['FileItem']; onPress?: () => void }) {
+export function FileRow({
+  item,
+  onPress,
+}: {
+  item: Schemas['FileItemResponse'];
+  onPress?: () => void;
+}): ReactNode {
   const { t } = useTranslation('files');
   const isFolder = item.kind === 'folder';
   const age = formatAge(item.updatedAt);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,14 +14,14 @@ import { PagedList } from '../common/PagedList';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 
-export function FolderScreen({ navigation, route }: FilesScreenProps<'Folder'>) {
+export function FolderScreen({ navigation, route }: FilesScreenProps<'Folder'>): ReactNode {
   const { t } = useTranslation('files');
   const folder = route.params;
   const itemsQuery = useFolderItemsQuery(folder?.folderId);
   const title = folder?.name ?? t('title');
   const backLink = folder && { label: folder.parentName, onPress: () => navigation.goBack() };
 
-  function openFolder({ id, name }: Schemas['FileItem']) {
+  function openFolder({ id, name }: Schemas['FileItemResponse']) {
     navigation.push('Folder', { folderId: id, name, parentName: title });
   }
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { useAccount } from '../../state/services-context';
 
-export function AccountButton() {
+export function AccountButton(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useMainNavigation();
   const { user } = useAccount();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useBackupItemsQuery } from '../../state/backup';
@@ -10,7 +11,7 @@ const SLOT_COUNT = 5;
 const QUEUE_SLOT_COUNT = 2;
 
 /** The newest verified items, then the next queued ones, which are dimmed. */
-export function BackupStrip() {
+export function BackupStrip(): ReactNode {
   const styles = useStyles();
   const { data: verifiedItems = [] } = useBackupItemsQuery('verified', SLOT_COUNT);
   const { data: queuedItems = [] } = useBackupItemsQuery('queued', SLOT_COUNT);

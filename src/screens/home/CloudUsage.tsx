@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UsagePlaceholder } from './UsagePlaceholder';
@@ -7,7 +8,7 @@ import { formatBytes } from '../../lib/format-bytes';
 import { getQuotaUsage } from '../../services/quota-usage';
 import { usePlanQuery } from '../../state/plan';
 
-export function CloudUsage({ onPress }: { onPress?: () => void }) {
+export function CloudUsage({ onPress }: { onPress?: () => void }): ReactNode {
   const { t } = useTranslation('storage');
   const planQuery = usePlanQuery();
   const heading = { icon: 'cloud-outline', label: t('cloud') } as const;

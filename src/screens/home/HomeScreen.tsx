@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountButton } from './AccountButton';
@@ -14,7 +15,7 @@ import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { useRefreshControl } from '../common/use-refresh-control';
 
-export function HomeScreen() {
+export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useMainNavigation();
   const planQuery = usePlanQuery();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UsagePlaceholder } from './UsagePlaceholder';
@@ -7,7 +8,7 @@ import { Text } from '../../components/Text';
 import { formatBytes } from '../../lib/format-bytes';
 import { useDiskSpaceQuery } from '../../state/device';
 
-export function PhoneUsage() {
+export function PhoneUsage(): ReactNode {
   const { t } = useTranslation('storage');
   const diskSpaceQuery = useDiskSpaceQuery();
   const heading = { icon: 'phone-portrait-outline', label: t('phone') } as const;

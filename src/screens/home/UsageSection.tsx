@@ -15,7 +15,13 @@ interface UsageSectionProps {
   children: ReactNode;
 }
 
-export function UsageSection({ icon, label, value, onPress, children }: UsageSectionProps) {
+export function UsageSection({
+  icon,
+  label,
+  value,
+  onPress,
+  children,
+}: UsageSectionProps): ReactNode {
   const content = (
     <>
       <View style={styles.heading}>

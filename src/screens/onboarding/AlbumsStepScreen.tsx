@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OnboardingStep } from './OnboardingStep';
@@ -9,7 +9,7 @@ import { useAlbumsQuery, useMediaPermission, useScanState } from '../../state/li
 import { AlbumsGroup } from '../backup/AlbumsGroup';
 import { useUpdateBackupSettings } from '../backup/use-update-backup-settings';
 
-export function AlbumsStepScreen({ navigation }: OnboardingScreenProps<'AlbumsStep'>) {
+export function AlbumsStepScreen({ navigation }: OnboardingScreenProps<'AlbumsStep'>): ReactNode {
   const { t } = useTranslation(['onboarding', 'common']);
   const { data: albums = [] } = useAlbumsQuery();
   const isLimited = useMediaPermission()?.access === 'limited';

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OnboardingStep } from './OnboardingStep';
@@ -8,7 +9,9 @@ import type { OnboardingScreenProps } from '../../navigation/routes';
 import { ConditionRows } from '../backup/ConditionRows';
 import { useUpdateBackupSettings } from '../backup/use-update-backup-settings';
 
-export function ConditionsStepScreen({ navigation }: OnboardingScreenProps<'ConditionsStep'>) {
+export function ConditionsStepScreen({
+  navigation,
+}: OnboardingScreenProps<'ConditionsStep'>): ReactNode {
   const { t } = useTranslation('onboarding');
   const updateSettings = useUpdateBackupSettings();
 

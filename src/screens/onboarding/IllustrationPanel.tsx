@@ -7,7 +7,7 @@ import { radii, spacing } from '../../theme/tokens';
 const HALO_DIAMETERS = [220, 330, 440];
 
 /** A decorative panel that takes the height that the step's text and controls leave. */
-export function IllustrationPanel({ children }: { children: ReactNode }) {
+export function IllustrationPanel({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.panel}>

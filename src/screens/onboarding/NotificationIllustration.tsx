@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { Text } from '../../components/Text';
 import { createThemedStyles, getFloatingStyle } from '../../theme/themed-styles';
 import { radii, spacing } from '../../theme/tokens';
 
-export function NotificationIllustration() {
+export function NotificationIllustration(): ReactNode {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationIllustration } from './NotificationIllustration';
@@ -6,7 +7,7 @@ import { useCompleteOnboarding } from './use-complete-onboarding';
 import { Button } from '../../components/Button';
 import { useRequestNotificationPermissionMutation } from '../../state/device';
 
-export function NotificationsStepScreen() {
+export function NotificationsStepScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
   const requestPermission = useRequestNotificationPermissionMutation();
   const completeOnboarding = useCompleteOnboarding();

@@ -22,7 +22,7 @@ export function OnboardingStep({
   description,
   footer,
   children,
-}: OnboardingStepProps) {
+}: OnboardingStepProps): ReactNode {
   return (
     <GroupedScreen header={<StepHeader stepNumber={stepNumber} />} footer={footer}>
       {illustration}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OnboardingStep } from './OnboardingStep';
@@ -9,7 +10,9 @@ import { canReadLibrary } from '../../services/media-permission';
 import { useMediaPermission } from '../../state/library';
 import { usePhotoAccessAction } from '../common/use-photo-access-action';
 
-export function PhotoAccessStepScreen({ navigation }: OnboardingScreenProps<'PhotoAccessStep'>) {
+export function PhotoAccessStepScreen({
+  navigation,
+}: OnboardingScreenProps<'PhotoAccessStep'>): ReactNode {
   const { t } = useTranslation(['onboarding', 'common']);
   const permission = useMediaPermission();
   const completeOnboarding = useCompleteOnboarding();

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { type ReactNode, useId } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -26,7 +26,7 @@ interface PhotoPrintProps {
 }
 
 /** A drawn landscape photo with a white border. */
-export function PhotoPrint({ scene, width, style }: PhotoPrintProps) {
+export function PhotoPrint({ scene, width, style }: PhotoPrintProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const gradientId = useId();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IllustrationPanel } from './IllustrationPanel';
@@ -9,7 +10,7 @@ import { radii, shadows, spacing } from '../../theme/tokens';
 const FRONT_PRINT_WIDTH = 124;
 const BACK_PRINT_WIDTH = 96;
 
-export function PhotoStackIllustration({ badgeIcon }: { badgeIcon: IconName }) {
+export function PhotoStackIllustration({ badgeIcon }: { badgeIcon: IconName }): ReactNode {
   const styles = useStyles();
   return (
     <IllustrationPanel>

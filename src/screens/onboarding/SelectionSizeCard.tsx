@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { usePlanQuery } from '../../state/plan';
 import { spacing } from '../../theme/tokens';
 
 /** The size of the chosen albums against the free cloud space, when the server can report that. */
-export function SelectionSizeCard({ albumIds }: { albumIds: string[] }) {
+export function SelectionSizeCard({ albumIds }: { albumIds: string[] }): ReactNode {
   const { t } = useTranslation('onboarding');
   const { data: totals } = useSelectionTotalsQuery(albumIds);
   const { data: plan } = usePlanQuery();
@@ -38,7 +39,13 @@ export function SelectionSizeCard({ albumIds }: { albumIds: string[] }) {
   );
 }
 
-function QuotaComparison({ sizeBytes, freeBytes }: { sizeBytes: number; freeBytes: number }) {
+function QuotaComparison({
+  sizeBytes,
+  freeBytes,
+}: {
+  sizeBytes: number;
+  freeBytes: number;
+}): ReactNode {
   const { t } = useTranslation('onboarding');
   const isOverQuota = sizeBytes > freeBytes;
   return (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { barHeights, gutters, radii, spacing } from '../../theme/tokens';
 
 const STEP_COUNT = 4;
 
-export function StepHeader({ stepNumber }: { stepNumber: number }) {
+export function StepHeader({ stepNumber }: { stepNumber: number }): ReactNode {
   const { t } = useTranslation(['onboarding', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();

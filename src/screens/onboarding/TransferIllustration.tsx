@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IllustrationPanel } from './IllustrationPanel';
@@ -9,7 +10,7 @@ import { spacing } from '../../theme/tokens';
 const PRINT_WIDTH = 76;
 const LOGO_SIZE = 84;
 
-export function TransferIllustration() {
+export function TransferIllustration(): ReactNode {
   return (
     <IllustrationPanel>
       <View style={styles.row}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
@@ -6,7 +7,7 @@ import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { useAccount } from '../../state/services-context';
 import { sizes } from '../../theme/tokens';
 
-export function AccountRow() {
+export function AccountRow(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useMainNavigation();
   const { email } = useAccount().user;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,7 @@ import { spacing } from '../../theme/tokens';
 
 const AVATAR_SIZE = 72;
 
-export function AccountScreen() {
+export function AccountScreen(): ReactNode {
   const { t } = useTranslation('settings');
   const backLink = useBackLink();
   const { user } = useAccount();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +15,7 @@ import { useBackupSettings } from '../../state/backup';
 import { spacing } from '../../theme/tokens';
 import { CloudUsage } from '../home/CloudUsage';
 
-export function SettingsScreen() {
+export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useMainNavigation();
   const { isEnabled: isBackupEnabled } = useBackupSettings();

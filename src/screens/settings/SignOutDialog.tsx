@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
@@ -6,7 +7,13 @@ import { useBackupStatus } from '../../state/backup';
 import { getErrorMessage } from '../../state/error-messages';
 import { useSignOutMutation } from '../../state/session';
 
-export function SignOutDialog({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }) {
+export function SignOutDialog({
+  isVisible,
+  onClose,
+}: {
+  isVisible: boolean;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation('settings');
   const queuedCount = useBackupStatus((status) => status.queuedCount);
   const signOut = useSignOutMutation();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,7 @@ import { getErrorMessage } from '../../state/error-messages';
 import { useSignInMutation } from '../../state/session';
 import { playHaptic } from '../../theme/haptics';
 
-export function CodeScreen({ route }: SignInScreenProps<'Code'>) {
+export function CodeScreen({ route }: SignInScreenProps<'Code'>): ReactNode {
   const { email } = route.params;
   const { t } = useTranslation(['signIn', 'common']);
   const backLink = useBackLink();

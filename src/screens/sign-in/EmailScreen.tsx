@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,7 @@ import type { SignInScreenProps } from '../../navigation/routes';
 import { getErrorMessage } from '../../state/error-messages';
 import { useRequestCodeMutation, useSessionState } from '../../state/session';
 
-export function EmailScreen({ navigation }: SignInScreenProps<'Email'>) {
+export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNode {
   const { t } = useTranslation(['signIn', 'errors']);
   const session = useSessionState();
   const expiredEmail = session.status === 'signed_out' ? session.expiredEmail : null;

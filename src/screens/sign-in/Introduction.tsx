@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,7 @@ const BENEFITS = [
   { name: 'privacy', icon: 'eye-off-outline' },
 ] as const;
 
-export function Introduction() {
+export function Introduction(): ReactNode {
   const { t } = useTranslation('signIn');
   return (
     <View style={styles.container}>

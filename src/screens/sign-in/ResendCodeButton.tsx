@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCountdown } from './use-countdown';
@@ -10,7 +11,13 @@ import { useErrorToast } from '../common/use-error-toast';
 /** The server sends five codes an hour, so an impatient user must not use them up at once. */
 const RESEND_DELAY_MS = 30_000;
 
-export function ResendCodeButton({ email, onSent }: { email: string; onSent: () => void }) {
+export function ResendCodeButton({
+  email,
+  onSent,
+}: {
+  email: string;
+  onSent: () => void;
+}): ReactNode {
   const { t } = useTranslation('signIn');
   const { remainingMs, restartCountdown } = useCountdown(RESEND_DELAY_MS);
   const requestCode = useRequestCodeMutation();

@@ -63,8 +63,9 @@ export class SessionManager {
   }
 
   async signIn(credentials: Credentials): Promise<void> {
+    const { name: deviceName, platform } = this.adapters.device;
     const session = await unwrapResponse(
-      this.anonymousApi.POST('/auth/session', { body: credentials }),
+      this.anonymousApi.POST('/auth/session', { body: { ...credentials, deviceName, platform } }),
     );
     await this.transitionLock.runTask(() => saveSession(this.adapters, session));
     await this.restoreSession();

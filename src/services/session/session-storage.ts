@@ -6,7 +6,7 @@ const USER_KEY = 'session-user';
 
 export interface Session {
   token: string;
-  user: Schemas['User'];
+  user: Schemas['UserResponse'];
 }
 
 type SessionStores = Pick<Adapters, 'keyValueStore' | 'secureStore'>;

@@ -1,0 +1,34 @@
+import { timeoutManager } from '@tanstack/react-query';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+
+import type { TestPhone } from './test-phone';
+import { App } from '../src/App';
+
+// react-query's five-minute garbage collection timers would keep jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+/** Renders the whole app on `phone`. Arrange its adapters and server first. */
+export async function renderApp(phone: TestPhone) {
+  await renderAsync(<App services={phone.services} />);
+}
+
+/** Closes the app and starts it again. */
+export async function relaunchApp(phone: TestPhone) {
+  await screen.unmountAsync();
+  await phone.restartServices();
+  await renderApp(phone);
+}
+
+/** Waits for the control to be present and enabled, then presses it. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillField(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
