@@ -1,0 +1,64 @@
+import { PartProgress } from './part-progress';
+import { type Part, splitIntoParts, sumPartBytes } from './parts';
+import { CONCURRENT_BATCH_COUNT, type StagingArea } from './staging-area';
+import { MAX_CONCURRENT_TRANSFERS, type UploadApi } from './upload-api';
+import type { UploadRequest } from './upload-request';
+import { hasErrorCode } from '../../api/errors';
+import type { Schemas } from '../../api/types';
+import { splitIntoBatches } from '../../lib/batches';
+import { forEachConcurrently } from '../../lib/concurrency';
+
+interface Dependencies {
+  uploadApi: UploadApi;
+  stagingArea: StagingArea;
+}
+
+/** Sends the parts that the server lacks. If the server discards the upload, restarts it once. */
+export async function uploadInParts(
+  dependencies: Dependencies,
+  request: UploadRequest,
+): Promise<Schemas['UploadResultResponse']> {
+  try {
+    return await resumeUpload(dependencies, request);
+  } catch (error) {
+    if (!hasErrorCode(error, 'upload_expired', 'upload_incomplete')) throw error;
+    return resumeUpload(dependencies, request);
+  }
+}
+
+async function resumeUpload(
+  { uploadApi, stagingArea }: Dependencies,
+  { metadata, source, signal, onProgress, onPartUploaded }: UploadRequest,
+): Promise<Schemas['UploadResultResponse']> {
+  const { uploadId, partSizeBytes } = await uploadApi.createUpload(metadata, signal);
+  const receivedPartNumbers = await uploadApi.getReceivedPartNumbers(uploadId, signal);
+  const missingParts = splitIntoParts(metadata.sizeBytes, partSizeBytes).filter(
+    (part) => !receivedPartNumbers.has(part.partNumber),
+  );
+  const progress = new PartProgress(metadata.sizeBytes - sumPartBytes(missingParts), onProgress);
+
+  async function sendPart(part: Part, fileUri: string, partSignal: AbortSignal) {
+    await uploadApi.sendPart(uploadId, part.partNumber, {
+      fileUri,
+      signal: partSignal,
+      onProgress: (sentBytes) => progress.setSentBytes(part, sentBytes),
+    });
+    progress.acknowledgePart(part);
+    await onPartUploaded?.(progress.acknowledgedBytes);
+  }
+
+  function sendBatch(parts: Part[], batchSignal: AbortSignal) {
+    const options = { concurrency: MAX_CONCURRENT_TRANSFERS, signal: batchSignal };
+    return stagingArea.stageParts({ source, parts, signal: batchSignal }, (getPartUri) =>
+      forEachConcurrently(parts, options, (part, partSignal) =>
+        sendPart(part, getPartUri(part), partSignal),
+      ),
+    );
+  }
+
+  onProgress?.(progress.acknowledgedBytes);
+  const batchSize = await stagingArea.chooseBatchSize(missingParts.length, partSizeBytes);
+  const batches = splitIntoBatches(missingParts, batchSize);
+  await forEachConcurrently(batches, { concurrency: CONCURRENT_BATCH_COUNT, signal }, sendBatch);
+  return uploadApi.completeUpload(uploadId, signal);
+}

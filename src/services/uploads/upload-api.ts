@@ -1,0 +1,100 @@
+import { type ApiClient, unwrapResponse } from '../../api/client';
+import { retryRequest } from '../../api/retry';
+import type { Schemas } from '../../api/types';
+import { Semaphore } from '../../lib/semaphore';
+import { sleep } from '../../lib/sleep';
+
+export const MAX_CONCURRENT_TRANSFERS = 4;
+const COMPLETION_POLL_INTERVAL_MS = 100;
+
+interface Transfer {
+  fileUri: string;
+  signal: AbortSignal;
+  onProgress: (transferredBytes: number) => void;
+}
+
+/** The server's upload routes. All are idempotent, so each call retries after a transient error. */
+export class UploadApi {
+  private readonly connections = new Semaphore(MAX_CONCURRENT_TRANSFERS);
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly retryDelaysMs?: readonly number[],
+  ) {}
+
+  createUpload(
+    body: Schemas['UploadRequest'],
+    signal: AbortSignal,
+  ): Promise<Schemas['CreateUploadResponse']> {
+    return unwrapResponse(
+      this.sendRequest(() => this.api.POST('/uploads', { body, signal }), signal),
+    );
+  }
+
+  async getReceivedPartNumbers(uploadId: string, signal: AbortSignal): Promise<Set<number>> {
+    const options = { params: { path: { id: uploadId } }, signal };
+    const upload = await unwrapResponse(
+      this.sendRequest(() => this.api.GET('/uploads/{id}', options), signal),
+    );
+    return new Set(upload.receivedPartNumbers);
+  }
+
+  async sendPart(uploadId: string, partNumber: number, transfer: Transfer): Promise<void> {
+    await this.sendFile({
+      ...transfer,
+      method: 'PUT',
+      path: `/uploads/${uploadId}/parts/${partNumber}`,
+      headers: { 'Content-Type': 'application/octet-stream' },
+    });
+  }
+
+  /** The server answers 202, with no body, until it has hashed the stored bytes. */
+  async completeUpload(
+    uploadId: string,
+    signal: AbortSignal,
+  ): Promise<Schemas['UploadResultResponse']> {
+    const options = { params: { path: { id: uploadId } }, signal };
+    while (true) {
+      const { data } = await this.sendRequest(
+        () => this.api.POST('/uploads/{id}/complete', options),
+        signal,
+      );
+      if (data) return data;
+      await sleep(COMPLETION_POLL_INTERVAL_MS, signal);
+    }
+  }
+
+  async sendDirectUpload(
+    metadata: Schemas['UploadRequest'],
+    transfer: Transfer,
+  ): Promise<Schemas['UploadResultResponse']> {
+    const body = await this.sendFile({
+      ...transfer,
+      method: 'POST',
+      path: '/uploads/direct',
+      multipart: { fileFieldName: 'file', fields: { metadata: JSON.stringify(metadata) } },
+    });
+    return JSON.parse(body) as Schemas['UploadResultResponse'];
+  }
+
+  async cancelUpload(uploadId: string): Promise<void> {
+    const options = { params: { path: { id: uploadId } } };
+    await this.sendRequest(() => this.api.DELETE('/uploads/{id}', options));
+  }
+
+  /** Takes a connection for each attempt, so that a backoff delay holds none. */
+  private sendFile(options: Parameters<ApiClient['uploadFile']>[0]): Promise<string> {
+    const { signal } = options;
+    return this.sendRequest(
+      () => this.connections.runTask(() => this.api.uploadFile(options), { signal }),
+      signal,
+    );
+  }
+
+  private sendRequest<Result>(
+    request: () => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
+    return retryRequest(request, { delaysMs: this.retryDelaysMs, signal });
+  }
+}

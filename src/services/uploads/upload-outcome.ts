@@ -1,0 +1,51 @@
+import { ApiError, hasErrorCode, isTransientError, NetworkError } from '../../api/errors';
+import type { Schemas } from '../../api/types';
+import { AbortError } from '../../lib/abort';
+
+/** Nothing is wrong with the file: the same call resumes it once the cause is gone. */
+export type UploadPauseReason = 'aborted' | 'unreachable' | 'quota' | 'unauthorized';
+
+export type UploadFailureReason =
+  | 'source_unreadable'
+  | 'device_storage_full'
+  | 'hash_mismatch'
+  /** A transient error status outlasted the retries. */
+  | 'server_error'
+  /** The server refused the upload. The outcome's `error` is the `ApiError` that says why. */
+  | 'rejected';
+
+export type UploadOutcome =
+  | { status: 'verified'; result: Schemas['UploadResultResponse'] }
+  | { status: 'paused'; reason: UploadPauseReason }
+  | { status: 'failed'; reason: UploadFailureReason; error: Error };
+
+/** A failure that the phone detects, as opposed to one that the server reports. */
+export class UploadError extends Error {
+  override readonly name = 'UploadError';
+
+  constructor(
+    readonly reason: UploadFailureReason,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
+
+/** Rethrows an error of any other type, since it is a bug and not a state of the upload. */
+export function convertErrorToOutcome(error: unknown): UploadOutcome {
+  if (error instanceof AbortError) return { status: 'paused', reason: 'aborted' };
+  if (error instanceof NetworkError) return { status: 'paused', reason: 'unreachable' };
+  if (error instanceof UploadError) return { status: 'failed', reason: error.reason, error };
+  if (!(error instanceof ApiError)) throw error;
+
+  if (error.status === 401) return { status: 'paused', reason: 'unauthorized' };
+  if (isQuotaRefusal(error)) return { status: 'paused', reason: 'quota' };
+  if (error.code === 'hash_mismatch') return { status: 'failed', reason: 'hash_mismatch', error };
+  return { status: 'failed', reason: isTransientError(error) ? 'server_error' : 'rejected', error };
+}
+
+/** The server's other 413 codes name limits that no plan lifts, so those are failures. */
+function isQuotaRefusal(error: ApiError): boolean {
+  return error.status === 413 && hasErrorCode(error, 'quota_exceeded', 'unknown');
+}

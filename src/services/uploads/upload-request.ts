@@ -1,0 +1,18 @@
+import type { UploadSource } from './upload-source';
+import type { Schemas } from '../../api/types';
+
+/**
+ * `id` makes the upload resumable and idempotent: persist it before the first attempt, and reuse it
+ * until the upload is verified. Other content, or another destination, needs a new one.
+ */
+export type UploadMetadata = Schemas['UploadRequest'] & { id: string };
+
+export interface UploadRequest {
+  metadata: UploadMetadata;
+  source: UploadSource;
+  signal: AbortSignal;
+  /** For display: includes bytes in flight, so it decreases when a part is retried. */
+  onProgress?: (sentBytes: number) => void;
+  /** For persistence: the total that the server has acknowledged. A direct upload has no parts. */
+  onPartUploaded?: (acknowledgedBytes: number) => void | Promise<void>;
+}
