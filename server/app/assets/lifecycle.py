@@ -1,0 +1,49 @@
+"""Keeps assets in step with their files. Callers hold the owner lock."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, delete, exists, update
+from sqlalchemy.orm import Session
+
+from app.database import is_any_of
+from app.models.asset import Asset
+from app.models.asset_resource import AssetResource
+from app.models.file_item import FileItem
+
+IS_RESOURCE_OF_ASSET = and_(
+    AssetResource.owner_id == Asset.owner_id, AssetResource.asset_key == Asset.asset_key
+)
+IS_FILE_OF_RESOURCE = and_(
+    FileItem.owner_id == AssetResource.owner_id, FileItem.sha256 == AssetResource.sha256
+)
+
+
+def untrash_assets(session: Session, file_condition: ColumnElement[bool]) -> int:
+    """Show every asset that includes a matching file, and return how many there are."""
+    statement = (
+        update(Asset)
+        .where(IS_RESOURCE_OF_ASSET, IS_FILE_OF_RESOURCE, file_condition)
+        .values(is_trashed=False)
+    )
+    return session.connection().execute(statement).rowcount
+
+
+def delete_orphaned_assets(session: Session, owner_id: UUID, hashes: Collection[str]) -> None:
+    """Delete the resources with `hashes` that have no file left, and assets with no resource."""
+    asset_keys = session.scalars(
+        delete(AssetResource)
+        .where(
+            AssetResource.owner_id == owner_id,
+            is_any_of(AssetResource.sha256, hashes),
+            ~exists().where(IS_FILE_OF_RESOURCE),
+        )
+        .returning(AssetResource.asset_key)
+    ).all()
+    session.execute(
+        delete(Asset).where(
+            Asset.owner_id == owner_id,
+            is_any_of(Asset.asset_key, asset_keys),
+            ~exists().where(IS_RESOURCE_OF_ASSET),
+        )
+    )

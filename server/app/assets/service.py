@@ -1,0 +1,111 @@
+"""Records which files form one photo or video. Callers hold the owner lock.
+
+Backup names its assets. Any other image or video gets a standalone asset, keyed by its hash, which
+is dropped as soon as a named asset includes that hash. Each photo therefore appears once.
+"""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy import and_, any_, bindparam, delete, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from app.assets.lifecycle import IS_RESOURCE_OF_ASSET, untrash_assets
+from app.assets.schemas import AssetMetadata, CaptureMetadata, MediaMetadata
+from app.clock import get_current_time
+from app.models.asset import Asset
+from app.models.asset_resource import AssetResource, ResourceRole
+from app.models.file_item import FileCategory, FileItem
+from app.users.owner_lock import LockedOwner
+
+# An asset key, a role and a SHA-256.
+ResourceRow = tuple[str, ResourceRole, str]
+
+# The offset is left out: see apply_extracted_metadata.
+_REFRESHED_COLUMNS = sorted(
+    {*AssetMetadata.model_fields, "is_trashed"} - {"capture_offset_minutes"}
+)
+_UPSERT_ASSET = insert(Asset).on_conflict_do_update(
+    index_elements=[Asset.owner_id, Asset.asset_key],
+    set_={name: insert(Asset).excluded[name] for name in _REFRESHED_COLUMNS},
+)
+_INSERT_RESOURCE = insert(AssetResource).on_conflict_do_nothing()
+_DELETE_ASSETS = delete(Asset).where(
+    Asset.owner_id == bindparam("owner_id"), Asset.asset_key == any_(bindparam("asset_keys"))
+)
+
+
+def attach_file_to_asset(
+    session: Session, file: FileItem, sha256: str, media: MediaMetadata
+) -> None:
+    if media.asset_key is not None:
+        delete_assets(session, file.owner_id, [build_standalone_key(sha256)])
+    elif file.category not in (FileCategory.IMAGE, FileCategory.VIDEO):
+        return
+    elif untrash_assets(session, FileItem.id == file.id) > 0:
+        return  # The content is in the timeline already.
+    asset_key = media.asset_key or build_standalone_key(sha256)
+    upsert_assets(session, file.owner_id, {asset_key: media})
+    insert_resources(session, file.owner_id, [(asset_key, media.resource_role, sha256)])
+
+
+def apply_extracted_metadata(
+    session: Session, owner: LockedOwner, file: FileItem, metadata: CaptureMetadata
+) -> None:
+    """Store metadata that was read from the bytes of `file`.
+
+    Values from the phone are kept, except the UTC offset: a phone knows only its current time zone.
+    """
+    values = {
+        field: value
+        for field, value in metadata.model_dump(exclude_none=True).items()
+        if getattr(file, field) is None or field == "capture_offset_minutes"
+    }
+    if not values or file.sha256 is None:
+        return
+    for field, value in values.items():
+        setattr(file, field, value)
+    file.change_sequence = owner.change_sequence
+    is_original_of_asset = and_(
+        IS_RESOURCE_OF_ASSET,
+        AssetResource.owner_id == owner.id,
+        AssetResource.sha256 == file.sha256,
+        AssetResource.role == ResourceRole.ORIGINAL,
+    )
+    if metadata.capture_offset_minutes is not None:
+        offset = {Asset.capture_offset_minutes: metadata.capture_offset_minutes}
+        session.execute(update(Asset).where(is_original_of_asset).values(offset))
+    is_standalone = Asset.asset_key == build_standalone_key(file.sha256)
+    session.execute(update(Asset).where(Asset.owner_id == owner.id, is_standalone).values(values))
+
+
+def build_standalone_key(sha256: str) -> str:
+    return f"file:{sha256}"
+
+
+def upsert_assets(
+    session: Session, owner_id: UUID, metadata_by_key: Mapping[str, AssetMetadata]
+) -> None:
+    rows = [
+        {
+            **metadata.model_dump(include=set(AssetMetadata.model_fields)),
+            "owner_id": owner_id,
+            "asset_key": asset_key,
+            "captured_at": metadata.captured_at or get_current_time(),
+        }
+        for asset_key, metadata in metadata_by_key.items()
+    ]
+    session.connection().execute(_UPSERT_ASSET, rows)
+
+
+def insert_resources(session: Session, owner_id: UUID, resources: list[ResourceRow]) -> None:
+    rows = [
+        {"owner_id": owner_id, "asset_key": asset_key, "role": role, "sha256": sha256}
+        for asset_key, role, sha256 in resources
+    ]
+    session.connection().execute(_INSERT_RESOURCE, rows)
+
+
+def delete_assets(session: Session, owner_id: UUID, asset_keys: list[str]) -> None:
+    session.connection().execute(_DELETE_ASSETS, {"owner_id": owner_id, "asset_keys": asset_keys})

@@ -1,0 +1,62 @@
+"""Presents items as one user sees them."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from app.access.grants import Grants, load_grants
+from app.files.schemas import FileItemPage, FileItemResponse
+from app.models.file_item import FileItem
+from app.models.share import Role, Share
+
+
+def serialize_items(
+    session: Session, user_id: UUID, items: Sequence[FileItem]
+) -> list[FileItemResponse]:
+    """The caller has checked that `user_id` can see every item."""
+    grants = load_grants(session, user_id, items)
+    shared_item_ids = {
+        *session.scalars(select(Share.item_id).where(Share.owner_id == user_id)),
+        *grants.roles_by_item_id,
+    }
+    return [build_item_response(item, grants, item.id in shared_item_ids) for item in items]
+
+
+def serialize_item(session: Session, user_id: UUID, item: FileItem) -> FileItemResponse:
+    return serialize_items(session, user_id, [item])[0]
+
+
+def serialize_page(
+    session: Session, user_id: UUID, items: Sequence[FileItem], next_cursor: str | None
+) -> FileItemPage:
+    return FileItemPage(items=serialize_items(session, user_id, items), next_cursor=next_cursor)
+
+
+def build_item_response(item: FileItem, grants: Grants, is_shared: bool) -> FileItemResponse:
+    parent_role = grants.get_parent_role(item)
+    return FileItemResponse(
+        id=item.id,
+        parent_id=item.parent_id if parent_role else None,
+        name=item.name,
+        kind=item.kind,
+        category=item.category,
+        mime_type=item.mime_type,
+        size_bytes=item.size_bytes,
+        sha256=item.sha256,
+        version=item.version,
+        is_corrupt=item.is_corrupt,
+        thumbnail_state=item.thumbnail_state,
+        captured_at=item.captured_at,
+        capture_offset_minutes=item.capture_offset_minutes,
+        width=item.width,
+        height=item.height,
+        duration_ms=item.duration_ms,
+        created_at=item.created_at,
+        updated_at=item.updated_at,
+        trashed_at=item.trashed_at,
+        role=grants.require_role(item, Role.VIEWER),
+        can_edit_parent=grants.can_edit_parent(item),
+        is_shared=is_shared,
+    )

@@ -1,0 +1,123 @@
+from datetime import datetime, timedelta
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.clock import get_current_time
+from app.models.base import BINARY_TEXT, Base, CreatedAt, PrimaryKey
+
+TRASH_RETENTION = timedelta(days=30)
+
+
+class ItemKind(StrEnum):
+    FOLDER = "folder"
+    FILE = "file"
+
+
+class FileCategory(StrEnum):
+    FOLDER = "folder"
+    IMAGE = "image"
+    VIDEO = "video"
+    AUDIO = "audio"
+    PDF = "pdf"
+    DOCUMENT = "document"
+    ARCHIVE = "archive"
+    OTHER = "other"
+
+
+class ThumbnailState(StrEnum):
+    UNAVAILABLE = "unavailable"
+    PENDING = "pending"
+    READY = "ready"
+
+
+_NOT_TRASHED = text("trashed_at IS NULL")
+# In kilobytes. Every lookup scans a GIN index's whole pending list, by default up to 4 MB.
+_GIN_OPTIONS = {"gin_pending_list_limit": 128}
+
+
+def _create_listing_index(sort_column: str) -> Index:
+    columns = ("owner_id", "parent_id", "kind", sort_column, "id")
+    return Index(f"ix_file_items_listing_{sort_column}", *columns, postgresql_where=_NOT_TRASHED)
+
+
+class FileItem(Base):
+    """A file or folder. Write to it only under its owner's lock (app.users.owner_lock)."""
+
+    __tablename__ = "file_items"
+    __table_args__ = (
+        Index(
+            "ix_file_items_sibling_name",
+            "owner_id",
+            "parent_id",
+            "name_key",
+            unique=True,
+            postgresql_nulls_not_distinct=True,
+            postgresql_where=_NOT_TRASHED,
+        ),
+        _create_listing_index("sort_key"),
+        _create_listing_index("updated_at"),
+        _create_listing_index("size_bytes"),
+        Index(None, "owner_id", "updated_at", "id", postgresql_where=_NOT_TRASHED),
+        Index(None, "owner_id", "trashed_at", "id", postgresql_where=text("trash_root_id = id")),
+        Index(None, "trash_root_id", postgresql_where=text("trash_root_id IS NOT NULL")),
+        Index(None, "owner_id", "sha256"),
+        Index(None, "owner_id", "change_sequence", "id"),
+        Index(None, "path_ids", postgresql_using="gin", postgresql_with=_GIN_OPTIONS),
+        Index(
+            "ix_file_items_search",
+            "owner_id",
+            "category",
+            "search_key",
+            postgresql_using="gin",
+            postgresql_ops={"search_key": "gin_trgm_ops"},
+            postgresql_with=_GIN_OPTIONS,
+            postgresql_where=_NOT_TRASHED,
+        ),
+        CheckConstraint(
+            "(kind = 'file') = (object_key IS NOT NULL AND sha256 IS NOT NULL)",
+            name="only_files_have_content",
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    # No cascade: deleting a file must also queue its object for deletion.
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    parent_id: Mapped[UUID | None] = mapped_column(ForeignKey("file_items.id"), index=True)
+    # The ids from the top-level ancestor down to and including this item.
+    path_ids: Mapped[list[UUID]]
+    kind: Mapped[ItemKind]
+    category: Mapped[FileCategory]
+
+    # app.files.names.set_name derives the three keys.
+    name: Mapped[str]
+    name_key: Mapped[str] = mapped_column(BINARY_TEXT)
+    sort_key: Mapped[str] = mapped_column(BINARY_TEXT)
+    search_key: Mapped[str]
+
+    mime_type: Mapped[str | None]
+    size_bytes: Mapped[int] = mapped_column(default=0)
+    sha256: Mapped[str | None]
+    object_key: Mapped[UUID | None] = mapped_column(unique=True)
+    version: Mapped[int] = mapped_column(default=1)
+    is_corrupt: Mapped[bool] = mapped_column(default=False)
+    # When the stored bytes were last re-read and hashed.
+    verified_at: Mapped[datetime | None]
+    thumbnail_state: Mapped[ThumbnailState] = mapped_column(default=ThumbnailState.UNAVAILABLE)
+
+    captured_at: Mapped[datetime | None]
+    capture_offset_minutes: Mapped[int | None]
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+    duration_ms: Mapped[int | None]
+
+    # Both are set on the item that was trashed, its trash root, and on all its descendants.
+    trashed_at: Mapped[datetime | None]
+    trash_root_id: Mapped[UUID | None]
+
+    # The owner's change_sequence in the transaction that last changed this row.
+    change_sequence: Mapped[int]
+    created_at: Mapped[CreatedAt]
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,0 +1,35 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from app.photos import service, timeline
+from app.photos.schemas import ListPhotosQuery, PhotoBatchRequest, PhotoMonthList, PhotoPage
+from app.web.dependencies import CallerDep, SessionDep
+
+router = APIRouter(prefix="/photos", tags=["photos"])
+
+
+@router.get("")
+def list_photos(
+    query: Annotated[ListPhotosQuery, Query()], caller: CallerDep, session: SessionDep
+) -> PhotoPage:
+    """List the caller's photos and videos by local capture time, newest first."""
+    return timeline.list_photos(session, caller.user_id, query)
+
+
+@router.get("/months")
+def list_photo_months(caller: CallerDep, session: SessionDep) -> PhotoMonthList:
+    """Count the timeline's entries in each month, newest first."""
+    return PhotoMonthList(items=timeline.list_months(session, caller.user_id))
+
+
+@router.post("/trash", status_code=204)
+def trash_photos(body: PhotoBatchRequest, caller: CallerDep, session: SessionDep) -> None:
+    """Trash photos with all their files, except files that another photo needs."""
+    service.trash_photos(session, caller.user_id, body.asset_keys)
+
+
+@router.post("/restore", status_code=204)
+def restore_photos(body: PhotoBatchRequest, caller: CallerDep, session: SessionDep) -> None:
+    """Restore photos with all their files."""
+    service.restore_photos(session, caller.user_id, body.asset_keys)

@@ -1,0 +1,21 @@
+from functools import partialmethod
+
+
+class UserClient:
+    """Sends requests as one signed-in device."""
+
+    def __init__(self, client, sign_in_response):
+        self._client = client
+        self.token = sign_in_response["token"]
+        self.id = sign_in_response["user"]["id"]
+        self.email = sign_in_response["user"]["email"]
+
+    def request(self, method, url, *, headers=None, **options):
+        headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
+        return self._client.request(method, url, headers=headers, **options)
+
+    get = partialmethod(request, "GET")
+    post = partialmethod(request, "POST")
+    put = partialmethod(request, "PUT")
+    patch = partialmethod(request, "PATCH")
+    delete = partialmethod(request, "DELETE")
