@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { gutters, spacing } from '../theme/tokens';
 import { ScrollScreen, type ScrollScreenProps } from './ScrollScreen';
+import { gutters, spacing } from '../theme/tokens';
 
 /** A scrolling page of text and fields, with its buttons in `footer`. */
 export function FormScreen({ header, ...props }: ScrollScreenProps): ReactNode {
