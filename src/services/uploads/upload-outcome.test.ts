@@ -46,6 +46,15 @@ describe('pauses', () => {
     expect(outcome).toEqual({ status: 'paused', reason: 'unreachable' });
   });
 
+  it('pauses when the server times out waiting for the body', async () => {
+    const { uploader, httpClient, createUploadRequest } = createUploadFixture();
+    httpClient.interceptRequests(/direct$/, respondWithError(408, 'request_timeout'));
+
+    const outcome = await uploader.uploadFile(await createUploadRequest());
+
+    expect(outcome).toEqual({ status: 'paused', reason: 'unreachable' });
+  });
+
   it('pauses when the file exceeds the quota', async () => {
     const { uploader, server, createUploadRequest } = createUploadFixture();
     server.setQuota(EMAIL, 1_999);

@@ -39,6 +39,8 @@ export function convertErrorToOutcome(error: unknown): UploadOutcome {
   if (error instanceof UploadError) return { status: 'failed', reason: error.reason, error };
   if (!(error instanceof ApiError)) throw error;
 
+  // The server answers 408 when the request body stalls, which is a fault of the network.
+  if (error.status === 408) return { status: 'paused', reason: 'unreachable' };
   if (error.status === 401) return { status: 'paused', reason: 'unauthorized' };
   if (isQuotaRefusal(error)) return { status: 'paused', reason: 'quota' };
   if (error.code === 'hash_mismatch') return { status: 'failed', reason: 'hash_mismatch', error };
