@@ -12,6 +12,11 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// The services update their stores at any time, as on a phone, so no update can be expected in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /** Renders the whole app on `phone`. Arrange its adapters and server first. */
 export async function renderApp(phone: TestPhone) {
   await renderAsync(<App services={phone.services} />);

@@ -23,24 +23,29 @@ export function BackupItemRow({ item }: { item: BackupItem }): ReactNode {
 function ProgressRow({ item }: { item: BackupItem }): ReactNode {
   const { t } = useTranslation('backup');
   const uploadedBytes = useUploadedBytes(item.assetId) ?? item.uploadedBytes;
-  const hasStarted = uploadedBytes > 0;
-  const size = formatBytes(item.sizeBytes);
 
   return (
     <ListRow
       leading={<ItemThumbnail item={item} />}
       title={item.fileName}
-      subtitle={
-        hasStarted
-          ? t('item.progress', { uploadedSize: formatBytes(uploadedBytes), size })
-          : t('item.waiting', { size })
-      }
+      subtitle={t(`item.${getUploadPhase(uploadedBytes, item.sizeBytes)}`, {
+        uploadedSize: formatBytes(uploadedBytes),
+        size: formatBytes(item.sizeBytes),
+      })}
     >
-      {hasStarted && (
+      {uploadedBytes > 0 && (
         <ProgressBar size="small" progress={uploadedBytes / item.sizeBytes} label={item.fileName} />
       )}
     </ListRow>
   );
+}
+
+function getUploadPhase(
+  uploadedBytes: number,
+  sizeBytes: number,
+): 'waiting' | 'uploading' | 'verifying' {
+  if (uploadedBytes === 0) return 'waiting';
+  return uploadedBytes < sizeBytes ? 'uploading' : 'verifying';
 }
 
 function SkippedRow({ item, skipReason }: { item: BackupItem; skipReason: SkipReason }): ReactNode {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackupStatusSummary } from './BackupStatusSummary';
 import { PauseButton } from './PauseButton';
-import { getStatusName } from './status-presentation';
+import { getStatusName, type StatusName } from './status-presentation';
 import { useStatusAction } from './use-status-action';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,6 +11,9 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useBackupStatus } from '../../state/backup';
 import { spacing } from '../../theme/tokens';
+
+/** A backup that is waiting can be paused on the Backup screen; Home shows its link instead. */
+const WAITING_STATUS_NAMES: StatusName[] = ['offline', 'wifi', 'charging', 'server_unreachable'];
 
 interface BackupStatusCardProps {
   /** Opens the Backup screen. */
@@ -21,7 +24,10 @@ interface BackupStatusCardProps {
 export function BackupStatusCard({ onPress, children }: BackupStatusCardProps): ReactNode {
   const statusName = useBackupStatus(getStatusName);
   const action = useStatusAction(statusName, onPress);
-  const hasPauseButton = statusName === 'running' || statusName === 'user';
+  const hasPauseButton =
+    statusName === 'running' ||
+    statusName === 'user' ||
+    (!onPress && WAITING_STATUS_NAMES.includes(statusName));
 
   return (
     <Card>

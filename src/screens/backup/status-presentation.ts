@@ -23,7 +23,7 @@ export const STATUS_APPEARANCES: Record<StatusName, StatusAppearance> = {
   scanning: { icon: 'search', tone: 'accent' },
   running: { icon: null, tone: 'accent' },
   complete: { icon: 'checkmark', tone: 'success' },
-  incomplete: { icon: 'alert', tone: 'danger' },
+  incomplete: { icon: 'alert-circle', tone: 'danger' },
   removed: { icon: 'cloud-outline', tone: 'accent' },
   limited: { icon: 'images-outline', tone: 'accent' },
   permission: { icon: 'lock-closed-outline', tone: 'danger' },
@@ -35,8 +35,8 @@ export const STATUS_APPEARANCES: Record<StatusName, StatusAppearance> = {
   charging: { icon: 'flash', tone: 'accent' },
   server_unreachable: { icon: 'cloud-offline-outline', tone: 'accent' },
   unauthorized: { icon: 'person-outline', tone: 'danger' },
-  quota: { icon: 'alert', tone: 'danger' },
-  error: { icon: 'alert', tone: 'danger' },
+  quota: { icon: 'alert-circle', tone: 'danger' },
+  error: { icon: 'alert-circle', tone: 'danger' },
 };
 
 export function hasFailedItems(status: BackupStatus): boolean {

@@ -2,10 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 
 import { dropRequest } from '../../../test/fakes/request-handlers';
 import { pressControl, renderApp } from '../../../test/render-app';
-import { createSignedInPhone } from '../../../test/test-phone';
+import { createSignedInPhone, TEST_EMAIL } from '../../../test/test-phone';
 
-function createFolder(phone, name) {
-  return phone.account.api.POST('/files', { body: { kind: 'folder', name } });
+function addFolder(phone, name) {
+  phone.server.addFolder(TEST_EMAIL, { name });
+}
+
+function requestOneItemPerPage(request, forward) {
+  const url = new URL(request.url);
+  url.searchParams.set('limit', '1');
+  return forward(new Request(url.href, { headers: request.headers }));
 }
 
 async function openFiles(phone) {
@@ -15,7 +21,7 @@ async function openFiles(phone) {
 
 it('opens a folder', async () => {
   const phone = await createSignedInPhone();
-  await createFolder(phone, 'Taxes');
+  addFolder(phone, 'Taxes');
   await openFiles(phone);
 
   await pressControl('Taxes');
@@ -25,7 +31,7 @@ it('opens a folder', async () => {
 
 it('returns to the root folder on a second tap of the tab', async () => {
   const phone = await createSignedInPhone();
-  await createFolder(phone, 'Taxes');
+  addFolder(phone, 'Taxes');
   await openFiles(phone);
   await pressControl('Taxes');
   await screen.findByText('This folder is empty');
@@ -35,9 +41,21 @@ it('returns to the root folder on a second tap of the tab', async () => {
   expect(await screen.findByRole('heading', { name: 'Files' })).toBeOnTheScreen();
 });
 
+it('loads the next page at the end of the list', async () => {
+  const phone = await createSignedInPhone();
+  addFolder(phone, 'Letters');
+  addFolder(phone, 'Taxes');
+  phone.adapters.httpClient.interceptRequests(/GET \/files/, requestOneItemPerPage);
+
+  await openFiles(phone);
+
+  expect(await screen.findByText('Taxes')).toBeOnTheScreen();
+  expect(phone.adapters.httpClient.countRequests(/GET \/files/)).toBe(2);
+});
+
 it('loads the listing on retry after a failure', async () => {
   const phone = await createSignedInPhone();
-  await createFolder(phone, 'Taxes');
+  addFolder(phone, 'Taxes');
   const restoreServer = phone.adapters.httpClient.interceptRequests(/GET \/files/, dropRequest);
   await openFiles(phone);
   await screen.findByText(/^We can’t reach your cloud/);
@@ -50,7 +68,7 @@ it('loads the listing on retry after a failure', async () => {
 
 it('loads the listing when the connection returns', async () => {
   const phone = await createSignedInPhone();
-  await createFolder(phone, 'Taxes');
+  addFolder(phone, 'Taxes');
   phone.adapters.networkMonitor.setConnectionType('offline');
   await openFiles(phone);
   await screen.findByText(/^You’re offline/);

@@ -22,6 +22,7 @@ export function IllustrationPanel({ children }: { children: ReactNode }): ReactN
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

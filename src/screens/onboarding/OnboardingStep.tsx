@@ -5,6 +5,9 @@ import { StepHeader } from './StepHeader';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
+import { useHasIllustrationSpace } from '../common/use-has-illustration-space';
+
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 560;
 
 interface OnboardingStepProps {
   stepNumber: number;
@@ -23,9 +26,10 @@ export function OnboardingStep({
   footer,
   children,
 }: OnboardingStepProps): ReactNode {
+  const hasIllustration = useHasIllustrationSpace(ILLUSTRATION_MIN_WINDOW_HEIGHT);
   return (
     <GroupedScreen header={<StepHeader stepNumber={stepNumber} />} footer={footer}>
-      {illustration}
+      {hasIllustration && illustration}
       <View style={styles.text}>
         <Text role="heading" variant="stepTitle">
           {title}

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IllustrationPanel } from './IllustrationPanel';
 import { OnboardingStep } from './OnboardingStep';
-import { PhotoStackIllustration } from './PhotoStackIllustration';
 import { useCompleteOnboarding } from './use-complete-onboarding';
 import { Button } from '../../components/Button';
 import type { OnboardingScreenProps } from '../../navigation/routes';
 import { canReadLibrary } from '../../services/media-permission';
 import { useMediaPermission } from '../../state/library';
+import { PhotoStack } from '../common/PhotoStack';
 import { usePhotoAccessAction } from '../common/use-photo-access-action';
 
 export function PhotoAccessStepScreen({
@@ -27,7 +28,9 @@ export function PhotoAccessStepScreen({
     <OnboardingStep
       stepNumber={1}
       illustration={
-        <PhotoStackIllustration badgeIcon={isDenied ? 'lock-closed' : 'cloud-upload'} />
+        <IllustrationPanel>
+          <PhotoStack badgeIcon={isDenied ? 'lock-closed' : 'cloud-upload'} />
+        </IllustrationPanel>
       }
       title={t(`${textKey}.title`)}
       description={t(`${textKey}.description`)}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IllustrationPanel } from './IllustrationPanel';
-import { PhotoPrint } from './PhotoPrint';
 import { Icon } from '../../components/Icon';
 import { Logo } from '../../components/Logo';
 import { spacing } from '../../theme/tokens';
+import { PhotoPrint } from '../common/PhotoPrint';
 
 const PRINT_WIDTH = 76;
 const LOGO_SIZE = 84;

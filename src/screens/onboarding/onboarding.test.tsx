@@ -88,7 +88,7 @@ it('continues once access is granted in the system settings', async () => {
   await act(async () => phone.adapters.mediaLibrary.setAccess('full'));
   await pressControl('Continue');
 
-  expect(await screen.findByText('Choose what to back up')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose your albums')).toBeOnTheScreen();
 });
 
 it('leaves backup off after a denial', async () => {

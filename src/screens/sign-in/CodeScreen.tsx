@@ -40,9 +40,12 @@ export function CodeScreen({ route }: SignInScreenProps<'Code'>): ReactNode {
 
   return (
     <FormScreen
-      header={<Header back={backLink} title={t('code.title')} />}
+      header={<Header back={backLink} />}
       footer={<ResendCodeButton email={email} onSent={() => changeCode('')} />}
     >
+      <Text role="heading" variant="title1">
+        {t('code.title')}
+      </Text>
       <View accessible>
         <Text variant="callout" color="textSecondary">
           {t('code.instruction')}

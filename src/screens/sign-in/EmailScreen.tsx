@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Introduction } from './Introduction';
 import { Banner } from '../../components/Banner';
@@ -11,6 +12,7 @@ import { isValidEmail, normalizeEmail } from '../../lib/email-address';
 import type { SignInScreenProps } from '../../navigation/routes';
 import { getErrorMessage } from '../../state/error-messages';
 import { useRequestCodeMutation, useSessionState } from '../../state/session';
+import { spacing } from '../../theme/tokens';
 
 export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNode {
   const { t } = useTranslation(['signIn', 'errors']);
@@ -31,7 +33,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
   return (
     <FormScreen
       footer={
-        <>
+        <View style={styles.form}>
           {expiredEmail !== null && <Banner message={t('sessionExpired')} />}
           <Controller
             control={form.control}
@@ -61,10 +63,14 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
             isLoading={requestCode.isPending}
             onPress={() => void submitForm()}
           />
-        </>
+        </View>
       }
     >
       <Introduction />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+});

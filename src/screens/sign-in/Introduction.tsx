@@ -6,6 +6,10 @@ import { IconTile } from '../../components/IconTile';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../theme/tokens';
+import { PhotoStack } from '../common/PhotoStack';
+import { useHasIllustrationSpace } from '../common/use-has-illustration-space';
+
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 840;
 
 const BENEFITS = [
   { name: 'backup', icon: 'cloud-upload-outline' },
@@ -15,11 +19,13 @@ const BENEFITS = [
 
 export function Introduction(): ReactNode {
   const { t } = useTranslation('signIn');
+  const hasIllustration = useHasIllustrationSpace(ILLUSTRATION_MIN_WINDOW_HEIGHT);
   return (
     <View style={styles.container}>
       <Logo hasWordmark />
       <View style={styles.pitch}>
-        <Text role="heading" variant="largeTitle" style={styles.headline}>
+        {hasIllustration && <PhotoStack badgeIcon="cloud-done" />}
+        <Text role="heading" variant="title1" style={styles.headline}>
           {t('headline')}
         </Text>
         {BENEFITS.map(({ name, icon }) => (
@@ -39,9 +45,9 @@ export function Introduction(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.lg },
-  pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  headline: { marginBottom: spacing.sm },
+  container: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md },
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  headline: { marginVertical: spacing.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flex: 1, gap: spacing.xxs },
 });

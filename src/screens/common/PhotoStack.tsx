@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IllustrationPanel } from './IllustrationPanel';
 import { PhotoPrint } from './PhotoPrint';
 import { Icon, type IconName } from '../../components/Icon';
 import { createThemedStyles } from '../../theme/themed-styles';
@@ -10,19 +9,18 @@ import { radii, shadows, spacing } from '../../theme/tokens';
 const FRONT_PRINT_WIDTH = 124;
 const BACK_PRINT_WIDTH = 96;
 
-export function PhotoStackIllustration({ badgeIcon }: { badgeIcon: IconName }): ReactNode {
+/** A decorative fan of three drawn photos. */
+export function PhotoStack({ badgeIcon }: { badgeIcon: IconName }): ReactNode {
   const styles = useStyles();
   return (
-    <IllustrationPanel>
-      <View style={styles.stack}>
-        <PhotoPrint scene="coast" width={BACK_PRINT_WIDTH} style={styles.leftPrint} />
-        <PhotoPrint scene="hills" width={BACK_PRINT_WIDTH} style={styles.rightPrint} />
-        <PhotoPrint scene="sunset" width={FRONT_PRINT_WIDTH} />
-        <View style={styles.badge}>
-          <Icon name={badgeIcon} size="lg" color="onAccent" />
-        </View>
+    <View aria-hidden style={styles.stack}>
+      <PhotoPrint scene="coast" width={BACK_PRINT_WIDTH} style={styles.leftPrint} />
+      <PhotoPrint scene="hills" width={BACK_PRINT_WIDTH} style={styles.rightPrint} />
+      <PhotoPrint scene="sunset" width={FRONT_PRINT_WIDTH} />
+      <View style={styles.badge}>
+        <Icon name={badgeIcon} size="lg" color="onAccent" />
       </View>
-    </IllustrationPanel>
+    </View>
   );
 }
 
