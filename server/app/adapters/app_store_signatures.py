@@ -40,7 +40,7 @@ def verify_signed_payload(token: str, root_certificate: x509.Certificate) -> dic
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise InvalidReceiptError("leaf certificate has no elliptic-curve key")
-        claims = jwt.decode(token, public_key, algorithms=["ES256"])
+        claims = jwt.decode(token, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
         signed_at = datetime.fromtimestamp(claims["signedDate"] / 1000, UTC)
     except _VERIFICATION_ERRORS as error:
         raise InvalidReceiptError("signature or certificate chain is invalid") from error

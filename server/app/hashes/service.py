@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, case, literal, or_, select, union
+from sqlalchemy import CompoundSelect, any_, bindparam, case, literal, or_, select, union
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
@@ -30,7 +30,7 @@ _FILE_STATE = case(
     (FileItem.is_corrupt, HashState.CORRUPT.value),
     else_=HashState.STORED.value,
 )
-_SELECT_MATCHES = union(
+_SELECT_MATCHES: CompoundSelect[str, str] = union(
     select(FileItem.sha256, _FILE_STATE).where(
         FileItem.owner_id == bindparam("owner_id"), FileItem.sha256 == any_(bindparam("hashes"))
     ),
@@ -67,7 +67,8 @@ def verify_hashes(
         select(FileItem.sha256, FileItem.object_key).where(
             FileItem.owner_id == caller.user_id,
             FileItem.sha256.in_(hashes),
-            HashState.STORED.value == _FILE_STATE,
+            FileItem.trashed_at.is_(None),
+            ~FileItem.is_corrupt,
             or_(FileItem.verified_at.is_(None), FileItem.verified_at <= cutoff),
         )
     ).all()

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
-from app.access.service import create_not_found_error
+from app.access.grants import create_not_found_error
 from app.errors import ApiError, ErrorCode
 from app.files.content import StoredContent
 from app.files.tree import MAX_DEPTH

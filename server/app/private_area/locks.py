@@ -3,8 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-import jwt
-from passlib.hash import argon2
+from passlib.context import CryptContext
 from pydantic import SecretStr
 from sqlalchemy.orm import Session
 
@@ -18,7 +17,8 @@ from app.private_area.schemas import (
     UnlockResponse,
 )
 from app.rate_limits import RateLimit, record_hit, require_below_limit
-from app.sessions.service import TOKEN_ALGORITHM, Caller
+from app.sessions.service import Caller
+from app.tokens import decode_token, encode_token
 from app.users.owner_lock import lock_owner
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=30)
@@ -28,7 +28,9 @@ FAILURE_LIMITS = (
 )
 
 # OWASP's minimum cost is enough: the proof is itself the output of Argon2id on the phone.
-_PROOF_HASHER = argon2.using(memory_cost=19_456, time_cost=2, parallelism=1)
+_PROOF_HASHER = CryptContext(
+    ["argon2"], argon2__memory_cost=19_456, argon2__time_cost=2, argon2__parallelism=1
+)
 
 
 def create_lock(session: Session, user_id: UUID, request: CreateLockRequest) -> PrivateLock | None:
@@ -81,11 +83,11 @@ def require_lock_for_update(session: Session, user_id: UUID) -> PrivateLock:
 
 def issue_access_token(lock: PrivateLock, caller: Caller, secret_key: SecretStr) -> UnlockResponse:
     expires_at = get_current_time() + ACCESS_TOKEN_LIFETIME
-    claims = {"aud": _build_audience(lock, caller), "exp": expires_at}
+    audience = _build_audience(lock, caller)
     return UnlockResponse(
         lock_id=lock.id,
         wrapped_master_key=lock.wrapped_master_key,
-        access_token=jwt.encode(claims, secret_key.get_secret_value(), TOKEN_ALGORITHM),
+        access_token=encode_token({"exp": expires_at}, audience=audience, secret_key=secret_key),
         expires_at=expires_at,
     )
 
@@ -97,12 +99,10 @@ def require_access_token(
     if lock is None:
         raise ApiError(ErrorCode.PRIVATE_AREA_LOCKED, "The account has no passphrase.")
     audience = _build_audience(lock, caller)
-    try:
-        jwt.decode(token, secret_key.get_secret_value(), [TOKEN_ALGORITHM], audience=audience)
-    except jwt.InvalidTokenError:
+    if decode_token(token, audience=audience, secret_key=secret_key) is None:
         raise ApiError(
             ErrorCode.PRIVATE_AREA_LOCKED, "X-Private-Token is missing, invalid or expired."
-        ) from None
+        )
 
 
 def _build_audience(lock: PrivateLock, caller: Caller) -> str:

@@ -8,10 +8,10 @@ from sqlalchemy.orm import Session, aliased
 
 from app.access.service import Destination
 from app.activity.recording import list_shares_of
+from app.assets.lifecycle import IS_FILE_OF_RESOURCE
 from app.events.schemas import EventType
 from app.events.service import queue_event
 from app.files.tree import move_subtree
-from app.models.asset_resource import AssetResource
 from app.models.backup_exclusion import BackupExclusion
 from app.models.file_item import FileItem, ItemKind
 from app.models.locked_item import LockedItem
@@ -46,11 +46,7 @@ def _purge_files(session: Session, owner: LockedOwner, files: list[PlaintextFile
         ~LockedItem.is_corrupt,
         ~is_in_locked_subtrees(owner.id, IS_TRASH_ROOT),
     )
-    is_in_asset = (
-        exists()
-        .where(AssetResource.owner_id == owner.id, AssetResource.sha256 == FileItem.sha256)
-        .label("is_in_asset")
-    )
+    is_in_asset = exists().where(IS_FILE_OF_RESOURCE).label("is_in_asset")
     rows = session.execute(
         select(FileItem.id, FileItem.sha256, is_in_asset).where(
             FileItem.owner_id == owner.id, FileItem.id.in_(copied_file_ids), ~is_purge_held()

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, literal, select, union
+from sqlalchemy import CompoundSelect, func, literal, select, union
 from sqlalchemy.orm import Session
 
 from app.access.service import (
@@ -62,7 +62,7 @@ def _get_credit_bytes(session: Session, owner: LockedOwner, request: UploadReque
     if request.source_id is None:
         return 0
     if request.locked:
-        source_ids = union(
+        source_ids: CompoundSelect[UUID | None] = union(
             select(literal(request.source_id)),
             select(LockedItem.source_id).where(LockedItem.owner_id == owner.id),
             select(Upload.source_id).where(Upload.owner_id == owner.id),

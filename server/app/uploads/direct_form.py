@@ -35,6 +35,8 @@ class DirectUploadForm:
     def __init__(self, content_type: str, body: Iterator[bytes]) -> None:
         self.file_size_bytes = 0
         self._boundary = parse_options_header(content_type)[1].get(b"boundary", b"")
+        if not self._boundary:
+            raise ApiError(ErrorCode.BAD_REQUEST, "Content-Type has no multipart boundary.")
         self._body = body
         self._metadata = bytearray()
         self._file_chunks: list[bytes] = []

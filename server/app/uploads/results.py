@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, union_all
+from sqlalchemy import CompoundSelect, bindparam, select, union_all
 from sqlalchemy.orm import Session
 
 from app.access.grants import load_grants
@@ -15,7 +15,7 @@ from app.models.upload_alias import UploadAlias
 from app.private_area.schemas import LockedItemResponse
 from app.uploads.schemas import UploadRequest, UploadResultResponse
 
-_SELECT_RESULT = union_all(
+_SELECT_RESULT: CompoundSelect[UUID, str | None] = union_all(
     select(FileItem.id, FileItem.sha256).where(FileItem.id == bindparam("upload_id")),
     select(LockedItem.id, LockedItem.sha256).where(LockedItem.id == bindparam("upload_id")),
     select(UploadAlias.file_id, UploadAlias.sha256).where(

@@ -57,7 +57,7 @@ class FakeAppStore:
     def _sign_claims(self, claims):
         chain = [base64.b64encode(certificate).decode() for certificate in self.certificates]
         claims = {"signedDate": build_timestamp(), **claims}
-        return jwt.encode(claims, self._keys["leaf"], "ES256", headers={"x5c": chain})
+        return jwt.encode(claims, jwt.Key.load(self._keys["leaf"], "ES256"), headers={"x5c": chain})
 
     def _issue_certificate(self, subject, issuer, marker_oid):
         marker = x509.UnrecognizedExtension(x509.ObjectIdentifier(marker_oid), b"\x05\x00")

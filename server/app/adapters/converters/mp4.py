@@ -30,7 +30,7 @@ def convert_to_mp4(source_path: Path, output_path: Path) -> None:
         for packet in source.demux():
             end_timestamp = (packet.pts or packet.dts or 0) + (packet.duration or 0)
             end_seconds = max(end_seconds, end_timestamp * float(packet.time_base or 0))
-            if writer := writers.get(packet.stream.index):
+            if writer := writers.get(packet.stream_index):
                 writer.write_packet(packet)
         for writer in writers.values():
             writer.flush()

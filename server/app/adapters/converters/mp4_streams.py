@@ -4,6 +4,7 @@ from fractions import Fraction
 
 import av
 from av.container import OutputContainer
+from av.stream import Stream
 
 MediaStream = av.VideoStream | av.AudioStream
 
@@ -20,7 +21,7 @@ class _Remuxer:
             # iOS refuses FFmpeg's default tag, hev1.
             self._stream.codec_context.codec_tag = "hvc1"
 
-    def write_packet(self, packet: "av.Packet[MediaStream]") -> None:
+    def write_packet(self, packet: "av.Packet[Stream]") -> None:
         # The demuxer ends each stream with an empty packet.
         if packet.size > 0:
             packet.stream = self._stream
@@ -49,7 +50,7 @@ class _VideoTranscoder:
         encoder.colorspace = decoder.colorspace or encoder.colorspace
         encoder.sample_aspect_ratio = source.sample_aspect_ratio or 1
 
-    def write_packet(self, packet: "av.Packet[MediaStream]") -> None:
+    def write_packet(self, packet: "av.Packet[Stream]") -> None:
         for frame in self._source.decode(packet):
             pts = frame.pts if _has_presentation_times(self._source) else frame.dts
             frame.pts = max(pts or 0, self._next_pts)
@@ -68,7 +69,7 @@ class _AudioTranscoder:
         channel_count = source.codec_context.layout.nb_channels
         self._stream = output.add_stream("aac", AUDIO_SAMPLE_RATE, layout=f"{channel_count}c")
 
-    def write_packet(self, packet: "av.Packet[MediaStream]") -> None:
+    def write_packet(self, packet: "av.Packet[Stream]") -> None:
         for frame in self._source.decode(packet):
             # Counted in samples: a container's time base can be coarser than one AAC frame.
             frame.pts = max(round((frame.time or 0) * frame.sample_rate), self._next_pts)
