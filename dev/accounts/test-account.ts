@@ -25,7 +25,7 @@ export class TestAccount {
     return this.session.user.email;
   }
 
-  createFolder(name: string, parentId?: string): Promise<Schemas['FileItem']> {
+  createFolder(name: string, parentId?: string): Promise<Schemas['FileItemResponse']> {
     return unwrapResponse(this.api.POST('/files', { body: { kind: 'folder', name, parentId } }));
   }
 
@@ -34,7 +34,7 @@ export class TestAccount {
     name: string,
     content: Uint8Array | string,
     parentId?: string,
-  ): Promise<Schemas['FileItem']> {
+  ): Promise<Schemas['FileItemResponse']> {
     const source = createByteSource(content);
     const digest = await hashSource(source);
     const fileUri = this.fakes.fileSystem.cacheDirectoryUri + digest.sha256;
@@ -50,7 +50,7 @@ export class TestAccount {
   }
 
   /** Returns the first page. */
-  async listFiles(parentId?: string): Promise<Schemas['FileItem'][]> {
+  async listFiles(parentId?: string): Promise<Schemas['FileItemResponse'][]> {
     const query = { parent: parentId };
     return (await unwrapResponse(this.api.GET('/files', { params: { query } }))).items;
   }

@@ -18,27 +18,30 @@
 }
 
 .phone-frame {
+  --screen-radius: 48px;
+
   flex: none;
   align-self: center;
   width: 390px;
   height: min(844px, 100vh - 44px);
-  overflow: hidden;
   border: 10px solid #17140f;
-  border-radius: 58px;
+  border-radius: calc(var(--screen-radius) + 10px);
   background: #17140f;
   box-shadow: 0 24px 60px #2a252040;
 }
 
 .phone-frame[data-size='small'] {
+  --screen-radius: 14px;
+
   width: 320px;
   height: 568px;
-  border-radius: 24px;
 }
 
 .phone-frame iframe {
   width: 100%;
   height: 100%;
   border: 0;
+  clip-path: inset(0 round var(--screen-radius));
 }
 
 .workbench aside {

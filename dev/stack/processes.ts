@@ -1,9 +1,11 @@
-import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
+import { type ChildProcess, spawn, spawnSync, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, openSync, readFileSync } from 'node:fs';
 
 import type { Command } from './commands';
 import { pollUntil } from '../poll-until';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 function spawnCommand(command: Command, stdio: StdioOptions): ChildProcess {
   const env = { ...process.env, ...command.environment };
@@ -53,14 +55,24 @@ export class ManagedProcess {
     if (!this.hasExited) await once(this.child, 'exit');
   }
 
+  /** Escalates to SIGKILL after `SHUTDOWN_TIMEOUT_MS`. */
   async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
-    this.child.kill(signal);
+    if (this.hasExited) return;
+    this.sendSignal(signal);
+    const timer = setTimeout(() => this.sendSignal('SIGKILL'), SHUTDOWN_TIMEOUT_MS);
     await this.waitForExit();
+    clearTimeout(timer);
   }
 
   async restart(signal?: NodeJS.Signals): Promise<void> {
     await this.stop(signal);
     this.child = this.spawnChild();
+  }
+
+  private sendSignal(signal: NodeJS.Signals): void {
+    // A killed process cannot stop its own children, such as Celery's scheduler.
+    if (signal === 'SIGKILL') spawnSync('pkill', ['-KILL', '-P', String(this.child.pid)]);
+    this.child.kill(signal);
   }
 
   private spawnChild(): ChildProcess {

@@ -25,9 +25,9 @@ export function Workbench() {
             <div className="sections">
               <AccountSection phone={phone} />
               <MailSection />
+              <PermissionsSection phone={phone} />
               <CameraSection phone={phone} />
               <ConditionsSection phone={phone} />
-              <PermissionsSection phone={phone} />
               <DeviceSection />
             </div>
           )}
