@@ -1,4 +1,4 @@
-"""Outgoing mail. It is plain text only, so users' text needs no escaping."""
+"""Outgoing mail. Bodies are plain text, so users' text in them needs no escaping."""
 
 import asyncio
 from dataclasses import dataclass
@@ -54,9 +54,17 @@ class SmtpMailer:
         message = EmailMessage()
         message["From"] = self._sender
         message["To"] = mail.recipient
-        # A file name may contain Unicode line separators, which a header cannot.
-        message["Subject"] = " ".join(mail.subject.splitlines())
+        message["Subject"] = _sanitize_header(mail.subject)
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(mail.body)
         return message
+
+
+def _sanitize_header(text: str) -> str:
+    """Keep a file name from ending the header.
+
+    `email` decodes RFC 2047 encoded words ("=?...?=") on assignment, and writes a line break that
+    it finds in one unescaped.
+    """
+    return " ".join(text.splitlines()).replace("=?", "= ?")

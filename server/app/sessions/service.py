@@ -8,7 +8,6 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-import jwt
 from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
@@ -17,11 +16,11 @@ from app.clock import get_current_time
 from app.errors import ApiError, ErrorCode
 from app.models.device_session import DevicePlatform, DeviceSession
 from app.models.user import User
+from app.tokens import decode_token, encode_token
 
 IDLE_TIMEOUT = timedelta(days=90)
 # last_used_at is written at most this often, so that most requests authenticate without a write.
 RENEWAL_INTERVAL = timedelta(minutes=10)
-TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "session"
 
 _SELECT_SESSION = (
@@ -53,8 +52,7 @@ def start_device_session(
     session.add(
         DeviceSession(id=session_id, user_id=user_id, device_name=device_name, platform=platform)
     )
-    claims = {"sid": str(session_id), "aud": TOKEN_AUDIENCE}
-    return jwt.encode(claims, secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return encode_token({"sid": str(session_id)}, audience=TOKEN_AUDIENCE, secret_key=secret_key)
 
 
 def authenticate_token(session: Session, *, token: str, secret_key: SecretStr) -> Caller:
@@ -99,10 +97,7 @@ def delete_expired_sessions(session: Session) -> None:
 
 
 def _decode_session_id(token: str, secret_key: SecretStr) -> UUID:
-    try:
-        claims = jwt.decode(
-            token, secret_key.get_secret_value(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
-        )
-    except jwt.InvalidTokenError:
-        raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is invalid.") from None
+    claims = decode_token(token, audience=TOKEN_AUDIENCE, secret_key=secret_key)
+    if claims is None:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is invalid.")
     return UUID(claims["sid"])

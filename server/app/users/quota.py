@@ -13,11 +13,6 @@ def require_free_space(owner: User, size_bytes: int) -> None:
         )
 
 
-def reserve_quota(owner: LockedOwner, size_bytes: int) -> None:
-    require_free_space(owner, size_bytes)
-    owner.reserved_bytes += size_bytes
-
-
 def release_quota(owner: LockedOwner, size_bytes: int) -> None:
-    """Undo `reserve_quota`, when an upload completes, is canceled or expires."""
+    """End the reservation of an upload that completes, is canceled or expires."""
     owner.reserved_bytes -= size_bytes

@@ -2,7 +2,6 @@ from app.account.purge import run_purge_step
 from tests.support.database import dump_all_rows
 from tests.support.factories import (
     back_up_photo,
-    compute_sha256,
     create_folder,
     purge_item,
     replace_content,
@@ -10,6 +9,7 @@ from tests.support.factories import (
     trash_item,
     upload_file,
 )
+from tests.support.private_area import lock_file, set_up_private_area
 from tests.support.responses import (
     get_hash_state,
     get_used_bytes,
@@ -19,12 +19,7 @@ from tests.support.responses import (
     read_json,
 )
 from tests.support.storage import list_object_paths
-
-
-def stage_part(user, parent=None):
-    body = {"name": "staged", "sizeBytes": 5, "sha256": compute_sha256(b"12345")}
-    upload = read_json(user.post("/uploads", json={**body, "parentId": parent and parent["id"]}))
-    user.put(f"/uploads/{upload['uploadId']}/parts/1", content=b"12345").raise_for_status()
+from tests.support.uploads import download_content, get_plan, start_upload
 
 
 def test_summary_counts_a_live_photo_once(owner, viewer):
@@ -78,8 +73,9 @@ def test_job_leaves_no_row_and_no_object(context, owner, stranger, run_jobs, sto
     replace_content(owner, upload_file(owner, "Marker.txt", parent=folder), b"edited")
     trash_item(owner, back_up_photo(owner, "Marker", albumNames=["Marker album"]))
     purge_item(owner, upload_file(owner))
-    stage_part(owner)
-    stage_part(stranger, folder)
+    start_upload(owner)
+    lock_file(set_up_private_area(owner), upload_file(owner, "Marker.jpg"))
+    start_upload(stranger, parent=folder)
 
     owner.delete("/account")
     run_jobs()
@@ -109,7 +105,7 @@ def test_job_spares_a_new_account_with_the_same_address(owner, sign_in, run_jobs
 
     run_jobs()
 
-    assert new_user.get(f"/files/{file['id']}/content").content == b"same"
+    assert download_content(new_user, file) == b"same"
 
 
 def test_upload_into_another_owners_folder_stays(owner, editor, shared_folder, run_jobs):
@@ -118,7 +114,7 @@ def test_upload_into_another_owners_folder_stays(owner, editor, shared_folder, r
     editor.delete("/account")
     run_jobs()
 
-    assert owner.get(f"/files/{file['id']}/content").content == b"gift"
+    assert download_content(owner, file) == b"gift"
 
 
 def test_activity_in_another_owners_folder_is_anonymized(owner, editor, shared_folder, run_jobs):
@@ -132,9 +128,9 @@ def test_activity_in_another_owners_folder_is_anonymized(owner, editor, shared_f
 
 
 def test_unfinished_upload_releases_the_other_owners_quota(owner, editor, shared_folder, run_jobs):
-    stage_part(editor, shared_folder)
+    start_upload(editor, parent=shared_folder)
 
     editor.delete("/account")
     run_jobs()
 
-    assert read_json(owner.get("/plan"))["reservedBytes"] == 0
+    assert get_plan(owner)["reservedBytes"] == 0

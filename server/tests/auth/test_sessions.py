@@ -9,7 +9,7 @@ from tests.support.responses import list_items, read_error
 
 def test_token_signed_with_another_key_is_refused(owner):
     claims = jwt.decode(owner.token, options={"verify_signature": False})
-    owner.token = jwt.encode(claims, "another-secret-key-0123456789abcdef")
+    owner.token = jwt.encode(claims, jwt.Key.from_secret("another-secret-key-0123456789abcdef"))
 
     assert read_error(owner.get("/account")) == (401, "unauthorized")
 

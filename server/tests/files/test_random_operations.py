@@ -20,11 +20,12 @@ def send_random_operation(user, generator, items):
     parent_id = parent and parent["id"]
     name = generator.choice(NAMES)
     content = generator.randbytes(generator.randrange(20))
+    replaces = {"fileId": item["id"], "baseVersion": 1}
     url = f"/files/{item['id']}"
     operations = [
         lambda: user.post("/files", json={"kind": "folder", "name": name, "parentId": parent_id}),
         lambda: send_direct_upload(user, name, content, parent=parent),
-        lambda: send_direct_upload(user, name, content, replacesId=item["id"], baseVersion=1),
+        lambda: send_direct_upload(user, name, content, replaces=replaces),
         lambda: user.patch(url, json={"name": name}),
         lambda: user.patch(url, json={"parentId": parent_id}),
         lambda: user.delete(url),

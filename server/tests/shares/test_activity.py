@@ -1,6 +1,5 @@
 from datetime import timedelta
 
-from tests.media_files import encode_image
 from tests.support.factories import (
     create_folder,
     move_item,
@@ -10,6 +9,7 @@ from tests.support.factories import (
     trash_item,
     upload_file,
 )
+from tests.support.media_files import encode_image
 from tests.support.responses import list_all_pages
 
 

@@ -1,7 +1,6 @@
 import pytest
 
 from tests.support.factories import (
-    compute_sha256,
     create_folder,
     move_item,
     restore_item,
@@ -10,25 +9,12 @@ from tests.support.factories import (
     upload_file,
 )
 from tests.support.responses import list_items, list_names, read_error, read_json
+from tests.support.uploads import get_plan, start_upload
 
 
 def remove_member(owner, item, member):
     (share,) = list_items(member, f"/shares/{item['id']}")
     owner.delete(f"/shares/{share['id']}").raise_for_status()
-
-
-def start_upload(user, parent):
-    body = {
-        "name": "a",
-        "sizeBytes": 5,
-        "sha256": compute_sha256(b"12345"),
-        "parentId": parent["id"],
-    }
-    return read_json(user.post("/uploads", json=body))["uploadId"]
-
-
-def get_reserved_bytes(user):
-    return read_json(user.get("/plan"))["reservedBytes"]
 
 
 @pytest.fixture
@@ -116,28 +102,28 @@ def test_removed_members_uploads_stay(owner, editor, shared_folder):
 
 
 def test_removal_cancels_an_upload_in_progress(owner, editor, shared_folder):
-    upload_id = start_upload(editor, shared_folder)
+    upload = start_upload(editor, b"12345", parent=shared_folder)
 
     remove_member(owner, shared_folder, editor)
 
-    assert get_reserved_bytes(owner) == 0
-    assert editor.put(f"/uploads/{upload_id}/parts/1", content=b"12345").is_client_error
+    assert get_plan(owner)["reservedBytes"] == 0
+    assert upload.complete().is_client_error
 
 
 def test_demotion_cancels_an_upload_in_progress(owner, stranger, shared_folder):
     share = share_item(owner, shared_folder, stranger, "editor")
-    start_upload(stranger, shared_folder)
+    start_upload(stranger, b"12345", parent=shared_folder)
 
     owner.patch(f"/shares/{share['id']}", json={"role": "viewer"})
 
-    assert get_reserved_bytes(owner) == 0
+    assert get_plan(owner)["reservedBytes"] == 0
 
 
 def test_removal_keeps_an_upload_into_another_share(owner, editor, shared_folder):
     other_folder = create_folder(owner)
     share_item(owner, other_folder, editor, "editor")
-    start_upload(editor, other_folder)
+    start_upload(editor, b"12345", parent=other_folder)
 
     remove_member(owner, shared_folder, editor)
 
-    assert get_reserved_bytes(owner) == 5
+    assert get_plan(owner)["reservedBytes"] == 5

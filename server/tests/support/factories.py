@@ -45,9 +45,8 @@ def back_up_photo(user, asset_key, *, role="original", name="IMG.JPG", content=N
 
 def replace_content(user, file, content):
     """Save `content` over the version that `file` had when it was read."""
-    return upload_file(
-        user, file["name"], content, replacesId=file["id"], baseVersion=file["version"]
-    )
+    replaces = {"fileId": file["id"], "baseVersion": file["version"]}
+    return upload_file(user, file["name"], content, replaces=replaces)
 
 
 def share_item(owner, item, member, role="viewer"):

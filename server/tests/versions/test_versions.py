@@ -8,15 +8,12 @@ from tests.support.concurrency import run_concurrently
 from tests.support.factories import purge_item, replace_content, share_item, upload_file
 from tests.support.responses import get_hash_state, get_used_bytes, list_items
 from tests.support.storage import list_object_paths
+from tests.support.uploads import download_content
 
 
 @pytest.fixture
 def file(owner, shared_folder):
     return upload_file(owner, "notes.txt", b"first", parent=shared_folder)
-
-
-def download_file(user, file):
-    return user.get(f"/files/{file['id']}/content").content
 
 
 def list_versions(user, file):
@@ -26,7 +23,7 @@ def list_versions(user, file):
 def test_editor_replaces_the_content_in_place(owner, editor, file):
     replace_content(editor, file, b"second")
 
-    assert download_file(owner, file) == b"second"
+    assert download_content(owner, file) == b"second"
 
 
 def test_replaced_content_becomes_a_version(owner, editor, file):
@@ -57,7 +54,10 @@ def test_two_saves_from_one_version_both_survive(owner, editor, shared_folder, f
     )
 
     files = list_items(owner, "/files", parent=shared_folder["id"])
-    assert sorted(download_file(owner, file) for file in files) == [b"from editor", b"from owner"]
+    assert sorted(download_content(owner, file) for file in files) == [
+        b"from editor",
+        b"from owner",
+    ]
 
 
 def test_conflict_on_a_file_shared_alone_adds_nothing_to_its_folder(owner, stranger):
@@ -68,7 +68,9 @@ def test_conflict_on_a_file_shared_alone_adds_nothing_to_its_folder(owner, stran
     replace_content(stranger, file, b"from member")
 
     newest_version = list_versions(owner, file)[0]
-    assert [download_file(owner, item) for item in list_items(owner, "/files")] == [b"from member"]
+    assert [download_content(owner, item) for item in list_items(owner, "/files")] == [
+        b"from member"
+    ]
     assert owner.get(f"/versions/{newest_version['id']}/content").content == b"from owner"
 
 
@@ -77,7 +79,7 @@ def test_restore_swaps_a_version_with_the_current_content(owner, file):
 
     owner.post(f"/versions/{list_versions(owner, file)[0]['id']}/restore")
 
-    assert download_file(owner, file) == b"first"
+    assert download_content(owner, file) == b"first"
     assert [version["sha256"] for version in list_versions(owner, file)] == [replacement["sha256"]]
 
 
