@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createBackgroundTasks } from './background-tasks';
+import { createBackgroundUploads } from './background-uploads';
 import { createCrypto } from './crypto';
 import { createDevice } from './device';
 import { createFileSystem } from './file-system';
@@ -10,10 +12,13 @@ import { createNotifications } from './notifications';
 import { createPowerMonitor } from './power-monitor';
 import { createSecureStore } from './secure-store';
 import { createSqlite } from './sqlite';
+import { createWakeLock } from './wake-lock';
 import type { Adapters } from '../interfaces/adapters';
 
 export function createNativeAdapters(): Adapters {
   return {
+    backgroundTasks: createBackgroundTasks(),
+    backgroundUploads: createBackgroundUploads(),
     crypto: createCrypto(),
     device: createDevice(),
     fileSystem: createFileSystem(),
@@ -25,5 +30,6 @@ export function createNativeAdapters(): Adapters {
     powerMonitor: createPowerMonitor(),
     secureStore: createSecureStore(),
     sqlite: createSqlite(),
+    wakeLock: createWakeLock(),
   };
 }

@@ -1,3 +1,5 @@
+import type { BackgroundTasks } from './background-tasks';
+import type { BackgroundUploads } from './background-uploads';
 import type { Crypto } from './crypto';
 import type { Device } from './device';
 import type { FileSystem } from './file-system';
@@ -8,9 +10,13 @@ import type { NetworkMonitor } from './network-monitor';
 import type { Notifications } from './notifications';
 import type { PowerMonitor } from './power-monitor';
 import type { Sqlite } from './sqlite';
+import type { WakeLock } from './wake-lock';
 
 /** Everything that the app needs from a phone. An entry point supplies it. */
 export interface Adapters {
+  backgroundTasks: BackgroundTasks;
+  /** Null on Android, where the background task has the time to send files itself. */
+  backgroundUploads: BackgroundUploads | null;
   crypto: Crypto;
   device: Device;
   fileSystem: FileSystem;
@@ -22,4 +28,5 @@ export interface Adapters {
   powerMonitor: PowerMonitor;
   secureStore: KeyValueStore;
   sqlite: Sqlite;
+  wakeLock: WakeLock;
 }

@@ -1,5 +1,7 @@
 import type { Device } from '../../src/interfaces/device';
 import type { FakeAsset } from './fake-asset';
+import { FakeBackgroundTasks } from './fake-background-tasks';
+import { FakeBackgroundUploads } from './fake-background-uploads';
 import { FakeCrypto } from './fake-crypto';
 import { FakeDevice } from './fake-device';
 import { type FakeFile, FakeFileSystem } from './fake-file-system';
@@ -8,6 +10,7 @@ import { FakeMediaLibrary } from './fake-media-library';
 import { FakeNetworkMonitor } from './fake-network-monitor';
 import { FakeNotifications } from './fake-notifications';
 import { FakePowerMonitor } from './fake-power-monitor';
+import { FakeWakeLock } from './fake-wake-lock';
 
 interface PortableFakeOptions {
   platform: Device['platform'];
@@ -23,6 +26,8 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
   const fileSystem = new FakeFileSystem(files);
   const networkMonitor = new FakeNetworkMonitor();
   return {
+    backgroundTasks: new FakeBackgroundTasks(),
+    backgroundUploads: platform === 'ios' ? new FakeBackgroundUploads() : null,
     crypto: new FakeCrypto(),
     device: new FakeDevice(platform),
     fileSystem,
@@ -31,5 +36,6 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     networkMonitor,
     notifications: new FakeNotifications(),
     powerMonitor: new FakePowerMonitor(),
+    wakeLock: new FakeWakeLock(),
   };
 }
