@@ -5,10 +5,13 @@ import { createExpoCommand, createPythonCommand } from './stack/commands';
 import { PROJECT_DIRECTORY } from './stack/paths';
 import { findFreePort } from './stack/ports';
 import { ManagedProcess, runCommand } from './stack/processes';
+import { runScript } from './stack/run-script';
 import { DATABASE_URL, requirePrerequisites, startServer } from './stack/start-server';
 
 // Port 8081 stays free for the bundler of a development build on a phone.
-const { API_PORT = '8000', MAIL_PORT = '8025', PREVIEW_PORT = '8090' } = process.env;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8090';
+const API_PORT = process.env.API_PORT ?? '8000';
+const MAIL_PORT = process.env.MAIL_PORT ?? '8025';
 
 async function requireFreePort(variableName: string, port: string): Promise<number> {
   return findFreePort(Number(port)).catch(() => {
@@ -55,7 +58,4 @@ async function runDevelopmentServers(): Promise<void> {
   }
 }
 
-runDevelopmentServers().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(runDevelopmentServers);

@@ -14,20 +14,18 @@ OUTPUT_DIRECTORY = SOURCE_DIRECTORY.parent / "public" / "samples"
 
 
 def hash_sources() -> str:
-    sources = b"".join(
-        path.read_bytes() for path in sorted(SOURCE_DIRECTORY.glob("*.py"))
-    )
+    sources = b"".join(path.read_bytes() for path in sorted(SOURCE_DIRECTORY.glob("*.py")))
     return hashlib.sha256(sources).hexdigest()
 
 
 def write_samples() -> None:
     camera_roll_directory = OUTPUT_DIRECTORY / "camera-roll"
     camera_roll_directory.mkdir(parents=True)
-    manifest = write_camera_roll(
-        AssetWriter(camera_roll_directory, "/samples/camera-roll")
-    )
+    manifest = write_camera_roll(AssetWriter(camera_roll_directory, "/samples/camera-roll"))
     (OUTPUT_DIRECTORY / "camera-roll.json").write_text(json.dumps(manifest))
-    for relative_path, content in create_cloud_files().items():
+    cloud_files = create_cloud_files()
+    (OUTPUT_DIRECTORY / "cloud.json").write_text(json.dumps(list(cloud_files)))
+    for relative_path, content in cloud_files.items():
         path = OUTPUT_DIRECTORY / "cloud" / relative_path
         path.parent.mkdir(parents=True, exist_ok=True)
         path.write_bytes(content)

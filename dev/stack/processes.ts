@@ -1,26 +1,27 @@
-import { type ChildProcess, spawn, spawnSync, type StdioOptions } from 'node:child_process';
+import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, openSync, readFileSync } from 'node:fs';
+import { text } from 'node:stream/consumers';
 
 import type { Command } from './commands';
 import { pollUntil } from '../poll-until';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
-function spawnCommand(command: Command, stdio: StdioOptions): ChildProcess {
-  const env = { ...process.env, ...command.environment };
-  return spawn(command.executable, command.args, { cwd: command.workingDirectory, env, stdio });
+function getSpawnOptions(command: Command): { cwd: string; env: NodeJS.ProcessEnv } {
+  return { cwd: command.workingDirectory, env: { ...process.env, ...command.environment } };
 }
 
-/** On failure, the error's message is the command's standard error. */
-export async function runCommand(command: Command): Promise<void> {
-  const child = spawnCommand(command, ['ignore', 'ignore', 'pipe']);
-  let errorOutput = '';
-  child.stderr?.on('data', (chunk) => (errorOutput += chunk));
-  const [exitCode] = await once(child, 'close');
-  if (exitCode !== 0) {
-    throw new Error(errorOutput.trim() || `${command.args.join(' ')} exited with ${exitCode}`);
-  }
+/** Returns the standard output. On failure, the error's message is all of the output. */
+export async function runCommand(command: Command): Promise<string> {
+  const child = spawn(command.executable, command.args, getSpawnOptions(command));
+  const [output, errorOutput, [exitCode]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'close'),
+  ]);
+  if (exitCode === 0) return output;
+  throw new Error((output + errorOutput).trim() || `${command.args[0]} exited with ${exitCode}`);
 }
 
 /** A long-running child process. Its output goes to `logPath`, or else to the terminal. */
@@ -76,10 +77,12 @@ export class ManagedProcess {
   }
 
   private spawnChild(): ChildProcess {
-    if (!this.logPath) return spawnCommand(this.command, ['ignore', 'inherit', 'inherit']);
-    const logDescriptor = openSync(this.logPath, 'a');
-    const child = spawnCommand(this.command, ['ignore', logDescriptor, logDescriptor]);
-    closeSync(logDescriptor);
+    const output = this.logPath ? openSync(this.logPath, 'a') : 'inherit';
+    const child = spawn(this.command.executable, this.command.args, {
+      ...getSpawnOptions(this.command),
+      stdio: ['ignore', output, output],
+    });
+    if (output !== 'inherit') closeSync(output);
     return child;
   }
 }

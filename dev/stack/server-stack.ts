@@ -1,10 +1,8 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createPythonCommand } from './commands';
-import { runCommand } from './processes';
+import { createTemporaryDatabaseUrl, dropDatabase, runDatabaseCommand } from './database';
 import {
   DATABASE_URL,
   requirePrerequisites,
@@ -27,6 +25,8 @@ export interface ServerStack extends RunningServer {
   logPath: string;
   signIn(email: string): Promise<Session>;
   waitForSignInCode(email: string): Promise<string>;
+  /** Overwrites the account's usage counter, to reach the quota without uploading. */
+  setUsedBytes(email: string, usedBytes: number): Promise<void>;
 }
 
 /** Starts the real server on free ports, with a database and storage that `stop` deletes. */
@@ -43,8 +43,7 @@ export async function startServerStack({
   };
 
   async function deleteData(): Promise<void> {
-    const environment = { DATABASE_URL: locations.databaseUrl };
-    await runCommand(createPythonCommand(['dev_server.database', 'drop'], environment));
+    await dropDatabase(locations.databaseUrl);
     await rm(temporaryDirectory, { recursive: true });
   }
 
@@ -57,15 +56,15 @@ export async function startServerStack({
     ...locations,
     signIn: (email) => createSession(server, email),
     waitForSignInCode: (email) => server.mailbox.waitForSignInCode(email),
+    setUsedBytes: (email, usedBytes) =>
+      runDatabaseCommand(locations.databaseUrl, [
+        'dev_server.set_used_bytes',
+        email,
+        `${usedBytes}`,
+      ]),
     async stop() {
       await server.stop();
       await deleteData();
     },
   };
-}
-
-function createTemporaryDatabaseUrl(postgresUrl: string): string {
-  const url = new URL(postgresUrl);
-  url.pathname = `/tuckaway_stack_${randomBytes(6).toString('hex')}`;
-  return url.href;
 }

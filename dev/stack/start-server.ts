@@ -3,6 +3,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { createPythonCommand, type Environment } from './commands';
+import { migrateDatabase } from './database';
 import { startMailCatcher } from './mail-catcher';
 import { SERVER_DIRECTORY } from './paths';
 import { findFreePort, LOOPBACK_HOST } from './ports';
@@ -47,15 +48,13 @@ export async function requirePrerequisites(databaseUrl: string): Promise<void> {
 
 /** Creates and migrates the database, then starts the mail catcher, the API and the worker. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { storageDirectory, logPath, uvicornArgs = [] } = options;
-  const databaseEnvironment = { DATABASE_URL: options.databaseUrl };
-  await runCommand(createPythonCommand(['dev_server.database', 'create'], databaseEnvironment));
-  await runCommand(createPythonCommand(['alembic', 'upgrade', 'head'], databaseEnvironment));
+  const { databaseUrl, storageDirectory, logPath, uvicornArgs = [] } = options;
+  await migrateDatabase(databaseUrl);
   mkdirSync(storageDirectory, { recursive: true });
 
   const mailCatcher = await startMailCatcher(options.mailPort);
   const environment = {
-    ...databaseEnvironment,
+    DATABASE_URL: databaseUrl,
     REDIS_URL,
     SECRET_KEY,
     SMTP_URL: mailCatcher.smtpUrl,

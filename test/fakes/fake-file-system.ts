@@ -1,11 +1,3 @@
-import type {
-  ByteRange,
-  DiskSpace,
-  FileDigest,
-  FileEntry,
-  FileSystem,
-  RangeCopy,
-} from '../../src/interfaces/file-system';
 import {
   type ByteSource,
   concatenateSources,
@@ -14,6 +6,14 @@ import {
   readSource,
   sliceSource,
 } from './byte-source';
+import type {
+  ByteRange,
+  DiskSpace,
+  FileDigest,
+  FileEntry,
+  FileSystem,
+  RangeCopy,
+} from '../../src/interfaces/file-system';
 
 export interface FakeFile {
   content: ByteSource;
