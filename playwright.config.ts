@@ -4,6 +4,7 @@ import { findChromium } from './e2e/support/find-chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'e2e/screenshots/**',
   globalSetup: require.resolve('./e2e/support/serve-preview'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

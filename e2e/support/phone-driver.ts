@@ -93,11 +93,28 @@ export class PhoneDriver {
     return requestLines.filter((requestLine) => pattern.test(requestLine));
   }
 
-  /** Keeps matching requests from reaching the server until the next relaunch. */
+  /** Matching requests stay pending and never reach the server. */
   async stallRequests(pattern: RegExp) {
     await this.evaluate(({ adapters }, value) => {
       adapters.httpClient.interceptRequests(value, () => new Promise(() => undefined));
     }, pattern);
+  }
+
+  /** Matching requests get an API error and never reach the server. */
+  async failRequests(pattern: RegExp, status = 500, code = 'internal_error') {
+    await this.evaluate(
+      ({ adapters }, value) => {
+        adapters.httpClient.interceptRequests(value.pattern, async () =>
+          Response.json({ code: value.code, message: 'Injected error' }, { status: value.status }),
+        );
+      },
+      { pattern, status, code },
+    );
+  }
+
+  /** Ends `stallRequests` and `failRequests` for later requests, as a relaunch also does. */
+  async restoreRequests() {
+    await this.evaluate(({ adapters }) => adapters.httpClient.removeInterceptors());
   }
 
   private async waitForLaunch() {

@@ -1,3 +1,7 @@
+import { type ByteSource, concatenateSources, createByteSource, readSource } from './byte-source';
+import type { FakeFileSystem } from './fake-file-system';
+import type { FakeNetworkMonitor } from './fake-network-monitor';
+import { createAbortError, createNetworkError } from './platform-errors';
 import type {
   FileDownloadRequest,
   FileUploadRequest,
@@ -5,10 +9,6 @@ import type {
   TransferResponse,
 } from '../../src/interfaces/http-client';
 import type { Unsubscribe } from '../../src/interfaces/subscription';
-import { type ByteSource, concatenateSources, createByteSource, readSource } from './byte-source';
-import type { FakeFileSystem } from './fake-file-system';
-import type { FakeNetworkMonitor } from './fake-network-monitor';
-import { createAbortError, createNetworkError } from './platform-errors';
 
 export type FetchFunction = (request: Request) => Promise<Response>;
 
@@ -44,6 +44,10 @@ export class FakeHttpClient implements HttpClient {
     const interceptor = { pattern, handler, remainingCount: count };
     this.interceptors.add(interceptor);
     return () => this.interceptors.delete(interceptor);
+  }
+
+  removeInterceptors(): void {
+    this.interceptors.clear();
   }
 
   async fetch(request: Request): Promise<Response> {
