@@ -40,9 +40,7 @@ class Canvas:
             point[1] + y_length * self.unit / self.height,
         )
 
-    def fill_gradient(
-        self, start: Color, end: Color, top: float = 0, bottom: float = 1
-    ) -> None:
+    def fill_gradient(self, start: Color, end: Color, top: float = 0, bottom: float = 1) -> None:
         top_row, bottom_row = round(top * self.height), round(bottom * self.height)
         for row in range(top_row, bottom_row):
             color = mix_colors(start, end, (row - top_row) / (bottom_row - top_row))
@@ -61,17 +59,13 @@ class Canvas:
     def draw_circle(self, center: Point, radius: float, color: Color) -> None:
         self.draw.circle(self._to_pixels(center), radius * self.unit, fill=color)
 
-    def draw_rectangle(
-        self, start: Point, end: Point, color: Color, radius: float = 0
-    ) -> None:
+    def draw_rectangle(self, start: Point, end: Point, color: Color, radius: float = 0) -> None:
         corners = [self._to_pixels(start), self._to_pixels(end)]
         self.draw.rounded_rectangle(corners, radius * self.unit, fill=color)
 
     def draw_line(self, points: Sequence[Point], width: float, color: Color) -> None:
         pixels = [self._to_pixels(point) for point in points]
-        self.draw.line(
-            pixels, fill=color, width=round(width * self.unit), joint="curve"
-        )
+        self.draw.line(pixels, fill=color, width=round(width * self.unit), joint="curve")
 
     def draw_text(self, position: Point, text: str, size: float, color: Color) -> None:
         font = ImageFont.load_default(size * self.unit)
@@ -80,9 +74,7 @@ class Canvas:
     def draw_glow(self, center: Point, radius: float, color: Color) -> None:
         diameter = round(2 * radius * self.unit)
         # The gradient reaches 181 at the middle of each edge.
-        opacities = [
-            round(170 * max(0, 1 - distance / 181) ** 2) for distance in range(256)
-        ]
+        opacities = [round(170 * max(0, 1 - distance / 181) ** 2) for distance in range(256)]
         mask = Image.radial_gradient("L").point(opacities).resize((diameter, diameter))
         left, top = self._to_pixels(self.offset_point(center, -radius, -radius))
         self.image.paste(color, (round(left), round(top)), mask)

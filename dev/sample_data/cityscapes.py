@@ -44,20 +44,14 @@ def draw_town(canvas: Canvas, palette: Palette, random: Random) -> None:
 def draw_house(
     canvas: Canvas, palette: Palette, random: Random, top_left: Point, width: float
 ) -> None:
-    wall_color = mix_colors(
-        random.choice(ACCENT_COLORS), WHITE, random.uniform(0.3, 0.92)
-    )
+    wall_color = mix_colors(random.choice(ACCENT_COLORS), WHITE, random.uniform(0.3, 0.92))
     canvas.draw_shape(top_left, [(0, 0), (1, 0), (1, 3), (0, 3)], width, wall_color)
     shadow = [(0, 0), (1, 0), (1, 3), (0.9, 3), (0.9, 0.06), (0, 0.06)]
     canvas.draw_shape(top_left, shadow, width, add_alpha(palette.foreground, 0.16))
     roof = [(-0.04, 0), (0.16, -0.22), (0.84, -0.22), (1.04, 0)]
-    canvas.draw_shape(
-        top_left, roof, width, mix_colors(ROOF_TILE, WHITE, random.uniform(0, 0.2))
-    )
+    canvas.draw_shape(top_left, roof, width, mix_colors(ROOF_TILE, WHITE, random.uniform(0, 0.2)))
     window = [(0, 0), (0.13, 0), (0.13, 0.22), (0, 0.22)]
     for x in (0.13, 0.39, 0.65):
         for y in (0.18, 0.56, 0.94):
             origin = canvas.offset_point(top_left, x * width, y * width)
-            canvas.draw_shape(
-                origin, window, width, add_alpha(palette.foreground, 0.75)
-            )
+            canvas.draw_shape(origin, window, width, add_alpha(palette.foreground, 0.75))

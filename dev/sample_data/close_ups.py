@@ -15,9 +15,7 @@ from sample_data.palettes import ACCENT_COLORS, Palette
 
 CITRUS_COLORS = parse_colors("#FF9421 #FFD02E #8CC63F #F4604F")
 PETAL_COLORS = parse_colors("#FFFFFF #F76C82 #FFC93C #C9A0F0 #FF8A5B")
-STEM, POLLEN, COFFEE, MILK, WOOD = parse_colors(
-    "#2F7347 #8A5A1E #A9682F #FFF1DC #D9A871"
-)
+STEM, POLLEN, COFFEE, MILK, WOOD = parse_colors("#2F7347 #8A5A1E #A9682F #FFF1DC #D9A871")
 SHADOW = add_alpha(BLACK, 0.14)
 
 
@@ -40,9 +38,7 @@ def draw_blossom(canvas: Canvas, center: Point, radius: float, color: Color) -> 
         angle = math.radians(degrees)
         distance = 0.3 + 0.7 * abs(math.sin(4.5 * angle)) ** 0.4
         outline.append((distance * math.cos(angle), distance * math.sin(angle)))
-    canvas.draw_shape(
-        canvas.offset_point(center, 0.004, 0.008), outline, radius, SHADOW
-    )
+    canvas.draw_shape(canvas.offset_point(center, 0.004, 0.008), outline, radius, SHADOW)
     canvas.draw_shape(center, outline, radius, color)
     canvas.draw_circle(center, radius * 0.3, mix_colors(POLLEN, color, 0.5))
     canvas.draw_circle(center, radius * 0.22, POLLEN)
@@ -53,12 +49,8 @@ def draw_citrus(canvas: Canvas, palette: Palette, random: Random) -> None:
     for row in range(4):
         for column in range(4):
             x = 0.42 * column + 0.21 * (row % 2) + random.uniform(0, 0.07)
-            center = canvas.offset_point(
-                (0, 0), x, 0.38 * row + random.uniform(0.08, 0.15)
-            )
-            draw_slice(
-                canvas, center, random.uniform(0.11, 0.18), random.choice(CITRUS_COLORS)
-            )
+            center = canvas.offset_point((0, 0), x, 0.38 * row + random.uniform(0.08, 0.15))
+            draw_slice(canvas, center, random.uniform(0.11, 0.18), random.choice(CITRUS_COLORS))
 
 
 def draw_slice(canvas: Canvas, center: Point, radius: float, color: Color) -> None:
@@ -68,9 +60,7 @@ def draw_slice(canvas: Canvas, center: Point, radius: float, color: Color) -> No
     for segment in range(9):
         angles = [math.radians(40 * segment + degrees) for degrees in range(3, 38)]
         outline = [(0, 0), *((math.cos(angle), math.sin(angle)) for angle in angles)]
-        canvas.draw_shape(
-            center, outline, radius * 0.84, mix_colors(color, WHITE, 0.12)
-        )
+        canvas.draw_shape(center, outline, radius * 0.84, mix_colors(color, WHITE, 0.12))
 
 
 def draw_coffee(canvas: Canvas, palette: Palette, random: Random) -> None:
@@ -90,10 +80,7 @@ def draw_coffee(canvas: Canvas, palette: Palette, random: Random) -> None:
     canvas.draw_circle(center, 0.21, COFFEE)
     angles = [math.radians(degrees) for degrees in range(0, 360, 3)]
     heart = [
-        (
-            math.sin(a) ** 3,
-            (5 * math.cos(2 * a) + 2 * math.cos(3 * a) - 13 * math.cos(a)) / 16,
-        )
+        (math.sin(a) ** 3, (5 * math.cos(2 * a) + 2 * math.cos(3 * a) - 13 * math.cos(a)) / 16)
         for a in angles
     ]
     for index, size in enumerate((0.14, 0.11, 0.095, 0.065, 0.052)):

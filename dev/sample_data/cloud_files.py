@@ -7,12 +7,7 @@ from datetime import datetime, timedelta
 
 from sample_data.close_ups import draw_citrus
 from sample_data.encoding import encode_jpeg, encode_video
-from sample_data.landscapes import (
-    draw_forest,
-    draw_lake,
-    draw_mountains,
-    draw_sailboats,
-)
+from sample_data.landscapes import draw_forest, draw_lake, draw_mountains, draw_sailboats
 from sample_data.pages import render_page
 from sample_data.palettes import AUTUMN, DAWN, NIGHT, NOON, SPRING, SUNSET
 from sample_data.shots import Shot
@@ -48,30 +43,22 @@ Serves **8**. Ready in about an hour.
 Beat, fold, and bake at 180 °C for 45 minutes. Pour the juice over while it is warm.
 """
 
-PACKING_LIST = (
-    "Passports\nRain jackets\nHiking boots\nCamera and charger\nSleep masks\n"
-)
+PACKING_LIST = "Passports\nRain jackets\nHiking boots\nCamera and charger\nSleep masks\n"
 
 
 def create_cloud_files() -> dict[str, bytes]:
     """Return the content of each file by its relative path."""
     photos = {
-        name: encode_jpeg(
-            shot.render_image(name), TRIP_STARTED_AT + timedelta(hours=19 * index)
-        )
+        name: encode_jpeg(shot.render_image(name), TRIP_STARTED_AT + timedelta(hours=19 * index))
         for index, (name, shot) in enumerate(TRIP_SHOTS.items())
     }
     return {
         **{f"Norway/{name}": content for name, content in photos.items()},
-        "Norway/From the ferry.mp4": encode_video(
-            Shot(draw_lake, DAWN).render_image("ferry"), 8
-        ),
+        "Norway/From the ferry.mp4": encode_video(Shot(draw_lake, DAWN).render_image("ferry"), 8),
         "Documents/Budget.csv": BUDGET.encode(),
         "Documents/Cabin booking.pdf": create_booking_pdf(),
         "Recipes/Lemon cake.md": RECIPE.encode(),
-        "Recipes/Citrus.jpg": encode_jpeg(
-            Shot(draw_citrus, AUTUMN).render_image("citrus"), None
-        ),
+        "Recipes/Citrus.jpg": encode_jpeg(Shot(draw_citrus, AUTUMN).render_image("citrus"), None),
         "Packing list.txt": PACKING_LIST.encode(),
         "Prints.zip": create_archive(dict(list(photos.items())[:3])),
     }
@@ -79,11 +66,7 @@ def create_cloud_files() -> dict[str, bytes]:
 
 def create_booking_pdf() -> bytes:
     booking = {"Guest": "Alex Morgan", "Arrival": "13 June, from 15:00", "Nights": "6"}
-    directions = {
-        "By train": "Bergen to Voss",
-        "By bus": "Line 950",
-        "Key": "In the boathouse",
-    }
+    directions = {"By train": "Bergen to Voss", "By bus": "Line 950", "Key": "In the boathouse"}
     first_page = render_page("Cabin booking", booking, SPRING, A4_SIZE)
     second_page = render_page("Getting there", directions, NOON, A4_SIZE)
     output = io.BytesIO()

@@ -26,9 +26,7 @@ def encode_png(image: Image.Image) -> bytes:
     return output.getvalue()
 
 
-def encode_video(
-    image: Image.Image, duration_seconds: int, container_format: str = "mp4"
-) -> bytes:
+def encode_video(image: Image.Image, duration_seconds: int, container_format: str = "mp4") -> bytes:
     """Encode a pan across `image` as H.264."""
     output = io.BytesIO()
     frame_count = duration_seconds * VIDEO_FRAME_RATE

@@ -1,23 +1,9 @@
 import math
 from random import Random
 
-from sample_data.canvas import (
-    WHITE,
-    Canvas,
-    Color,
-    Point,
-    add_alpha,
-    mix_colors,
-    parse_colors,
-)
+from sample_data.canvas import WHITE, Canvas, Color, Point, add_alpha, mix_colors, parse_colors
 from sample_data.palettes import ACCENT_COLORS, Palette
-from sample_data.scenery import (
-    create_ridge,
-    draw_pine,
-    draw_sky,
-    fill_below_ridge,
-    get_depth_color,
-)
+from sample_data.scenery import create_ridge, draw_pine, draw_sky, fill_below_ridge, get_depth_color
 
 CREAM, SAND, SHALLOW_WATER, DEEP_WATER = parse_colors("#FFF6E5 #F4DDB0 #8FE0D2 #0B6E99")
 
@@ -34,18 +20,14 @@ def draw_lake(canvas: Canvas, palette: Palette, random: Random) -> None:
     shoreline = random.uniform(0.56, 0.66)
     draw_sky(canvas, palette, random, shoreline - 0.15)
     for layer in range(3):
-        ridge = create_ridge(
-            random, shoreline - 0.2 + 0.08 * layer, 0.055, roughness=0.48
-        )
+        ridge = create_ridge(random, shoreline - 0.2 + 0.08 * layer, 0.055, roughness=0.48)
         fill_below_ridge(canvas, ridge, get_depth_color(palette, layer / 3))
     for _ in range(46):
         x = random.betavariate(0.5, 0.5)
         height = random.uniform(0.03, 0.06) + 0.6 * (x - 0.5) ** 2 * random.random()
         draw_pine(canvas, (x, shoreline), height, palette.foreground)
     canvas.draw_reflection(shoreline)
-    canvas.fill_gradient(
-        add_alpha(palette.horizon, 0.4), add_alpha(palette.zenith, 0.6), shoreline
-    )
+    canvas.fill_gradient(add_alpha(palette.horizon, 0.4), add_alpha(palette.zenith, 0.6), shoreline)
     draw_ripples(canvas, random, shoreline, center_x=0.5, spread=0.4)
 
 
@@ -62,12 +44,8 @@ def draw_forest(canvas: Canvas, palette: Palette, random: Random) -> None:
 def draw_sailboats(canvas: Canvas, palette: Palette, random: Random) -> None:
     horizon = random.uniform(0.45, 0.6)
     sun_x, _ = draw_sky(canvas, palette, random, horizon)
-    fill_below_ridge(
-        canvas, create_ridge(random, horizon, 0.05, 0.4), palette.background
-    )
-    canvas.fill_gradient(
-        mix_colors(palette.zenith, WHITE, 0.3), palette.foreground, horizon
-    )
+    fill_below_ridge(canvas, create_ridge(random, horizon, 0.05, 0.4), palette.background)
+    canvas.fill_gradient(mix_colors(palette.zenith, WHITE, 0.3), palette.foreground, horizon)
     draw_ripples(canvas, random, horizon, center_x=sun_x, spread=0.06)
     for index, x in enumerate(random.sample([0.22, 0.5, 0.76], 3)):
         position, size = (x, horizon + 0.04 + 0.13 * index), 0.09 * 2**index
@@ -84,9 +62,7 @@ def draw_ripples(
     for _ in range(60):
         x, y = random.gauss(center_x, spread), random.uniform(top + 0.01, 1)
         half_length = random.uniform(0.01, 0.05)
-        canvas.draw_line(
-            [(x - half_length, y), (x + half_length, y)], 0.004, add_alpha(WHITE, 0.3)
-        )
+        canvas.draw_line([(x - half_length, y), (x + half_length, y)], 0.004, add_alpha(WHITE, 0.3))
 
 
 def draw_balloons(canvas: Canvas, palette: Palette, random: Random) -> None:
@@ -96,9 +72,7 @@ def draw_balloons(canvas: Canvas, palette: Palette, random: Random) -> None:
         fill_below_ridge(canvas, ridge, get_depth_color(palette, layer / 2.5))
     positions = random.sample([(0.2, 0.56), (0.36, 0.24), (0.62, 0.5), (0.8, 0.2)], 4)
     for index, color in enumerate(random.sample(ACCENT_COLORS, 4)):
-        draw_balloon(
-            canvas, positions[index], 0.04 * 1.55**index, color, palette.foreground
-        )
+        draw_balloon(canvas, positions[index], 0.04 * 1.55**index, color, palette.foreground)
 
 
 def draw_balloon(
@@ -119,9 +93,7 @@ def draw_beach(canvas: Canvas, palette: Palette, random: Random) -> None:
     canvas.draw_rectangle((0, 0), (1, 1), DEEP_WATER)
     for layer in range(1, 6):
         ridge = create_ridge(random, shoreline * layer / 6, 0.025, roughness=0.3)
-        fill_below_ridge(
-            canvas, ridge, mix_colors(DEEP_WATER, SHALLOW_WATER, layer / 5)
-        )
+        fill_below_ridge(canvas, ridge, mix_colors(DEEP_WATER, SHALLOW_WATER, layer / 5))
     shore = create_ridge(random, shoreline, 0.035, roughness=0.4)
     wet_sand = mix_colors(SAND, palette.foreground, 0.1)
     for y_offset, color in ((0, WHITE), (0.025, wet_sand), (0.07, SAND)):
@@ -132,8 +104,5 @@ def draw_beach(canvas: Canvas, palette: Palette, random: Random) -> None:
         canvas.draw_circle(shadow_center, 0.09, add_alpha(palette.foreground, 0.18))
         for segment in range(12):
             angles = [math.tau * (segment + edge) / 12 for edge in (0, 1)]
-            outline = [
-                (0, 0),
-                *((math.cos(angle), math.sin(angle)) for angle in angles),
-            ]
+            outline = [(0, 0), *((math.cos(angle), math.sin(angle)) for angle in angles)]
             canvas.draw_shape(center, outline, 0.095, CREAM if segment % 2 else color)

@@ -19,9 +19,7 @@ def draw_sky(canvas: Canvas, palette: Palette, random: Random, horizon: float) -
     if palette is NIGHT:
         for _ in range(140):
             position = (random.random(), random.random() * horizon)
-            canvas.draw_circle(
-                position, random.uniform(0.0008, 0.0026), add_alpha(WHITE, 0.8)
-            )
+            canvas.draw_circle(position, random.uniform(0.0008, 0.0026), add_alpha(WHITE, 0.8))
     else:
         for _ in range(random.randint(2, 4)):
             position = (random.random(), horizon * random.uniform(0.15, 0.6))
@@ -41,25 +39,16 @@ def draw_cloud(canvas: Canvas, position: Point, size: float, color: Color) -> No
         canvas.draw_shape(origin, create_dome_outline(), scale * size, color)
 
 
-def create_ridge(
-    random: Random, y: float, amplitude: float, roughness: float
-) -> list[Point]:
+def create_ridge(random: Random, y: float, amplitude: float, roughness: float) -> list[Point]:
     """Sum sine waves. A `roughness` of 0.2 gives dunes, and 0.5 gives mountains."""
     waves = [
-        (
-            random.uniform(4, 7) * 2.1**octave,
-            random.uniform(0, math.tau),
-            roughness**octave,
-        )
+        (random.uniform(4, 7) * 2.1**octave, random.uniform(0, math.tau), roughness**octave)
         for octave in range(5)
     ]
     ridge = []
     for step in range(RIDGE_SEGMENT_COUNT + 1):
         x = step / RIDGE_SEGMENT_COUNT
-        offset = sum(
-            weight * math.sin(frequency * x + phase)
-            for frequency, phase, weight in waves
-        )
+        offset = sum(weight * math.sin(frequency * x + phase) for frequency, phase, weight in waves)
         ridge.append((x, y + amplitude * offset))
     return ridge
 
@@ -75,6 +64,4 @@ def get_depth_color(palette: Palette, proximity: float) -> Color:
 def draw_pine(canvas: Canvas, base: Point, height: float, color: Color) -> None:
     for tier in range(5):
         half_width, y = 0.24 - 0.04 * tier, 0.06 - 0.18 * tier
-        canvas.draw_shape(
-            base, [(-half_width, y), (half_width, y), (0, y - 0.34)], height, color
-        )
+        canvas.draw_shape(base, [(-half_width, y), (half_width, y), (0, y - 0.34)], height, color)
