@@ -118,6 +118,7 @@ def upgrade() -> None:
         "assets",
         ["owner_id", "local_captured_at", "asset_key"],
         unique=False,
+        postgresql_where=sa.text("NOT is_trashed"),
     )
     op.create_table(
         "backup_exclusions",
@@ -226,21 +227,21 @@ def upgrade() -> None:
     op.create_index(
         "ix_file_items_listing_size_bytes",
         "file_items",
-        ["owner_id", "parent_id", "kind", "size_bytes", "id"],
+        ["kind", "owner_id", "parent_id", "size_bytes", "id"],
         unique=False,
         postgresql_where=sa.text("trashed_at IS NULL"),
     )
     op.create_index(
         "ix_file_items_listing_sort_key",
         "file_items",
-        ["owner_id", "parent_id", "kind", "sort_key", "id"],
+        ["kind", "owner_id", "parent_id", "sort_key", "id"],
         unique=False,
         postgresql_where=sa.text("trashed_at IS NULL"),
     )
     op.create_index(
         "ix_file_items_listing_updated_at",
         "file_items",
-        ["owner_id", "parent_id", "kind", "updated_at", "id"],
+        ["kind", "owner_id", "parent_id", "updated_at", "id"],
         unique=False,
         postgresql_where=sa.text("trashed_at IS NULL"),
     )
@@ -471,9 +472,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_asset_resources_owner_id_sha256"),
+        op.f("ix_asset_resources_sha256_owner_id"),
         "asset_resources",
-        ["owner_id", "sha256"],
+        ["sha256", "owner_id"],
         unique=False,
     )
     op.create_table(
@@ -846,7 +847,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conversion_jobs_user_id"), table_name="conversion_jobs")
     op.drop_index(op.f("ix_conversion_jobs_source_id"), table_name="conversion_jobs")
     op.drop_table("conversion_jobs")
-    op.drop_index(op.f("ix_asset_resources_owner_id_sha256"), table_name="asset_resources")
+    op.drop_index(op.f("ix_asset_resources_sha256_owner_id"), table_name="asset_resources")
     op.drop_table("asset_resources")
     op.drop_index(op.f("ix_activities_path_ids"), table_name="activities", postgresql_using="gin")
     op.drop_index(op.f("ix_activities_item_id"), table_name="activities")
@@ -921,7 +922,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
     op.drop_table("backup_exclusions")
-    op.drop_index(op.f("ix_assets_owner_id_local_captured_at_asset_key"), table_name="assets")
+    op.drop_index(
+        op.f("ix_assets_owner_id_local_captured_at_asset_key"),
+        table_name="assets",
+        postgresql_where=sa.text("NOT is_trashed"),
+    )
     op.drop_table("assets")
     op.drop_index(
         op.f("ix_users_email"), table_name="users", postgresql_where=sa.text("deleted_at IS NULL")
