@@ -75,4 +75,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Playwright requires a fixture to destructure its first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -1,9 +1,9 @@
-import type { Adapters } from '../../src/interfaces/adapters';
-import type { Device } from '../../src/interfaces/device';
 import { createPortableFakes, type PortableFakes } from './create-portable-fakes';
 import type { FetchFunction } from './fake-http-client';
 import { FakeKeyValueStore } from './fake-key-value-store';
 import { FakeSqlite } from './fake-sqlite';
+import type { Adapters } from '../../src/interfaces/adapters';
+import type { Device } from '../../src/interfaces/device';
 
 export type FakeAdapters = PortableFakes & {
   keyValueStore: FakeKeyValueStore;

@@ -1,4 +1,3 @@
-import type { Device } from '../../src/interfaces/device';
 import type { FakeAsset } from './fake-asset';
 import { FakeBackgroundTasks } from './fake-background-tasks';
 import { FakeBackgroundUploads } from './fake-background-uploads';
@@ -11,6 +10,7 @@ import { FakeNetworkMonitor } from './fake-network-monitor';
 import { FakeNotifications } from './fake-notifications';
 import { FakePowerMonitor } from './fake-power-monitor';
 import { FakeWakeLock } from './fake-wake-lock';
+import type { Device } from '../../src/interfaces/device';
 
 interface PortableFakeOptions {
   platform: Device['platform'];
