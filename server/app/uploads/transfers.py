@@ -6,7 +6,13 @@ from uuid import UUID, uuid4
 
 from anyio import CapacityLimiter, to_thread
 
-from app.adapters.object_store import MultipartUpload, ObjectNotFoundError, ObjectStore, hash_object
+from app.adapters.object_store import (
+    MultipartUpload,
+    ObjectNotFoundError,
+    ObjectStore,
+    delete_on_error,
+    hash_object,
+)
 from app.context import Context
 from app.errors import ApiError, ErrorCode
 from app.uploads import completion, service
@@ -109,13 +115,10 @@ def _create_multipart_upload(store: ObjectStore, size_bytes: int) -> MultipartUp
 
 def _write_verified_object(store: ObjectStore, key: str, form: DirectUploadForm) -> UploadRequest:
     store.write_object(key, form.read_file())
-    try:
+    with delete_on_error(store, key):
         request = form.parse_metadata()
         if form.file_size_bytes != request.size_bytes or hash_object(store, key) != request.sha256:
             raise _create_mismatch_error(request)
-    except Exception:
-        store.delete_object(key)
-        raise
     return request
 
 

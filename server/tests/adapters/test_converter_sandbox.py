@@ -65,3 +65,9 @@ def test_converter_does_not_inherit_secrets(convert_content, install_fake_libreo
     environment = convert_content("report.docx", encode_docx(), "pdf")
 
     assert b"secret-marker" not in environment
+
+
+def test_shutdown_signal_does_not_fail_the_conversion(convert_content, install_fake_libreoffice):
+    install_fake_libreoffice('kill -TERM $PPID; printf converted > "$HOME/source.pdf"')
+
+    assert convert_content("report.docx", encode_docx(), "pdf") == b"converted"

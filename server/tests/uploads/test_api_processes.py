@@ -1,6 +1,5 @@
 """Uploads against real uvicorn processes, which share nothing but the database and the store."""
 
-import os
 import socket
 import subprocess
 import sys
@@ -14,6 +13,7 @@ from tests.support.concurrency import wait_until
 from tests.support.database import SERVER_DIRECTORY
 from tests.support.factories import compute_sha256
 from tests.support.object_stores import create_s3_bucket
+from tests.support.processes import build_environment
 from tests.support.responses import read_json
 from tests.support.uploads import THREE_PART_CONTENT, start_upload
 
@@ -30,12 +30,8 @@ def start_api(settings, owner, storage_directory):
                 pass_fds=[listener.fileno()],
                 stderr=subprocess.PIPE,
                 env={
-                    **os.environ,
-                    "DATABASE_URL": settings.database_url,
-                    "REDIS_URL": settings.redis_url,
-                    "SMTP_URL": settings.smtp_url,
+                    **build_environment(settings),
                     "STORAGE_URL": storage_url or storage_directory.as_uri(),
-                    "SECRET_KEY": settings.secret_key.get_secret_value(),
                 },
             )
             client = httpx2.Client(

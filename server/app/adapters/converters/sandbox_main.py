@@ -62,6 +62,8 @@ def handle_request(request: ConverterRequest) -> ConverterResponse:
 
 
 def main() -> None:
+    # A supervisor signals every process at shutdown, while the worker finishes its running jobs.
+    signal.signal(signal.SIGTERM, signal.SIG_IGN)
     os.nice(NICENESS)
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     # macOS rejects an address-space limit.
