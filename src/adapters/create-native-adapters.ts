@@ -4,6 +4,7 @@ import { createBackgroundTasks } from './background-tasks';
 import { createBackgroundUploads } from './background-uploads';
 import { createCrypto } from './crypto';
 import { createDevice } from './device';
+import { createFileProvider } from './file-provider';
 import { createFileSystem } from './file-system';
 import { createHttpClient } from './http-client';
 import { createMediaLibrary } from './media-library';
@@ -21,6 +22,7 @@ export function createNativeAdapters(): Adapters {
     backgroundUploads: createBackgroundUploads(),
     crypto: createCrypto(),
     device: createDevice(),
+    fileProvider: createFileProvider(),
     fileSystem: createFileSystem(),
     httpClient: createHttpClient(),
     keyValueStore: AsyncStorage,

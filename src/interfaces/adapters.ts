@@ -2,6 +2,7 @@ import type { BackgroundTasks } from './background-tasks';
 import type { BackgroundUploads } from './background-uploads';
 import type { Crypto } from './crypto';
 import type { Device } from './device';
+import type { FileProvider } from './file-provider';
 import type { FileSystem } from './file-system';
 import type { HttpClient } from './http-client';
 import type { KeyValueStore } from './key-value-store';
@@ -19,6 +20,7 @@ export interface Adapters {
   backgroundUploads: BackgroundUploads | null;
   crypto: Crypto;
   device: Device;
+  fileProvider: FileProvider;
   fileSystem: FileSystem;
   httpClient: HttpClient;
   keyValueStore: KeyValueStore;

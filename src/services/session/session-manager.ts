@@ -6,6 +6,7 @@ import { hasErrorCode, isTransientError } from '../../api/errors';
 import type { Adapters } from '../../interfaces/adapters';
 import { Semaphore } from '../../lib/semaphore';
 import { type AccountServices, openAccountServices } from '../account-services';
+import { FileProviderRegistration } from '../file-provider/file-provider-registration';
 
 export type SessionState =
   | { status: 'restoring' }
@@ -26,6 +27,7 @@ export class SessionManager {
   private readonly adapters: Adapters;
   private readonly apiUrl: string;
   private readonly anonymousApi: ApiClient;
+  private readonly fileProvider: FileProviderRegistration;
   /** Keeps a sign-in from opening a database that the previous session is still closing. */
   private readonly transitionLock = new Semaphore(1);
 
@@ -33,6 +35,7 @@ export class SessionManager {
     this.adapters = adapters;
     this.apiUrl = apiUrl;
     this.anonymousApi = this.createApi(null);
+    this.fileProvider = new FileProviderRegistration(adapters.fileProvider, apiUrl);
   }
 
   /** Opens the stored session without a request. Does nothing once an account is signed in. */
@@ -45,6 +48,8 @@ export class SessionManager {
           await this.openAccount(session);
         } else {
           this.setState({ status: 'signed_out', expiredEmail: null });
+          // An interrupted sign-out or a reinstall leaves the provider's token behind.
+          void this.fileProvider.removeAccount();
         }
       } catch (error) {
         console.error('Session restore failed', error);
@@ -86,6 +91,7 @@ export class SessionManager {
     const api = this.createApi(token);
     const account = await openAccountServices({ adapters: this.adapters, api, user });
     this.setState({ status: 'signed_in', account });
+    void this.fileProvider.addAccount({ token, user });
   }
 
   private async closeAccount(account: AccountServices, expiredEmail: string | null): Promise<void> {
@@ -93,7 +99,7 @@ export class SessionManager {
     if (account !== this.getAccount()) return;
     await deleteSession(this.adapters);
     this.setState({ status: 'signed_out', expiredEmail });
-    await account.dispose();
+    await Promise.all([account.dispose(), this.fileProvider.removeAccount()]);
   }
 
   private createApi(token: string | null): ApiClient {
