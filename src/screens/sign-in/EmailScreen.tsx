@@ -18,6 +18,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
   const { t } = useTranslation(['signIn', 'errors']);
   const session = useSessionState();
   const expiredEmail = session.status === 'signed_out' ? session.expiredEmail : null;
+  const isReturning = expiredEmail !== null;
   const form = useForm({ defaultValues: { email: expiredEmail ?? '' } });
   const requestCode = useRequestCodeMutation();
 
@@ -34,7 +35,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
     <FormScreen
       footer={
         <View style={styles.form}>
-          {expiredEmail !== null && <Banner message={t('sessionExpired')} />}
+          {isReturning && <Banner message={t('sessionExpired')} />}
           <Controller
             control={form.control}
             name="email"
@@ -44,7 +45,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
                 ref={field.ref}
                 label={t('email.label')}
                 placeholder={t('email.placeholder')}
-                hint={t('email.hint')}
+                hint={isReturning ? undefined : t('email.hint')}
                 error={fieldState.error?.message}
                 value={field.value}
                 onChangeText={field.onChange}
@@ -66,7 +67,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
         </View>
       }
     >
-      <Introduction />
+      <Introduction hasBenefits={!isReturning} />
     </FormScreen>
   );
 }

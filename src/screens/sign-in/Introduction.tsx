@@ -17,7 +17,7 @@ const BENEFITS = [
   { name: 'privacy', icon: 'eye-off-outline' },
 ] as const;
 
-export function Introduction(): ReactNode {
+export function Introduction({ hasBenefits }: { hasBenefits: boolean }): ReactNode {
   const { t } = useTranslation('signIn');
   const hasIllustration = useHasIllustrationSpace(ILLUSTRATION_MIN_WINDOW_HEIGHT);
   return (
@@ -28,17 +28,18 @@ export function Introduction(): ReactNode {
         <Text role="heading" variant="title1" style={styles.headline}>
           {t('headline')}
         </Text>
-        {BENEFITS.map(({ name, icon }) => (
-          <View key={name} accessible style={styles.benefit}>
-            <IconTile icon={icon} size={sizes.touchTarget} />
-            <View style={styles.benefitText}>
-              <Text variant="calloutStrong">{t(`benefits.${name}.title`)}</Text>
-              <Text variant="footnote" color="textSecondary">
-                {t(`benefits.${name}.description`)}
-              </Text>
+        {hasBenefits &&
+          BENEFITS.map(({ name, icon }) => (
+            <View key={name} accessible style={styles.benefit}>
+              <IconTile icon={icon} size={sizes.touchTarget} />
+              <View style={styles.benefitText}>
+                <Text variant="calloutStrong">{t(`benefits.${name}.title`)}</Text>
+                <Text variant="footnote" color="textSecondary">
+                  {t(`benefits.${name}.description`)}
+                </Text>
+              </View>
             </View>
-          </View>
-        ))}
+          ))}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
-import { createSignedInPhone, TEST_EMAIL, TestPhone } from '../../../test/test-phone';
 import { QUERY_CACHE_KEY } from './account-storage';
+import { createSignedInPhone, TEST_EMAIL, TestPhone } from '../../../test/test-phone';
 
 function getSessionState(phone) {
   return phone.services.session.store.getState();
