@@ -1,0 +1,33 @@
+import { test } from '../support/screenshot-fixtures';
+
+test('steps', async ({ phone, page, account, captureScreen }) => {
+  await phone.loadCameraRoll();
+  await phone.signIn(account);
+  await page.getByText('Never lose a photo').waitFor();
+  await captureScreen('photo-access');
+
+  await page.getByRole('button', { name: 'Allow photo access' }).click();
+  await page.getByRole('switch', { name: 'Recents' }).waitFor();
+  await captureScreen('albums');
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByText('When to back up').waitFor();
+  await captureScreen('conditions');
+
+  await page.getByRole('button', { name: 'Turn on backup' }).click();
+  await page.getByRole('button', { name: 'Allow notifications' }).waitFor();
+  await captureScreen('notifications');
+});
+
+test('restricted access', async ({ phone, page, account, captureScreen }) => {
+  await phone.takePhoto();
+  await phone.setPhotoAccess('denied');
+  await phone.signIn(account);
+  await page.getByText('Photo access is off').waitFor();
+  await captureScreen('denied');
+
+  await phone.setPhotoAccess('limited');
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+  await page.getByText('only the photos you selected').waitFor();
+  await captureScreen('limited');
+});
