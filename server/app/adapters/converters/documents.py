@@ -39,7 +39,7 @@ def convert_to_pdf(request: ConverterRequest) -> None:
         ],
         env={**os.environ, "HOME": str(home_directory), "TMPDIR": str(home_directory)},
         stdin=subprocess.DEVNULL,
-        start_new_session=True,
+        process_group=0,
     )
     try:
         process.wait(request.timeout_seconds)

@@ -40,8 +40,9 @@ class _SandboxProcess:
                 # Decoders print fragments of the file, which must stay out of the logs.
                 stdout=subprocess.DEVNULL,
                 stderr=subprocess.DEVNULL,
-                # Ctrl-C reaches only the worker, which lets the running job finish.
-                start_new_session=True,
+                # Ctrl-C then reaches only the worker. A new session would do that too, but Linux
+                # schedules sessions equally, whatever their niceness.
+                process_group=0,
             )
 
     @property
