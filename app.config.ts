@@ -4,7 +4,10 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { withBackgroundLaunch } from './plugins/with-background-launch';
 import { withLocalNotificationsOnly } from './plugins/with-local-notifications-only';
+import { withNoSystemBackups } from './plugins/with-no-system-backups';
+import { withPrivacyManifest } from './plugins/with-privacy-manifest';
 import { parseApiUrl } from './src/lib/parse-api-url';
 import { darkColors, lightColors } from './src/theme/colors';
 
@@ -36,8 +39,6 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: lightColors.accent,
     },
-    // A restored asset index would describe another phone's library.
-    allowBackup: false,
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -45,6 +46,11 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: false, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    'expo-background-task',
     [
       'expo-build-properties',
       {
@@ -70,7 +76,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.accent }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
       'expo-splash-screen',
       {
@@ -80,7 +86,15 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: darkColors.background },
       },
     ],
+    ['expo-video', { supportsPictureInPicture: true }],
   ],
 };
 
-export default withLocalNotificationsOnly(config);
+const LOCAL_PLUGINS = [
+  withBackgroundLaunch,
+  withLocalNotificationsOnly,
+  withNoSystemBackups,
+  withPrivacyManifest,
+];
+
+export default LOCAL_PLUGINS.reduce((result, applyPlugin) => applyPlugin(result), config);

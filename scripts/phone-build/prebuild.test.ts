@@ -35,6 +35,7 @@ describe('the Android project', () => {
     expect(permissionNames.sort()).toEqual([
       'ACCESS_MEDIA_LOCATION',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
       'READ_MEDIA_VIDEO',
@@ -45,6 +46,20 @@ describe('the Android project', () => {
 
   it('is excluded from system backups', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  it('is excluded from a transfer to a new phone', () => {
+    const rulesPath = manifest.application[0].$['android:dataExtractionRules'].replace('@', '');
+
+    const rules = readGeneratedFile(`android/app/src/main/res/${rulesPath}.xml`);
+
+    expect(rules).toMatch(/<device-transfer>[^]*<exclude domain="sharedpref" path="\." \/>/);
+  });
+
+  it('supports picture-in-picture', () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest });
+
+    expect(activity.$['android:supportsPictureInPicture']).toBe('true');
   });
 
   it('allows no clear-text traffic in a release build', () => {
@@ -77,6 +92,35 @@ describe('the iOS project', () => {
 
   it('adopts the scene life cycle', () => {
     expect(infoPlist).toContain('<key>UIApplicationSceneManifest</key>');
+  });
+
+  it.each([
+    { mode: 'processing', feature: 'backup' },
+    { mode: 'audio', feature: 'picture-in-picture' },
+  ])('has the background mode $mode for $feature', ({ mode }) => {
+    const [modes] = infoPlist.match(/UIBackgroundModes<\/key>[^]*?<\/array>/);
+
+    expect(modes).toContain(`<string>${mode}</string>`);
+  });
+
+  it('permits the identifier of the periodic task', () => {
+    expect(infoPlist).toContain('<string>com.expo.modules.backgroundtask.processing</string>');
+  });
+
+  it('starts JavaScript on a launch without a scene', () => {
+    expect(readGeneratedFile('ios/Tuckaway/AppDelegate.swift')).toContain('initializeReactHost(');
+  });
+
+  it('excludes Documents from system backups', () => {
+    const appDelegate = readGeneratedFile('ios/Tuckaway/AppDelegate.swift');
+
+    expect(appDelegate).toContain('isExcludedFromBackup = true');
+  });
+
+  it('declares no tracking in its privacy manifest', () => {
+    const privacyManifest = readGeneratedFile('ios/Tuckaway/PrivacyInfo.xcprivacy');
+
+    expect(privacyManifest).toMatch(/NSPrivacyTracking<\/key>\s*<false\/>/);
   });
 
   it('has no push entitlement', () => {
