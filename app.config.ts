@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { withBackgroundLaunch } from './plugins/with-background-launch';
+import { withFileProvider } from './plugins/with-file-provider';
 import { withLocalNotificationsOnly } from './plugins/with-local-notifications-only';
 import { withNoSystemBackups } from './plugins/with-no-system-backups';
 import { withPrivacyManifest } from './plugins/with-privacy-manifest';
@@ -31,6 +32,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Signs both the app and its File Provider extension.
+    appleTeamId: process.env.APPLE_TEAM_ID,
   },
   android: {
     package: APPLICATION_ID,
@@ -92,6 +95,7 @@ const config: ExpoConfig = {
 
 const LOCAL_PLUGINS = [
   withBackgroundLaunch,
+  withFileProvider,
   withLocalNotificationsOnly,
   withNoSystemBackups,
   withPrivacyManifest,
