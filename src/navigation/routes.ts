@@ -1,6 +1,9 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Schemas } from '../api/types';
+import type { CloudItem, LibraryItem } from '../services/viewer/viewer-item';
+
 export type SignInStackParams = {
   Email: undefined;
   Code: { email: string };
@@ -29,6 +32,9 @@ export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Account: undefined;
   Backup: undefined;
+  Convert: { file: Schemas['FileItemResponse'] };
+  TextEditor: { file: Schemas['FileItemResponse'] };
+  Viewer: { items: (CloudItem | LibraryItem)[]; itemId: string };
   BackupItems: { listName: 'queued' | 'skipped' };
 };
 
