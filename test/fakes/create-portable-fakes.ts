@@ -3,6 +3,7 @@ import { FakeBackgroundTasks } from './fake-background-tasks';
 import { FakeBackgroundUploads } from './fake-background-uploads';
 import { FakeCrypto } from './fake-crypto';
 import { FakeDevice } from './fake-device';
+import { FakeFileProvider } from './fake-file-provider';
 import { type FakeFile, FakeFileSystem } from './fake-file-system';
 import { FakeHttpClient, type FetchFunction } from './fake-http-client';
 import { FakeMediaLibrary } from './fake-media-library';
@@ -30,6 +31,7 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     backgroundUploads: platform === 'ios' ? new FakeBackgroundUploads() : null,
     crypto: new FakeCrypto(),
     device: new FakeDevice(platform),
+    fileProvider: new FakeFileProvider(),
     fileSystem,
     httpClient: new FakeHttpClient(fetch, fileSystem, networkMonitor),
     mediaLibrary: new FakeMediaLibrary(platform, fileSystem, networkMonitor, assets),
