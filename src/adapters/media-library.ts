@@ -42,6 +42,9 @@ export function createMediaLibrary(): MediaLibrary {
     listAlbumAssetIds,
     listAssetVersions,
     getAssets,
+    listFavoriteAssetIds: () => DeviceMedia.listFavoriteAssetIds(),
+    readGrayscaleThumbnails: (assetIds, sideLength) =>
+      DeviceMedia.readGrayscaleThumbnails(assetIds, sideLength),
     getDisplayUri: (assetId) => assetId,
     hashResource: (resourceId, options) =>
       readResource(resourceId, options, (reader) => reader.computeDigest()),

@@ -67,6 +67,13 @@ export interface MediaLibrary {
   listAssetVersions(): AsyncIterable<AssetVersion[]>;
   /** Omits the ids that do not exist or are not accessible. */
   getAssets(assetIds: readonly string[]): Promise<MediaAsset[]>;
+  /** On Android, marking a favorite does not change the asset's `modifiedAt`. */
+  listFavoriteAssetIds(): Promise<string[]>;
+  /**
+   * Scales each upright picture to a square of `sideLength` pixels, one byte each, and concatenates
+   * the squares in the order of `assetIds`. An unreadable picture is black. Uses no network.
+   */
+  readGrayscaleThumbnails(assetIds: readonly string[], sideLength: number): Promise<Uint8Array>;
   /** A URI that expo-image can display. */
   getDisplayUri(assetId: string): string;
   /** Streams the unmodified bytes through SHA-256. Rejects if they cannot be read. */

@@ -1,6 +1,3 @@
-import type { Device } from '../../src/interfaces/device';
-import type { MediaAsset } from '../../src/interfaces/media-library';
-import type { Unsubscribe } from '../../src/interfaces/subscription';
 import {
   createFakeAsset,
   deriveResource,
@@ -8,6 +5,9 @@ import {
   type FakeAssetOptions,
   toMediaAsset,
 } from './fake-asset';
+import type { Device } from '../../src/interfaces/device';
+import type { MediaAsset } from '../../src/interfaces/media-library';
+import type { Unsubscribe } from '../../src/interfaces/subscription';
 
 /** The phone's assets, with the changes that the camera and the system's photo app make. */
 export class FakeAssetCollection {

@@ -1,5 +1,5 @@
-import type { MediaAsset, ResourceRole } from '../../src/interfaces/media-library';
 import { type ByteSource, createPatternSource } from './byte-source';
+import type { MediaAsset, ResourceRole } from '../../src/interfaces/media-library';
 
 export const CAMERA_ROLL_ALBUM_ID = 'camera-roll';
 
@@ -26,6 +26,8 @@ export interface FakeAsset extends Omit<MediaAsset, 'resources'> {
   isSizeKnown: boolean;
   /** Whether the app can see the asset under limited access. */
   isInLimitedSelection: boolean;
+  /** Assets with the same number look alike. */
+  sceneNumber: number;
 }
 
 /** `fileName`, `sizeBytes` and `content` describe the original resource. */
@@ -67,6 +69,7 @@ export function createFakeAsset(sequenceNumber: number, options: FakeAssetOption
     isLocal: true,
     isSizeKnown: true,
     isInLimitedSelection: true,
+    sceneNumber: sequenceNumber,
     ...overrides,
   };
 }

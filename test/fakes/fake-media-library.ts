@@ -1,15 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Device } from '../../src/interfaces/device';
-import type { FileDigest, RangeCopy } from '../../src/interfaces/file-system';
-import type {
-  AssetVersion,
-  MediaAlbum,
-  MediaAsset,
-  MediaLibrary,
-  MediaPermission,
-  ReadOptions,
-} from '../../src/interfaces/media-library';
 import {
   type ByteSource,
   concatenateSources,
@@ -22,6 +12,17 @@ import { FakeAssetCollection } from './fake-asset-collection';
 import type { FakeFileSystem } from './fake-file-system';
 import type { FakeNetworkMonitor } from './fake-network-monitor';
 import { createAbortError, createNetworkError } from './platform-errors';
+import { createScenePixels } from './scene-pixels';
+import type { Device } from '../../src/interfaces/device';
+import type { FileDigest, RangeCopy } from '../../src/interfaces/file-system';
+import type {
+  AssetVersion,
+  MediaAlbum,
+  MediaAsset,
+  MediaLibrary,
+  MediaPermission,
+  ReadOptions,
+} from '../../src/interfaces/media-library';
 
 export type MediaAccess = MediaPermission['access'];
 
@@ -44,6 +45,10 @@ export class FakeMediaLibrary extends FakeAssetCollection implements MediaLibrar
   }));
   hashedByteCount = 0;
   iCloudDownloadCount = 0;
+  thumbnailCount = 0;
+  /** The preview replaces it with a decoder for `displayUri`. */
+  renderThumbnail = async (asset: FakeAsset, sideLength: number): Promise<Uint8Array> =>
+    createScenePixels(asset.sceneNumber, sideLength);
 
   constructor(
     platform: Device['platform'],
@@ -109,6 +114,26 @@ export class FakeMediaLibrary extends FakeAssetCollection implements MediaLibrar
 
   async getAssets(assetIds: readonly string[]): Promise<MediaAsset[]> {
     return assetIds.flatMap((assetId) => this.findAccessibleAsset(assetId) ?? []).map(toMediaAsset);
+  }
+
+  async listFavoriteAssetIds(): Promise<string[]> {
+    return this.listAccessibleAssets()
+      .filter((asset) => asset.isFavorite)
+      .map((asset) => asset.id);
+  }
+
+  async readGrayscaleThumbnails(
+    assetIds: readonly string[],
+    sideLength: number,
+  ): Promise<Uint8Array> {
+    const pixelCount = sideLength * sideLength;
+    const pixels = new Uint8Array(assetIds.length * pixelCount);
+    for (const [index, assetId] of assetIds.entries()) {
+      const asset = this.findAccessibleAsset(assetId);
+      if (asset) pixels.set(await this.renderThumbnail(asset, sideLength), index * pixelCount);
+    }
+    this.thumbnailCount += assetIds.length;
+    return pixels;
   }
 
   getDisplayUri(assetId: string): string {

@@ -81,6 +81,17 @@ export async function updateAssetAccess(
   );
 }
 
+export async function updateFavorites(
+  database: SqlExecutor,
+  favoriteIds: readonly string[],
+): Promise<void> {
+  await database.runStatement(
+    `UPDATE assets SET is_favorite = NOT is_favorite
+     WHERE access != 'none' AND is_favorite != (id IN (SELECT value FROM json_each(?)))`,
+    [JSON.stringify(favoriteIds)],
+  );
+}
+
 export async function deleteIndexedAssets(
   database: SqlExecutor,
   assetIds: readonly string[],

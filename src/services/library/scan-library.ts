@@ -12,6 +12,7 @@ import {
   resetIndexIfRebuilt,
   selectIndexedVersions,
   updateAssetAccess,
+  updateFavorites,
 } from '../../database/queries/assets';
 import type { MediaLibrary } from '../../interfaces/media-library';
 import { throwIfAborted } from '../../lib/abort';
@@ -38,13 +39,18 @@ export async function scanLibrary(context: ScanContext): Promise<void> {
   const { database, mediaLibrary, access } = context;
   await resetIndexIfRebuilt(database, await mediaLibrary.getLibraryVersion());
 
-  if (access === 'limited') {
-    // Albums cannot be listed, and an unlisted asset may still exist, so it keeps its hashes.
-    const hiddenIds = await indexAssets(context);
-    await forEachIdBatch(hiddenIds, (ids) => updateAssetAccess(database, ids, 'none'));
-    return;
-  }
+  await (access === 'limited' ? indexLimitedSelection(context) : indexFullLibrary(context));
+  await updateFavorites(database, await mediaLibrary.listFavoriteAssetIds());
+}
 
+/** Albums cannot be listed, and an unlisted asset may still exist, so it keeps its hashes. */
+async function indexLimitedSelection(context: ScanContext): Promise<void> {
+  const hiddenIds = await indexAssets(context);
+  await forEachIdBatch(hiddenIds, (ids) => updateAssetAccess(context.database, ids, 'none'));
+}
+
+async function indexFullLibrary(context: ScanContext): Promise<void> {
+  const { database } = context;
   const formerMembersByAlbum = await indexAlbums(context);
   const deletedIds = await indexAssets(context);
   await forEachIdBatch(deletedIds, (ids) => deleteIndexedAssets(database, ids));
