@@ -1,3 +1,4 @@
+import background from './en/background.json';
 import backup from './en/backup.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
@@ -11,6 +12,7 @@ import storage from './en/storage.json';
 
 /** One namespace for each feature. */
 export const englishResources = {
+  background,
   backup,
   common,
   errors,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { MainTabs } from './MainTabs';
 import type { MainStackParams } from './routes';
+import { KeepAwakeScreen } from '../screens/background/KeepAwakeScreen';
 import { BackupItemsScreen } from '../screens/backup/BackupItemsScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
@@ -16,6 +17,7 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="BackupItems" component={BackupItemsScreen} />
+      <Stack.Screen name="KeepAwake" component={KeepAwakeScreen} options={{ animation: 'fade' }} />
     </Stack.Navigator>
   );
 }

@@ -36,6 +36,7 @@ export type MainStackParams = {
   TextEditor: { file: Schemas['FileItemResponse'] };
   Viewer: { items: (CloudItem | LibraryItem)[]; itemId: string };
   BackupItems: { listName: 'queued' | 'skipped' };
+  KeepAwake: undefined;
 };
 
 export type SignInScreenProps<Name extends keyof SignInStackParams> = NativeStackScreenProps<

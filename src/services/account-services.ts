@@ -1,3 +1,5 @@
+import { type BackgroundBackup, createBackgroundBackup } from './background/background-backup';
+import { startTaskScheduler } from './background/task-scheduler';
 import { startBackupScheduler } from './backup/backup-scheduler';
 import { type BackupService, createBackupService } from './backup/backup-service';
 import { LibraryService } from './library/library-service';
@@ -25,6 +27,7 @@ export interface AccountServices {
   uploader: Uploader;
   library: LibraryService;
   backup: BackupService;
+  background: BackgroundBackup;
   /** Starts the work that accompanies the UI, once. A headless task does not call it. */
   startForegroundTasks(): void;
   /** Stops all work and closes the database. Local data is kept. */
@@ -45,6 +48,7 @@ export async function openAccountServices({
   const uploader = createUploader({ api, fileSystem: adapters.fileSystem });
   const library = new LibraryService({ database, api, mediaLibrary: adapters.mediaLibrary });
   const backup = await createBackupService({ adapters, database, api, uploader, library });
+  const background = await createBackgroundBackup({ adapters, backup, library, storage });
 
   let foregroundTasks: { stop(): Promise<void> | void }[] | undefined;
 
@@ -53,6 +57,7 @@ export async function openAccountServices({
     api,
     storage,
     onboarding,
+    background,
     uploader,
     library,
     backup,
@@ -60,11 +65,15 @@ export async function openAccountServices({
     startForegroundTasks() {
       if (foregroundTasks) return;
       void uploader.sweepStagingArea();
-      foregroundTasks = [startBackupScheduler({ adapters, backup, library })];
+      foregroundTasks = [
+        startBackupScheduler({ adapters, backup, library }),
+        startTaskScheduler({ adapters, backup }),
+      ];
     },
 
     async dispose() {
       await Promise.all((foregroundTasks ?? []).map((task) => task.stop()));
+      await background.dispose();
       await backup.dispose();
       await library.dispose();
       await database.close();

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupItemList } from './BackupItemList';
-import { hasFailedItems } from './status-presentation';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useBackLink } from '../../navigation/use-back-link';
+import { hasFailedItems } from '../../services/backup/backup-status';
 import { useBackupStatus, useRetryBackupMutation } from '../../state/backup';
 import { useErrorToast } from '../common/use-error-toast';
 

@@ -3,7 +3,11 @@ import type { TFunction } from 'i18next';
 import type { IconName } from '../../components/Icon';
 import { formatBytes } from '../../lib/format-bytes';
 import { formatTimeEstimate } from '../../lib/format-duration';
-import type { BackupStatus, PauseReason } from '../../services/backup/backup-status';
+import {
+  type BackupStatus,
+  hasFailedItems,
+  type PauseReason,
+} from '../../services/backup/backup-status';
 import type { Tone } from '../../theme/colors';
 
 /**
@@ -38,10 +42,6 @@ export const STATUS_APPEARANCES: Record<StatusName, StatusAppearance> = {
   quota: { icon: 'alert-circle', tone: 'danger' },
   error: { icon: 'alert-circle', tone: 'danger' },
 };
-
-export function hasFailedItems(status: BackupStatus): boolean {
-  return status.skippedCount > status.removedCount;
-}
 
 export function getStatusName(status: BackupStatus): StatusName {
   if (status.state === 'paused') return status.pauseReason;

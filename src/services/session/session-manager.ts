@@ -63,6 +63,11 @@ export class SessionManager {
     return state.status === 'signed_in' ? state.account : null;
   }
 
+  /** Resolves when every sign-in, sign-out and expiry that has started has finished. */
+  waitUntilIdle(): Promise<void> {
+    return this.transitionLock.runTask(() => Promise.resolve());
+  }
+
   async requestCode(email: string): Promise<void> {
     await this.anonymousApi.POST('/auth/codes', { body: { email } });
   }
@@ -100,6 +105,7 @@ export class SessionManager {
     await deleteSession(this.adapters);
     this.setState({ status: 'signed_out', expiredEmail });
     await Promise.all([account.dispose(), this.fileProvider.removeAccount()]);
+    await account.background.endSession({ hasExpired: expiredEmail !== null });
   }
 
   private createApi(token: string | null): ApiClient {
