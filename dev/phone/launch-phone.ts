@@ -2,6 +2,7 @@ import { CameraRoll } from './camera-roll';
 import { createPreviewAdapters, type PreviewAdapters } from './create-preview-adapters';
 import type { LaunchOptions } from './launch-options';
 import { flushPersistentMaps } from './persistence';
+import { defineBackgroundTask } from '../../src/services/background/define-background-task';
 import { createServices, type Services } from '../../src/services/create-services';
 import { saveSession, type Session } from '../../src/services/session/session-storage';
 
@@ -27,6 +28,7 @@ export async function launchPhone({ platform, apiUrl }: LaunchOptions): Promise<
   document.documentElement.dataset.platform = platform;
   const adapters = await createPreviewAdapters(platform);
   const services = createServices({ adapters, apiUrl });
+  defineBackgroundTask(services);
   window.phone = {
     adapters,
     services,

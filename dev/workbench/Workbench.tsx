@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 
 import { PhoneFrame } from './PhoneFrame';
 import { AccountSection } from './sections/AccountSection';
+import { BackgroundSection } from './sections/BackgroundSection';
 import { CameraSection } from './sections/CameraSection';
 import { ConditionsSection } from './sections/ConditionsSection';
 import { DeviceSection } from './sections/DeviceSection';
@@ -28,6 +29,7 @@ export function Workbench() {
               <PermissionsSection phone={phone} />
               <CameraSection phone={phone} />
               <ConditionsSection phone={phone} />
+              <BackgroundSection phone={phone} />
               <DeviceSection />
             </div>
           )}
