@@ -66,6 +66,28 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.{ts,tsx}', 'index.ts'],
+    ignores: [
+      ...TEST_FILES,
+      'src/adapters/phone-deleter.ts',
+      'src/services/cleanup/delete-verified-items.ts',
+    ],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'deleteLibraryAssets' },
+          { property: 'deleteDownloadedFiles' },
+          { object: 'Asset', property: 'delete' },
+          { object: 'Album', property: 'delete' },
+        ].map((target) => ({
+          ...target,
+          message: 'Only deleteVerifiedItems may delete from the phone.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['src/{services,api,database}/**'],
     ignores: TEST_FILES,
     rules: {

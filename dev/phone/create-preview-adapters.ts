@@ -1,3 +1,4 @@
+import { renderGrayscaleThumbnail } from './grayscale-thumbnail';
 import { createLocalStorageStore, PersistentMap, persistStore } from './persistence';
 import { createSqlite } from '../../src/adapters/sqlite';
 import type { Adapters } from '../../src/interfaces/adapters';
@@ -18,9 +19,11 @@ export async function createPreviewAdapters(
   });
 
   fakes.mediaLibrary.setAccess('undetermined');
+  fakes.mediaLibrary.renderThumbnail = renderGrayscaleThumbnail;
   persistStore('media-library', fakes.mediaLibrary.store);
   persistStore('network-monitor', fakes.networkMonitor.store);
   persistStore('notifications', fakes.notifications.store);
+  persistStore('phone-storage', fakes.phoneStorage.store);
   persistStore('power-monitor', fakes.powerMonitor.store);
 
   return {

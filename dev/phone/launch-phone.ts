@@ -2,6 +2,7 @@ import { CameraRoll } from './camera-roll';
 import { createPreviewAdapters, type PreviewAdapters } from './create-preview-adapters';
 import type { LaunchOptions } from './launch-options';
 import { flushPersistentMaps } from './persistence';
+import { addStorageSamples } from './storage-samples';
 import { defineBackgroundTask } from '../../src/services/background/define-background-task';
 import { createServices, type Services } from '../../src/services/create-services';
 import { saveSession, type Session } from '../../src/services/session/session-storage';
@@ -10,6 +11,7 @@ export interface Phone {
   adapters: PreviewAdapters;
   services: Services;
   cameraRoll: CameraRoll;
+  addStorageSamples(): void;
   /** Replaces the current session without the sign-in screens. */
   signIn(session: Session): Promise<void>;
   /** Resolves when the files and assets written so far would survive a reload. */
@@ -33,6 +35,7 @@ export async function launchPhone({ platform, apiUrl }: LaunchOptions): Promise<
     adapters,
     services,
     cameraRoll: new CameraRoll(adapters),
+    addStorageSamples: () => addStorageSamples(adapters.phoneStorage),
     async signIn(session) {
       await services.session.signOut();
       await saveSession(adapters, session);

@@ -4,6 +4,7 @@ import { PhoneFrame } from './PhoneFrame';
 import { AccountSection } from './sections/AccountSection';
 import { BackgroundSection } from './sections/BackgroundSection';
 import { CameraSection } from './sections/CameraSection';
+import { CleanupSection } from './sections/CleanupSection';
 import { ConditionsSection } from './sections/ConditionsSection';
 import { DeviceSection } from './sections/DeviceSection';
 import { MailSection } from './sections/MailSection';
@@ -28,6 +29,7 @@ export function Workbench() {
               <MailSection />
               <PermissionsSection phone={phone} />
               <CameraSection phone={phone} />
+              <CleanupSection phone={phone} />
               <ConditionsSection phone={phone} />
               <BackgroundSection phone={phone} />
               <DeviceSection />

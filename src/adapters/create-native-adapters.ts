@@ -10,6 +10,8 @@ import { createHttpClient } from './http-client';
 import { createMediaLibrary } from './media-library';
 import { createNetworkMonitor } from './network-monitor';
 import { createNotifications } from './notifications';
+import { createPhoneDeleter } from './phone-deleter';
+import { createPhoneStorage } from './phone-storage';
 import { createPowerMonitor } from './power-monitor';
 import { createSecureStore } from './secure-store';
 import { createSqlite } from './sqlite';
@@ -29,6 +31,8 @@ export function createNativeAdapters(): Adapters {
     mediaLibrary: createMediaLibrary(),
     networkMonitor: createNetworkMonitor(),
     notifications: createNotifications(),
+    phoneDeleter: createPhoneDeleter(),
+    phoneStorage: createPhoneStorage(),
     powerMonitor: createPowerMonitor(),
     secureStore: createSecureStore(),
     sqlite: createSqlite(),

@@ -9,6 +9,8 @@ import type { KeyValueStore } from './key-value-store';
 import type { MediaLibrary } from './media-library';
 import type { NetworkMonitor } from './network-monitor';
 import type { Notifications } from './notifications';
+import type { PhoneDeleter } from './phone-deleter';
+import type { PhoneStorage } from './phone-storage';
 import type { PowerMonitor } from './power-monitor';
 import type { Sqlite } from './sqlite';
 import type { WakeLock } from './wake-lock';
@@ -27,6 +29,8 @@ export interface Adapters {
   mediaLibrary: MediaLibrary;
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
+  phoneDeleter: PhoneDeleter;
+  phoneStorage: PhoneStorage;
   powerMonitor: PowerMonitor;
   secureStore: KeyValueStore;
   sqlite: Sqlite;

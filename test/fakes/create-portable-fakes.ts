@@ -9,6 +9,8 @@ import { FakeHttpClient, type FetchFunction } from './fake-http-client';
 import { FakeMediaLibrary } from './fake-media-library';
 import { FakeNetworkMonitor } from './fake-network-monitor';
 import { FakeNotifications } from './fake-notifications';
+import { FakePhoneDeleter } from './fake-phone-deleter';
+import { FakePhoneStorage } from './fake-phone-storage';
 import { FakePowerMonitor } from './fake-power-monitor';
 import { FakeWakeLock } from './fake-wake-lock';
 import type { Device } from '../../src/interfaces/device';
@@ -26,6 +28,7 @@ export type PortableFakes = ReturnType<typeof createPortableFakes>;
 export function createPortableFakes({ platform, fetch, files, assets }: PortableFakeOptions) {
   const fileSystem = new FakeFileSystem(files);
   const networkMonitor = new FakeNetworkMonitor();
+  const mediaLibrary = new FakeMediaLibrary(platform, fileSystem, networkMonitor, assets);
   return {
     backgroundTasks: new FakeBackgroundTasks(),
     backgroundUploads: platform === 'ios' ? new FakeBackgroundUploads() : null,
@@ -34,9 +37,11 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     fileProvider: new FakeFileProvider(),
     fileSystem,
     httpClient: new FakeHttpClient(fetch, fileSystem, networkMonitor),
-    mediaLibrary: new FakeMediaLibrary(platform, fileSystem, networkMonitor, assets),
+    mediaLibrary,
     networkMonitor,
     notifications: new FakeNotifications(),
+    phoneDeleter: new FakePhoneDeleter(mediaLibrary, fileSystem),
+    phoneStorage: new FakePhoneStorage(platform, fileSystem),
     powerMonitor: new FakePowerMonitor(),
     wakeLock: new FakeWakeLock(),
   };
