@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { createNativeAdapters } from './src/adapters/create-native-adapters';
 import { App } from './src/App';
 import { parseApiUrl } from './src/lib/parse-api-url';
+import { defineBackgroundTask } from './src/services/background/define-background-task';
 import { createServices } from './src/services/create-services';
 
 const services = createServices({
@@ -11,4 +12,5 @@ const services = createServices({
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ }),
 });
 
+defineBackgroundTask(services);
 registerRootComponent(() => createElement(App, { services }));

@@ -1,8 +1,16 @@
-import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import {
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-notifications';
 
 import { createNotifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
 }));
@@ -24,4 +32,16 @@ it('reports a refused prompt as denied even if Android allows another', async ()
   requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
 
   expect(await createNotifications().requestPermission()).toBe('denied');
+});
+
+it('reports the tap that launched the app only once', () => {
+  let lastResponse = { notification: { request: { identifier: 'storage_full' } } };
+  getLastNotificationResponse.mockImplementation(() => lastResponse);
+  clearLastNotificationResponse.mockImplementation(() => (lastResponse = null));
+  const listener = jest.fn();
+
+  createNotifications().addOpenListener(listener);
+  createNotifications().addOpenListener(listener);
+
+  expect(listener.mock.calls).toEqual([['storage_full']]);
 });

@@ -9,13 +9,13 @@ export interface BackupUpload {
 export function insertUploadIfAbsent(
   database: SqlExecutor,
   upload: BackupUpload,
-): Promise<BackupUpload> {
+): Promise<BackupUpload & { isHandedOff: 0 | 1 }> {
   // DO NOTHING would return no row on a conflict.
   return selectSingleRow(
     database,
     `INSERT INTO backup_uploads (sha256, upload_id) VALUES (?, ?)
      ON CONFLICT DO UPDATE SET upload_id = upload_id
-     RETURNING sha256, upload_id AS uploadId`,
+     RETURNING sha256, upload_id AS uploadId, is_handed_off AS isHandedOff`,
     [upload.sha256, upload.uploadId],
   );
 }
@@ -27,6 +27,12 @@ export async function updateUploadedBytes(
 ): Promise<void> {
   await database.runStatement('UPDATE backup_uploads SET uploaded_bytes = ? WHERE sha256 = ?', [
     uploadedBytes,
+    sha256,
+  ]);
+}
+
+export async function markUploadHandedOff(database: SqlExecutor, sha256: string): Promise<void> {
+  await database.runStatement('UPDATE backup_uploads SET is_handed_off = 1 WHERE sha256 = ?', [
     sha256,
   ]);
 }

@@ -20,7 +20,9 @@ export const BACKUP_SCHEMA = `
   CREATE TABLE backup_uploads (
     sha256 TEXT PRIMARY KEY,
     upload_id TEXT NOT NULL,
-    uploaded_bytes INTEGER NOT NULL DEFAULT 0
+    uploaded_bytes INTEGER NOT NULL DEFAULT 0,
+    -- iOS was given parts of it to send in the background.
+    is_handed_off INTEGER NOT NULL DEFAULT 0
   ) WITHOUT ROWID;
 
   -- folder_key is 'device' or a year.
@@ -83,6 +85,11 @@ export const BACKUP_SCHEMA = `
     DELETE FROM backup_failures WHERE asset_id = OLD.id;
     ${buildRegistrationInsert('OLD.id')}
   END;
+
+  -- Android leaves modified_at unchanged when the favorite mark changes.
+  CREATE TRIGGER register_when_favorite_changes AFTER UPDATE OF is_favorite ON assets
+  WHEN NEW.is_favorite != OLD.is_favorite
+  BEGIN ${buildRegistrationInsert('NEW.id')} END;
 
   CREATE TRIGGER register_when_added_to_album AFTER INSERT ON album_assets
   BEGIN ${buildRegistrationInsert('NEW.asset_id')} END;

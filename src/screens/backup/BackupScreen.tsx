@@ -12,6 +12,9 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useBackLink } from '../../navigation/use-back-link';
 import { useBackupSettings } from '../../state/backup';
+import { BackgroundGroup } from '../background/BackgroundGroup';
+import { KeepAwakeLink } from '../background/KeepAwakeLink';
+import { RestrictionBanner } from '../background/RestrictionBanner';
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation('backup');
@@ -22,6 +25,8 @@ export function BackupScreen(): ReactNode {
   return (
     <GroupedScreen header={<Header back={backLink} title={t('title')} />}>
       <BackupStatusCard />
+      {settings.isEnabled && <RestrictionBanner />}
+      <KeepAwakeLink />
       <SettingsGroup>
         <SwitchRow
           icon="cloud-upload-outline"
@@ -38,6 +43,7 @@ export function BackupScreen(): ReactNode {
       />
       <BackupItemsGroup listName="queued" />
       <BackupItemsGroup listName="skipped" />
+      {settings.isEnabled && <BackgroundGroup />}
     </GroupedScreen>
   );
 }

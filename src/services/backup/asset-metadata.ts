@@ -1,5 +1,7 @@
+import { buildCloudFileName } from './cloud-file-name';
 import type { Schemas } from '../../api/types';
-import type { BackupAsset } from '../../database/queries/backup-assets';
+import type { BackupAsset, BackupResource } from '../../database/queries/backup-assets';
+import type { UploadMetadata } from '../uploads/upload-request';
 
 const MINUTE_MS = 60_000;
 const MIN_CAPTURED_AT = Date.UTC(1800, 0);
@@ -18,6 +20,21 @@ export function toMediaMetadata(asset: BackupAsset): AssetMetadata {
     durationMs: toPositiveInteger(asset.durationMs),
     albumNames: asset.albumNames,
     favorite: asset.isFavorite,
+  };
+}
+
+export function toUploadMetadata(
+  asset: BackupAsset,
+  resource: BackupResource,
+  { uploadId, parentId }: { uploadId: string; parentId: string },
+): UploadMetadata {
+  return {
+    id: uploadId,
+    name: buildCloudFileName(asset.fileName, resource),
+    sizeBytes: resource.sizeBytes,
+    sha256: resource.sha256,
+    parentId,
+    media: { ...toMediaMetadata(asset), resourceRole: resource.role },
   };
 }
 

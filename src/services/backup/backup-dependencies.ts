@@ -7,7 +7,13 @@ import type { Uploader } from '../uploads/uploader';
 export interface BackupDependencies {
   adapters: Pick<
     Adapters,
-    'crypto' | 'device' | 'mediaLibrary' | 'networkMonitor' | 'powerMonitor'
+    | 'backgroundUploads'
+    | 'crypto'
+    | 'device'
+    | 'fileSystem'
+    | 'mediaLibrary'
+    | 'networkMonitor'
+    | 'powerMonitor'
   >;
   api: ApiClient;
   database: Database;

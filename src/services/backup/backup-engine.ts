@@ -4,6 +4,7 @@ import { AssetChecker } from './asset-checker';
 import { AssetUploader } from './asset-uploader';
 import { findBlockReason } from './backup-conditions';
 import type { BackupDependencies } from './backup-dependencies';
+import { BatchHandOff, cancelBatch } from './batch-hand-off';
 import type { ConditionMonitor } from './condition-monitor';
 import { QueueDispatcher } from './queue-dispatcher';
 import { requeueAssetsWithinQuota } from './quota';
@@ -23,6 +24,8 @@ import { Semaphore } from '../../lib/semaphore';
 const HOUR_MS = 60 * 60 * 1_000;
 export const FAILURE_RETRY_DELAY_MS = HOUR_MS;
 export const HASH_STATE_MAX_AGE_MS = 24 * HOUR_MS;
+
+type Run = (signal: AbortSignal) => Promise<RunOutcome>;
 
 interface EngineState {
   isRunning: boolean;
@@ -47,21 +50,22 @@ export class BackupEngine {
     });
   }
 
-  async runBackup(signal?: AbortSignal): Promise<RunOutcome> {
-    if (signal?.aborted) return 'stopped';
-    const controller = new AbortController();
-    const abortRun = () => controller.abort();
-    signal?.addEventListener('abort', abortRun);
-    this.runControllers.add(controller);
-    try {
-      const options = { signal: controller.signal };
-      return await this.runLock.runTask(() => this.runIfAllowed(controller.signal), options);
-    } catch (error) {
-      return classifyRunError(error);
-    } finally {
-      this.runControllers.delete(controller);
-      signal?.removeEventListener('abort', abortRun);
-    }
+  runBackup(signal?: AbortSignal): Promise<RunOutcome> {
+    return this.runExclusively((runSignal) => this.runAndPublish(runSignal), signal);
+  }
+
+  /** Stops every run. On iOS it then gives the system a batch to send while the app is suspended. */
+  async handOffQueue(signal: AbortSignal): Promise<void> {
+    await this.stopRuns();
+    const { backgroundUploads } = this.dependencies.adapters;
+    if (!backgroundUploads) return;
+    await this.runExclusively(async (runSignal) => {
+      const { wifiOnly } = this.conditionMonitor.store.getState().settings;
+      await new BatchHandOff(this.dependencies, backgroundUploads, wifiOnly).enqueueBatch(
+        runSignal,
+      );
+      return 'finished';
+    }, signal);
   }
 
   /** Makes the active run read the queue again, so that new assets need not wait for its end. */
@@ -75,10 +79,31 @@ export class BackupEngine {
     return this.runLock.runTask(() => Promise.resolve());
   }
 
-  private async runIfAllowed(signal: AbortSignal): Promise<RunOutcome> {
-    await this.conditionMonitor.refreshConditions();
-    if (findBlockReason(this.conditionMonitor.store.getState())) return 'stopped';
+  private async runExclusively(run: Run, signal?: AbortSignal): Promise<RunOutcome> {
+    if (signal?.aborted) return 'stopped';
+    const controller = new AbortController();
+    const abortRun = () => controller.abort();
+    signal?.addEventListener('abort', abortRun);
+    this.runControllers.add(controller);
+    try {
+      const options = { signal: controller.signal };
+      return await this.runLock.runTask(() => this.runIfAllowed(run, controller.signal), options);
+    } catch (error) {
+      return classifyRunError(error);
+    } finally {
+      this.runControllers.delete(controller);
+      signal?.removeEventListener('abort', abortRun);
+    }
+  }
 
+  private async runIfAllowed(run: Run, signal: AbortSignal): Promise<RunOutcome> {
+    // A batch would compete with this run, or continue under conditions that no longer hold.
+    await cancelBatch(this.dependencies.adapters);
+    await this.conditionMonitor.refreshConditions();
+    return findBlockReason(this.conditionMonitor.store.getState()) ? 'stopped' : run(signal);
+  }
+
+  private async runAndPublish(signal: AbortSignal): Promise<RunOutcome> {
     this.store.setState({ isRunning: true, interruption: null });
     const outcome = await this.runSteps(signal).then(() => 'finished' as const, classifyRunError);
     this.store.setState({

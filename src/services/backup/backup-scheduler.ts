@@ -28,6 +28,8 @@ export function startBackupScheduler(dependencies: SchedulerDependencies): Backu
 
   const runTask = new CoalescingTask(async () => {
     clearTimeout(timer);
+    // Only the background task knows its time budget. A run from here would cancel its batch.
+    if (adapters.device.getAppState() === 'background') return;
     const outcome = await backup.runBackup({ signal: lifetime.signal });
     if (outcome === 'server_unreachable' || outcome === 'error') {
       timer = setTimeout(requestRun, retryDelayMs);

@@ -37,6 +37,10 @@ export interface BackupService {
    * Runs never overlap: a second call waits for the first.
    */
   runBackup(options?: { signal?: AbortSignal }): Promise<RunOutcome>;
+  /** Call before the app is suspended. It stops every run, and on iOS leaves a batch to the system. */
+  handOffQueue(signal: AbortSignal): Promise<void>;
+  /** Calls `listener` after each run, even one that a condition stopped, once the status is current. */
+  addRunEndListener(listener: () => void): Unsubscribe;
   /** Calls `listener` when a run may have new work: the queue changed, or a condition is now met. */
   addWorkListener(listener: () => void): Unsubscribe;
   dispose(): Promise<void>;
@@ -53,6 +57,7 @@ export async function createBackupService(
   const engine = new BackupEngine(dependencies, conditionMonitor);
   const statusPublisher = await createStatusPublisher(dependencies, conditionMonitor, engine);
   const workListeners = new Set<() => void>();
+  const runEndListeners = new Set<() => void>();
 
   function notifyWorkListeners() {
     engine.invalidateQueue();
@@ -109,7 +114,15 @@ export async function createBackupService(
     async runBackup({ signal } = {}) {
       const outcome = await engine.runBackup(signal);
       await statusPublisher.refreshStatus();
+      for (const listener of runEndListeners) listener();
       return outcome;
+    },
+
+    handOffQueue: (signal) => engine.handOffQueue(signal),
+
+    addRunEndListener(listener) {
+      runEndListeners.add(listener);
+      return () => runEndListeners.delete(listener);
     },
 
     addWorkListener(listener) {

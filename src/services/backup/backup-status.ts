@@ -68,6 +68,11 @@ export function deriveBackupStatus(inputs: StatusInputs): BackupStatus {
   };
 }
 
+/** An item that its owner removed from the cloud is skipped, but has not failed. */
+export function hasFailedItems(status: BackupStatus): boolean {
+  return status.skippedCount > status.removedCount;
+}
+
 function derivePhase({ conditions, totals, scanState, interruption }: StatusInputs): BackupPhase {
   // With backup off, the only items are those that the user requested one by one.
   if (!conditions.settings.isEnabled && totals.totalCount === 0) return createPhase('off');

@@ -1,7 +1,6 @@
-import { getCaptureYear, toMediaMetadata } from './asset-metadata';
+import { getCaptureYear, toUploadMetadata } from './asset-metadata';
 import type { BackupDependencies } from './backup-dependencies';
 import { BackupFolders } from './backup-folders';
-import { buildCloudFileName } from './cloud-file-name';
 import { hasErrorCode } from '../../api/errors';
 import type { BackupAsset, BackupResource } from '../../database/queries/backup-assets';
 import {
@@ -60,14 +59,13 @@ export class ResourceUploader {
   private async uploadResource(request: ResourceRequest, parentId: string): Promise<UploadOutcome> {
     const { adapters, database, library, uploader } = this.dependencies;
     const { asset, resource, signal, onProgress } = request;
-    const { sha256, sizeBytes, role } = resource;
+    const { sha256 } = resource;
     const newUploadId = generateUuid(adapters.crypto);
     const upload = await insertUploadIfAbsent(database, { sha256, uploadId: newUploadId });
 
-    const name = buildCloudFileName(asset.fileName, resource);
-    const media = { ...toMediaMetadata(asset), resourceRole: role };
     const outcome = await uploader.uploadFile({
-      metadata: { id: upload.uploadId, name, sizeBytes, sha256, parentId, media },
+      metadata: toUploadMetadata(asset, resource, { uploadId: upload.uploadId, parentId }),
+      isMultipart: upload.isHandedOff === 1,
       source: createMediaSource(adapters.mediaLibrary, resource.id),
       signal,
       onProgress,

@@ -2,7 +2,7 @@ import { PartProgress } from './part-progress';
 import { type Part, splitIntoParts, sumPartBytes } from './parts';
 import { CONCURRENT_BATCH_COUNT, type StagingArea } from './staging-area';
 import { MAX_CONCURRENT_TRANSFERS, type UploadApi } from './upload-api';
-import type { UploadRequest } from './upload-request';
+import type { UploadMetadata, UploadRequest } from './upload-request';
 import { hasErrorCode } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { splitIntoBatches } from '../../lib/batches';
@@ -26,15 +26,25 @@ export async function uploadInParts(
   }
 }
 
+/** Creates the upload unless it exists, and finds the parts that the server lacks. */
+export async function openUpload(
+  uploadApi: UploadApi,
+  metadata: UploadMetadata,
+  signal: AbortSignal,
+): Promise<Schemas['CreateUploadResponse'] & { missingParts: Part[] }> {
+  const upload = await uploadApi.createUpload(metadata, signal);
+  const receivedPartNumbers = await uploadApi.getReceivedPartNumbers(upload.uploadId, signal);
+  const missingParts = splitIntoParts(metadata.sizeBytes, upload.partSizeBytes).filter(
+    (part) => !receivedPartNumbers.has(part.partNumber),
+  );
+  return { ...upload, missingParts };
+}
+
 async function resumeUpload(
   { uploadApi, stagingArea }: Dependencies,
   { metadata, source, signal, onProgress, onPartUploaded }: UploadRequest,
 ): Promise<Schemas['UploadResultResponse']> {
-  const { uploadId, partSizeBytes } = await uploadApi.createUpload(metadata, signal);
-  const receivedPartNumbers = await uploadApi.getReceivedPartNumbers(uploadId, signal);
-  const missingParts = splitIntoParts(metadata.sizeBytes, partSizeBytes).filter(
-    (part) => !receivedPartNumbers.has(part.partNumber),
-  );
+  const { uploadId, partSizeBytes, missingParts } = await openUpload(uploadApi, metadata, signal);
   const progress = new PartProgress(metadata.sizeBytes - sumPartBytes(missingParts), onProgress);
 
   async function sendPart(part: Part, fileUri: string, partSignal: AbortSignal) {

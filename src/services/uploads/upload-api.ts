@@ -13,6 +13,16 @@ interface Transfer {
   onProgress: (transferredBytes: number) => void;
 }
 
+export function describePartRequest(
+  uploadId: string,
+  partNumber: number,
+): { path: `/${string}`; headers: Record<string, string> } {
+  return {
+    path: `/uploads/${uploadId}/parts/${partNumber}`,
+    headers: { 'Content-Type': 'application/octet-stream' },
+  };
+}
+
 /** The server's upload routes. All are idempotent, so each call retries after a transient error. */
 export class UploadApi {
   private readonly connections = new Semaphore(MAX_CONCURRENT_TRANSFERS);
@@ -43,8 +53,7 @@ export class UploadApi {
     await this.sendFile({
       ...transfer,
       method: 'PUT',
-      path: `/uploads/${uploadId}/parts/${partNumber}`,
-      headers: { 'Content-Type': 'application/octet-stream' },
+      ...describePartRequest(uploadId, partNumber),
     });
   }
 

@@ -11,6 +11,8 @@ export interface UploadRequest {
   metadata: UploadMetadata;
   source: UploadSource;
   signal: AbortSignal;
+  /** Sends even a small file as a part, because the server may have received that part already. */
+  isMultipart?: boolean;
   /** For display: includes bytes in flight, so it decreases when a part is retried. */
   onProgress?: (sentBytes: number) => void;
   /** For persistence: the total that the server has acknowledged. A direct upload has no parts. */

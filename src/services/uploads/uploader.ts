@@ -1,9 +1,9 @@
-import { uploadInParts } from './multipart-upload';
+import { openUpload, uploadInParts } from './multipart-upload';
 import { type Part, PART_SIZE_BYTES } from './parts';
 import { StagingArea } from './staging-area';
 import { UploadApi } from './upload-api';
 import { convertErrorToOutcome, UploadError, type UploadOutcome } from './upload-outcome';
-import type { UploadRequest } from './upload-request';
+import type { UploadMetadata, UploadRequest } from './upload-request';
 import type { ApiClient } from '../../api/client';
 import type { FileSystem } from '../../interfaces/file-system';
 
@@ -20,6 +20,8 @@ interface UploaderDependencies {
 export interface Uploader {
   /** Starts or resumes an upload. It is verified only if the server's hash equals the phone's. */
   uploadFile(request: UploadRequest): Promise<UploadOutcome>;
+  /** Opens an upload whose parts the caller sends. `uploadFile` with `isMultipart` completes it. */
+  listMissingParts(metadata: UploadMetadata, signal: AbortSignal): Promise<Part[]>;
   /** Discards an unfinished upload's parts and releases its quota. Abort its `uploadFile` first. */
   cancelUpload(uploadId: string): Promise<void>;
   /** Deletes the staged files that a killed process left. Uploads in progress keep theirs. */
@@ -47,7 +49,7 @@ export function createUploader(dependencies: UploaderDependencies): Uploader {
       const { sizeBytes, sha256 } = request.metadata;
       try {
         const result =
-          sizeBytes <= PART_SIZE_BYTES
+          sizeBytes <= PART_SIZE_BYTES && !request.isMultipart
             ? await uploadDirectly(request)
             : await uploadInParts({ uploadApi, stagingArea }, request);
         if (result.sha256 !== sha256) {
@@ -57,6 +59,9 @@ export function createUploader(dependencies: UploaderDependencies): Uploader {
       } catch (error) {
         return convertErrorToOutcome(error);
       }
+    },
+    async listMissingParts(metadata, signal) {
+      return (await openUpload(uploadApi, metadata, signal)).missingParts;
     },
     cancelUpload: (uploadId) => uploadApi.cancelUpload(uploadId),
     sweepStagingArea: () => stagingArea.deleteOrphanedFiles(),

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+
+import { useMainNavigation } from './use-main-navigation';
+import { useServices } from '../state/services-context';
+
+/** Opens the screen for a tapped notification. A tap while signed out takes effect after sign-in. */
+export function useNotificationNavigation(): void {
+  const { notifications } = useServices().adapters;
+  const navigation = useMainNavigation();
+
+  useEffect(
+    () =>
+      notifications.addOpenListener((id) => {
+        switch (id) {
+          case 'storage_full':
+            return navigation.navigate('Plan');
+          case 'backup_failed':
+            return navigation.navigate('BackupItems', { listName: 'skipped' });
+          case 'backup_finished':
+          case 'backup_overdue':
+          case 'signed_out':
+            return navigation.navigate('Backup');
+        }
+      }),
+    [navigation, notifications],
+  );
+}
