@@ -54,6 +54,17 @@ export function listChildren(account: Account, parentId: string | null): Item[] 
   );
 }
 
+/** Returns the untrashed items of all folders. */
+export function listNewestItems(account: Account): Item[] {
+  return [...account.items.values()].filter((item) => !item.trashedAt).reverse();
+}
+
+/** Outermost first. */
+export function listAncestors(account: Account, item: Item): Item[] {
+  const parent = item.parentId && account.items.get(item.parentId);
+  return parent ? [...listAncestors(account, parent), parent] : [];
+}
+
 export function findChild(
   account: Account,
   parentId: string | null,

@@ -3,10 +3,12 @@ import { insertItem } from './items';
 import { dispatchRequest } from './router';
 import { assetRoutes } from './routes/assets';
 import { authRoutes, createSession } from './routes/auth';
+import { changeRoutes } from './routes/changes';
 import { fileRoutes } from './routes/files';
 import { hashRoutes } from './routes/hashes';
 import { healthRoutes } from './routes/health';
 import { planRoutes } from './routes/plans';
+import { searchRoutes } from './routes/search';
 import { trashRoutes } from './routes/trash';
 import { uploadRoutes } from './routes/uploads';
 import { type Item, normalizeEmail, ServerState } from './state';
@@ -15,10 +17,12 @@ import type { Schemas } from '../../src/api/types';
 const ROUTES = [
   ...assetRoutes,
   ...authRoutes,
+  ...changeRoutes,
   ...fileRoutes,
   ...hashRoutes,
   ...healthRoutes,
   ...planRoutes,
+  ...searchRoutes,
   ...trashRoutes,
   ...uploadRoutes,
 ];

@@ -17,6 +17,8 @@ export interface Upload {
 export interface Account {
   user: Omit<Schemas['UserResponse'], 'usedBytes'>;
   items: Map<string, Item>;
+  /** The change feed. A cursor is an index into it. */
+  changes: Schemas['Change'][];
   uploads: Map<string, Upload>;
   assetsByKey: Map<string, Schemas['AssetRegistration']>;
   /** States that no item implies, such as `deleted`. Uploading the hash again clears its entry. */
@@ -45,6 +47,7 @@ function createAccount(email: string): Account {
   return {
     user: { id: randomUUID(), email, plan: 'free', quotaBytes: FREE_QUOTA_BYTES, createdAt },
     items: new Map(),
+    changes: [],
     uploads: new Map(),
     assetsByKey: new Map(),
     hashStates: new Map(),

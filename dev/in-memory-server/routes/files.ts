@@ -1,21 +1,35 @@
 import { ApiError } from '../../../src/api/errors';
-import { findChild, insertItem, listChildren, requireItem, requireParentId } from '../items';
+import { createItemComparator, type SortOrder } from '../../../src/services/files/sort-order';
+import {
+  findChild,
+  insertItem,
+  listAncestors,
+  listChildren,
+  listNewestItems,
+  requireItem,
+  requireParentId,
+} from '../items';
+import { selectPage } from '../pagination';
 import { defineRoute } from '../router';
 import type { Account, Item } from '../state';
-
-const DEFAULT_PAGE_SIZE = 100;
-const nameCollator = new Intl.Collator('en', { numeric: true });
 
 export const fileRoutes = [
   defineRoute('get', '/files', async ({ account, query }) => {
     const parentId = requireParentId(account, query.get('parent'));
-    const children = listChildren(account, parentId).sort(compareItems);
-    const startIndex = Number(query.get('cursor') ?? 0);
-    const endIndex = startIndex + Number(query.get('limit') ?? DEFAULT_PAGE_SIZE);
-    return {
-      items: children.slice(startIndex, endIndex),
-      nextCursor: endIndex < children.length ? String(endIndex) : null,
-    };
+    const sortOrder = { sort: query.get('sort') ?? 'name', order: query.get('order') ?? 'asc' };
+    const compareItems = createItemComparator(sortOrder as SortOrder);
+    return selectPage(listChildren(account, parentId).sort(compareItems), query);
+  }),
+
+  defineRoute('get', '/files/recent', async ({ account, query }) => {
+    const files = listNewestItems(account).filter((item) => item.kind === 'file');
+    return selectPage(files, query);
+  }),
+
+  defineRoute('get', '/files/{id}', async ({ account, params }) => {
+    const item = requireItem(account, params.id);
+    const ancestors = listAncestors(account, item).map(({ id, name }) => ({ id, name }));
+    return { ...item, ownerEmail: account.user.email, ancestors };
   }),
 
   defineRoute('post', '/files', async ({ account, body: { id, name, ...body } }) => {
@@ -51,10 +65,4 @@ function requireAvailableName(
 ): void {
   const sibling = findChild(account, parentId, name);
   if (sibling && sibling.id !== id) throw new ApiError(409, 'name_conflict', 'name is in use');
-}
-
-/** Folders first, then by name. */
-function compareItems(first: Item, second: Item): number {
-  if (first.kind !== second.kind) return first.kind === 'folder' ? -1 : 1;
-  return nameCollator.compare(first.name, second.name);
 }

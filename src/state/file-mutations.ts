@@ -1,0 +1,40 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import type { ListingData } from './listing-cache';
+import { flattenPages } from './pagination';
+import { useAccount } from './services-context';
+import type { FileItem } from '../services/files/file-item';
+import { applyMutations, type Listing } from '../services/offline/apply-mutations';
+import { includesItem, isCreationPending } from '../services/offline/file-mutation';
+import type { Refusal } from '../services/offline/refusals';
+
+/** Returns a query's `select`, which shows the pending mutations. `listing` must be memoized. */
+export function usePendingOverlay(listing: Listing): (data: ListingData) => FileItem[] {
+  const pending = useStore(useAccount().mutationQueue.store, (state) => state.pending);
+  return useCallback(
+    (data) => applyMutations(flattenPages(data), pending, listing),
+    [pending, listing],
+  );
+}
+
+export function usePendingMutationCount(): number {
+  return useStore(useAccount().mutationQueue.store, (state) => state.pending.length);
+}
+
+export function useIsItemPending(itemId: string): boolean {
+  return useStore(useAccount().mutationQueue.store, ({ pending }) =>
+    pending.some((mutation) => includesItem(mutation, itemId)),
+  );
+}
+
+/** True for a new folder that the server does not have yet. */
+export function useIsCreationPending(itemId: string | null): boolean {
+  return useStore(useAccount().mutationQueue.store, ({ pending }) =>
+    isCreationPending(pending, itemId),
+  );
+}
+
+export function useRefusals(): readonly Refusal[] {
+  return useStore(useAccount().mutationQueue.store, (state) => state.refusals);
+}
