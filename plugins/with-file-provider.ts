@@ -1,9 +1,4 @@
-import {
-  AndroidConfig,
-  type ConfigPlugin,
-  withAndroidManifest,
-  withPlugins,
-} from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 const PROVIDER_CLASS = 'app.tuckaway.fileprovider.CloudDocumentsProvider';
 
@@ -55,6 +50,9 @@ const withSharedGroups: ConfigPlugin = (config) => {
   return config;
 };
 
-/** Adds Android's DocumentsProvider and the iOS File Provider extension. */
+/**
+ * Declares Android's DocumentsProvider, and the groups that the iOS app shares with its extension.
+ * The @bacons/apple-targets plugin adds the extension itself.
+ */
 export const withFileProvider: ConfigPlugin = (config) =>
-  withPlugins(config, [withDocumentsProvider, withSharedGroups, '@bacons/apple-targets']);
+  withSharedGroups(withDocumentsProvider(config));
