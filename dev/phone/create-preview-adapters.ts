@@ -1,6 +1,7 @@
 import { renderGrayscaleThumbnail } from './grayscale-thumbnail';
 import { createLocalStorageStore, PersistentMap, persistStore } from './persistence';
 import { createSqlite } from '../../src/adapters/sqlite';
+import { createWebSocketClient } from '../../src/adapters/web-socket-client';
 import type { Adapters } from '../../src/interfaces/adapters';
 import type { Device } from '../../src/interfaces/device';
 import { createPortableFakes, type PortableFakes } from '../../test/fakes/create-portable-fakes';
@@ -31,5 +32,6 @@ export async function createPreviewAdapters(
     keyValueStore: createLocalStorageStore('key-value-store'),
     secureStore: createLocalStorageStore('secure-store'),
     sqlite: createSqlite(),
+    webSocketClient: createWebSocketClient(),
   };
 }

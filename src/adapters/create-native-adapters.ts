@@ -16,6 +16,7 @@ import { createPowerMonitor } from './power-monitor';
 import { createSecureStore } from './secure-store';
 import { createSqlite } from './sqlite';
 import { createWakeLock } from './wake-lock';
+import { createWebSocketClient } from './web-socket-client';
 import type { Adapters } from '../interfaces/adapters';
 
 export function createNativeAdapters(): Adapters {
@@ -37,5 +38,6 @@ export function createNativeAdapters(): Adapters {
     secureStore: createSecureStore(),
     sqlite: createSqlite(),
     wakeLock: createWakeLock(),
+    webSocketClient: createWebSocketClient(),
   };
 }

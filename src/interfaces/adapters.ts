@@ -14,6 +14,7 @@ import type { PhoneStorage } from './phone-storage';
 import type { PowerMonitor } from './power-monitor';
 import type { Sqlite } from './sqlite';
 import type { WakeLock } from './wake-lock';
+import type { WebSocketClient } from './web-socket-client';
 
 /** Everything that the app needs from a phone. An entry point supplies it. */
 export interface Adapters {
@@ -35,4 +36,5 @@ export interface Adapters {
   secureStore: KeyValueStore;
   sqlite: Sqlite;
   wakeLock: WakeLock;
+  webSocketClient: WebSocketClient;
 }

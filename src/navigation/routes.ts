@@ -16,9 +16,17 @@ export type OnboardingStackParams = {
   NotificationsStep: undefined;
 };
 
+/** Everything but `folderId` is shown only until the folder's details have loaded. */
+export interface FolderParams {
+  folderId: string;
+  name: string;
+  role?: Schemas['Role'];
+  ancestors?: Schemas['Breadcrumb'][];
+}
+
 export type FilesStackParams = {
   /** Without params it shows the root folder. */
-  Folder: { folderId: string; name: string; parentName: string } | undefined;
+  Folder: FolderParams | undefined;
 };
 
 export type TabParams = {
@@ -32,6 +40,7 @@ export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Account: undefined;
   Backup: undefined;
+  Trash: undefined;
   Convert: { file: Schemas['FileItemResponse'] };
   TextEditor: { file: Schemas['FileItemResponse'] };
   Viewer: { items: (CloudItem | LibraryItem)[]; itemId: string };

@@ -2,9 +2,12 @@ import { type BackgroundBackup, createBackgroundBackup } from './background/back
 import { startTaskScheduler } from './background/task-scheduler';
 import { startBackupScheduler } from './backup/backup-scheduler';
 import { type BackupService, createBackupService } from './backup/backup-service';
+import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { LibraryService } from './library/library-service';
 import { loadOnboarding, type Onboarding } from './onboarding';
 import { createAccountStorage, QUERY_CACHE_KEY } from './session/account-storage';
+import { startSyncScheduler } from './sync/sync-scheduler';
+import { createSyncServices, type SyncServices } from './sync/sync-services';
 import { createUploader, type Uploader } from './uploads/uploader';
 import type { ApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
@@ -19,13 +22,14 @@ interface AccountDependencies {
 }
 
 /** Everything that exists only while one account is signed in. */
-export interface AccountServices {
+export interface AccountServices extends SyncServices {
   user: Schemas['UserResponse'];
   api: ApiClient;
   storage: KeyValueStore;
   onboarding: Onboarding;
   uploader: Uploader;
   library: LibraryService;
+  fileBrowser: FileBrowser;
   backup: BackupService;
   background: BackgroundBackup;
   /** Starts the work that accompanies the UI, once. A headless task does not call it. */
@@ -47,6 +51,8 @@ export async function openAccountServices({
   const database = await openAccountDatabase(adapters.sqlite, user.id);
   const uploader = createUploader({ api, fileSystem: adapters.fileSystem });
   const library = new LibraryService({ database, api, mediaLibrary: adapters.mediaLibrary });
+  const fileBrowser = await createFileBrowser({ database, storage });
+  const sync = await createSyncServices({ adapters, api, library, storage });
   const backup = await createBackupService({ adapters, database, api, uploader, library });
   const background = await createBackgroundBackup({ adapters, backup, library, storage });
 
@@ -57,6 +63,8 @@ export async function openAccountServices({
     api,
     storage,
     onboarding,
+    fileBrowser,
+    ...sync,
     background,
     uploader,
     library,
@@ -68,11 +76,14 @@ export async function openAccountServices({
       foregroundTasks = [
         startBackupScheduler({ adapters, backup, library }),
         startTaskScheduler({ adapters, backup }),
+        startSyncScheduler({ adapters, ...sync }),
       ];
     },
 
     async dispose() {
       await Promise.all((foregroundTasks ?? []).map((task) => task.stop()));
+      await sync.mutationQueue.dispose();
+      await sync.changeFeed.dispose();
       await background.dispose();
       await backup.dispose();
       await library.dispose();

@@ -1,5 +1,6 @@
 import { type QueryClient, type QueryKey, timeoutManager } from '@tanstack/react-query';
 
+import { subscribeToFileChanges } from './file-invalidation';
 import { queryKeys } from './query-keys';
 import type { Unsubscribe } from '../interfaces/subscription';
 import type { AccountServices } from '../services/account-services';
@@ -9,15 +10,17 @@ const SERVER_REFRESH_INTERVAL_MS = 2_000;
 
 /** Refreshes the queries whose data the account's services change in the background. */
 export function subscribeToServiceChanges(
-  { library, backup }: AccountServices,
+  account: AccountServices,
   queryClient: QueryClient,
 ): Unsubscribe {
+  const { library, backup } = account;
   const refreshLibrary = throttleRefresh(queryClient, queryKeys.library, LOCAL_REFRESH_INTERVAL_MS);
   const refreshBackup = throttleRefresh(queryClient, queryKeys.backup, LOCAL_REFRESH_INTERVAL_MS);
   const refreshFiles = throttleRefresh(queryClient, queryKeys.files, SERVER_REFRESH_INTERVAL_MS);
   const refreshPlan = throttleRefresh(queryClient, queryKeys.plan, SERVER_REFRESH_INTERVAL_MS);
 
   const subscriptions = [
+    ...subscribeToFileChanges(account, queryClient, { refreshFiles, refreshPlan }),
     library.store.subscribe((state, previousState) => {
       if (state.revision !== previousState.revision) refreshLibrary();
     }),

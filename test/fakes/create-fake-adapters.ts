@@ -2,6 +2,7 @@ import { createPortableFakes, type PortableFakes } from './create-portable-fakes
 import type { FetchFunction } from './fake-http-client';
 import { FakeKeyValueStore } from './fake-key-value-store';
 import { FakeSqlite } from './fake-sqlite';
+import { FakeWebSocketClient } from './fake-web-socket-client';
 import type { Adapters } from '../../src/interfaces/adapters';
 import type { Device } from '../../src/interfaces/device';
 
@@ -9,6 +10,7 @@ export type FakeAdapters = PortableFakes & {
   keyValueStore: FakeKeyValueStore;
   secureStore: FakeKeyValueStore;
   sqlite: FakeSqlite;
+  webSocketClient: FakeWebSocketClient;
 };
 
 interface FakeAdapterOptions {
@@ -27,6 +29,7 @@ export function createFakeAdapters({
     keyValueStore: new FakeKeyValueStore(),
     secureStore: new FakeKeyValueStore(),
     sqlite: new FakeSqlite(),
+    webSocketClient: new FakeWebSocketClient(),
   } satisfies Adapters;
 }
 

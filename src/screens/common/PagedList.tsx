@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { NextPageFooter } from './NextPageFooter';
 import { useRefreshControl } from './use-refresh-control';
@@ -14,6 +14,13 @@ interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   renderItem: ListRenderItem<Item>;
   emptyState: ReactNode;
+  skeleton?: ReactNode;
+  /** Scrolls with the items. */
+  header?: ReactElement;
+  columnCount?: number;
+  paddingHorizontal?: number;
+  /** The height of the controls that float over the end of the list. */
+  bottomClearance?: number;
 }
 
 /** A list over an infinite query, with its loading, error and empty states and pull to refresh. */
@@ -21,15 +28,20 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
+  skeleton = <ListSkeleton />,
+  header,
+  columnCount = 1,
+  paddingHorizontal,
+  bottomClearance = 0,
 }: PagedListProps<Item>): ReactNode {
-  const paddingBottom = useBottomInset();
+  const paddingBottom = useBottomInset() + bottomClearance;
   const refreshControl = useRefreshControl(query.refetch);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
-  if (query.isPending) return <ListSkeleton />;
+  if (query.isPending) return skeleton;
   if (!query.data?.length) {
     return (
       <ScrollArea refreshControl={refreshControl}>
@@ -43,6 +55,11 @@ export function PagedList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      key={columnCount}
+      numColumns={columnCount}
+      ListHeaderComponent={header}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
@@ -51,7 +68,7 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={refreshControl}
       // By default FlashList holds the first visible row in place, which hides a new row above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom }}
+      contentContainerStyle={{ paddingBottom, paddingHorizontal }}
     />
   );
 }
