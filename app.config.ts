@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '@bacons/apple-targets',
     [
       'expo-audio',
       { enableBackgroundPlayback: false, microphonePermission: false, recordAudioAndroid: false },
