@@ -6,7 +6,7 @@ import { hasErrorCode, isTransientError } from '../../api/errors';
 import type { Adapters } from '../../interfaces/adapters';
 import { Semaphore } from '../../lib/semaphore';
 import { type AccountServices, openAccountServices } from '../account-services';
-import { FileProviderRegistration } from '../file-provider/file-provider-registration';
+import { FileProviderService } from '../file-provider/file-provider-service';
 
 export type SessionState =
   | { status: 'restoring' }
@@ -27,7 +27,7 @@ export class SessionManager {
   private readonly adapters: Adapters;
   private readonly apiUrl: string;
   private readonly anonymousApi: ApiClient;
-  private readonly fileProvider: FileProviderRegistration;
+  private readonly fileProvider: FileProviderService;
   /** Keeps a sign-in from opening a database that the previous session is still closing. */
   private readonly transitionLock = new Semaphore(1);
 
@@ -35,7 +35,7 @@ export class SessionManager {
     this.adapters = adapters;
     this.apiUrl = apiUrl;
     this.anonymousApi = this.createApi(null);
-    this.fileProvider = new FileProviderRegistration(adapters.fileProvider, apiUrl);
+    this.fileProvider = new FileProviderService(adapters.fileProvider, apiUrl);
   }
 
   /** Opens the stored session without a request. Does nothing once an account is signed in. */
@@ -95,8 +95,9 @@ export class SessionManager {
   private async openAccount({ token, user }: Session): Promise<void> {
     const api = this.createApi(token);
     const account = await openAccountServices({ adapters: this.adapters, api, user });
-    this.setState({ status: 'signed_in', account });
     void this.fileProvider.addAccount({ token, user });
+    account.changeFeed.addListener((changes) => this.fileProvider.applyChanges(changes));
+    this.setState({ status: 'signed_in', account });
   }
 
   private async closeAccount(account: AccountServices, expiredEmail: string | null): Promise<void> {
