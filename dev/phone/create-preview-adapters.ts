@@ -1,3 +1,4 @@
+import { createPreviewMediaViews } from './create-preview-media-views';
 import { renderGrayscaleThumbnail } from './grayscale-thumbnail';
 import { createLocalStorageStore, PersistentMap, persistStore } from './persistence';
 import { createSqlite } from '../../src/adapters/sqlite';
@@ -30,6 +31,7 @@ export async function createPreviewAdapters(
   return {
     ...fakes,
     keyValueStore: createLocalStorageStore('key-value-store'),
+    mediaViews: createPreviewMediaViews(fakes),
     secureStore: createLocalStorageStore('secure-store'),
     sqlite: createSqlite(),
     webSocketClient: createWebSocketClient(),

@@ -8,6 +8,7 @@ import { createFileProvider } from './file-provider';
 import { createFileSystem } from './file-system';
 import { createHttpClient } from './http-client';
 import { createMediaLibrary } from './media-library';
+import { createMediaViews } from './media-views';
 import { createNetworkMonitor } from './network-monitor';
 import { createNotifications } from './notifications';
 import { createPhoneDeleter } from './phone-deleter';
@@ -30,6 +31,7 @@ export function createNativeAdapters(): Adapters {
     httpClient: createHttpClient(),
     keyValueStore: AsyncStorage,
     mediaLibrary: createMediaLibrary(),
+    mediaViews: createMediaViews(),
     networkMonitor: createNetworkMonitor(),
     notifications: createNotifications(),
     phoneDeleter: createPhoneDeleter(),

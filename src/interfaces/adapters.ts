@@ -7,6 +7,7 @@ import type { FileSystem } from './file-system';
 import type { HttpClient } from './http-client';
 import type { KeyValueStore } from './key-value-store';
 import type { MediaLibrary } from './media-library';
+import type { MediaViews } from './media-views';
 import type { NetworkMonitor } from './network-monitor';
 import type { Notifications } from './notifications';
 import type { PhoneDeleter } from './phone-deleter';
@@ -28,6 +29,7 @@ export interface Adapters {
   httpClient: HttpClient;
   keyValueStore: KeyValueStore;
   mediaLibrary: MediaLibrary;
+  mediaViews: MediaViews;
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
   phoneDeleter: PhoneDeleter;

@@ -1,6 +1,7 @@
 import background from './en/background.json';
 import backup from './en/backup.json';
 import common from './en/common.json';
+import convert from './en/convert.json';
 import errors from './en/errors.json';
 import files from './en/files.json';
 import home from './en/home.json';
@@ -9,12 +10,14 @@ import onboarding from './en/onboarding.json';
 import settings from './en/settings.json';
 import signIn from './en/sign-in.json';
 import storage from './en/storage.json';
+import viewer from './en/viewer.json';
 
 /** One namespace for each feature. */
 export const englishResources = {
   background,
   backup,
   common,
+  convert,
   errors,
   files,
   home,
@@ -23,4 +26,5 @@ export const englishResources = {
   settings,
   signIn,
   storage,
+  viewer,
 };

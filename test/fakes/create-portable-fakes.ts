@@ -7,6 +7,7 @@ import { FakeFileProvider } from './fake-file-provider';
 import { type FakeFile, FakeFileSystem } from './fake-file-system';
 import { FakeHttpClient, type FetchFunction } from './fake-http-client';
 import { FakeMediaLibrary } from './fake-media-library';
+import { createFakeMediaViews } from './fake-media-views';
 import { FakeNetworkMonitor } from './fake-network-monitor';
 import { FakeNotifications } from './fake-notifications';
 import { FakePhoneDeleter } from './fake-phone-deleter';
@@ -38,6 +39,7 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     fileSystem,
     httpClient: new FakeHttpClient(fetch, fileSystem, networkMonitor),
     mediaLibrary,
+    mediaViews: createFakeMediaViews(),
     networkMonitor,
     notifications: new FakeNotifications(),
     phoneDeleter: new FakePhoneDeleter(mediaLibrary, fileSystem),
