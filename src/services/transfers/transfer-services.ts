@@ -1,0 +1,128 @@
+import { UploadQueue } from './upload-queue';
+import type { ApiClient } from '../../api/client';
+import type { Database } from '../../database/database';
+import { deleteAllDownloads } from '../../database/queries/downloads';
+import type { Adapters } from '../../interfaces/adapters';
+import { ThrottledTask } from '../../lib/throttled-task';
+import { DownloadCache } from '../downloads/download-cache';
+import { OfflineFiles } from '../downloads/offline-files';
+import { evictRevokedDownloads } from '../downloads/revoked-downloads';
+import { isCreationPending } from '../offline/file-mutation';
+import { RetryingTask } from '../sync/retrying-task';
+import type { SyncServices } from '../sync/sync-services';
+import type { Uploader } from '../uploads/uploader';
+
+/** An owner's bulk upload raises an event for every file. */
+const SHARED_SYNC_DELAY_MS = 5_000;
+
+interface TransferDependencies extends SyncServices {
+  adapters: Pick<Adapters, 'crypto' | 'device' | 'fileSystem' | 'networkMonitor'>;
+  accountId: string;
+  api: ApiClient;
+  database: Database;
+  uploader: Uploader;
+}
+
+export interface TransferServices {
+  downloads: DownloadCache;
+  offlineFiles: OfflineFiles;
+  uploadQueue: UploadQueue;
+}
+
+interface Transfers {
+  services: TransferServices;
+  /** Resumes transfers now, and whenever the phone reconnects or the app returns to the front. */
+  startScheduler(): { stop(): Promise<void> };
+  dispose(): Promise<void>;
+  /** Call after `dispose`. Pins and queued uploads stay for the account's next sign-in. */
+  deleteDownloads(): Promise<void>;
+}
+
+/** Holds an account's downloads and the copies of its queued uploads. */
+export function getTransfersDirectoryUri(
+  fileSystem: Adapters['fileSystem'],
+  accountId: string,
+): string {
+  return `${fileSystem.documentDirectoryUri}transfers/${accountId}/`;
+}
+
+export async function createTransfers(dependencies: TransferDependencies): Promise<Transfers> {
+  const { accountId, api, database, uploader, changeFeed, liveEvents, mutationQueue } =
+    dependencies;
+  const { crypto, device, fileSystem, networkMonitor } = dependencies.adapters;
+  const directoryUri = getTransfersDirectoryUri(fileSystem, accountId);
+  const downloadsUri = `${directoryUri}downloads/`;
+  const uploadsUri = `${directoryUri}uploads/`;
+  const common = { api, crypto, database, fileSystem, uploader, waitForCreation };
+
+  const uploadQueue = new UploadQueue({ ...common, directoryUri: uploadsUri });
+  const downloads = new DownloadCache({ ...common, directoryUri: downloadsUri });
+  const offlineFiles = new OfflineFiles({ ...common, downloads });
+  const sharedAccessTask = new RetryingTask('Shared download check', (signal) =>
+    evictRevokedDownloads({ ...common, downloads }, { isOwned: false, signal }),
+  );
+
+  // Sign-out deletes the directory after the database has closed.
+  if (!(await fileSystem.getEntry(downloadsUri))) await deleteAllDownloads(database);
+  await offlineFiles.refreshStore();
+  const unsubscribeFromDownloads = downloads.store.subscribe(() => offlineFiles.scheduleRefresh());
+  changeFeed.addListener(async (changes) => {
+    if (changes !== 'all') return offlineFiles.applyChanges(changes);
+    offlineFiles.requestSync();
+    await evictRevokedDownloads({ ...common, downloads }, { isOwned: true });
+  });
+
+  uploadQueue.statusStore.subscribe((status, previousStatus) => {
+    if (status.queuedCount === 0 && previousStatus.queuedCount > 0) changeFeed.requestPull();
+  });
+
+  async function waitForCreation(folderId: string) {
+    const { pending } = mutationQueue.store.getState();
+    if (isCreationPending(pending, folderId)) await mutationQueue.flush();
+  }
+
+  function syncDownloads() {
+    offlineFiles.requestSync();
+    sharedAccessTask.runInBackground();
+  }
+
+  function resumeTransfers() {
+    void uploadQueue.resumeUploads();
+    syncDownloads();
+  }
+
+  return {
+    services: { downloads, offlineFiles, uploadQueue },
+
+    startScheduler() {
+      const sharedSyncTask = new ThrottledTask(async () => syncDownloads(), SHARED_SYNC_DELAY_MS);
+      const subscriptions = [
+        networkMonitor.addChangeListener((connectionType) => {
+          if (connectionType !== 'offline') resumeTransfers();
+        }),
+        device.addAppStateListener((appState) => {
+          if (appState === 'active') resumeTransfers();
+        }),
+        liveEvents.addListener((type) => {
+          if (type === 'shares_changed') syncDownloads();
+          if (type === 'shared_files_changed') sharedSyncTask.scheduleRun();
+        }),
+      ];
+      resumeTransfers();
+      return {
+        stop() {
+          for (const unsubscribe of subscriptions) unsubscribe();
+          return sharedSyncTask.dispose();
+        },
+      };
+    },
+
+    async dispose() {
+      unsubscribeFromDownloads();
+      const services = [uploadQueue, offlineFiles, sharedAccessTask, downloads];
+      await Promise.all(services.map((service) => service.dispose()));
+    },
+
+    deleteDownloads: () => fileSystem.deleteEntry(downloadsUri),
+  };
+}
