@@ -1,4 +1,6 @@
 import { createPreviewMediaViews } from './create-preview-media-views';
+import { BrowserFilePicker } from './browser-file-picker';
+import { BrowserShareSheet } from './browser-share-sheet';
 import { renderGrayscaleThumbnail } from './grayscale-thumbnail';
 import { createLocalStorageStore, PersistentMap, persistStore } from './persistence';
 import { createSqlite } from '../../src/adapters/sqlite';
@@ -30,9 +32,11 @@ export async function createPreviewAdapters(
 
   return {
     ...fakes,
+    filePicker: new BrowserFilePicker(fakes.fileSystem),
     keyValueStore: createLocalStorageStore('key-value-store'),
     mediaViews: createPreviewMediaViews(fakes),
     secureStore: createLocalStorageStore('secure-store'),
+    shareSheet: new BrowserShareSheet(fakes.fileSystem),
     sqlite: createSqlite(),
     webSocketClient: createWebSocketClient(),
   };

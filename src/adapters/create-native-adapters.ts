@@ -4,6 +4,7 @@ import { createBackgroundTasks } from './background-tasks';
 import { createBackgroundUploads } from './background-uploads';
 import { createCrypto } from './crypto';
 import { createDevice } from './device';
+import { createFilePicker } from './file-picker';
 import { createFileProvider } from './file-provider';
 import { createFileSystem } from './file-system';
 import { createHttpClient } from './http-client';
@@ -15,6 +16,7 @@ import { createPhoneDeleter } from './phone-deleter';
 import { createPhoneStorage } from './phone-storage';
 import { createPowerMonitor } from './power-monitor';
 import { createSecureStore } from './secure-store';
+import { createShareSheet } from './share-sheet';
 import { createSqlite } from './sqlite';
 import { createWakeLock } from './wake-lock';
 import { createWebSocketClient } from './web-socket-client';
@@ -26,6 +28,7 @@ export function createNativeAdapters(): Adapters {
     backgroundUploads: createBackgroundUploads(),
     crypto: createCrypto(),
     device: createDevice(),
+    filePicker: createFilePicker(),
     fileProvider: createFileProvider(),
     fileSystem: createFileSystem(),
     httpClient: createHttpClient(),
@@ -38,6 +41,7 @@ export function createNativeAdapters(): Adapters {
     phoneStorage: createPhoneStorage(),
     powerMonitor: createPowerMonitor(),
     secureStore: createSecureStore(),
+    shareSheet: createShareSheet(),
     sqlite: createSqlite(),
     wakeLock: createWakeLock(),
     webSocketClient: createWebSocketClient(),

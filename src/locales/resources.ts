@@ -1,7 +1,9 @@
 import background from './en/background.json';
 import backup from './en/backup.json';
+import cloudStorage from './en/cloud-storage.json';
 import common from './en/common.json';
 import convert from './en/convert.json';
+import downloads from './en/downloads.json';
 import errors from './en/errors.json';
 import files from './en/files.json';
 import home from './en/home.json';
@@ -10,14 +12,17 @@ import onboarding from './en/onboarding.json';
 import settings from './en/settings.json';
 import signIn from './en/sign-in.json';
 import storage from './en/storage.json';
+import transfers from './en/transfers.json';
 import viewer from './en/viewer.json';
 
 /** One namespace for each feature. */
 export const englishResources = {
   background,
   backup,
+  cloudStorage,
   common,
   convert,
+  downloads,
   errors,
   files,
   home,
@@ -26,5 +31,6 @@ export const englishResources = {
   settings,
   signIn,
   storage,
+  transfers,
   viewer,
 };

@@ -8,6 +8,7 @@ import { loadOnboarding, type Onboarding } from './onboarding';
 import { createAccountStorage, QUERY_CACHE_KEY } from './session/account-storage';
 import { startSyncScheduler } from './sync/sync-scheduler';
 import { createSyncServices, type SyncServices } from './sync/sync-services';
+import { createTransfers, type TransferServices } from './transfers/transfer-services';
 import { createUploader, type Uploader } from './uploads/uploader';
 import type { ApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
@@ -22,7 +23,7 @@ interface AccountDependencies {
 }
 
 /** Everything that exists only while one account is signed in. */
-export interface AccountServices extends SyncServices {
+export interface AccountServices extends SyncServices, TransferServices {
   user: Schemas['UserResponse'];
   api: ApiClient;
   storage: KeyValueStore;
@@ -53,6 +54,14 @@ export async function openAccountServices({
   const library = new LibraryService({ database, api, mediaLibrary: adapters.mediaLibrary });
   const fileBrowser = await createFileBrowser({ database, storage });
   const sync = await createSyncServices({ adapters, api, library, storage });
+  const transfers = await createTransfers({
+    adapters,
+    api,
+    database,
+    uploader,
+    accountId: user.id,
+    ...sync,
+  });
   const backup = await createBackupService({ adapters, database, api, uploader, library });
   const background = await createBackgroundBackup({ adapters, backup, library, storage });
 
@@ -65,6 +74,7 @@ export async function openAccountServices({
     onboarding,
     fileBrowser,
     ...sync,
+    ...transfers.services,
     background,
     uploader,
     library,
@@ -77,12 +87,14 @@ export async function openAccountServices({
         startBackupScheduler({ adapters, backup, library }),
         startTaskScheduler({ adapters, backup }),
         startSyncScheduler({ adapters, ...sync }),
+        transfers.startScheduler(),
       ];
     },
 
     async dispose() {
       await Promise.all((foregroundTasks ?? []).map((task) => task.stop()));
-      await sync.mutationQueue.dispose();
+      // Together, because a transfer may be waiting for the mutation queue.
+      await Promise.all([transfers.dispose(), sync.mutationQueue.dispose()]);
       await sync.changeFeed.dispose();
       await background.dispose();
       await backup.dispose();
@@ -93,6 +105,7 @@ export async function openAccountServices({
 
     async clearCachedContent() {
       await storage.removeItem(QUERY_CACHE_KEY);
+      await transfers.deleteDownloads();
     },
   };
 }

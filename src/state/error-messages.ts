@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { ApiError, NetworkError } from '../api/errors';
 import { i18n } from '../locales/i18n';
+import { TransferError } from '../services/downloads/transfer-error';
 
 /** Maps any error to the text that users see. An API code without wording fails the type check. */
 export function getErrorMessage(error: unknown): string {
@@ -12,5 +13,6 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) {
     return i18n.t(onlineManager.isOnline() ? 'errors:unreachable' : 'errors:offline');
   }
+  if (error instanceof TransferError) return i18n.t(`downloads:errors.${error.reason}`);
   return i18n.t('errors:unexpected');
 }

@@ -3,6 +3,7 @@ import { FakeBackgroundTasks } from './fake-background-tasks';
 import { FakeBackgroundUploads } from './fake-background-uploads';
 import { FakeCrypto } from './fake-crypto';
 import { FakeDevice } from './fake-device';
+import { FakeFilePicker } from './fake-file-picker';
 import { FakeFileProvider } from './fake-file-provider';
 import { type FakeFile, FakeFileSystem } from './fake-file-system';
 import { FakeHttpClient, type FetchFunction } from './fake-http-client';
@@ -13,6 +14,7 @@ import { FakeNotifications } from './fake-notifications';
 import { FakePhoneDeleter } from './fake-phone-deleter';
 import { FakePhoneStorage } from './fake-phone-storage';
 import { FakePowerMonitor } from './fake-power-monitor';
+import { FakeShareSheet } from './fake-share-sheet';
 import { FakeWakeLock } from './fake-wake-lock';
 import type { Device } from '../../src/interfaces/device';
 
@@ -35,6 +37,7 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     backgroundUploads: platform === 'ios' ? new FakeBackgroundUploads() : null,
     crypto: new FakeCrypto(),
     device: new FakeDevice(platform),
+    filePicker: new FakeFilePicker(fileSystem),
     fileProvider: new FakeFileProvider(),
     fileSystem,
     httpClient: new FakeHttpClient(fetch, fileSystem, networkMonitor),
@@ -45,6 +48,7 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     phoneDeleter: new FakePhoneDeleter(mediaLibrary, fileSystem),
     phoneStorage: new FakePhoneStorage(platform, fileSystem),
     powerMonitor: new FakePowerMonitor(),
+    shareSheet: new FakeShareSheet(fileSystem),
     wakeLock: new FakeWakeLock(),
   };
 }
