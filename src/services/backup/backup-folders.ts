@@ -13,6 +13,10 @@ import { Semaphore } from '../../lib/semaphore';
 const ROOT_FOLDER_NAME = 'Backups';
 const DEVICE_FOLDER_KEY = 'device';
 
+export function getDeviceFolderPath(device: { name: string }): string[] {
+  return [ROOT_FOLDER_NAME, sanitizeName(device.name)];
+}
+
 /**
  * Creates Backups/<device>/<year> on first use and remembers the ids, so that backup follows a
  * folder that its owner renames or moves.
@@ -47,7 +51,7 @@ export class BackupFolders {
         if (!hasErrorCode(error, 'not_found')) throw error;
       }
     }
-    const names = [ROOT_FOLDER_NAME, sanitizeName(adapters.device.name)];
+    const names = getDeviceFolderPath(adapters.device);
     const parentId = await this.ensurePath(DEVICE_FOLDER_KEY, { parentId: null, names }, signal);
     return this.ensurePath(name, { parentId, names: [name] }, signal);
   }
