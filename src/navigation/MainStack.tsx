@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { MainTabs } from './MainTabs';
 import type { MainStackParams } from './routes';
+import { useNotificationNavigation } from './use-notification-navigation';
 import { KeepAwakeScreen } from '../screens/background/KeepAwakeScreen';
 import { BackupItemsScreen } from '../screens/backup/BackupItemsScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
@@ -11,6 +12,7 @@ import { AccountScreen } from '../screens/settings/AccountScreen';
 const Stack = createNativeStackNavigator<MainStackParams>();
 
 export function MainStack(): ReactNode {
+  useNotificationNavigation();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />

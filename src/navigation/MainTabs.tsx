@@ -4,14 +4,12 @@ import type { ReactNode } from 'react';
 import { FilesStack } from './FilesStack';
 import { MainTabBar } from './MainTabBar';
 import type { TabParams } from './routes';
-import { useNotificationNavigation } from './use-notification-navigation';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactNode {
-  useNotificationNavigation();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
