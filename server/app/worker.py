@@ -1,10 +1,12 @@
 """The Celery worker and its scheduler: `python -m app.worker`."""
 
+from functools import cache
 from uuid import UUID
 
+import structlog
 from celery import signals
 
-from app.adapters.factory import Adapters, create_adapters
+from app.adapters.factory import create_adapters
 from app.adapters.job_queue import RUN_JOB_TASK_NAME, create_celery
 from app.context import Context
 from app.jobs.runner import run_job
@@ -14,6 +16,17 @@ from app.settings import Settings, load_settings
 from app.tasks import JOB_HANDLERS, PERIODIC_TASKS
 
 PERIODIC_QUEUE = "periodic"
+PERIODIC_TASKS_BY_NAME = {task.__name__: task for task in PERIODIC_TASKS}
+
+logger = structlog.get_logger(__name__)
+settings = load_settings(Settings)
+celery = create_celery(settings)
+
+
+@cache
+def get_context() -> Context:
+    """Create the context on first use, so that each pool process has its own connections."""
+    return Context(settings, create_adapters(settings))
 
 
 @signals.setup_logging.connect
@@ -21,20 +34,21 @@ def replace_celery_logging(**_: object) -> None:
     configure_logging()
 
 
-def run_worker(settings: Settings, adapters: Adapters) -> None:
-    # The context connects lazily, so each forked pool process opens its own connections.
-    context = Context(settings, adapters)
-    celery = create_celery(settings)
-    periodic_tasks_by_name = {task.__name__: task for task in PERIODIC_TASKS}
+@celery.task(name=RUN_JOB_TASK_NAME)
+def run_job_task(job_id: str) -> None:
+    run_job(get_context(), JOB_HANDLERS, UUID(job_id))
 
-    @celery.task(name=RUN_JOB_TASK_NAME)
-    def run_job_task(job_id: str) -> None:
-        run_job(context, JOB_HANDLERS, UUID(job_id))
 
-    @celery.task(name="run_periodic_task")
-    def run_periodic_task(name: str) -> None:
-        periodic_tasks_by_name[name](context)
+@celery.task(name="run_periodic_task")
+def run_periodic_task(name: str) -> None:
+    try:
+        PERIODIC_TASKS_BY_NAME[name](get_context())
+    except Exception:
+        # Not re-raised: Celery would log the message, which may quote a file name.
+        logger.exception("periodic_task_failed", task=name)
 
+
+def run_worker() -> None:
     celery.conf.beat_schedule = {
         task.__name__: {
             "task": run_periodic_task.name,
@@ -60,5 +74,4 @@ def run_worker(settings: Settings, adapters: Adapters) -> None:
 
 
 if __name__ == "__main__":
-    worker_settings = load_settings(Settings)
-    run_worker(worker_settings, create_adapters(worker_settings))
+    run_worker()
