@@ -10,6 +10,7 @@ from app.database import is_any_of
 from app.models.asset import Asset
 from app.models.asset_resource import AssetResource
 from app.models.file_item import FileItem
+from app.users.owner_lock import LockedOwner
 
 IS_RESOURCE_OF_ASSET = and_(
     AssetResource.owner_id == Asset.owner_id, AssetResource.asset_key == Asset.asset_key
@@ -19,11 +20,11 @@ IS_FILE_OF_RESOURCE = and_(
 )
 
 
-def untrash_assets(session: Session, file_condition: ColumnElement[bool]) -> int:
+def untrash_assets(session: Session, condition: ColumnElement[bool]) -> int:
     """Show every asset that includes a matching file, and return how many there are."""
     statement = (
         update(Asset)
-        .where(IS_RESOURCE_OF_ASSET, IS_FILE_OF_RESOURCE, file_condition)
+        .where(IS_RESOURCE_OF_ASSET, IS_FILE_OF_RESOURCE, condition)
         .values(is_trashed=False)
     )
     return session.connection().execute(statement).rowcount
@@ -46,4 +47,17 @@ def delete_orphaned_assets(session: Session, owner_id: UUID, hashes: Collection[
             is_any_of(Asset.asset_key, asset_keys),
             ~exists().where(IS_RESOURCE_OF_ASSET),
         )
+    )
+
+
+def mark_assets_changed(session: Session, owner: LockedOwner, asset_keys: Collection[str]) -> None:
+    """Put the assets' files in the change feed, through which other devices learn of assets."""
+    session.connection().execute(
+        update(FileItem)
+        .where(
+            IS_FILE_OF_RESOURCE,
+            AssetResource.owner_id == owner.id,
+            is_any_of(AssetResource.asset_key, asset_keys),
+        )
+        .values(change_sequence=owner.change_sequence)
     )

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from app.assets.lifecycle import mark_assets_changed
 from app.assets.schemas import AssetRegistration
 from app.assets.service import (
     ResourceRow,
@@ -24,7 +25,7 @@ def register_assets(
     session: Session, owner_id: UUID, registrations: Sequence[AssetRegistration]
 ) -> None:
     """Replace each asset's metadata and resources. For a repeated key, the last entry wins."""
-    lock_owner(session, owner_id)
+    owner = lock_owner(session, owner_id)
     assets = _reconcile_with_files(session, owner_id, registrations)
     if not assets:
         return
@@ -44,6 +45,7 @@ def register_assets(
     delete_assets(session, owner_id, [*successors_by_key, *standalone_keys])
     upsert_assets(session, owner_id, assets_by_key)
     insert_resources(session, owner_id, resources)
+    mark_assets_changed(session, owner, assets_by_key)
 
 
 def _reconcile_with_files(

@@ -7,7 +7,7 @@ is dropped as soon as a named asset includes that hash. Each photo therefore app
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import and_, any_, bindparam, delete, update
+from sqlalchemy import and_, bindparam, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -32,7 +32,7 @@ _UPSERT_ASSET = insert(Asset).on_conflict_do_update(
 )
 _INSERT_RESOURCE = insert(AssetResource).on_conflict_do_nothing()
 _DELETE_ASSETS = delete(Asset).where(
-    Asset.owner_id == bindparam("owner_id"), Asset.asset_key == any_(bindparam("asset_keys"))
+    Asset.owner_id == bindparam("owner_id"), Asset.asset_key.in_(bindparam("asset_keys"))
 )
 
 

@@ -2,8 +2,15 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from app.hashes.schemas import HashBatchRequest
 from app.photos import service, timeline
-from app.photos.schemas import ListPhotosQuery, PhotoBatchRequest, PhotoMonthList, PhotoPage
+from app.photos.schemas import (
+    ListPhotosQuery,
+    PhotoBatchRequest,
+    PhotoList,
+    PhotoMonthList,
+    PhotoPage,
+)
 from app.web.dependencies import CallerDep, SessionDep
 
 router = APIRouter(prefix="/photos", tags=["photos"])
@@ -21,6 +28,12 @@ def list_photos(
 def list_photo_months(caller: CallerDep, session: SessionDep) -> PhotoMonthList:
     """Count the timeline's entries in each month, newest first."""
     return PhotoMonthList(items=timeline.list_months(session, caller.user_id))
+
+
+@router.post("/lookup")
+def look_up_photos(body: HashBatchRequest, caller: CallerDep, session: SessionDep) -> PhotoList:
+    """Return the timeline's entries that have a resource with one of the hashes."""
+    return PhotoList(items=timeline.find_photos_by_hash(session, caller.user_id, body.hashes))
 
 
 @router.post("/trash", status_code=204)

@@ -48,6 +48,10 @@ class PhotoPage(Page[PhotoResponse]):
     pass
 
 
+class PhotoList(ApiModel):
+    items: list[PhotoResponse]
+
+
 class ListPhotosQuery(PageQuery):
     month: Month | None = None
     """Restricts the timeline to one month, as YYYY-MM."""

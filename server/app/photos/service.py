@@ -6,19 +6,18 @@ from uuid import UUID
 from sqlalchemy import Select, exists, or_, select, update
 from sqlalchemy.orm import Session, aliased
 
-from app.assets.lifecycle import IS_FILE_OF_RESOURCE, IS_RESOURCE_OF_ASSET
+from app.assets.lifecycle import IS_FILE_OF_RESOURCE, IS_RESOURCE_OF_ASSET, mark_assets_changed
 from app.models.asset import Asset
 from app.models.asset_resource import AssetResource
 from app.models.file_item import FileItem
 from app.trash.restore import restore_items
 from app.trash.service import trash_items
-from app.users.owner_lock import lock_owner
+from app.users.owner_lock import LockedOwner, lock_owner
 
 
 def trash_photos(session: Session, owner_id: UUID, asset_keys: Collection[str]) -> None:
     """Hide the assets and trash their files. A file of several assets goes with the last one."""
-    lock_owner(session, owner_id)
-    _set_trashed(session, owner_id, asset_keys, is_trashed=True)
+    _set_trashed(session, lock_owner(session, owner_id), asset_keys, is_trashed=True)
     serves_other_asset = exists().where(
         IS_FILE_OF_RESOURCE, IS_RESOURCE_OF_ASSET, ~Asset.is_trashed
     )
@@ -32,8 +31,7 @@ def trash_photos(session: Session, owner_id: UUID, asset_keys: Collection[str]) 
 
 def restore_photos(session: Session, owner_id: UUID, asset_keys: Collection[str]) -> None:
     """Undo `trash_photos`. Identical copies that were trashed earlier stay in the trash."""
-    lock_owner(session, owner_id)
-    _set_trashed(session, owner_id, asset_keys, is_trashed=False)
+    _set_trashed(session, lock_owner(session, owner_id), asset_keys, is_trashed=False)
     copy = aliased(FileItem)
     has_later_copy = exists().where(
         copy.owner_id == owner_id,
@@ -49,13 +47,14 @@ def restore_photos(session: Session, owner_id: UUID, asset_keys: Collection[str]
 
 
 def _set_trashed(
-    session: Session, owner_id: UUID, asset_keys: Collection[str], *, is_trashed: bool
+    session: Session, owner: LockedOwner, asset_keys: Collection[str], *, is_trashed: bool
 ) -> None:
     session.execute(
         update(Asset)
-        .where(Asset.owner_id == owner_id, Asset.asset_key.in_(asset_keys))
+        .where(Asset.owner_id == owner.id, Asset.asset_key.in_(asset_keys))
         .values(is_trashed=is_trashed)
     )
+    mark_assets_changed(session, owner, asset_keys)
 
 
 def _select_file_ids(owner_id: UUID, asset_keys: Collection[str]) -> Select[UUID]:

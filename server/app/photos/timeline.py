@@ -60,7 +60,20 @@ def list_photos(session: Session, owner_id: UUID, query: ListPhotosQuery) -> Pho
     if query.month:
         statement = statement.where(_is_in_month(query.month))
     assets, next_cursor = fetch_page(session, statement, _NEWEST_FIRST, query)
+    return PhotoPage(items=_serialize_assets(session, owner_id, assets), next_cursor=next_cursor)
 
+
+def find_photos_by_hash(
+    session: Session, owner_id: UUID, hashes: Sequence[str]
+) -> list[PhotoResponse]:
+    has_hash = exists().where(IS_RESOURCE_OF_ASSET, is_any_of(AssetResource.sha256, hashes))
+    assets = session.scalars(select(Asset).where(is_in_timeline_of(owner_id), has_hash)).all()
+    return _serialize_assets(session, owner_id, assets)
+
+
+def _serialize_assets(
+    session: Session, owner_id: UUID, assets: Sequence[Asset]
+) -> list[PhotoResponse]:
     resources_by_key = _load_resources(session, owner_id, assets)
     # A file that was trashed between the two queries may leave an asset with nothing to show.
     display_files = {
@@ -69,11 +82,10 @@ def list_photos(session: Session, owner_id: UUID, query: ListPhotosQuery) -> Pho
         if (file := _choose_display_file(resources_by_key[asset.asset_key]))
     }
     file_responses = serialize_items(session, owner_id, list(display_files.values()))
-    photos = [
+    return [
         _build_photo(asset, file, resources_by_key[asset.asset_key])
         for asset, file in zip(display_files, file_responses, strict=True)
     ]
-    return PhotoPage(items=photos, next_cursor=next_cursor)
 
 
 def _is_in_month(month: str) -> ColumnElement[bool]:

@@ -6,7 +6,15 @@ from sqlalchemy import update
 
 from app.changes.tasks import delete_expired_tombstones
 from app.models.user import User
-from tests.support.factories import create_folder, purge_item, rename_item, trash_item, upload_file
+from tests.support.factories import (
+    back_up_photo,
+    create_folder,
+    purge_item,
+    register_asset,
+    rename_item,
+    trash_item,
+    upload_file,
+)
 from tests.support.responses import read_error, read_json
 
 
@@ -66,6 +74,27 @@ def test_purged_file_leaves_a_tombstone_with_its_hash(owner):
 
     changes, _ = read_changes(owner, cursor)
     assert changes == [{"itemId": file["id"], "item": None, "sha256": file["sha256"]}]
+
+
+def test_registering_an_asset_reports_its_files(owner):
+    file = back_up_photo(owner, "photo")
+    cursor = get_latest_cursor(owner)
+
+    register_asset(owner, "photo", {"original": file}, favorite=True)
+
+    changes, _ = read_changes(owner, cursor)
+    assert [change["sha256"] for change in changes] == [file["sha256"]]
+
+
+def test_trashing_a_photo_reports_a_file_that_another_photo_keeps(owner):
+    file = back_up_photo(owner, "first")
+    register_asset(owner, "second", {"original": file})
+    cursor = get_latest_cursor(owner)
+
+    owner.post("/photos/trash", json={"assetKeys": ["first"]})
+
+    changes, _ = read_changes(owner, cursor)
+    assert [change["sha256"] for change in changes] == [file["sha256"]]
 
 
 @pytest.mark.usefixtures("shared_folder")

@@ -5,7 +5,7 @@ from app.assets.service import apply_extracted_metadata
 from app.models.file_item import FileItem
 from app.users.owner_lock import lock_owner
 from tests.support.factories import back_up_photo, register_asset, trash_item, upload_file
-from tests.support.responses import list_asset_keys, list_items
+from tests.support.responses import list_asset_keys, list_items, read_json
 
 
 def apply_metadata(context, owner, file, **values):
@@ -112,3 +112,13 @@ def test_offset_in_the_file_outlasts_later_offsets_from_the_phone(context, owner
     register_asset(owner, "photo", {"original": file, "live_video": video}, **from_phone)
 
     assert list_items(owner, "/photos")[0]["localCapturedAt"] == "2025-06-01T20:00:00"
+
+
+def test_lookup_returns_the_callers_entries_with_a_hash(owner, stranger):
+    back_up_photo(owner, "live")
+    files = [back_up_photo(owner, "live", role="live_video"), back_up_photo(stranger, "foreign")]
+    back_up_photo(owner, "other")
+
+    response = owner.post("/photos/lookup", json={"hashes": [file["sha256"] for file in files]})
+
+    assert [photo["assetKey"] for photo in read_json(response)["items"]] == ["live"]
