@@ -4,7 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.access.grants import Grants, create_not_found_error, load_grants
@@ -15,7 +15,7 @@ from app.users.owner_lock import LockedOwner, lock_owner
 
 _SELECT_ITEMS = (
     select(FileItem)
-    .where(FileItem.id == any_(bindparam("item_ids")))
+    .where(FileItem.id.in_(bindparam("item_ids")))
     .execution_options(populate_existing=True)
 )
 _SELECT_OWNER_ID = select(FileItem.owner_id).where(FileItem.id == bindparam("item_id"))

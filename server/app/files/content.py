@@ -17,12 +17,8 @@ from app.models.activity import ActivityAction
 from app.models.file_item import FileItem, ItemKind, ThumbnailState
 from app.models.hash_tombstone import HashTombstone
 
-_DELETE_HASH_TOMBSTONE = (
-    delete(HashTombstone)
-    .where(
-        HashTombstone.owner_id == bindparam("owner_id"), HashTombstone.sha256 == bindparam("sha256")
-    )
-    .execution_options(synchronize_session=False)
+_DELETE_HASH_TOMBSTONE = delete(HashTombstone).where(
+    HashTombstone.owner_id == bindparam("owner_id"), HashTombstone.sha256 == bindparam("sha256")
 )
 
 
@@ -64,8 +60,9 @@ def create_file(
         thumbnail_state=thumbnail_state,
         **capture_columns,
     )
+    available_name = find_available_name(session, destination, name)
     destination.owner.used_bytes += content.size_bytes
-    insert_item(session, destination, file, find_available_name(session, destination, name))
+    insert_item(session, destination, file, available_name)
     index_content(session, file, media)
     record_activity(session, ActivityAction.UPLOAD, [file], actor_id=actor_id)
     return file
@@ -74,7 +71,9 @@ def create_file(
 def index_content(session: Session, file: FileItem, media: MediaMetadata | None = None) -> None:
     """Update the tables that are keyed by hash, after `file` has received new content."""
     sha256 = require_content(file).sha256
-    session.execute(_DELETE_HASH_TOMBSTONE, {"owner_id": file.owner_id, "sha256": sha256})
+    session.connection().execute(
+        _DELETE_HASH_TOMBSTONE, {"owner_id": file.owner_id, "sha256": sha256}
+    )
     attach_file_to_asset(session, file, sha256, media or MediaMetadata())
 
 

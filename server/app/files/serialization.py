@@ -3,13 +3,15 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.access.grants import Grants, load_grants
 from app.files.schemas import FileItemPage, FileItemResponse
 from app.models.file_item import FileItem
 from app.models.share import Role, Share
+
+_SELECT_SHARED_ITEM_IDS = select(Share.item_id).where(Share.owner_id == bindparam("owner_id"))
 
 
 def serialize_items(
@@ -18,7 +20,7 @@ def serialize_items(
     """The caller has checked that `user_id` can see every item."""
     grants = load_grants(session, user_id, items)
     shared_item_ids = {
-        *session.scalars(select(Share.item_id).where(Share.owner_id == user_id)),
+        *session.scalars(_SELECT_SHARED_ITEM_IDS, {"owner_id": user_id}),
         *grants.roles_by_item_id,
     }
     return [build_item_response(item, grants, item.id in shared_item_ids) for item in items]

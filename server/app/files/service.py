@@ -16,6 +16,7 @@ from app.access.service import (
 )
 from app.activity.recording import record_activity
 from app.errors import ApiError, ErrorCode
+from app.files.file_types import DEFAULT_MIME_TYPE, get_category, resolve_mime_type
 from app.files.names import set_name
 from app.files.schemas import CreateFolderRequest, UpdateItemRequest
 from app.files.tree import find_available_name, find_child, get_parent, insert_item, move_subtree
@@ -43,8 +44,9 @@ def ensure_folder_path(
     destination = lock_destination(session, user_id=user_id, parent_id=parent_id)
     for requested_name in names:
         # If a file has the name, every call resolves to the same numbered folder.
-        is_file = FileItem.kind == ItemKind.FILE
-        name = find_available_name(session, destination, requested_name, is_file)
+        name = find_available_name(
+            session, destination, requested_name, conflicting_kinds=[ItemKind.FILE]
+        )
         folder = find_child(session, destination, name) or _insert_folder(
             session, destination, name, uuid4(), actor_id=user_id
         )
@@ -77,6 +79,9 @@ def update_item(
         move_subtree(session, item, destination, name)
     if name != previous_name:
         set_name(item, name)
+        if item.mime_type == DEFAULT_MIME_TYPE:
+            item.mime_type = resolve_mime_type(name)
+            item.category = get_category(item.mime_type)
         item.change_sequence = owner.change_sequence
         record_activity(
             session, ActivityAction.RENAME, [item], actor_id=user_id, previous_name=previous_name

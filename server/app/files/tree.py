@@ -1,9 +1,9 @@
 """Keeps the invariants of a tree: unique sibling names, bounded depth and correct paths."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from app.access.service import Destination
@@ -13,6 +13,14 @@ from app.models.file_item import FileItem, ItemKind
 
 MAX_DEPTH = 64
 NAME_CANDIDATES_PER_QUERY = 100
+
+_SELECT_NAMES = select(FileItem.name_key, FileItem.kind).where(
+    FileItem.owner_id == bindparam("owner_id"),
+    FileItem.name_key.in_(bindparam("name_keys")),
+    FileItem.trashed_at.is_(None),
+)
+_SELECT_NAMES_IN_FOLDER = _SELECT_NAMES.where(FileItem.parent_id == bindparam("parent_id"))
+_SELECT_NAMES_IN_ROOT = _SELECT_NAMES.where(FileItem.parent_id.is_(None))
 
 
 def is_child_of(owner_id: UUID, parent_id: UUID | None) -> ColumnElement[bool]:
@@ -52,20 +60,21 @@ def find_child(session: Session, destination: Destination, name: str) -> FileIte
 
 
 def find_available_name(
-    session: Session, destination: Destination, name: str, *conditions: ColumnElement[bool]
+    session: Session,
+    destination: Destination,
+    name: str,
+    *,
+    conflicting_kinds: Collection[ItemKind] = tuple(ItemKind),
 ) -> str:
-    """Return `name`, or its first numbered variant that no child matching `conditions` has."""
+    """Return `name`, or its first numbered variant that no child of those kinds has."""
+    statement = _SELECT_NAMES_IN_FOLDER if destination.parent else _SELECT_NAMES_IN_ROOT
+    location = {"owner_id": destination.owner.id, "parent_id": destination.parent_id}
     candidates = [name]
     next_number = 2
     while True:
         candidates_by_key = {build_name_key(candidate): candidate for candidate in candidates}
-        used_keys = session.scalars(
-            select(FileItem.name_key).where(
-                is_child_of(destination.owner.id, destination.parent_id),
-                FileItem.name_key.in_(candidates_by_key),
-                *conditions,
-            )
-        ).all()
+        children = session.execute(statement, {**location, "name_keys": list(candidates_by_key)})
+        used_keys = {child.name_key for child in children if child.kind in conflicting_kinds}
         for key, candidate in candidates_by_key.items():
             if key not in used_keys:
                 return candidate

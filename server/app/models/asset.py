@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import Computed, DateTime, Index
+from sqlalchemy import Computed, DateTime, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import Base, UserId
@@ -10,7 +10,15 @@ class Asset(Base):
     """One photo or video in the timeline. Its resources name its files by hash."""
 
     __tablename__ = "assets"
-    __table_args__ = (Index(None, "owner_id", "local_captured_at", "asset_key"),)
+    __table_args__ = (
+        Index(
+            None,
+            "owner_id",
+            "local_captured_at",
+            "asset_key",
+            postgresql_where=text("NOT is_trashed"),
+        ),
+    )
 
     owner_id: Mapped[UserId] = mapped_column(primary_key=True)
     asset_key: Mapped[str] = mapped_column(primary_key=True)

@@ -26,7 +26,7 @@ class AssetResource(Base):
         ForeignKeyConstraint(
             ["owner_id", "asset_key"], [Asset.owner_id, Asset.asset_key], ondelete="CASCADE"
         ),
-        Index(None, "owner_id", "sha256"),
+        Index(None, "sha256", "owner_id"),
     )
 
     owner_id: Mapped[UUID] = mapped_column(primary_key=True)

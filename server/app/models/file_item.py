@@ -39,7 +39,8 @@ _GIN_OPTIONS = {"gin_pending_list_limit": 128}
 
 
 def _create_listing_index(sort_column: str) -> Index:
-    columns = ("owner_id", "parent_id", "kind", sort_column, "id")
+    # `kind` leads, so that the planner cannot pick this index for a name lookup in a new folder.
+    columns = ("kind", "owner_id", "parent_id", sort_column, "id")
     return Index(f"ix_file_items_listing_{sort_column}", *columns, postgresql_where=_NOT_TRASHED)
 
 

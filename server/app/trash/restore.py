@@ -12,6 +12,7 @@ from app.activity.recording import notify_members_within, record_activity
 from app.assets.lifecycle import untrash_assets
 from app.files.tree import find_available_name, get_parent, is_in_subtrees, move_subtree
 from app.models.activity import ActivityAction
+from app.models.asset import Asset
 from app.models.file_item import FileItem
 from app.models.share import Role
 from app.users.owner_lock import LockedOwner, lock_owner
@@ -38,7 +39,7 @@ def restore_items(session: Session, *, user_id: UUID, item_ids: Collection[UUID]
     is_restored = and_(
         FileItem.owner_id == owner.id, FileItem.change_sequence == owner.change_sequence
     )
-    untrash_assets(session, is_restored)
+    untrash_assets(session, and_(is_restored, Asset.is_trashed))
     record_activity(session, ActivityAction.RESTORE, trashed_items, actor_id=user_id)
     notify_members_within(session, owner.id, [item.id for item in trashed_items])
     return items

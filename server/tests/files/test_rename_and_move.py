@@ -21,6 +21,14 @@ def test_rename_may_change_only_the_case(owner):
     assert rename_item(owner, create_folder(owner, "taxes"), "Taxes")["name"] == "Taxes"
 
 
+def test_rename_keeps_a_known_type(owner):
+    assert rename_item(owner, upload_file(owner, "a.jpg"), "a.txt")["mimeType"] == "image/jpeg"
+
+
+def test_adding_an_extension_resolves_an_unknown_type(owner):
+    assert rename_item(owner, upload_file(owner, "scan"), "scan.pdf")["category"] == "pdf"
+
+
 def test_null_parent_moves_to_the_root(owner):
     file = upload_file(owner, "a.txt", parent=create_folder(owner, "Folder"))
 
