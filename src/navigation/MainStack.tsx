@@ -8,6 +8,7 @@ import { KeepAwakeScreen } from '../screens/background/KeepAwakeScreen';
 import { BackupItemsScreen } from '../screens/backup/BackupItemsScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
+import { UploadsScreen } from '../screens/transfers/UploadsScreen';
 
 const Stack = createNativeStackNavigator<MainStackParams>();
 
@@ -19,6 +20,7 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="BackupItems" component={BackupItemsScreen} />
+      <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Screen name="KeepAwake" component={KeepAwakeScreen} options={{ animation: 'fade' }} />
     </Stack.Navigator>
   );

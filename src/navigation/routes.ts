@@ -40,6 +40,12 @@ export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Account: undefined;
   Backup: undefined;
+  CloudDuplicates: undefined;
+  CloudStorage: undefined;
+  Downloads: undefined;
+  LargestFiles: { category?: Exclude<Schemas['FileCategory'], 'folder'> };
+  OfflineFolder: { folderId: string; name: string };
+  Uploads: undefined;
   Trash: undefined;
   Convert: { file: Schemas['FileItemResponse'] };
   TextEditor: { file: Schemas['FileItemResponse'] };

@@ -3,7 +3,9 @@ export const queryKeys = {
   backup: ['backup'],
   conversions: ['conversions'],
   device: ['device'],
+  downloads: ['downloads'],
   files: ['files'],
   library: ['library'],
   plan: ['plan'],
+  uploads: ['uploads'],
 } as const;
