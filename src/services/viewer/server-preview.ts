@@ -1,0 +1,26 @@
+import { ContentError } from './content-error';
+import { type ApiClient, unwrapResponse } from '../../api/client';
+import { hasErrorCode } from '../../api/errors';
+import { sleep } from '../../lib/sleep';
+
+const POLL_INTERVAL_MS = 500;
+
+/** Has the server make a JPEG or PDF of a file, and returns the preview's extension. */
+export async function waitForPreview(
+  api: ApiClient,
+  fileId: string,
+  signal: AbortSignal,
+): Promise<string> {
+  for (;;) {
+    const { state, failure, targetFormat } = await unwrapResponse(
+      api.POST('/files/{id}/preview', { params: { path: { id: fileId } }, signal }),
+    ).catch((error: unknown) => {
+      throw hasErrorCode(error, 'unsupported_conversion')
+        ? new ContentError('unsupported_type')
+        : error;
+    });
+    if (state === 'ready') return targetFormat;
+    if (state === 'failed') throw new ContentError(failure ?? 'converter_crashed');
+    await sleep(POLL_INTERVAL_MS, signal);
+  }
+}
