@@ -1,7 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import type { ListingData } from './listing-cache';
+import { findCachedFolder, type ListingData } from './listing-cache';
 import { flattenPages } from './pagination';
 import { useAccount } from './services-context';
 import type { FileItem } from '../services/files/file-item';
@@ -37,4 +38,27 @@ export function useIsCreationPending(itemId: string | null): boolean {
 
 export function useRefusals(): readonly Refusal[] {
   return useStore(useAccount().mutationQueue.store, (state) => state.refusals);
+}
+
+/** Returns the name from the latest pending rename of the item. */
+export function usePendingName(itemId: string | null): string | undefined {
+  return useStore(useAccount().mutationQueue.store, ({ pending }) =>
+    pending
+      .filter((mutation) => mutation.type === 'rename')
+      .filter((mutation) => includesItem(mutation, itemId))
+      .map(({ name }) => name)
+      .at(-1),
+  );
+}
+
+/** Returns a function that lists a folder from the cache and the queue, without a request. */
+export function useListKnownChildren(): (folderId: string | null) => FileItem[] {
+  const { fileBrowser, mutationQueue } = useAccount();
+  const queryClient = useQueryClient();
+  return (folderId) => {
+    const { sortOrder } = fileBrowser.preferencesStore.getState();
+    const { pending } = mutationQueue.store.getState();
+    const cachedItems = findCachedFolder(queryClient, folderId)?.items ?? [];
+    return applyMutations(cachedItems, pending, { type: 'folder', folderId, sortOrder });
+  };
 }

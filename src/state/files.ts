@@ -1,25 +1,130 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ImageSource } from 'expo-image';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
-import { CURSOR_PAGINATION_OPTIONS, flattenPages } from './pagination';
+import { useIsOnline } from './device';
+import { buildDetailsKey, buildListingKey } from './file-keys';
+import { useIsCreationPending, usePendingOverlay } from './file-mutations';
+import { buildListingData, findCachedFolder } from './listing-cache';
+import { CURSOR_PAGINATION_OPTIONS } from './pagination';
 import { queryKeys } from './query-keys';
 import { PERSISTED_QUERY_OPTIONS } from './query-persistence';
 import { useAccount } from './services-context';
 import { unwrapResponse } from '../api/client';
 import type { Schemas } from '../api/types';
+import type { ViewPreferences } from '../services/files/file-browser';
+import type { FileItem } from '../services/files/file-item';
+import { createItemComparator } from '../services/files/sort-order';
+import { type Listing, MATCHES_LISTING } from '../services/offline/apply-mutations';
 
-/** Lists the children of `folderId`, or of the root when it is undefined. */
-export function useFolderItemsQuery(
-  folderId: string | undefined,
-): UseInfiniteQueryResult<Schemas['FileItemResponse'][]> {
+const RECENT_FILE_COUNT = 10;
+
+export type ListingQuery = UseInfiniteQueryResult<FileItem[]>;
+
+export function useViewPreferences(): ViewPreferences {
+  return useStore(useAccount().fileBrowser.preferencesStore);
+}
+
+/** Lists the children of `folderId`, or of the root when it is null, with the pending mutations. */
+export function useFolderItemsQuery(folderId: string | null): ListingQuery {
+  const { api } = useAccount();
+  const queryClient = useQueryClient();
+  const { sortOrder } = useViewPreferences();
+  const isOnline = useIsOnline();
+  const isCreationPending = useIsCreationPending(folderId);
+  const listing = useMemo<Listing>(
+    () => ({ type: 'folder', folderId, sortOrder }),
+    [folderId, sortOrder],
+  );
+
+  /** A listing in another order lets sorting work at once, and offline. */
+  function getInitialData() {
+    if (isCreationPending) return buildListingData([]);
+    const cachedFolder = findCachedFolder(queryClient, folderId);
+    if (!cachedFolder || (isOnline && !cachedFolder.isComplete)) return undefined;
+    return buildListingData(cachedFolder.items.sort(createItemComparator(sortOrder)));
+  }
+
+  return useInfiniteQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    ...CURSOR_PAGINATION_OPTIONS,
+    queryKey: buildListingKey(listing),
+    queryFn: ({ pageParam: cursor, signal }) => {
+      const query = { parent: folderId, cursor, ...sortOrder };
+      return unwrapResponse(api.GET('/files', { params: { query }, signal }));
+    },
+    enabled: !isCreationPending,
+    initialData: getInitialData,
+    initialDataUpdatedAt: () => findCachedFolder(queryClient, folderId)?.updatedAt,
+    select: usePendingOverlay(listing),
+  });
+}
+
+export function useRecentFilesQuery(): ListingQuery {
   const { api } = useAccount();
   return useInfiniteQuery({
     ...PERSISTED_QUERY_OPTIONS,
     ...CURSOR_PAGINATION_OPTIONS,
-    queryKey: [...queryKeys.files, 'children', folderId],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      unwrapResponse(
-        api.GET('/files', { params: { query: { parent: folderId, cursor } }, signal }),
-      ),
-    select: flattenPages<Schemas['FileItemResponse']>,
+    queryKey: [...buildListingKey(MATCHES_LISTING), 'recent'],
+    queryFn: ({ pageParam: cursor, signal }) => {
+      const query = { cursor, limit: RECENT_FILE_COUNT };
+      return unwrapResponse(api.GET('/files/recent', { params: { query }, signal }));
+    },
+    select: usePendingOverlay(MATCHES_LISTING),
   });
+}
+
+/** Has no data for the root, whose `itemId` is null, or for a folder whose creation is pending. */
+export function useItemDetailsQuery(
+  itemId: string | null,
+): UseQueryResult<Schemas['FileItemDetails']> {
+  const { api } = useAccount();
+  const isCreationPending = useIsCreationPending(itemId);
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: buildDetailsKey(itemId),
+    queryFn:
+      itemId === null || isCreationPending
+        ? skipToken
+        : ({ signal }) =>
+            unwrapResponse(api.GET('/files/{id}', { params: { path: { id: itemId } }, signal })),
+  });
+}
+
+export function useFolderSummaryQuery({
+  id,
+  kind,
+}: FileItem): UseQueryResult<Schemas['FolderSummary']> {
+  const { api } = useAccount();
+  const isCreationPending = useIsCreationPending(id);
+  return useQuery({
+    queryKey: [...queryKeys.files, 'summary', id],
+    queryFn: ({ signal }) =>
+      unwrapResponse(api.GET('/files/{id}/summary', { params: { path: { id } }, signal })),
+    enabled: kind === 'folder' && !isCreationPending,
+  });
+}
+
+/** Null until the server has made the thumbnail. The version makes new content a new cache entry. */
+export function useThumbnailSource({
+  id,
+  version,
+  thumbnailState,
+}: Pick<FileItem, 'id' | 'version' | 'thumbnailState'>): ImageSource | null {
+  const { api } = useAccount();
+  return useMemo(
+    () =>
+      thumbnailState === 'ready'
+        ? api.getRemoteSource(`/files/${id}/thumbnail?version=${version}`)
+        : null,
+    [api, id, version, thumbnailState],
+  );
 }

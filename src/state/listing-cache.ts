@@ -17,6 +17,13 @@ export function buildListingData(items: FileItem[]): ListingData {
 /** Without this, a listing would show the old state between the server's reply and its refetch. */
 export function applyMutationToCache(queryClient: QueryClient, mutation: QueuedMutation): void {
   updateListings(queryClient, (items, listing) => applyMutations(items, [mutation], listing));
+  if (mutation.type !== 'rename') return;
+  for (const { id } of mutation.items) {
+    queryClient.setQueryData<Schemas['FileItemDetails']>(
+      buildDetailsKey(id),
+      (details) => details && { ...details, name: mutation.name },
+    );
+  }
 }
 
 /** Keeps the names of purged and locked items out of listings that are not refetched. */

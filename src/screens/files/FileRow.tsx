@@ -1,30 +1,61 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../api/types';
+import { describeItem } from './describe-item';
+import { FileIndicators } from './FileIndicators';
+import { FileThumbnail } from './FileThumbnail';
+import { useItemStatus } from './use-item-status';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { TypeTile } from '../../components/TypeTile';
-import { formatBytes } from '../../lib/format-bytes';
-import { formatAge } from '../../lib/format-date';
+import type { FileItem } from '../../services/files/file-item';
+import { sizes } from '../../theme/tokens';
+
+export interface FileControlProps {
+  item: FileItem;
+  onPress?: () => void;
+  /** Called by the ellipsis and by a long press. */
+  onOpenMenu?: () => void;
+  /** When defined, the item is a checkbox and has no menu. */
+  isSelected?: boolean;
+}
+
+interface FileRowProps extends FileControlProps {
+  title?: ReactNode;
+  subtitle?: string;
+}
 
 export function FileRow({
   item,
   onPress,
-}: {
-  item: Schemas['FileItemResponse'];
-  onPress?: () => void;
-}): ReactNode {
+  onOpenMenu,
+  isSelected,
+  title = item.name,
+  subtitle = describeItem(item),
+}: FileRowProps): ReactNode {
   const { t } = useTranslation('files');
-  const isFolder = item.kind === 'folder';
-  const age = formatAge(item.updatedAt);
+  const status = useItemStatus(item);
+  const openMenu = isSelected === undefined ? onOpenMenu : undefined;
 
   return (
     <ListRow
-      leading={<TypeTile type={item.category} />}
-      title={item.name}
-      subtitle={isFolder ? age : t('sizeAndAge', { size: formatBytes(item.sizeBytes), age })}
-      hasChevron={isFolder}
+      leading={<FileThumbnail item={item} size={sizes.tile} />}
+      title={title}
+      subtitle={status?.text ?? subtitle}
+      subtitleColor={status?.color}
+      indicators={<FileIndicators item={item} />}
+      isSelected={isSelected}
       onPress={onPress}
+      onLongPress={openMenu}
+      trailing={
+        openMenu && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('menuFor', { name: item.name })}
+            color="textTertiary"
+            onPress={openMenu}
+          />
+        )
+      }
     />
   );
 }

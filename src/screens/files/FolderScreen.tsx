@@ -1,48 +1,81 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { NewFolderDialog } from './actions/NewFolderDialog';
+import { useFileActions } from './actions/use-file-actions';
+import { BANNER_STYLE } from './banner-style';
 import { EmptyFolder } from './EmptyFolder';
-import { FileRow } from './FileRow';
-import type { Schemas } from '../../api/types';
-import { Header } from '../../components/Header';
+import { FolderHeader } from './FolderHeader';
+import { FolderItems } from './FolderItems';
+import { ItemSelectionHeader } from './ItemSelectionHeader';
+import { MissingFolder } from './MissingFolder';
+import { RefusalBanner } from './RefusalBanner';
+import { SelectionBar } from './SelectionBar';
+import { useCurrentFolder } from './use-folder-navigation';
+import { useItemSelection } from './use-item-selection';
+import { hasErrorCode } from '../../api/errors';
+import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
+import { FLOATING_BAR_CLEARANCE } from '../../components/FloatingBar';
 import { Screen } from '../../components/Screen';
 import type { FilesScreenProps } from '../../navigation/routes';
 import { useFolderItemsQuery } from '../../state/files';
-import { gutters, spacing } from '../../theme/tokens';
-import { PagedList } from '../common/PagedList';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
+import { SearchMode } from '../search/SearchMode';
 
-export function FolderScreen({ navigation, route }: FilesScreenProps<'Folder'>): ReactNode {
+export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactNode {
   const { t } = useTranslation('files');
-  const folder = route.params;
-  const itemsQuery = useFolderItemsQuery(folder?.folderId);
-  const title = folder?.name ?? t('title');
-  const backLink = folder && { label: folder.parentName, onPress: () => navigation.goBack() };
+  const [isSearching, setIsSearching] = useState(false);
+  const [isAddMenuVisible, setIsAddMenuVisible] = useState(false);
+  const [isCreatingFolder, setIsCreatingFolder] = useState(false);
+  const folder = useCurrentFolder();
+  const itemsQuery = useFolderItemsQuery(folder.id);
+  const selection = useItemSelection(itemsQuery);
+  const fileActions = useFileActions({
+    onDone: selection.stop,
+    onDeleted(items) {
+      if (items.some(({ id }) => id === folder.id)) navigation.goBack();
+    },
+  });
 
-  function openFolder({ id, name }: Schemas['FileItemResponse']) {
-    navigation.push('Folder', { folderId: id, name, parentName: title });
-  }
+  if (isSearching) return <SearchMode onClose={() => setIsSearching(false)} />;
+  if (hasErrorCode(itemsQuery.error, 'not_found')) return <MissingFolder />;
+
+  const isRoot = folder.id === null;
+  const openAddMenu = folder.role === 'viewer' ? undefined : () => setIsAddMenuVisible(true);
+  const header = selection.isActive ? (
+    <ItemSelectionHeader selection={selection} />
+  ) : (
+    <FolderHeader
+      folder={folder}
+      hasItems={Boolean(itemsQuery.data?.length)}
+      onSelect={selection.start}
+      onSearch={() => setIsSearching(true)}
+      onOpenMenu={(item) => fileActions.showMenu([item])}
+    />
+  );
 
   return (
-    <Screen header={<Header back={backLink} title={title} />}>
-      <StaleDataBanner query={itemsQuery} style={styles.banner} />
-      <QuotaBanner style={styles.banner} />
-      <PagedList
+    <Screen header={header}>
+      <RefusalBanner style={BANNER_STYLE} />
+      <StaleDataBanner query={itemsQuery} style={BANNER_STYLE} />
+      {folder.role === 'owner' && <QuotaBanner style={BANNER_STYLE} />}
+      <FolderItems
         query={itemsQuery}
-        renderItem={({ item }) => (
-          <FileRow
-            item={item}
-            onPress={item.kind === 'folder' ? () => openFolder(item) : undefined}
-          />
-        )}
-        emptyState={<EmptyFolder isRoot={!folder} />}
+        selection={selection}
+        fileActions={fileActions}
+        hasRecentStrip={isRoot && !selection.isActive}
+        emptyState={<EmptyFolder isRoot={isRoot} onUpload={openAddMenu} />}
+        bottomClearance={selection.isActive ? FLOATING_BAR_CLEARANCE : ADD_BUTTON_CLEARANCE}
       />
+      {selection.isActive && <SelectionBar items={selection.items} fileActions={fileActions} />}
+      {!selection.isActive && openAddMenu && <AddButton label={t('add')} onPress={openAddMenu} />}
+      <NewFolderDialog
+        parent={folder}
+        isVisible={isCreatingFolder}
+        onClose={() => setIsCreatingFolder(false)}
+      />
+      {fileActions.overlays}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: gutters.list, paddingBottom: spacing.sm },
-});

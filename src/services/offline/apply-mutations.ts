@@ -8,6 +8,8 @@ export type Listing =
   | { type: 'trash' }
   | { type: 'matches' };
 
+export const MATCHES_LISTING: Listing = { type: 'matches' };
+
 /** Returns `items` as they will be after `mutations`. Applying a mutation again changes nothing. */
 export function applyMutations(
   items: FileItem[],

@@ -6,7 +6,7 @@ import type { FileItem } from '../../../services/files/file-item';
 
 export interface FileAction extends SheetAction {
   icon: IconName;
-  /** A swipe to the right on a row runs the first action that has this set. */
+  /** A swipe on a row runs the action: to the left if it is destructive, otherwise to the right. */
   isSwipeAction?: boolean;
 }
 

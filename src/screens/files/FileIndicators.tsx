@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../../components/Icon';
+import type { FileItem } from '../../services/files/file-item';
+import { useIsItemPending } from '../../state/file-mutations';
+
+export function FileIndicators({ item }: { item: FileItem }): ReactNode {
+  const { t } = useTranslation('files');
+  const isPending = useIsItemPending(item.id);
+  return (
+    <>
+      {isPending && (
+        <Icon name="sync-outline" size="sm" color="accentText" label={t('status.pending')} />
+      )}
+      {item.isShared && (
+        <Icon name="people-outline" size="sm" color="textTertiary" label={t('status.shared')} />
+      )}
+    </>
+  );
+}

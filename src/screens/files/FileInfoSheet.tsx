@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { BANNER_STYLE } from './banner-style';
+import { listInfoFields } from './info-fields';
+import { getSheetHeader } from './sheet-header';
+import { Banner } from '../../components/Banner';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import type { FileItem } from '../../services/files/file-item';
+import { useFolderSummaryQuery, useItemDetailsQuery } from '../../state/files';
+import { gutters, spacing } from '../../theme/tokens';
+
+interface FileInfoSheetProps {
+  item: FileItem;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function FileInfoSheet({ item, ...sheetProps }: FileInfoSheetProps): ReactNode {
+  return (
+    <Sheet {...sheetProps} {...getSheetHeader([item])}>
+      <InfoFields item={item} />
+    </Sheet>
+  );
+}
+
+function InfoFields({ item }: { item: FileItem }): ReactNode {
+  const { t } = useTranslation(['files', 'common']);
+  const detailsQuery = useItemDetailsQuery(item.id);
+  const summaryQuery = useFolderSummaryQuery(item);
+  const failedQueries = [detailsQuery, summaryQuery].filter((query) => query.isLoadingError);
+  const retryAction = {
+    label: t('common:tryAgain'),
+    onPress: () => failedQueries.forEach((query) => void query.refetch()),
+  };
+
+  return (
+    <ScrollView alwaysBounceVertical={false}>
+      {failedQueries.length > 0 && (
+        <View style={BANNER_STYLE}>
+          <Banner
+            icon="cloud-offline-outline"
+            message={t('info.unavailable')}
+            action={retryAction}
+          />
+        </View>
+      )}
+      {listInfoFields(item, detailsQuery.data, summaryQuery.data).map(({ label, value }) => (
+        <Row key={label}>
+          <Text color="textSecondary">{label}</Text>
+          <Text variant="subheadMedium" align="right" selectable style={styles.value}>
+            {value}
+          </Text>
+        </Row>
+      ))}
+      {item.sha256 ? (
+        <View style={styles.checksum}>
+          <Text color="textSecondary">{t('info.checksum')}</Text>
+          <Text variant="mono" color="textTertiary" selectable>
+            {item.sha256}
+          </Text>
+        </View>
+      ) : null}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1 },
+  checksum: { gap: spacing.xs, paddingVertical: spacing.md, paddingHorizontal: gutters.list },
+});

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Breadcrumb } from './Breadcrumb';
+import { FileShortcuts } from './FileShortcuts';
+import { SortSheet } from './SortSheet';
+import { type CurrentFolder, useFolderStack } from './use-folder-navigation';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import type { ViewPreferences } from '../../services/files/file-browser';
+import type { FileItem } from '../../services/files/file-item';
+import { useViewPreferences } from '../../state/files';
+import { useAccount } from '../../state/services-context';
+import { spacing } from '../../theme/tokens';
+import { useErrorToast } from '../common/use-error-toast';
+
+interface FolderHeaderProps {
+  folder: CurrentFolder;
+  hasItems: boolean;
+  onSelect: () => void;
+  onSearch: () => void;
+  onOpenMenu: (item: FileItem) => void;
+}
+
+export function FolderHeader({
+  folder: { id, name, ancestors, item },
+  hasItems,
+  onSelect,
+  onSearch,
+  onOpenMenu,
+}: FolderHeaderProps): ReactNode {
+  const { t } = useTranslation('files');
+  const navigation = useNavigation();
+  const { rootName, previousName, openAncestor } = useFolderStack();
+  const isRoot = id === null;
+
+  return (
+    <>
+      <Header
+        title={name}
+        back={isRoot ? undefined : { label: previousName, onPress: () => navigation.goBack() }}
+        actions={
+          <>
+            <IconButton
+              icon="checkmark-circle-outline"
+              label={t('select')}
+              disabled={!hasItems}
+              onPress={onSelect}
+            />
+            <ViewButtons />
+            <IconButton icon="search-outline" label={t('search.open')} onPress={onSearch} />
+          </>
+        }
+      />
+      <View style={styles.secondLine}>
+        {isRoot ? (
+          <FileShortcuts />
+        ) : (
+          <Breadcrumb
+            ancestors={[{ id: null, name: rootName }, ...ancestors]}
+            currentName={name}
+            onSelect={(index) => openAncestor(ancestors[index - 1])}
+            trailing={
+              item && (
+                <IconButton
+                  icon="ellipsis-horizontal-circle-outline"
+                  label={t('folderMenu')}
+                  onPress={() => onOpenMenu(item)}
+                />
+              )
+            }
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+function ViewButtons(): ReactNode {
+  const { t } = useTranslation('files');
+  const { fileBrowser } = useAccount();
+  const { layout, sortOrder } = useViewPreferences();
+  const showError = useErrorToast();
+  const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
+  const otherLayout = layout === 'list' ? 'grid' : 'list';
+
+  function updatePreferences(changes: Partial<ViewPreferences>) {
+    fileBrowser.updatePreferences(changes).catch(showError);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={`${otherLayout}-outline`}
+        label={t(`layout.${otherLayout}`)}
+        onPress={() => updatePreferences({ layout: otherLayout })}
+      />
+      <IconButton
+        icon="swap-vertical-outline"
+        label={t('sort.title')}
+        onPress={() => setIsSortSheetVisible(true)}
+      />
+      <SortSheet
+        value={sortOrder}
+        isVisible={isSortSheetVisible}
+        onChange={(value) => updatePreferences({ sortOrder: value })}
+        onClose={() => setIsSortSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Its touch targets have enough padding, so it takes over the header's.
+  secondLine: { marginTop: -spacing.sm },
+});

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import type { ItemSelection } from './use-item-selection';
+import { SelectionHeader } from '../../components/SelectionHeader';
+
+export function ItemSelectionHeader({ selection }: { selection: ItemSelection }): ReactNode {
+  return (
+    <SelectionHeader
+      count={selection.items.length}
+      isAllSelected={selection.isAllSelected}
+      onToggleAll={selection.toggleAll}
+      onCancel={selection.stop}
+    />
+  );
+}

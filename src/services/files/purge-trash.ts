@@ -1,0 +1,39 @@
+import type { FileItem } from './file-item';
+import { type ApiClient, unwrapResponse } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import { splitIntoBatches } from '../../lib/batches';
+import type { AccountServices } from '../account-services';
+import { MAX_IDS_PER_REQUEST } from '../offline/send-mutation';
+
+export type PurgeTarget = readonly FileItem[] | 'all';
+
+type PurgeDependencies = Pick<AccountServices, 'api' | 'backup' | 'changeFeed' | 'mutationQueue'>;
+
+/** Needs the server: an irreversible deletion is never queued for later. */
+export async function purgeTrash(
+  { api, backup, changeFeed, mutationQueue }: PurgeDependencies,
+  target: PurgeTarget,
+): Promise<Schemas['PurgeResult']> {
+  // An item whose restore is pending is still in the server's trash.
+  await mutationQueue.flush();
+  const result =
+    target === 'all' ? await unwrapResponse(api.DELETE('/trash')) : await purgeItems(api, target);
+  changeFeed.requestPull();
+  // Backup may have been waiting for the freed space.
+  await backup.retryFailures();
+  return result;
+}
+
+async function purgeItems(
+  api: ApiClient,
+  items: readonly FileItem[],
+): Promise<Schemas['PurgeResult']> {
+  const totals = { purgedCount: 0, heldCount: 0 };
+  for (const batch of splitIntoBatches(items, MAX_IDS_PER_REQUEST)) {
+    const body = { ids: batch.map(({ id }) => id) };
+    const { purgedCount, heldCount } = await unwrapResponse(api.POST('/trash/purge', { body }));
+    totals.purgedCount += purgedCount;
+    totals.heldCount += heldCount;
+  }
+  return totals;
+}
