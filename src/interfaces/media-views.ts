@@ -10,29 +10,40 @@ export interface MediaSource {
 
 export interface ImageViewProps {
   source: MediaSource;
-  onLoad: (size: { width: number; height: number }) => void;
+  onLoad?: (size: { width: number; height: number }) => void;
   onError?: () => void;
 }
 
-export interface VideoPlayerProps {
-  source: MediaSource;
-  onError: () => void;
-  ref?: Ref<{ startPictureInPicture(): Promise<void> }>;
-}
-
-export interface AudioPlayback {
+export interface Playback {
   isPlaying: boolean;
+  isBuffering: boolean;
   positionMs: number;
   /** 0 until the file has loaded. */
   durationMs: number;
-  togglePlayback(): void;
-  seekTo(positionMs: number): void;
+  /** Starts from the beginning when the end has been reached. */
+  togglePlayback: () => void;
+  seekTo: (positionMs: number) => void;
 }
 
-export interface AudioPlayerProps {
+export interface VideoPlayback extends Playback {
+  enterFullscreen: () => void;
+  /** Null where the phone or `allowsPictureInPicture` rules it out. */
+  startPictureInPicture: (() => void) | null;
+}
+
+/** A player starts when it mounts, and renders its controls through `children`. */
+export interface PlayerProps<Controls = Playback> {
   source: MediaSource;
   onError: () => void;
-  children: (playback: AudioPlayback) => ReactNode;
+  children: (playback: Controls) => ReactNode;
+}
+
+export interface VideoPlayerProps extends PlayerProps<VideoPlayback> {
+  allowsPictureInPicture: boolean;
+}
+
+export interface WebViewHandle {
+  postMessage(message: string): void;
 }
 
 export interface WebViewProps {
@@ -42,13 +53,13 @@ export interface WebViewProps {
   onMessage: (message: string) => void;
   /** Called when the system ends the page's process, usually for lack of memory. */
   onCrash: () => void;
-  ref?: Ref<{ postMessage(message: string): void }>;
+  ref?: Ref<WebViewHandle>;
 }
 
 /** The native views behind the viewer. Each fills its parent. */
 export interface MediaViews {
   ImageView: ComponentType<ImageViewProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
-  AudioPlayer: ComponentType<AudioPlayerProps>;
+  AudioPlayer: ComponentType<PlayerProps>;
   WebView: ComponentType<WebViewProps>;
 }

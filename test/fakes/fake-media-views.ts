@@ -1,0 +1,55 @@
+import { createElement, useState } from 'react';
+
+import type {
+  MediaViews,
+  Playback,
+  PlayerProps,
+  VideoPlayerProps,
+} from '../../src/interfaces/media-views';
+
+const DURATION_MS = 60_000;
+
+/** Host elements that keep their props, so that a test can read a source or fire an event. */
+export function createFakeMediaViews(): MediaViews {
+  return {
+    AudioPlayer: FakeAudioPlayer,
+    ImageView: (props) => createElement('ImageView', { ...props, testID: 'image-view' }),
+    VideoPlayer: FakeVideoPlayer,
+    WebView: ({ onMessage, onCrash }) =>
+      createElement('WebView', { onMessage, onCrash, testID: 'web-view' }),
+  };
+}
+
+function FakeAudioPlayer({ children, ...props }: PlayerProps) {
+  return createElement(
+    'AudioPlayer',
+    { ...props, testID: 'audio-player' },
+    children(useFakePlayback()),
+  );
+}
+
+function FakeVideoPlayer({ children, ...props }: VideoPlayerProps) {
+  const [presentation, setPresentation] = useState('inline');
+  const controls = children({
+    ...useFakePlayback(),
+    enterFullscreen: () => setPresentation('fullscreen'),
+    startPictureInPicture: props.allowsPictureInPicture
+      ? () => setPresentation('picture-in-picture')
+      : null,
+  });
+  return createElement('VideoPlayer', { ...props, presentation, testID: 'video-player' }, controls);
+}
+
+function useFakePlayback(): Playback {
+  const [isPlaying, setIsPlaying] = useState(true);
+  const [positionMs, seekTo] = useState(0);
+  const togglePlayback = () => setIsPlaying(!isPlaying);
+  return {
+    isPlaying,
+    isBuffering: false,
+    positionMs,
+    durationMs: DURATION_MS,
+    togglePlayback,
+    seekTo,
+  };
+}
