@@ -3,9 +3,13 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from app.files.schemas import FileItemPage
-from app.pagination import PageQuery
 from app.usage import service
-from app.usage.schemas import DuplicateGroupList, ListDuplicatesQuery, UsageResponse
+from app.usage.schemas import (
+    DuplicateGroupList,
+    ListDuplicatesQuery,
+    ListLargestQuery,
+    UsageResponse,
+)
 from app.web.dependencies import CallerDep, SessionDep
 
 router = APIRouter(prefix="/usage", tags=["usage"])
@@ -19,7 +23,7 @@ def get_usage(caller: CallerDep, session: SessionDep) -> UsageResponse:
 
 @router.get("/largest")
 def list_largest_files(
-    query: Annotated[PageQuery, Query()], caller: CallerDep, session: SessionDep
+    query: Annotated[ListLargestQuery, Query()], caller: CallerDep, session: SessionDep
 ) -> FileItemPage:
     """List the caller's untrashed files, largest first."""
     return service.list_largest_files(session, caller.user_id, query)

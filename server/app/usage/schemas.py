@@ -4,6 +4,7 @@ from pydantic import Field
 
 from app.files.schemas import FileItemResponse
 from app.models.file_item import FileCategory
+from app.pagination import PageQuery
 from app.schemas import ApiModel
 
 
@@ -25,6 +26,10 @@ class UsageResponse(ApiModel):
     duplicate_bytes: int
     """What keeping one file of each identical group would free. It is part of `categories`."""
     duplicate_file_count: int
+
+
+class ListLargestQuery(PageQuery):
+    category: FileCategory | None = None
 
 
 class DuplicateFile(FileItemResponse):

@@ -14,9 +14,15 @@ from app.files.tree import is_untrashed_file_of
 from app.models.file_item import FileItem
 from app.models.file_version import FileVersion
 from app.models.locked_item import LockedItem
-from app.pagination import PageQuery, fetch_page
+from app.pagination import fetch_page
 from app.trash.service import IS_TRASH_ROOT
-from app.usage.schemas import CategoryUsage, DuplicateFile, DuplicateGroup, UsageResponse
+from app.usage.schemas import (
+    CategoryUsage,
+    DuplicateFile,
+    DuplicateGroup,
+    ListLargestQuery,
+    UsageResponse,
+)
 
 MAX_FILES_PER_DUPLICATE_GROUP = 100
 
@@ -55,8 +61,10 @@ def get_usage(session: Session, owner_id: UUID) -> UsageResponse:
     )
 
 
-def list_largest_files(session: Session, owner_id: UUID, query: PageQuery) -> FileItemPage:
+def list_largest_files(session: Session, owner_id: UUID, query: ListLargestQuery) -> FileItemPage:
     statement = select(FileItem).where(is_untrashed_file_of(owner_id))
+    if query.category is not None:
+        statement = statement.where(FileItem.category == query.category)
     files, next_cursor = fetch_page(session, statement, LARGEST_FIRST, query)
     return serialize_page(session, owner_id, files, next_cursor)
 
