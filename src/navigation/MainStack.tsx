@@ -9,6 +9,7 @@ import { BackupItemsScreen } from '../screens/backup/BackupItemsScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
 import { UploadsScreen } from '../screens/transfers/UploadsScreen';
+import { TrashScreen } from '../screens/trash/TrashScreen';
 
 const Stack = createNativeStackNavigator<MainStackParams>();
 
@@ -20,6 +21,7 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="BackupItems" component={BackupItemsScreen} />
+      <Stack.Screen name="Trash" component={TrashScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Screen name="KeepAwake" component={KeepAwakeScreen} options={{ animation: 'fade' }} />
     </Stack.Navigator>
