@@ -10,6 +10,7 @@ import { startSyncScheduler } from './sync/sync-scheduler';
 import { createSyncServices, type SyncServices } from './sync/sync-services';
 import { createTransfers, type TransferServices } from './transfers/transfer-services';
 import { createUploader, type Uploader } from './uploads/uploader';
+import { ContentLoader } from './viewer/content-loader';
 import type { ApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
 import { openAccountDatabase } from '../database/account-database';
@@ -29,6 +30,7 @@ export interface AccountServices extends SyncServices, TransferServices {
   storage: KeyValueStore;
   onboarding: Onboarding;
   uploader: Uploader;
+  contentLoader: ContentLoader;
   library: LibraryService;
   fileBrowser: FileBrowser;
   backup: BackupService;
@@ -65,6 +67,12 @@ export async function openAccountServices({
   const backup = await createBackupService({ adapters, database, api, uploader, library });
   const background = await createBackgroundBackup({ adapters, backup, library, storage });
 
+  const contentLoader = new ContentLoader({
+    adapters,
+    api,
+    downloads: transfers.services.downloads,
+  });
+
   let foregroundTasks: { stop(): Promise<void> | void }[] | undefined;
 
   return {
@@ -75,6 +83,7 @@ export async function openAccountServices({
     fileBrowser,
     ...sync,
     ...transfers.services,
+    contentLoader,
     background,
     uploader,
     library,
@@ -83,6 +92,7 @@ export async function openAccountServices({
     startForegroundTasks() {
       if (foregroundTasks) return;
       void uploader.sweepStagingArea();
+      void contentLoader.temporaryFiles.deleteAllFiles();
       foregroundTasks = [
         startBackupScheduler({ adapters, backup, library }),
         startTaskScheduler({ adapters, backup }),
@@ -106,6 +116,7 @@ export async function openAccountServices({
     async clearCachedContent() {
       await storage.removeItem(QUERY_CACHE_KEY);
       await transfers.deleteDownloads();
+      await contentLoader.temporaryFiles.deleteAllFiles();
     },
   };
 }
