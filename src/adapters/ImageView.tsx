@@ -7,8 +7,8 @@ import type { ImageViewProps } from '../interfaces/media-views';
 export function ImageView({ source, onLoad, onError }: ImageViewProps): ReactNode {
   return (
     <Image
-      source={source}
-      cachePolicy={source.cacheKey ? 'memory-disk' : 'none'}
+      source={{ uri: source.uri, headers: source.headers }}
+      cachePolicy={source.isCacheable ? 'memory-disk' : 'none'}
       contentFit="contain"
       onLoad={({ source: { width, height } }) => onLoad?.({ width, height })}
       onError={onError}

@@ -5,7 +5,7 @@ export interface MediaSource {
   uri: string;
   headers?: Record<string, string>;
   /** Without it, the content is kept out of every image cache. */
-  cacheKey?: string;
+  isCacheable?: boolean;
 }
 
 export interface ImageViewProps {

@@ -37,8 +37,8 @@ export class ContentLoader {
       case 'cloud':
         if (item.file.thumbnailState !== 'ready') return null;
         return {
-          ...api.getRemoteSource(`/files/${item.id}/thumbnail`),
-          cacheKey: `${item.id}-${item.file.version}`,
+          ...api.getRemoteSource(`/files/${item.id}/thumbnail?version=${item.file.version}`),
+          isCacheable: true,
         };
     }
   }

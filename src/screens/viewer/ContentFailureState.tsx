@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import type { IconName } from '../../components/Icon';
+import { ContentError, type ContentFailure } from '../../services/viewer/content-error';
+import { getErrorMessage } from '../../state/error-messages';
+
+const FAILURE_ICONS: Partial<Record<ContentFailure, IconName>> = {
+  empty_file: 'document-outline',
+  password_protected: 'lock-closed-outline',
+  unsupported_type: 'document-outline',
+};
+
+interface ContentFailureStateProps {
+  error: unknown;
+  onRetry: () => void;
+  onOpenElsewhere?: () => void;
+}
+
+/** Offers a retry for a failed transfer, and another app for content that cannot be shown. */
+export function ContentFailureState({
+  error,
+  onRetry,
+  onOpenElsewhere,
+}: ContentFailureStateProps): ReactNode {
+  const { t } = useTranslation('viewer');
+  if (!(error instanceof ContentError)) {
+    return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  }
+
+  const { failure } = error;
+  const text = { title: t(`failures.${failure}.title`), message: t(`failures.${failure}.message`) };
+  if (failure === 'device_storage_full') return <ErrorState {...text} onRetry={onRetry} />;
+  const action =
+    onOpenElsewhere && failure !== 'empty_file'
+      ? { label: t('openElsewhere'), onPress: onOpenElsewhere }
+      : undefined;
+  return (
+    <EmptyState {...text} icon={FAILURE_ICONS[failure] ?? 'alert-circle-outline'} action={action} />
+  );
+}

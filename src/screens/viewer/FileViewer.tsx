@@ -1,0 +1,97 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ItemInfoSheet } from './ItemInfoSheet';
+import { MediaPager } from './MediaPager';
+import { ViewerContext } from './viewer-context';
+import type { ViewerProps } from './viewer-props';
+import { ViewerActionBar } from './ViewerActionBar';
+import { ViewerPage } from './ViewerPage';
+import { ViewerTopBar } from './ViewerTopBar';
+import { type FileFormat, getItemFormat, isPhotoOrVideo } from '../../services/viewer/file-format';
+import { getContentKey, type ViewerItem } from '../../services/viewer/viewer-item';
+import type { ColorName } from '../../theme/colors';
+import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
+
+/** These formats are shown dark in either theme. */
+const DARK_BACKGROUNDS: Partial<Record<FileFormat, ColorName>> = {
+  image: 'mediaBackground',
+  video: 'mediaBackground',
+  audio: 'mediaBackground',
+  pdf: 'documentBackground',
+  office: 'documentBackground',
+};
+
+export function FileViewer<Item extends ViewerItem>({
+  item,
+  items,
+  onItemChange,
+  onClose,
+  actions = [],
+  onOpenMenu,
+  onShowInfo,
+  onOpenElsewhere,
+  onReload,
+}: ViewerProps<Item> & { onReload: () => void }): ReactNode {
+  const { t } = useTranslation('viewer');
+  const theme = useTheme();
+  const isFocused = useIsFocused();
+  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const [isInfoVisible, setIsInfoVisible] = useState(false);
+  const [topInset, setTopInset] = useState(0);
+  const [bottomInset, setBottomInset] = useState(0);
+
+  const format = getItemFormat(item);
+  const darkBackground = DARK_BACKGROUNDS[format];
+  const scheme = darkBackground ? 'dark' : theme.scheme;
+  const backgroundColor = theme.colors[darkBackground ?? 'background'];
+  const showInfo = onShowInfo ?? (() => setIsInfoVisible(true));
+  const viewer = {
+    topInset,
+    bottomInset,
+    areControlsVisible,
+    toggleControls: () => setAreControlsVisible((wereVisible) => !wereVisible),
+    reloadPage: onReload,
+    openElsewhere: onOpenElsewhere,
+  };
+
+  return (
+    <View style={[styles.viewer, { backgroundColor }]}>
+      {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
+      <ThemeProvider preference={scheme}>
+        <ViewerContext value={viewer}>
+          {isPhotoOrVideo(item) ? (
+            <MediaPager item={item} items={items} onItemChange={onItemChange} onClose={onClose} />
+          ) : (
+            <ViewerPage key={`${getContentKey(item)}/${format}`} item={item} isActive />
+          )}
+          <ViewerTopBar
+            item={item}
+            onClose={onClose}
+            onOpenMenu={onOpenMenu}
+            onHeightChange={setTopInset}
+          />
+          <ViewerActionBar
+            actions={[
+              ...actions,
+              { icon: 'information-circle-outline', label: t('info'), onPress: showInfo },
+            ]}
+            onHeightChange={setBottomInset}
+          />
+        </ViewerContext>
+      </ThemeProvider>
+      <ItemInfoSheet
+        item={item}
+        isVisible={isInfoVisible}
+        onClose={() => setIsInfoVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, overflow: 'hidden' },
+});

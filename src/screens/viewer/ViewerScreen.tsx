@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSendAction } from './use-send-action';
+import { useViewerSelection } from './use-viewer-selection';
+import { Viewer } from './Viewer';
+import type { MainScreenProps } from '../../navigation/routes';
+import { canEditText } from '../../services/viewer/text-file';
+import { useFileActions } from '../files/actions/use-file-actions';
+
+export function ViewerScreen({ navigation, route }: MainScreenProps<'Viewer'>): ReactNode {
+  const { t } = useTranslation('viewer');
+  const { items, item, selectItem, removeItem } = useViewerSelection(route.params);
+  const { showMenu, showInfo, overlays } = useFileActions({ onDeleted: removeItem });
+  const send = useSendAction(item);
+  const file = item.source === 'cloud' ? item.file : undefined;
+
+  const actions = [send.action];
+  if (file && canEditText(file)) {
+    actions.push({
+      icon: 'create-outline',
+      label: t('edit'),
+      onPress: () => navigation.navigate('TextEditor', { file }),
+    });
+  }
+
+  return (
+    <>
+      <Viewer
+        items={items}
+        item={item}
+        onItemChange={selectItem}
+        onClose={() => navigation.goBack()}
+        actions={actions}
+        onOpenMenu={file && (() => showMenu([file]))}
+        onShowInfo={file && (() => showInfo(file))}
+        onOpenElsewhere={send.action.onPress}
+      />
+      {overlays}
+      {send.dialog}
+    </>
+  );
+}
