@@ -7,9 +7,13 @@ import { useNotificationNavigation } from './use-notification-navigation';
 import { KeepAwakeScreen } from '../screens/background/KeepAwakeScreen';
 import { BackupItemsScreen } from '../screens/backup/BackupItemsScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
+import { ConvertScreen } from '../screens/convert/ConvertScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
 import { UploadsScreen } from '../screens/transfers/UploadsScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
+import { VIEWER_SCREEN_OPTIONS } from '../screens/viewer/screen-options';
+import { TextEditorScreen } from '../screens/viewer/TextEditorScreen';
+import { ViewerScreen } from '../screens/viewer/ViewerScreen';
 
 const Stack = createNativeStackNavigator<MainStackParams>();
 
@@ -20,6 +24,9 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Convert" component={ConvertScreen} />
+      <Stack.Screen name="TextEditor" component={TextEditorScreen} />
+      <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_SCREEN_OPTIONS} />
       <Stack.Screen name="BackupItems" component={BackupItemsScreen} />
       <Stack.Screen name="Trash" component={TrashScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
