@@ -52,3 +52,10 @@ def test_largest_files_come_first(owner):
     upload_file(owner, "small", b"1")
 
     assert list_names(owner, "/usage/largest", limit=2) == ["large", "medium", "small"]
+
+
+def test_category_filters_the_largest_files(owner):
+    upload_file(owner, "clip.mp4")
+    upload_file(owner, "notes.txt")
+
+    assert list_names(owner, "/usage/largest", category="video") == ["clip.mp4"]
