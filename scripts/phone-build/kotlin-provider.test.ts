@@ -52,7 +52,7 @@ describe('listing', () => {
     const photos = await account.createFolder('Photos');
     const documents = await account.createFolder('Documents');
 
-    const [listing] = callProvider('list', 'root');
+    const [listing] = await callProvider('list', 'root');
 
     expect(listing.documents).toMatchObject([
       { id: documents.id, displayName: 'Documents', mimeType: DIRECTORY_MIME_TYPE },
@@ -65,7 +65,7 @@ describe('listing', () => {
     const folder = await account.createFolder('2026', parent.id);
     const file = await account.uploadFile('Résumé "final" 📄.txt', 'hello', folder.id);
 
-    const [listing] = callProvider('list', folder.id);
+    const [listing] = await callProvider('list', folder.id);
 
     expect(listing.documents).toMatchObject([
       {
@@ -81,7 +81,7 @@ describe('listing', () => {
   it('returns the first page at once, and every page after the notification', async () => {
     await Promise.all(['a', 'b', 'c', 'd', 'e'].map((name) => account.uploadFile(name, name)));
 
-    const listings = callProvider('list', 'root', { pageSize: 2 });
+    const listings = await callProvider('list', 'root', { pageSize: 2 });
 
     expect(listings.map((listing) => [listing.isLoading, getNames(listing)])).toEqual([
       [true, ['a', 'b']],
@@ -93,7 +93,7 @@ describe('listing', () => {
     await account.uploadFile('notes.txt', 'notes');
     await lockFile(account, await account.uploadFile('passport.txt', 'secret'));
 
-    const [listing] = callProvider('list', 'root');
+    const [listing] = await callProvider('list', 'root');
 
     expect(getNames(listing)).toEqual(['notes.txt']);
   });
@@ -104,27 +104,27 @@ describe('opening a file', () => {
     const content = randomBytes(sizeBytes);
     const file = await account.uploadFile('attachment.bin', content);
 
-    const copy = callProvider('open', file.id);
+    const copy = await callProvider('open', file.id);
 
     expect(readFileSync(copy.path).equals(content)).toBe(true);
   });
 
   it('reuses the downloaded copy', async () => {
     const file = await account.uploadFile('notes.txt', 'downloaded once');
-    callProvider('open', file.id);
+    await callProvider('open', file.id);
     overwriteStoredObject(stack, 'downloaded once');
 
-    const copy = callProvider('open', file.id);
+    const copy = await callProvider('open', file.id);
 
     expect(readFileSync(copy.path, 'utf8')).toBe('downloaded once');
   });
 
   it('downloads again after the content is replaced', async () => {
     const file = await account.uploadFile('notes.txt', 'first');
-    callProvider('open', file.id);
+    await callProvider('open', file.id);
     await replaceContent(account, file, 'second');
 
-    const copy = callProvider('open', file.id);
+    const copy = await callProvider('open', file.id);
 
     expect(readFileSync(copy.path, 'utf8')).toBe('second');
   });
@@ -133,7 +133,7 @@ describe('opening a file', () => {
     const file = await account.uploadFile('notes.txt', 'to be corrupted');
     overwriteStoredObject(stack, 'to be corrupted');
 
-    expect(callProvider('open', file.id)).toEqual({ failure: 'CORRUPT' });
+    expect(await callProvider('open', file.id)).toEqual({ failure: 'CORRUPT' });
     expect(listCachedFiles()).toEqual([]);
   });
 
@@ -142,17 +142,17 @@ describe('opening a file', () => {
     ['trashed', ({ id }) => account.api.DELETE('/files/{id}', { params: { path: { id } } })],
   ])('refuses and deletes the copy of a file that was %s', async (_state, removeFile) => {
     const file = await account.uploadFile('passport.txt', 'secret');
-    const copy = callProvider('open', file.id);
+    const copy = await callProvider('open', file.id);
     await removeFile(file);
 
-    expect(callProvider('open', file.id)).toEqual({ failure: 'NOT_FOUND' });
+    expect(await callProvider('open', file.id)).toEqual({ failure: 'NOT_FOUND' });
     expect(existsSync(copy.path)).toBe(false);
   });
 
   it('stops downloading when it is canceled', async () => {
     const file = await account.uploadFile('video.bin', randomBytes(3_000_000));
 
-    const download = callProvider('cancel', file.id);
+    const download = await callProvider('cancel', file.id);
 
     expect(download.isInterrupted).toBe(true);
     expect(download.sizeBytes).toBeLessThan(file.sizeBytes);
@@ -161,7 +161,7 @@ describe('opening a file', () => {
   it('refuses a folder', async () => {
     const folder = await account.createFolder('Documents');
 
-    expect(callProvider('open', folder.id)).toEqual({ failure: 'NOT_FOUND' });
+    expect(await callProvider('open', folder.id)).toEqual({ failure: 'NOT_FOUND' });
   });
 });
 
@@ -170,10 +170,11 @@ describe('the download cache', () => {
     const [first, second, third] = await Promise.all(
       ['a', 'b', 'c'].map((name) => account.uploadFile(name, name.repeat(10))),
     );
+    const copies = [];
 
-    const copies = [first, second, first, third].map((file) =>
-      callProvider('open', file.id, { capacityBytes: 25 }),
-    );
+    for (const file of [first, second, first, third]) {
+      copies.push(await callProvider('open', file.id, { capacityBytes: 25 }));
+    }
 
     expect(copies.map((copy) => existsSync(copy.path))).toEqual([true, false, true, true]);
   });
@@ -181,16 +182,16 @@ describe('the download cache', () => {
   it('opens a file larger than its capacity', async () => {
     const file = await account.uploadFile('notes.txt', 'twelve bytes');
 
-    const copy = callProvider('open', file.id, { capacityBytes: 5 });
+    const copy = await callProvider('open', file.id, { capacityBytes: 5 });
 
     expect(readFileSync(copy.path, 'utf8')).toBe('twelve bytes');
   });
 
   it('deletes an evicted copy', async () => {
     const file = await account.uploadFile('notes.txt', 'notes');
-    callProvider('open', file.id);
+    await callProvider('open', file.id);
 
-    callProvider('evict', file.id);
+    await callProvider('evict', file.id);
 
     expect(listCachedFiles()).toEqual([]);
   });
@@ -205,12 +206,12 @@ describe('thumbnails', () => {
     await waitForThumbnail(account, photo);
   });
 
-  it('are flagged once the server has made them', () => {
-    expect(callProvider('query', photo.id).hasThumbnail).toBe(true);
+  it('are flagged once the server has made them', async () => {
+    expect(await callProvider('query', photo.id)).toMatchObject({ hasThumbnail: true });
   });
 
   it('download as JPEG', () => {
-    const thumbnail = callProvider('thumbnail', photo.id);
+    const thumbnail = await callProvider('thumbnail', photo.id);
 
     expect(readFileSync(thumbnail.path, 'hex')).toMatch(/^ffd8.*ffd9$/);
   });
@@ -220,16 +221,19 @@ describe('failures', () => {
   it('reports a revoked token as signed out', async () => {
     await account.api.DELETE('/auth/session');
 
-    expect(callProvider('list', 'root')).toEqual({ failure: 'SIGNED_OUT' });
+    expect(await callProvider('list', 'root')).toEqual({ failure: 'SIGNED_OUT' });
   });
 
   it('reports a refused connection as unreachable', async () => {
     const apiUrl = `http://127.0.0.1:${await findFreePort()}`;
 
-    expect(callProvider('list', 'root', { apiUrl })).toEqual({ failure: 'UNREACHABLE' });
+    expect(await callProvider('list', 'root', { apiUrl })).toEqual({ failure: 'UNREACHABLE' });
   });
 
-  it.each(['list', 'query', 'open', 'evict'])('%s rejects an id that is a path', (command) => {
-    expect(callProvider(command, '../plan')).toEqual({ failure: 'NOT_FOUND' });
-  });
+  it.each(['list', 'query', 'open', 'evict'])(
+    '%s rejects an id that is a path',
+    async (command) => {
+      expect(await callProvider(command, '../plan')).toEqual({ failure: 'NOT_FOUND' });
+    },
+  );
 });

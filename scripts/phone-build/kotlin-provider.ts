@@ -1,5 +1,7 @@
+import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { runCommand } from './commands';
 import { listNativeSources } from './project-files';
@@ -29,14 +31,18 @@ export function compileProvider(jarPath: string): void {
   runCommand('kotlinc', [...sources, ...flags]);
 }
 
-/** Runs kotlin/ProviderCommand.kt in a new process and returns its parsed output. */
-export function runProviderCommand(
+/**
+ * Runs kotlin/ProviderCommand.kt in a new process and returns its parsed output. It must not block
+ * the event loop, or `fetch` reuses a connection that the server has closed in the meantime.
+ */
+export async function runProviderCommand(
   command: string,
   documentId: string,
   { jarPath, ...options }: ProviderOptions,
-): unknown {
+): Promise<unknown> {
   const classPath = [jarPath, GSON_JAR].join(path.delimiter);
   const optionsJson = JSON.stringify({ pageSize: 100, capacityBytes: 100_000_000, ...options });
   const args = ['-classpath', classPath, 'ProviderCommandKt', command, documentId, optionsJson];
-  return JSON.parse(runCommand('java', args));
+  const { stdout } = await promisify(execFile)('java', args, { maxBuffer: Infinity });
+  return JSON.parse(stdout);
 }
