@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { withBackgroundLaunch } from './plugins/with-background-launch';
+import { withBlockedPermissions } from './plugins/with-blocked-permissions';
 import { withFileProvider } from './plugins/with-file-provider';
 import { withLocalNotificationsOnly } from './plugins/with-local-notifications-only';
 import { withNoSystemBackups } from './plugins/with-no-system-backups';
@@ -42,11 +43,6 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: lightColors.accent,
     },
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
   },
   plugins: [
     '@bacons/apple-targets',
@@ -96,6 +92,7 @@ const config: ExpoConfig = {
 
 const LOCAL_PLUGINS = [
   withBackgroundLaunch,
+  withBlockedPermissions,
   withFileProvider,
   withLocalNotificationsOnly,
   withNoSystemBackups,
