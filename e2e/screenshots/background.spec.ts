@@ -29,7 +29,7 @@ test('restricted', async ({ signedInPhone: phone, page, captureScreen }) => {
   );
   await turnOnBackup(page);
   await page.getByRole('button', { name: /All backed up/ }).click();
-  await page.getByText('Turn on Background App Refresh.').waitFor();
+  await page.getByText('Background backup is off').waitFor();
   await captureScreen('restricted');
 
   await page.getByText(/Swiping the app away/).scrollIntoViewIfNeeded();

@@ -1,13 +1,17 @@
 import type { WakeLock } from '../../src/interfaces/wake-lock';
 
 export class FakeWakeLock implements WakeLock {
-  isHeld = false;
+  private holderCount = 0;
+
+  get isHeld(): boolean {
+    return this.holderCount > 0;
+  }
 
   async acquire(): Promise<void> {
-    this.isHeld = true;
+    this.holderCount += 1;
   }
 
   async release(): Promise<void> {
-    this.isHeld = false;
+    this.holderCount -= 1;
   }
 }

@@ -78,6 +78,15 @@ describe('after the upload', () => {
     ]);
   });
 
+  it('registers a new favorite whose modification time is unchanged', async () => {
+    const fixture = await backUpOnePhoto();
+    const { id, modifiedAt } = fixture.asset;
+
+    fixture.mediaLibrary.updateAsset(id, { isFavorite: true, modifiedAt });
+
+    expect(await runAndListRegistrations(fixture)).toMatchObject([{ favorite: true }]);
+  });
+
   it('registers a new album of an unmodified photo', async () => {
     const fixture = await backUpOnePhoto();
     const { id, modifiedAt } = fixture.asset;
