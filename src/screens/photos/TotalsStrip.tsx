@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TotalsSheet } from './TotalsSheet';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { TimelineTotals } from '../../state/photos';
+import { createThemedStyles } from '../../theme/themed-styles';
+import { radii, spacing } from '../../theme/tokens';
+
+interface TotalsStripProps {
+  totals: TimelineTotals;
+  onSaveAll: () => void;
+}
+
+export function TotalsStrip({ totals, onSaveAll }: TotalsStripProps): ReactNode {
+  const { t } = useTranslation('photos');
+  const styles = useStyles();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { backedUpCount, notBackedUpCount, cloudOnlyCount } = totals;
+
+  return (
+    <>
+      <Touchable onPress={() => setIsSheetVisible(true)} style={styles.strip}>
+        <Icon name="phone-portrait-outline" size="sm" color="textSecondary" />
+        <View style={styles.counts}>
+          <Text variant="footnoteMedium" color="textSecondary" isTabular>
+            {t('totals.onPhone', { count: backedUpCount + notBackedUpCount })}
+          </Text>
+          <Text
+            variant="footnoteStrong"
+            color={notBackedUpCount === 0 ? 'success' : 'textSecondary'}
+            isTabular
+          >
+            {t('totals.inCloud', { count: backedUpCount + cloudOnlyCount })}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size="xs" color="textTertiary" />
+      </Touchable>
+      <TotalsSheet
+        totals={totals}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onSaveAll={onSaveAll}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceMuted,
+  },
+  counts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,135 @@
+import { checkPossibleCopies } from './check-assets';
+import { PhotoMirror } from './photo-mirror';
+import type { ApiClient } from '../../api/client';
+import type { Database } from '../../database/database';
+import * as timelineQueries from '../../database/queries/timeline';
+import * as selectionQueries from '../../database/queries/timeline-selection';
+import { updateTimeline } from '../../database/queries/update-timeline';
+import { splitIntoBatches } from '../../lib/batches';
+import type { BackupService } from '../backup/backup-service';
+import type { FileItem } from '../files/file-item';
+import type { LibraryService } from '../library/library-service';
+import { canReadLibrary } from '../media-permission';
+import { MAX_IDS_PER_REQUEST } from '../offline/send-mutation';
+import type { ChangeFeed } from '../sync/change-feed';
+
+/** A multiple of every column count, so that no row of the grid spans two pages. */
+export const TILES_PER_PAGE = 120;
+const NEIGHBORS_PER_SIDE = 250;
+
+export type Tile = timelineQueries.TileRow<FileItem>;
+type TileFilter = selectionQueries.TileFilter;
+
+export interface TimelineOverview {
+  /** Newest first. */
+  months: timelineQueries.TimelineMonth[];
+  totals: timelineQueries.TimelineTotals;
+}
+
+/** A snapshot, so that a confirmation covers exactly the photos that it counted. */
+export interface PhotoDeletion {
+  summary: selectionQueries.SelectionSummary;
+  photos: selectionQueries.CloudPhotoKey[];
+}
+
+interface TimelineDependencies {
+  api: ApiClient;
+  backup: Pick<BackupService, 'backUpAssets'>;
+  changeFeed: ChangeFeed;
+  database: Database;
+  library: LibraryService;
+}
+
+/** The photos of the phone and of the cloud in one list, each once. Reads need no network. */
+export class Timeline {
+  readonly mirror: PhotoMirror;
+  private readonly database: Database;
+
+  constructor(private readonly dependencies: TimelineDependencies) {
+    this.database = dependencies.database;
+    this.mirror = new PhotoMirror(dependencies.api, dependencies.database);
+    dependencies.changeFeed.addListener((changes) => this.mirror.recordChanges(changes));
+  }
+
+  async getOverview(): Promise<TimelineOverview> {
+    await this.applyChanges();
+    const [months, totals] = await Promise.all([
+      timelineQueries.selectTimelineMonths(this.database),
+      timelineQueries.selectTimelineTotals(this.database),
+    ]);
+    return { months, totals };
+  }
+
+  async listTiles(month: string, pageIndex: number): Promise<Tile[]> {
+    await this.applyChanges();
+    const offset = pageIndex * TILES_PER_PAGE;
+    return timelineQueries.selectTiles(this.database, { month, offset, limit: TILES_PER_PAGE });
+  }
+
+  /** Returns `tile` among the tiles around it, across months. */
+  async listNeighbors(
+    tile: Pick<Tile, 'id' | 'month' | 'localTime'>,
+    countPerSide = NEIGHBORS_PER_SIDE,
+  ): Promise<Tile[]> {
+    const tileIndex = await timelineQueries.selectTileIndex(this.database, tile);
+    return timelineQueries.selectTiles(this.database, {
+      month: null,
+      offset: Math.max(0, tileIndex - countPerSide),
+      limit: 2 * countPerSide + 1,
+    });
+  }
+
+  async findSelectedTile(filter: TileFilter): Promise<Tile | undefined> {
+    const position = await selectionQueries.selectFirstSelectedTile(this.database, filter);
+    return position && (await this.listNeighbors(position, 0))[0];
+  }
+
+  summarizeSelection(filter: TileFilter): Promise<selectionQueries.SelectionSummary> {
+    return selectionQueries.selectSelectionSummary(this.database, filter);
+  }
+
+  checkPossibleCopies(signal: AbortSignal): Promise<void> {
+    return checkPossibleCopies(this.dependencies, signal);
+  }
+
+  /** Resolves to the number of assets that were queued. */
+  async backUpSelection(filter: TileFilter): Promise<number> {
+    const assetIds = await selectionQueries.selectUnstoredAssetIds(this.database, filter);
+    await this.dependencies.backup.backUpAssets(assetIds);
+    return assetIds.length;
+  }
+
+  prepareDeletion(filter: TileFilter): Promise<PhotoDeletion> {
+    return this.database.runTransaction(async (transaction) => ({
+      summary: await selectionQueries.selectSelectionSummary(transaction, filter),
+      photos: await selectionQueries.selectCloudPhotoKeys(transaction, filter),
+    }));
+  }
+
+  /** Moves the cloud copies to the trash. Copies on the phone stay. */
+  trashPhotos(deletion: PhotoDeletion): Promise<void> {
+    return this.postPhotoBatches('/photos/trash', deletion);
+  }
+
+  restorePhotos(deletion: PhotoDeletion): Promise<void> {
+    return this.postPhotoBatches('/photos/restore', deletion);
+  }
+
+  private async postPhotoBatches(
+    path: '/photos/trash' | '/photos/restore',
+    { photos }: PhotoDeletion,
+  ): Promise<void> {
+    const { api, changeFeed } = this.dependencies;
+    for (const batch of splitIntoBatches(photos, MAX_IDS_PER_REQUEST)) {
+      await api.POST(path, { body: { assetKeys: batch.map(({ assetKey }) => assetKey) } });
+      await this.mirror.recordChangedHashes(batch.map(({ displayHash }) => displayHash));
+      changeFeed.requestPull();
+    }
+  }
+
+  private async applyChanges(): Promise<void> {
+    const { library } = this.dependencies;
+    const permission = library.store.getState().permission ?? (await library.refreshPermission());
+    await updateTimeline(this.database, canReadLibrary(permission));
+  }
+}

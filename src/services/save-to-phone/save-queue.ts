@@ -1,0 +1,105 @@
+import { createStore } from 'zustand/vanilla';
+
+import { resolveSavablePhotos } from './savable-photo';
+import { isStorageFullError, saveQueuedPhotos, type SaveRunDependencies } from './save-run';
+import { IDLE_SAVE_STATUS } from './save-status';
+import * as queries from '../../database/queries/save-queue';
+import type { TileFilter } from '../../database/queries/timeline-selection';
+import { Semaphore } from '../../lib/semaphore';
+import type { FileItem } from '../files/file-item';
+import { RetryingTask } from '../sync/retrying-task';
+
+export type SaveRequest = { files: readonly FileItem[] } | { tiles: TileFilter };
+
+/** Copies cloud photos into the phone's library. The queue is stored, so it survives a restart. */
+export class SaveQueue {
+  readonly store = createStore(() => IDLE_SAVE_STATUS);
+  private saveTask = this.createSaveTask();
+  private readonly queueLock = new Semaphore(1);
+
+  constructor(private readonly dependencies: SaveRunDependencies) {}
+
+  /** Resolves once the photos are queued. They join a save that is in progress. */
+  async enqueue(request: SaveRequest): Promise<void> {
+    const { api, database } = this.dependencies;
+    await this.changeQueue(async () => {
+      const { queued } = await queries.selectSaveCounts(database);
+      if (queued === 0) await queries.clearSaveQueue(database);
+      if ('tiles' in request) await queries.insertQueuedTiles(database, request.tiles);
+      else
+        await queries.insertQueuedPhotos(database, await resolveSavablePhotos(api, request.files));
+    });
+  }
+
+  /** Continues a stored or paused queue, and tries its failed photos again. */
+  resume(): Promise<void> {
+    return this.changeQueue(() => queries.requeueFailedSaves(this.dependencies.database));
+  }
+
+  /** Stops saving and forgets the results. Photos that were saved stay on the phone. */
+  clear(): Promise<void> {
+    const { adapters, database, directoryUri } = this.dependencies;
+    return this.changeQueue(async () => {
+      await this.saveTask.dispose();
+      this.saveTask = this.createSaveTask();
+      await queries.clearSaveQueue(database);
+      await adapters.fileSystem.deleteEntry(directoryUri);
+    });
+  }
+
+  dispose(): Promise<void> {
+    return this.queueLock.runTask(() => this.saveTask.dispose());
+  }
+
+  private changeQueue(change: () => Promise<void>): Promise<void> {
+    return this.queueLock.runTask(async () => {
+      await change();
+      const counts = await queries.selectSaveCounts(this.dependencies.database);
+      this.store.setState({ counts, pauseError: null });
+      if (counts.queued > 0) this.saveTask.runInBackground();
+    });
+  }
+
+  private createSaveTask(): RetryingTask {
+    return new RetryingTask('Save to phone', async (signal) => {
+      try {
+        await saveQueuedPhotos(this.dependencies, {
+          signal,
+          onProgress: (displayHash, fraction) => this.publishProgress(displayHash, fraction),
+          onSettled: (displayHash, state, error) => this.settlePhoto(displayHash, state, error),
+        });
+      } catch (error) {
+        this.store.setState({ fractionsByHash: {}, pauseError: signal.aborted ? null : error });
+        // Rethrowing schedules a retry, which cannot help until the user has freed space.
+        if (!isStorageFullError(error)) throw error;
+      }
+    });
+  }
+
+  private publishProgress(displayHash: string, fraction: number): void {
+    this.store.setState(({ fractionsByHash }) => ({
+      fractionsByHash: { ...fractionsByHash, [displayHash]: fraction },
+      pauseError: null,
+    }));
+  }
+
+  private async settlePhoto(
+    displayHash: string,
+    state: queries.SaveState,
+    error: unknown,
+  ): Promise<void> {
+    const { database } = this.dependencies;
+    await queries.updateSaveState(database, displayHash, state);
+    const counts = await queries.selectSaveCounts(database);
+    this.store.setState((status) => {
+      const fractionsByHash = { ...status.fractionsByHash };
+      delete fractionsByHash[displayHash];
+      return {
+        counts,
+        fractionsByHash,
+        pauseError: null,
+        lastFailure: error ?? status.lastFailure,
+      };
+    });
+  }
+}

@@ -1,0 +1,115 @@
+import type { SavablePhoto } from './savable-photo';
+import { type SaveDependencies, savePhoto } from './save-photo';
+import { hasErrorCode, NetworkError } from '../../api/errors';
+import type { Database } from '../../database/database';
+import { selectHashesOnPhone } from '../../database/queries/hashes-on-phone';
+import { selectUnhashedAssetsBySize } from '../../database/queries/match-candidates';
+import { type SaveState, selectQueuedPhotos } from '../../database/queries/save-queue';
+import { AbortError } from '../../lib/abort';
+import { forEachConcurrently } from '../../lib/concurrency';
+import { TransferError } from '../downloads/transfer-error';
+import type { LibraryService } from '../library/library-service';
+import { canHashAssets, checkAssets } from '../photos/check-assets';
+import { getDisplayHash } from '../photos/cloud-photo';
+
+const PHOTOS_PER_BATCH = 100;
+const SAVE_CONCURRENCY = 4;
+
+export interface SaveRunDependencies extends SaveDependencies {
+  database: Database;
+  library: LibraryService;
+  /** Holds the downloads until the library has copied them. */
+  directoryUri: string;
+}
+
+interface SaveRunOptions {
+  signal: AbortSignal;
+  onProgress(displayHash: string, fraction: number): void;
+  onSettled(displayHash: string, state: SaveState, error?: unknown): Promise<void>;
+}
+
+export function isStorageFullError(error: unknown): boolean {
+  return error instanceof TransferError && error.reason === 'device_storage_full';
+}
+
+/** Saves the queued photos. An error that would fail them all rejects, and leaves them queued. */
+export async function saveQueuedPhotos(
+  dependencies: SaveRunDependencies,
+  options: SaveRunOptions,
+): Promise<void> {
+  const { database, library } = dependencies;
+  const { signal } = options;
+  // Finds a photo that was added just before the app was killed, and so is still queued.
+  await library.scan();
+
+  while (true) {
+    const photos = await selectQueuedPhotos<SavablePhoto>(database, PHOTOS_PER_BATCH);
+    if (photos.length === 0) return;
+    const hashesOnPhone = await findHashesOnPhone(dependencies, photos, signal);
+    const assetIds: string[] = [];
+
+    await forEachConcurrently(
+      photos,
+      { concurrency: SAVE_CONCURRENCY, signal },
+      async (photo, photoSignal) => {
+        const displayHash = getDisplayHash(photo);
+        if (hashesOnPhone.includes(displayHash))
+          return options.onSettled(displayHash, 'already_on_phone');
+        const assetId = await saveQueuedPhoto(dependencies, photo, {
+          ...options,
+          signal: photoSignal,
+        });
+        if (assetId !== null) assetIds.push(assetId);
+      },
+    );
+
+    // Marks the new assets as backed up, also in albums that backup does not hash.
+    await library.scan();
+    await checkAssets(dependencies, assetIds, signal);
+  }
+}
+
+/** Resolves to the new asset's id, or to null if this photo cannot be saved. */
+async function saveQueuedPhoto(
+  dependencies: SaveRunDependencies,
+  photo: SavablePhoto,
+  { signal, onProgress, onSettled }: SaveRunOptions,
+): Promise<string | null> {
+  const { fileSystem } = dependencies.adapters;
+  const displayHash = getDisplayHash(photo);
+  const directoryUri = `${dependencies.directoryUri}${displayHash}/`;
+  try {
+    const { assetId, isFlattened } = await savePhoto(dependencies, photo, {
+      directoryUri,
+      signal,
+      onProgress: (fraction) => onProgress(displayHash, fraction),
+    });
+    await fileSystem.deleteEntry(directoryUri);
+    await onSettled(displayHash, isFlattened ? 'flattened' : 'saved');
+    return assetId;
+  } catch (error) {
+    const isInterruption =
+      error instanceof AbortError ||
+      error instanceof NetworkError ||
+      hasErrorCode(error, 'unauthorized');
+    // The partial download stays, and the next run resumes it.
+    if (isInterruption) throw error;
+    await fileSystem.deleteEntry(directoryUri);
+    if (isStorageFullError(error)) throw error;
+    await onSettled(displayHash, 'failed', error);
+    return null;
+  }
+}
+
+/** Assets outside the backup albums have no hashes, so those of a matching size are hashed first. */
+async function findHashesOnPhone(
+  { database, library }: SaveRunDependencies,
+  photos: readonly SavablePhoto[],
+  signal: AbortSignal,
+): Promise<string[]> {
+  if (canHashAssets(library)) {
+    const sizesBytes = photos.map(({ file }) => file.sizeBytes);
+    await library.hashAssets(await selectUnhashedAssetsBySize(database, sizesBytes), signal);
+  }
+  return selectHashesOnPhone(database, photos.map(getDisplayHash));
+}
