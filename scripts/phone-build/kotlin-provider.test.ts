@@ -210,7 +210,7 @@ describe('thumbnails', () => {
     expect(await callProvider('query', photo.id)).toMatchObject({ hasThumbnail: true });
   });
 
-  it('download as JPEG', () => {
+  it('download as JPEG', async () => {
     const thumbnail = await callProvider('thumbnail', photo.id);
 
     expect(readFileSync(thumbnail.path, 'hex')).toMatch(/^ffd8.*ffd9$/);
