@@ -1,3 +1,4 @@
+import { LOCAL_BYTES_SQL } from './cleanup-items';
 import type { MediaAsset } from '../../interfaces/media-library';
 import { selectSingleRow, type SqlExecutor } from '../database';
 
@@ -13,11 +14,12 @@ export interface SelectionTotals extends AssetTotals {
   remainingBytes: number;
 }
 
+/** The sizes are the space taken on the phone, so they omit what is only in iCloud. */
 export async function selectLibraryTotals(database: SqlExecutor): Promise<LibraryTotals> {
   const selectTotals = (mediaType: MediaAsset['mediaType']) =>
     selectSingleRow<AssetTotals>(
       database,
-      `SELECT count(*) AS assetCount, total(size_bytes) AS sizeBytes
+      `SELECT count(*) AS assetCount, total(${LOCAL_BYTES_SQL}) AS sizeBytes
        FROM assets WHERE media_type = ? AND access != 'none'`,
       [mediaType],
     );

@@ -6,6 +6,7 @@ import { HashStateTracker } from './hash-state-tracker';
 import { scanLibrary } from './scan-library';
 import type { ApiClient } from '../../api/client';
 import { type AlbumSummary, selectAlbums } from '../../database/queries/albums';
+import { type CleanupItem, selectLargestAssets } from '../../database/queries/cleanup-items';
 import { selectIndexedHashes } from '../../database/queries/hash-states';
 import {
   type LibraryTotals,
@@ -13,7 +14,7 @@ import {
   selectLibraryTotals,
   selectSelectionTotals,
 } from '../../database/queries/library-totals';
-import type { AssetVersion, MediaPermission } from '../../interfaces/media-library';
+import type { AssetVersion, MediaAsset, MediaPermission } from '../../interfaces/media-library';
 import { AbortError, throwIfAborted } from '../../lib/abort';
 import { CoalescingTask } from '../../lib/coalescing-task';
 
@@ -74,6 +75,10 @@ export class LibraryService {
 
   getLibraryTotals(): Promise<LibraryTotals> {
     return selectLibraryTotals(this.dependencies.database);
+  }
+
+  listLargestAssets(mediaType: MediaAsset['mediaType'], limit: number): Promise<CleanupItem[]> {
+    return selectLargestAssets(this.dependencies.database, mediaType, limit);
   }
 
   getSelectionTotals(albumIds: readonly string[]): Promise<SelectionTotals> {

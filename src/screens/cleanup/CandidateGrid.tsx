@@ -1,0 +1,117 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CandidateListProps } from './candidate-list-props';
+import { CandidateTile } from './CandidateTile';
+import { ComparisonView } from './ComparisonView';
+import { buildGridRows, COLUMN_COUNT, type GridSection } from './grid-rows';
+import { useOpenAsset } from './use-open-asset';
+import { Overlay } from '../../components/Overlay';
+import { Text } from '../../components/Text';
+import { formatBytes } from '../../lib/format-bytes';
+import { formatDateTime, formatMonth } from '../../lib/format-date';
+import { isCandidateSelected } from '../../services/cleanup/selection';
+import type { CleanupCandidate, CleanupCategory } from '../../state/cleanup';
+import { gutters, spacing } from '../../theme/tokens';
+
+export function CandidateGrid({
+  category,
+  candidates,
+  selection,
+  onToggle,
+  paddingBottom,
+}: CandidateListProps): ReactNode {
+  const rows = useMemo(() => buildGridRows(candidates), [candidates]);
+  const openAsset = useOpenAsset(candidates);
+  // The item outlives `isComparing`, so that the overlay keeps its content while it fades out.
+  const [comparedItem, setComparedItem] = useState<CleanupCandidate | null>(null);
+  const [isComparing, setIsComparing] = useState(false);
+  const closeComparison = () => setIsComparing(false);
+
+  function openComparison(item: CleanupCandidate) {
+    setComparedItem(item);
+    setIsComparing(true);
+  }
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        extraData={selection}
+        keyExtractor={(row) => row.key}
+        renderItem={({ item: row }) => (
+          <>
+            {row.isFirstInSection && <SectionHeading category={category} section={row.section} />}
+            <View style={styles.row}>
+              {row.items.map((item, columnIndex) => (
+                <View key={columnIndex} style={styles.cell}>
+                  <CandidateTile
+                    item={item}
+                    isSelected={isCandidateSelected(selection, item)}
+                    onToggle={onToggle}
+                    onOpen={item.referenceId === null ? openAsset : openComparison}
+                  />
+                </View>
+              ))}
+            </View>
+          </>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
+      />
+      <Overlay isVisible={isComparing} onClose={closeComparison} onBackdropPress={closeComparison}>
+        {comparedItem && (
+          <ComparisonView
+            item={comparedItem}
+            group={candidates.filter(({ referenceId }) => referenceId === comparedItem.referenceId)}
+            selection={selection}
+            onItemChange={setComparedItem}
+            onToggle={onToggle}
+            onClose={closeComparison}
+          />
+        )}
+      </Overlay>
+    </>
+  );
+}
+
+function SectionHeading({
+  category,
+  section,
+}: {
+  category: CleanupCategory;
+  section: GridSection;
+}): ReactNode {
+  const { t } = useTranslation('cleanup');
+  const { createdAt, referenceId } = section.firstItem;
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="subheadStrong">
+        {referenceId === null ? formatMonth(createdAt) : formatDateTime(createdAt)}
+      </Text>
+      <Text variant="footnote" color="textTertiary" isTabular>
+        {t('summaryLine', {
+          first: t(`categories.${category}.count`, { count: section.items.length }),
+          second: formatBytes(section.sizeBytes),
+        })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: gutters.list,
+  },
+  row: { flexDirection: 'row', paddingHorizontal: gutters.list - spacing.xxs },
+  cell: { width: `${100 / COLUMN_COUNT}%`, padding: spacing.xxs },
+});

@@ -1,0 +1,59 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CandidateReview, type CandidateReviewProps } from './CandidateReview';
+import { CATEGORY_ICONS, isListCategory } from './item-presentation';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { ScrollArea } from '../../components/ScrollArea';
+import { GridSkeleton, ListSkeleton } from '../../components/Skeleton';
+import { canReadLibrary } from '../../services/media-permission';
+import { type CleanupCandidate, useCleanupScan } from '../../state/cleanup';
+import { getErrorMessage } from '../../state/error-messages';
+import { useMediaPermission } from '../../state/library';
+import { useSourceListingQuery } from '../../state/phone-storage';
+import { PhotoAccessPrompt } from '../phone-storage/PhotoAccessPrompt';
+import { SourceAccessPrompt } from '../phone-storage/SourceAccessPrompt';
+
+interface CategoryContentProps extends Omit<CandidateReviewProps, 'candidates'> {
+  query: UseQueryResult<CleanupCandidate[]>;
+}
+
+/** One tab of Cleanup, with its permission, error, loading and empty states. */
+export function CategoryContent({ query, ...reviewProps }: CategoryContentProps): ReactNode {
+  const { category } = reviewProps;
+  const { t } = useTranslation('cleanup');
+  const permission = useMediaPermission();
+  const downloadsAccess = useSourceListingQuery('downloads').data?.access;
+  const isScanning = useCleanupScan(
+    ({ status, progress }) =>
+      status === 'pending' || (progress !== null && progress.step !== 'backups'),
+  );
+
+  if (category === 'old_downloads') {
+    if (downloadsAccess === 'denied') return <SourceAccessPrompt source="downloads" />;
+  } else if (permission && !canReadLibrary(permission)) {
+    return <PhotoAccessPrompt />;
+  }
+  if (query.data?.length) return <CandidateReview {...reviewProps} candidates={query.data} />;
+  if (query.error) {
+    return (
+      <ScrollArea>
+        <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+      </ScrollArea>
+    );
+  }
+  if (query.isPending || isScanning) {
+    return isListCategory(category) ? <ListSkeleton /> : <GridSkeleton columnCount={3} />;
+  }
+  return (
+    <ScrollArea>
+      <EmptyState
+        icon={CATEGORY_ICONS[category]}
+        title={t(`categories.${category}.emptyTitle`)}
+        message={t(`categories.${category}.emptyMessage`)}
+      />
+    </ScrollArea>
+  );
+}

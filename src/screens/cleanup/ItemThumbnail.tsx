@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { getTileType } from './item-presentation';
+import { TypeTile } from '../../components/TypeTile';
+import type { CleanupItem } from '../../state/cleanup';
+import { sizes } from '../../theme/tokens';
+import { AssetThumbnail } from '../common/AssetThumbnail';
+
+export function ItemThumbnail({ item }: { item: CleanupItem }): ReactNode {
+  if (item.kind === 'download')
+    return <TypeTile type={getTileType(item.name)} size={sizes.touchTarget} />;
+  const type = item.kind === 'video' ? 'video' : 'image';
+  return <AssetThumbnail assetId={item.id} type={type} size={sizes.touchTarget} />;
+}

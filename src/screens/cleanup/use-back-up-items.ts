@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components/ToastProvider';
+import { useMainNavigation } from '../../navigation/use-main-navigation';
+import type { BackupFailure } from '../../services/cleanup/download-backup';
+import { type CleanupItem, useBackUpItemsMutation } from '../../state/cleanup';
+import { useErrorToast } from '../common/use-error-toast';
+
+/** Returns a function that backs up items. It shows a failure in a toast and resolves to false. */
+export function useBackUpItems(): (items: readonly CleanupItem[]) => Promise<boolean> {
+  const { t } = useTranslation('cleanup');
+  const navigation = useMainNavigation();
+  const { mutateAsync } = useBackUpItemsMutation();
+  const showToast = useToast();
+  const showError = useErrorToast();
+
+  function showFailure(failure: BackupFailure) {
+    const action = {
+      label: t('backupFailures.seePlans'),
+      onPress: () => navigation.navigate('Plan'),
+    };
+    showToast(
+      failure === 'quota'
+        ? { tone: 'danger', message: t('backupFailures.quota'), action }
+        : { tone: 'danger', message: t('backupFailures.other') },
+    );
+  }
+
+  return async (items) => {
+    try {
+      const failure = await mutateAsync(items);
+      if (failure) showFailure(failure);
+      return failure === null;
+    } catch (error) {
+      showError(error);
+      return false;
+    }
+  };
+}

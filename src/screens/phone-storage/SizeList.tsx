@@ -1,0 +1,78 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CATEGORY_APPEARANCES } from './category-appearance';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { ScrollArea } from '../../components/ScrollArea';
+import { ListSkeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useBottomInset } from '../../components/use-bottom-inset';
+import type { StorageCategory } from '../../services/phone-storage/storage-breakdown';
+import { getErrorMessage } from '../../state/error-messages';
+import { gutters } from '../../theme/tokens';
+
+interface SizeListProps<Item> {
+  category: StorageCategory;
+  query: { error: Error | null; refetch: () => unknown };
+  items: Item[] | undefined;
+  renderItem: ListRenderItem<Item>;
+  note?: string;
+  onEndReached?: () => void;
+}
+
+/** The list of one storage category, with its loading, error and empty states. */
+export function SizeList<Item extends { id: string }>({
+  category,
+  query,
+  items,
+  renderItem,
+  note,
+  onEndReached,
+}: SizeListProps<Item>): ReactNode {
+  const { t } = useTranslation('phoneStorage');
+  const paddingBottom = useBottomInset();
+
+  if (query.error) {
+    return (
+      <ScrollArea>
+        <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />
+      </ScrollArea>
+    );
+  }
+  if (!items) return <ListSkeleton />;
+  if (items.length === 0) {
+    return (
+      <ScrollArea>
+        <EmptyState
+          icon={CATEGORY_APPEARANCES[category].icon}
+          title={t(`categories.${category}.empty`)}
+          message={t('emptyMessage')}
+        />
+      </ScrollArea>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={renderItem}
+      onEndReached={onEndReached}
+      ListFooterComponent={
+        note ? (
+          <Text variant="footnote" color="textTertiary" style={styles.note}>
+            {note}
+          </Text>
+        ) : null
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { padding: gutters.list },
+});

@@ -1,0 +1,143 @@
+import type { CleanupDependencies } from './cleanup-dependencies';
+import type { CleanupResult, RunOptions } from './cleanup-result';
+import { CleanupRunner } from './cleanup-runner';
+import { CleanupScanner } from './cleanup-scanner';
+import { type BackupFailure, DownloadBackup } from './download-backup';
+import { ignoreServerFailure } from './ignore-server-failure';
+import { restoreHashes, restoreJournaledCopies } from './restore-cloud-copies';
+import { runCleanup } from './run-cleanup';
+import {
+  type CandidateTotals,
+  CLEANUP_CATEGORIES,
+  type CleanupCandidate,
+  type CleanupCategory,
+  selectCandidates,
+  selectCandidateTotals,
+} from '../../database/queries/cleanup-candidates';
+import { type CleanupItem, selectBurstFrames } from '../../database/queries/cleanup-items';
+import { throwIfAborted } from '../../lib/abort';
+import { Semaphore } from '../../lib/semaphore';
+import type { BackupService } from '../backup/backup-service';
+import { canReadLibrary } from '../media-permission';
+
+export const DEFAULT_MIN_AGE_DAYS = 30;
+const RECOVERY_RETRY_DELAY_MS = 30_000;
+
+export interface CleanupSuggestions {
+  /** Largest first, without the empty ones. */
+  categories: (CandidateTotals & { category: CleanupCategory })[];
+  /** Less than the sum of the categories where they overlap. */
+  totalBytes: number;
+}
+
+export class CleanupService {
+  readonly scanner: CleanupScanner;
+  readonly runner = new CleanupRunner((itemIds, options) => this.removeFromPhone(itemIds, options));
+  readonly downloadBackup: DownloadBackup;
+  /** The server's holds belong to the device, so one run would release those of another. */
+  private readonly runLock = new Semaphore(1);
+  private readonly lifetime = new AbortController();
+  private recoveryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly dependencies: CleanupDependencies & { backup: BackupService }) {
+    this.scanner = new CleanupScanner(dependencies);
+    this.downloadBackup = new DownloadBackup(dependencies);
+    this.downloadBackup.queuedIdsStore.subscribe(() => this.scanner.publishRevision());
+  }
+
+  /** Finishes an interrupted run, and scans after every scan of the library. */
+  start(): { stop: () => void } {
+    this.scheduleRecovery(0);
+    const stop = this.dependencies.library.store.subscribe((state, previousState) => {
+      const hasScanEnded = previousState.scanState === 'scanning' && state.scanState !== 'scanning';
+      if (hasScanEnded) void this.scanner.scan();
+    });
+    return { stop };
+  }
+
+  async listCandidates(
+    category: CleanupCategory,
+    minAgeDays?: number,
+  ): Promise<CleanupCandidate[]> {
+    if (!this.listReadableCategories().includes(category)) return [];
+    return selectCandidates(this.dependencies.database, category, minAgeDays);
+  }
+
+  async getSuggestions(): Promise<CleanupSuggestions> {
+    const selectTotals = (categories: readonly CleanupCategory[]) =>
+      selectCandidateTotals(this.dependencies.database, categories, DEFAULT_MIN_AGE_DAYS);
+    const categories: CleanupSuggestions['categories'] = [];
+    const readableCategories = this.listReadableCategories();
+    for (const category of readableCategories) {
+      const totals = await selectTotals([category]);
+      if (totals.itemCount > 0) categories.push({ ...totals, category });
+    }
+    categories.sort((first, second) => second.sizeBytes - first.sizeBytes);
+    return { categories, totalBytes: (await selectTotals(readableCategories)).sizeBytes };
+  }
+
+  /**
+   * Deletes those of `itemIds`, assets or downloads, whose every byte is verified in the cloud now.
+   * Rejects, with nothing deleted, if the server fails or `options.signal` aborts.
+   */
+  removeFromPhone(itemIds: readonly string[], options: RunOptions): Promise<CleanupResult> {
+    return this.runLock.runTask(async () => {
+      throwIfAborted(this.lifetime.signal);
+      try {
+        return await runCleanup(this.dependencies, itemIds, options);
+      } finally {
+        this.scanner.publishRevision();
+        this.scheduleRecovery(RECOVERY_RETRY_DELAY_MS);
+      }
+    }, options);
+  }
+
+  /** Queues the assets, with the rest of their bursts, and waits for the downloads to upload. */
+  async backUpItems(items: readonly CleanupItem[]): Promise<BackupFailure | null> {
+    const { backup, database } = this.dependencies;
+    const assetIds = items.filter(({ kind }) => kind !== 'download').map(({ id }) => id);
+    const frames = await selectBurstFrames(database, assetIds);
+    await backup.backUpAssets([...new Set([...assetIds, ...frames.map(({ id }) => id)])]);
+    this.scanner.publishRevision();
+
+    const downloadIds = items.filter(({ kind }) => kind === 'download').map(({ id }) => id);
+    return downloadIds.length > 0 ? this.downloadBackup.backUpDownloads(downloadIds) : null;
+  }
+
+  /** Resolves to false if the trash no longer has a copy of every hash. */
+  async restoreCloudCopies(hashes: readonly string[]): Promise<boolean> {
+    const lostHashes = await restoreHashes(this.dependencies, hashes);
+    await this.dependencies.library.refreshCloudStates(hashes);
+    return lostHashes.size === 0;
+  }
+
+  async dispose(): Promise<void> {
+    this.lifetime.abort();
+    clearTimeout(this.recoveryTimer);
+    this.runner.cancelRun();
+    await this.scanner.dispose();
+    await this.downloadBackup.dispose();
+    await this.runLock.runTask(() => Promise.resolve());
+  }
+
+  /** The index keeps its assets when photo access is withdrawn. */
+  private listReadableCategories(): readonly CleanupCategory[] {
+    const { permission } = this.dependencies.library.store.getState();
+    return canReadLibrary(permission) ? CLEANUP_CATEGORIES : ['old_downloads'];
+  }
+
+  /** Repeats until the server has confirmed the cloud copy of everything that was deleted. */
+  private scheduleRecovery(delayMs: number): void {
+    clearTimeout(this.recoveryTimer);
+    if (this.lifetime.signal.aborted) return;
+    const restoreCopies = async () => {
+      const isRestored = await ignoreServerFailure(() => restoreJournaledCopies(this.dependencies));
+      if (!isRestored) this.scheduleRecovery(RECOVERY_RETRY_DELAY_MS);
+    };
+    this.recoveryTimer = setTimeout(() => {
+      this.runLock
+        .runTask(restoreCopies)
+        .catch((error: unknown) => console.error('Recovery of the deletion journal failed', error));
+    }, delayMs);
+  }
+}

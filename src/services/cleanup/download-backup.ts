@@ -1,0 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CleanupDependencies } from './cleanup-dependencies';
+import { unwrapResponse } from '../../api/client';
+import {
+  type IndexedDownload,
+  selectDownloads,
+  updateDownload,
+} from '../../database/queries/phone-downloads';
+import { Semaphore } from '../../lib/semaphore';
+import { generateUuid } from '../../lib/uuid';
+import { getDeviceFolderPath } from '../backup/backup-folders';
+import { sanitizeName } from '../backup/cloud-file-name';
+import type { UploadFailureReason, UploadPauseReason } from '../uploads/upload-outcome';
+import { createFileSource } from '../uploads/upload-source';
+
+/** Not translated: a reinstall in another language has to find the same folder. */
+const FOLDER_NAME = 'Downloads';
+
+export type BackupFailure = UploadPauseReason | UploadFailureReason;
+
+/** These would stop every later file too. */
+const INTERRUPTIONS: readonly BackupFailure[] = ['aborted', 'unreachable', 'unauthorized'];
+
+/** Uploads downloads from where they are: a phone that needs cleanup has no room for copies. */
+export class DownloadBackup {
+  readonly queuedIdsStore = createStore<{ ids: readonly string[] }>(() => ({ ids: [] }));
+  private readonly lock = new Semaphore(1);
+  private readonly lifetime = new AbortController();
+
+  constructor(private readonly dependencies: CleanupDependencies) {}
+
+  /** Resolves to the reason that a file was not stored, or to null if all were. */
+  async backUpDownloads(downloadIds: readonly string[]): Promise<BackupFailure | null> {
+    this.queuedIdsStore.setState(({ ids }) => ({ ids: [...ids, ...downloadIds] }));
+    try {
+      return await this.lock.runTask(() => this.uploadDownloads(new Set(downloadIds)));
+    } finally {
+      this.dequeueIds(new Set(downloadIds));
+    }
+  }
+
+  async dispose(): Promise<void> {
+    this.lifetime.abort();
+    await this.lock.runTask(() => Promise.resolve());
+  }
+
+  private async uploadDownloads(downloadIds: ReadonlySet<string>): Promise<BackupFailure | null> {
+    const { adapters, api, database } = this.dependencies;
+    const { signal } = this.lifetime;
+    const names = [...getDeviceFolderPath(adapters.device), FOLDER_NAME];
+    const folder = await unwrapResponse(
+      api.POST('/files/paths', { body: { parentId: null, names }, signal }),
+    );
+
+    let lastFailure: BackupFailure | null = null;
+    for (const download of await selectDownloads(database)) {
+      if (!downloadIds.has(download.id)) continue;
+      const failure = await this.uploadDownload(download, folder.id);
+      if (failure && INTERRUPTIONS.includes(failure)) return failure;
+      lastFailure = failure ?? lastFailure;
+      this.dequeueIds(new Set([download.id]));
+    }
+    return lastFailure;
+  }
+
+  private async uploadDownload(
+    download: IndexedDownload,
+    parentId: string,
+  ): Promise<BackupFailure | null> {
+    const { adapters, database, library, uploader } = this.dependencies;
+    const { signal } = this.lifetime;
+    const digest = await adapters.fileSystem.hashFile(download.id).catch(() => null);
+    if (!digest) return 'source_unreadable';
+
+    const { sha256 } = digest;
+    const resumableId = download.sha256 === sha256 ? download.uploadId : null;
+    const uploadId = resumableId ?? generateUuid(adapters.crypto);
+    await updateDownload(database, { ...download, sha256, uploadId });
+    const outcome = await uploader.uploadFile({
+      metadata: { ...digest, id: uploadId, name: sanitizeName(download.name), parentId },
+      source: createFileSource(adapters.fileSystem, download.id),
+      signal,
+    });
+    if (outcome.status === 'paused') return outcome.reason;
+
+    await updateDownload(database, { ...download, sha256, uploadId: null });
+    if (outcome.status === 'failed') {
+      await uploader.cancelUpload(uploadId);
+      return outcome.reason;
+    }
+    await library.hashStates.lookUpHashes([sha256], signal);
+    return null;
+  }
+
+  private dequeueIds(finishedIds: ReadonlySet<string>): void {
+    this.queuedIdsStore.setState(({ ids }) => ({ ids: ids.filter((id) => !finishedIds.has(id)) }));
+  }
+}

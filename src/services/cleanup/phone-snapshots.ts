@@ -1,0 +1,99 @@
+import type { CleanupDependencies } from './cleanup-dependencies';
+import type { CleanupItem } from '../../database/queries/cleanup-items';
+import type { MediaAsset } from '../../interfaces/media-library';
+import { AbortError } from '../../lib/abort';
+import { forEachConcurrently } from '../../lib/concurrency';
+import { runWithStallTimeout } from '../../lib/stall-timeout';
+import { canReadLibrary } from '../media-permission';
+
+const HASH_CONCURRENCY = 2;
+/** `hashFile` reports no progress, so this bounds the whole read of a download. */
+const FILE_HASH_TIMEOUT_MS = 30 * 60_000;
+
+type Adapters = CleanupDependencies['adapters'];
+
+export interface PhoneVersion {
+  /** Differs after any change to the item's modification time or set of resources. */
+  tag: string;
+  resourceIds: string[];
+}
+
+/** What an item consisted of when this run read it. */
+export interface ItemSnapshot {
+  item: CleanupItem;
+  versionTag: string | undefined;
+  /** One for each resource. Empty if the item could not be read. */
+  hashes: string[];
+}
+
+/** Asks the system, not the index. An item that is gone or inaccessible has no entry. */
+export async function readPhoneVersions(
+  { mediaLibrary, phoneStorage }: Adapters,
+  items: readonly Pick<CleanupItem, 'id' | 'kind'>[],
+): Promise<Map<string, PhoneVersion>> {
+  const versions = new Map<string, PhoneVersion>();
+  const assetIds = items.filter(({ kind }) => kind !== 'download').map(({ id }) => id);
+  if (assetIds.length > 0 && canReadLibrary(await mediaLibrary.getPermission())) {
+    for (const asset of await mediaLibrary.getAssets(assetIds)) {
+      versions.set(asset.id, getAssetVersion(asset));
+    }
+  }
+  if (assetIds.length < items.length && (await phoneStorage.getAccess()).downloads === 'granted') {
+    for (const { id, modifiedAt, sizeBytes } of await phoneStorage.listDownloads()) {
+      versions.set(id, { tag: `${modifiedAt} ${sizeBytes}`, resourceIds: [id] });
+    }
+  }
+  return versions;
+}
+
+function getAssetVersion({ modifiedAt, resources }: MediaAsset): PhoneVersion {
+  const resourceIds = resources.map(({ id }) => id).sort();
+  return { tag: [modifiedAt, ...resourceIds].join(' '), resourceIds };
+}
+
+/** Hashes every resource of `items` again. No stored hash is trusted. */
+export async function takeSnapshots(
+  adapters: Adapters,
+  items: readonly CleanupItem[],
+  { signal, onProgress }: { signal: AbortSignal; onProgress: (fraction: number) => void },
+): Promise<ItemSnapshot[]> {
+  const versions = await readPhoneVersions(adapters, items);
+  const { canReadOriginals } = await adapters.mediaLibrary.getPermission();
+  const hashesById = new Map<string, string[]>();
+
+  await forEachConcurrently(items, { concurrency: HASH_CONCURRENCY, signal }, async (item) => {
+    // Without `canReadOriginals` a read omits the GPS tags, which the deletion would then lose.
+    const isReadable = item.kind === 'download' || canReadOriginals;
+    const resourceIds = isReadable ? (versions.get(item.id)?.resourceIds ?? []) : [];
+    hashesById.set(item.id, await hashResources(adapters, item, resourceIds, signal));
+    onProgress(hashesById.size / items.length);
+  });
+  return items.map((item) => ({
+    item,
+    versionTag: versions.get(item.id)?.tag,
+    hashes: hashesById.get(item.id) ?? [],
+  }));
+}
+
+async function hashResources(
+  { fileSystem, mediaLibrary }: Adapters,
+  item: CleanupItem,
+  resourceIds: readonly string[],
+  signal: AbortSignal,
+): Promise<string[]> {
+  const hashResource = (id: string) =>
+    item.kind === 'download'
+      ? runWithStallTimeout(() => fileSystem.hashFile(id), {
+          signal,
+          timeoutMs: FILE_HASH_TIMEOUT_MS,
+        })
+      : runWithStallTimeout((options) => mediaLibrary.hashResource(id, options), { signal });
+  try {
+    const hashes: string[] = [];
+    for (const resourceId of resourceIds) hashes.push((await hashResource(resourceId)).sha256);
+    return hashes;
+  } catch (error) {
+    if (error instanceof AbortError) throw error;
+    return [];
+  }
+}

@@ -1,0 +1,115 @@
+import type { CleanupDependencies } from './cleanup-dependencies';
+import { ignoreServerFailure } from './ignore-server-failure';
+import { rebuildSimilarGroups, SIMILAR_WINDOW_MS } from './similar-groups';
+import { selectCandidates } from '../../database/queries/cleanup-candidates';
+import { rebuildDuplicateGroups } from '../../database/queries/cleanup-groups';
+import {
+  selectPhotosToHash,
+  selectUncheckedAssetIds,
+  selectUnhashedDuplicateIds,
+  upsertPerceptualHashes,
+} from '../../database/queries/cleanup-scan';
+import {
+  replaceDownloads,
+  selectDownloads,
+  updateDownload,
+} from '../../database/queries/phone-downloads';
+import { selectAssetHashes } from '../../database/queries/resource-hashes';
+import { throwIfAborted } from '../../lib/abort';
+import { splitIntoBatches } from '../../lib/batches';
+import { computePerceptualHash, THUMBNAIL_SIDE_LENGTH } from '../../lib/perceptual-hash';
+
+const BATCH_SIZE = 16;
+const THUMBNAIL_SIZE_BYTES = THUMBNAIL_SIDE_LENGTH ** 2;
+
+export interface ScanProgress {
+  step: 'duplicates' | 'similar' | 'backups';
+  completedCount: number;
+  totalCount: number;
+}
+
+export interface ScanContext extends CleanupDependencies {
+  signal: AbortSignal;
+  /** Called only while there is something to hash. */
+  onProgress: (progress: ScanProgress) => void;
+}
+
+export async function indexDownloads({ adapters, database }: CleanupDependencies): Promise<void> {
+  const { phoneStorage } = adapters;
+  const isGranted = (await phoneStorage.getAccess()).downloads === 'granted';
+  await replaceDownloads(database, isGranted ? await phoneStorage.listDownloads() : []);
+}
+
+export async function hashPossibleDuplicates(context: ScanContext): Promise<void> {
+  const { database, library, signal } = context;
+  const assetIds = await selectUnhashedDuplicateIds(database);
+  await forEachBatch(context, 'duplicates', assetIds, (batch) => library.hashAssets(batch, signal));
+}
+
+export async function hashThumbnails(context: ScanContext): Promise<void> {
+  const { adapters, database } = context;
+  const photos = await selectPhotosToHash(database, SIMILAR_WINDOW_MS);
+  await forEachBatch(context, 'similar', photos, async (batch) => {
+    const pixels = await adapters.mediaLibrary.readGrayscaleThumbnails(
+      batch.map((photo) => photo.id),
+      THUMBNAIL_SIDE_LENGTH,
+    );
+    const entries = batch.map((photo, index) => {
+      const offset = index * THUMBNAIL_SIZE_BYTES;
+      const hash = computePerceptualHash(pixels.subarray(offset, offset + THUMBNAIL_SIZE_BYTES));
+      return { ...photo, hash };
+    });
+    await upsertPerceptualHashes(database, entries);
+  });
+}
+
+export async function rebuildGroups({ database, signal }: ScanContext): Promise<void> {
+  await rebuildDuplicateGroups(database);
+  await rebuildSimilarGroups(database, signal);
+}
+
+/** Backup checks only the selected albums, but a photo in any album may have a cloud copy. */
+export async function checkAssetBackups(context: ScanContext): Promise<void> {
+  const { database, library, signal } = context;
+  const assetIds = await selectUncheckedAssetIds(database);
+  if (assetIds.length === 0) return;
+  await ignoreServerFailure(() =>
+    forEachBatch(context, 'backups', assetIds, async (batch) => {
+      await library.hashAssets(batch, signal);
+      await library.hashStates.lookUpHashes(await selectAssetHashes(database, batch), signal);
+    }),
+  );
+  // An asset without a reported size is known to be a duplicate only now.
+  await rebuildGroups(context);
+}
+
+export async function checkDownloadBackups(context: ScanContext): Promise<void> {
+  const { adapters, database, library, signal } = context;
+  const oldIds = new Set((await selectCandidates(database, 'old_downloads')).map(({ id }) => id));
+  const unhashedDownloads = (await selectDownloads(database)).filter(
+    ({ id, sha256 }) => sha256 === null && oldIds.has(id),
+  );
+  await forEachBatch(context, 'backups', unhashedDownloads, async (batch) => {
+    for (const download of batch) {
+      throwIfAborted(signal);
+      // An unreadable file stays unhashed, and so is shown as not backed up.
+      const digest = await adapters.fileSystem.hashFile(download.id).catch(() => null);
+      if (digest) await updateDownload(database, { ...download, sha256: digest.sha256 });
+    }
+  });
+  const hashes = (await selectDownloads(database)).flatMap(({ sha256 }) => sha256 ?? []);
+  await ignoreServerFailure(() => library.hashStates.lookUpHashes(hashes, signal));
+}
+
+async function forEachBatch<Item>(
+  { signal, onProgress }: ScanContext,
+  step: ScanProgress['step'],
+  items: readonly Item[],
+  processBatch: (batch: Item[]) => Promise<unknown>,
+): Promise<void> {
+  for (const [index, batch] of splitIntoBatches(items, BATCH_SIZE).entries()) {
+    throwIfAborted(signal);
+    onProgress({ step, completedCount: index * BATCH_SIZE, totalCount: items.length });
+    await processBatch(batch);
+  }
+}

@@ -1,0 +1,71 @@
+import type { Database } from '../../database/database';
+import {
+  type GroupMember,
+  type HashedPhoto,
+  replaceSimilarGroups,
+  selectHashedPhotos,
+} from '../../database/queries/cleanup-groups';
+import { throwIfAborted } from '../../lib/abort';
+import { getHammingDistance } from '../../lib/perceptual-hash';
+
+export const SIMILAR_WINDOW_MS = 60_000;
+export const MAX_SIMILAR_DISTANCE = 6;
+
+/** Comparing a series takes quadratic time, so a longer one, such as a time lapse, is split. */
+const MAX_SERIES_LENGTH = 250;
+const PAGE_SIZE = 250;
+
+/** Reads a page at a time, which lets the UI run between pages. */
+export async function rebuildSimilarGroups(database: Database, signal: AbortSignal): Promise<void> {
+  const members: GroupMember[] = [];
+  let series: HashedPhoto[] = [];
+  let after = { id: '', capturedAt: Number.MAX_SAFE_INTEGER };
+  let page: HashedPhoto[];
+  do {
+    throwIfAborted(signal);
+    page = await selectHashedPhotos(database, { after, limit: PAGE_SIZE });
+    for (const photo of page) {
+      const hasGap = after.capturedAt - photo.capturedAt > SIMILAR_WINDOW_MS;
+      if (hasGap || series.length === MAX_SERIES_LENGTH) {
+        members.push(...groupSimilarPhotos(series));
+        series = [];
+      }
+      series.push(photo);
+      after = photo;
+    }
+  } while (page.length === PAGE_SIZE);
+  members.push(...groupSimilarPhotos(series));
+  await replaceSimilarGroups(database, members);
+}
+
+/**
+ * The best ungrouped photo becomes a reference and takes the photos that are similar to it.
+ * Members are never compared with each other, so a slow pan does not chain into one group.
+ */
+export function groupSimilarPhotos(photos: readonly HashedPhoto[]): GroupMember[] {
+  const ungroupedPhotos = new Set([...photos].sort(compareBestFirst));
+  const members: GroupMember[] = [];
+  for (const reference of ungroupedPhotos) {
+    const group = [...ungroupedPhotos].filter((photo) => isSimilar(photo, reference));
+    for (const photo of group) ungroupedPhotos.delete(photo);
+    if (group.length > 1) {
+      members.push(...group.map(({ id }) => ({ assetId: id, referenceId: reference.id })));
+    }
+  }
+  return members;
+}
+
+function isSimilar(photo: HashedPhoto, reference: HashedPhoto): boolean {
+  return (
+    Math.abs(photo.capturedAt - reference.capturedAt) <= SIMILAR_WINDOW_MS &&
+    getHammingDistance(photo, reference) <= MAX_SIMILAR_DISTANCE
+  );
+}
+
+function compareBestFirst(first: HashedPhoto, second: HashedPhoto): number {
+  return (
+    second.pixelCount - first.pixelCount ||
+    second.isFavorite - first.isFavorite ||
+    second.sizeBytes - first.sizeBytes
+  );
+}

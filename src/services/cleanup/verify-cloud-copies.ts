@@ -1,0 +1,52 @@
+import type { CleanupDependencies } from './cleanup-dependencies';
+import { unwrapResponse } from '../../api/client';
+import { retryRequest } from '../../api/retry';
+import type { HashState } from '../../database/queries/hash-states';
+import { splitIntoBatches } from '../../lib/batches';
+import { sleep } from '../../lib/sleep';
+import { MAX_HASHES_PER_REQUEST } from '../library/hash-state-tracker';
+
+const FIRST_POLL_DELAY_MS = 100;
+const MAX_POLL_DELAY_MS = 2_000;
+/** Enough for the server to re-read the largest allowed file. */
+export const PENDING_TIMEOUT_MS = 10 * 60_000;
+
+export type CloudStates = Map<string, HashState | 'pending'>;
+
+/** Makes the server re-read the stored bytes and hold the files against purging. It does not wait. */
+export async function requestVerification(
+  { api, retryDelaysMs }: CleanupDependencies,
+  hashes: readonly string[],
+  signal: AbortSignal,
+): Promise<CloudStates> {
+  const cloudStates: CloudStates = new Map();
+  for (const batch of splitIntoBatches(hashes, MAX_HASHES_PER_REQUEST)) {
+    const { states } = await retryRequest(
+      () => unwrapResponse(api.POST('/hashes/verify', { body: { hashes: batch }, signal })),
+      { delaysMs: retryDelaysMs, signal },
+    );
+    for (const hash of batch) cloudStates.set(hash, states[hash] ?? 'missing');
+  }
+  return cloudStates;
+}
+
+/** Resolves when no hash is `pending`, or when none has finished for `PENDING_TIMEOUT_MS`. */
+export async function waitForVerification(
+  dependencies: CleanupDependencies,
+  hashes: readonly string[],
+  { signal, onProgress }: { signal: AbortSignal; onProgress: (fraction: number) => void },
+): Promise<void> {
+  let pendingHashes = hashes;
+  let lastProgressAt = Date.now();
+  let delayMs = FIRST_POLL_DELAY_MS;
+  while (Date.now() - lastProgressAt < PENDING_TIMEOUT_MS) {
+    const states = await requestVerification(dependencies, pendingHashes, signal);
+    const remainingHashes = pendingHashes.filter((hash) => states.get(hash) === 'pending');
+    if (remainingHashes.length === 0) return;
+    if (remainingHashes.length < pendingHashes.length) lastProgressAt = Date.now();
+    pendingHashes = remainingHashes;
+    onProgress(1 - pendingHashes.length / hashes.length);
+    await sleep(delayMs, signal);
+    delayMs = Math.min(2 * delayMs, MAX_POLL_DELAY_MS);
+  }
+}
