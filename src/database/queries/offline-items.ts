@@ -14,6 +14,7 @@ export interface PinTotals<Item> {
   sizeBytes: number;
   /** The files whose current content is not on the phone. */
   missingCount: number;
+  isComplete: boolean;
 }
 
 const IS_MISSING = `sha256 IS NOT NULL AND NOT EXISTS (
@@ -44,6 +45,10 @@ export function replaceOfflineItems(
     const sql = 'DELETE FROM offline_items WHERE pin_id = ?';
     if ((await transaction.runStatement(sql, [pinId])) === 0) return;
     for (const items of itemPages) await upsertOfflineItems(transaction, pinId, items);
+    await transaction.runStatement(
+      'UPDATE offline_items SET is_listed = 1 WHERE pin_id = ? AND item_id = pin_id',
+      [pinId],
+    );
   });
 }
 
@@ -92,7 +97,8 @@ export function selectPins<Item>(database: SqlExecutor): Promise<PinTotals<Item>
   return selectJsonRows(
     database,
     `SELECT json_object('item', json(item), 'fileCount', file_count, 'sizeBytes', total_bytes,
-       'missingCount', missing_count) AS json
+       'missingCount', missing_count,
+       'isComplete', json(iif(is_listed AND missing_count = 0, 'true', 'false'))) AS json
      FROM offline_items JOIN (
        SELECT pin_id, count(sha256) AS file_count, sum(size_bytes) AS total_bytes,
          count(*) FILTER (WHERE ${IS_MISSING}) AS missing_count

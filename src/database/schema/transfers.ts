@@ -41,6 +41,8 @@ CREATE TABLE offline_items (
   size_bytes INTEGER NOT NULL,
   -- JSON of the server's item.
   item TEXT NOT NULL,
+  -- 0 for a new pin, until its descendants have been listed.
+  is_listed INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (pin_id, item_id)
 );
 CREATE INDEX offline_items_by_item ON offline_items (item_id);

@@ -24,6 +24,10 @@ export interface OfflineState {
   pins: readonly Pin[];
   /** Why some of a pin's files could not be downloaded by the latest sync. */
   errorsByPinId: Partial<Record<string, Error>>;
+  /** Increases after any change to a pin or a download. */
+  revision: number;
+  /** Increases after the pinned folders have been listed again. */
+  listingRevision: number;
 }
 
 interface OfflineDependencies {
@@ -36,10 +40,16 @@ interface OfflineDependencies {
 
 /** Keeps current copies of pinned files and folders, which users know as "Available offline". */
 export class OfflineFiles {
-  readonly store = createStore<OfflineState>(() => ({ pins: [], errorsByPinId: {} }));
+  readonly store = createStore<OfflineState>(() => ({
+    pins: [],
+    errorsByPinId: {},
+    revision: 0,
+    listingRevision: 0,
+  }));
   private readonly syncTask = new RetryingTask('Offline sync', (signal) => this.syncPins(signal));
   private readonly publishTask = new ThrottledTask(async () => {
-    this.store.setState({ pins: await queries.selectPins(this.dependencies.database) });
+    const pins = await queries.selectPins<FileItem>(this.dependencies.database);
+    this.store.setState(({ revision }) => ({ pins, revision: revision + 1 }));
   }, REFRESH_DELAY_MS);
 
   constructor(private readonly dependencies: OfflineDependencies) {}
@@ -98,7 +108,7 @@ export class OfflineFiles {
     if (pinIds.length === 0) return;
     for (const pinId of pinIds) await this.refreshListing(pinId, signal);
     await this.refreshStore();
-    this.store.setState({ errorsByPinId: {} });
+    this.store.setState(({ revision }) => ({ errorsByPinId: {}, listingRevision: revision }));
     for (const pinId of pinIds) await this.downloadMissingFiles(pinId, signal);
     await this.refreshStore();
   }

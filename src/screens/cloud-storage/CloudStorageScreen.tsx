@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CloudUsageCard } from './CloudUsageCard';
+import { FreeUpGroup } from './FreeUpGroup';
+import { UsageEntryRow } from './UsageEntryRow';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { GroupedScreen } from '../../components/GroupedScreen';
+import { Header } from '../../components/Header';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { CardSkeleton, ListSkeleton } from '../../components/Skeleton';
+import type { MainScreenProps } from '../../navigation/routes';
+import { useBackLink } from '../../navigation/use-back-link';
+import { listUsageEntries } from '../../services/cloud-storage/usage-breakdown';
+import { useUsageQuery } from '../../state/cloud-storage';
+import { getErrorMessage } from '../../state/error-messages';
+import { usePlanQuery } from '../../state/plan';
+import { QuotaBanner } from '../common/QuotaBanner';
+import { StaleDataBanner } from '../common/StaleDataBanner';
+import { useRefreshControl } from '../common/use-refresh-control';
+
+export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage'>): ReactNode {
+  const { t } = useTranslation('cloudStorage');
+  const usageQuery = useUsageQuery();
+  const planQuery = usePlanQuery();
+  const refetchAll = () => Promise.all([usageQuery.refetch(), planQuery.refetch()]);
+  const refreshControl = useRefreshControl(refetchAll);
+  const openPlan = () => navigation.navigate('Plan');
+
+  function renderUsage(): ReactNode {
+    if (!usageQuery.data || !planQuery.data) {
+      const error = usageQuery.error ?? planQuery.error;
+      if (!error) return <UsageSkeleton />;
+      return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetchAll()} />;
+    }
+    const entries = listUsageEntries(usageQuery.data);
+    return (
+      <>
+        <CloudUsageCard plan={planQuery.data} entries={entries} />
+        {entries.length === 0 ? (
+          <EmptyState icon="cloud-outline" title={t('empty.title')} message={t('empty.message')} />
+        ) : (
+          <>
+            <FreeUpGroup usage={usageQuery.data} />
+            <SettingsGroup label={t('byType')}>
+              {entries.map((entry) => (
+                <UsageEntryRow key={entry.kind} entry={entry} />
+              ))}
+            </SettingsGroup>
+          </>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <GroupedScreen
+      header={<Header back={useBackLink()} title={t('title')} />}
+      footer={<Button label={t('getMore')} onPress={openPlan} />}
+      refreshControl={refreshControl}
+    >
+      <StaleDataBanner query={usageQuery} />
+      <QuotaBanner />
+      {renderUsage()}
+    </GroupedScreen>
+  );
+}
+
+function UsageSkeleton(): ReactNode {
+  return (
+    <>
+      <CardSkeleton />
+      <SettingsGroup>
+        <ListSkeleton rowCount={4} />
+      </SettingsGroup>
+    </>
+  );
+}

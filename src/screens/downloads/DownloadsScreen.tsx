@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CacheGroup } from './CacheGroup';
+import { PinRow } from './PinRow';
+import { useOpenOfflineItem } from './use-open-offline-item';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useBottomInset } from '../../components/use-bottom-inset';
+import { formatBytes } from '../../lib/format-bytes';
+import { useBackLink } from '../../navigation/use-back-link';
+import { useDownloadTotalsQuery, useOfflineState } from '../../state/downloads';
+import { useAccount } from '../../state/services-context';
+import { gutters, spacing } from '../../theme/tokens';
+import { useErrorToast } from '../common/use-error-toast';
+import { useRefreshControl } from '../common/use-refresh-control';
+
+export function DownloadsScreen(): ReactNode {
+  const { t } = useTranslation('downloads');
+  const { offlineFiles } = useAccount();
+  const pins = useOfflineState((state) => state.pins);
+  const { cacheBytes = 0, offlineBytes = 0 } = useDownloadTotalsQuery().data ?? {};
+  const openItem = useOpenOfflineItem(pins.map(({ item }) => item));
+  const showError = useErrorToast();
+  const refreshControl = useRefreshControl(() => offlineFiles.runSync().catch(showError));
+  const paddingBottom = useBottomInset();
+
+  return (
+    <Screen background="pageBackground" header={<Header back={useBackLink()} title={t('title')} />}>
+      <FlashList
+        data={pins}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: pin }) => <PinRow pin={pin} onPress={() => openItem(pin.item)} />}
+        ListHeaderComponent={
+          <>
+            <View style={styles.group}>
+              <CacheGroup cacheBytes={cacheBytes} />
+            </View>
+            {pins.length > 0 && (
+              <SectionLabel>{t('pinsLabel', { size: formatBytes(offlineBytes) })}</SectionLabel>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="arrow-down-circle-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        }
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { paddingHorizontal: gutters.group, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,83 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UploadProgressSummary } from './UploadProgressSummary';
+import { UploadResultSummary } from './UploadResultSummary';
+import { ADD_BUTTON_CLEARANCE } from '../../components/AddButton';
+import { Button } from '../../components/Button';
+import { Touchable } from '../../components/Touchable';
+import { useBottomInset } from '../../components/use-bottom-inset';
+import { useMainNavigation } from '../../navigation/use-main-navigation';
+import { useAccount } from '../../state/services-context';
+import { useUploadStatus } from '../../state/uploads';
+import { createThemedStyles, getFloatingStyle } from '../../theme/themed-styles';
+import { gutters, radii, spacing } from '../../theme/tokens';
+
+const MIN_HEIGHT = 72;
+const SUCCESS_DISPLAY_MS = 4_000;
+
+/** The padding that a list adds so that its last row clears the card. */
+export function useUploadCardClearance(): number {
+  return useUploadStatus(({ firstUpload }) => (firstUpload ? MIN_HEIGHT + spacing.md : 0));
+}
+
+/** Floats above the add button while the upload queue has something to report. */
+export function UploadCard(): ReactNode {
+  const { t } = useTranslation('transfers');
+  const styles = useStyles();
+  const navigation = useMainNavigation();
+  const bottom = useBottomInset() + ADD_BUTTON_CLEARANCE;
+  const status = useUploadStatus((currentStatus) => currentStatus);
+  const { firstUpload, queuedCount, quotaFailureCount } = status;
+  useAutoDismiss(firstUpload?.state === 'completed');
+  if (!firstUpload) return null;
+
+  return (
+    <View style={[styles.card, { bottom }]}>
+      <Touchable onPress={() => navigation.navigate('Uploads')} style={styles.summary}>
+        {queuedCount > 0 ? (
+          <UploadProgressSummary status={status} upload={firstUpload} />
+        ) : (
+          <UploadResultSummary status={status} upload={firstUpload} />
+        )}
+      </Touchable>
+      {queuedCount === 0 && quotaFailureCount > 0 && (
+        <Button size="small" label={t('seePlans')} onPress={() => navigation.navigate('Plan')} />
+      )}
+    </View>
+  );
+}
+
+function useAutoDismiss(hasSucceeded: boolean): void {
+  const { uploadQueue } = useAccount();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!hasSucceeded || !isFocused) return;
+    const timer = setTimeout(() => void uploadQueue.clearCompleted(), SUCCESS_DISPLAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasSucceeded, isFocused, uploadQueue]);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    ...getFloatingStyle(colors),
+    position: 'absolute',
+    left: gutters.group,
+    right: gutters.group,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: gutters.group,
+    borderRadius: radii.floating,
+  },
+  summary: {
+    flex: 1,
+    minHeight: MIN_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+}));
