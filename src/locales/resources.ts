@@ -1,5 +1,6 @@
 import background from './en/background.json';
 import backup from './en/backup.json';
+import cleanup from './en/cleanup.json';
 import cloudStorage from './en/cloud-storage.json';
 import common from './en/common.json';
 import convert from './en/convert.json';
@@ -9,6 +10,7 @@ import files from './en/files.json';
 import home from './en/home.json';
 import navigation from './en/navigation.json';
 import onboarding from './en/onboarding.json';
+import phoneStorage from './en/phone-storage.json';
 import settings from './en/settings.json';
 import signIn from './en/sign-in.json';
 import storage from './en/storage.json';
@@ -19,6 +21,7 @@ import viewer from './en/viewer.json';
 export const englishResources = {
   background,
   backup,
+  cleanup,
   cloudStorage,
   common,
   convert,
@@ -28,6 +31,7 @@ export const englishResources = {
   home,
   navigation,
   onboarding,
+  phoneStorage,
   settings,
   signIn,
   storage,

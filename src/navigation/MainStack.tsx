@@ -7,7 +7,11 @@ import { useNotificationNavigation } from './use-notification-navigation';
 import { KeepAwakeScreen } from '../screens/background/KeepAwakeScreen';
 import { BackupItemsScreen } from '../screens/backup/BackupItemsScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
+import { CleanupRunScreen } from '../screens/cleanup/CleanupRunScreen';
+import { CleanupScreen } from '../screens/cleanup/CleanupScreen';
 import { ConvertScreen } from '../screens/convert/ConvertScreen';
+import { PhoneStorageCategoryScreen } from '../screens/phone-storage/PhoneStorageCategoryScreen';
+import { PhoneStorageScreen } from '../screens/phone-storage/PhoneStorageScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
 import { UploadsScreen } from '../screens/transfers/UploadsScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
@@ -24,6 +28,14 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Cleanup" component={CleanupScreen} />
+      <Stack.Screen
+        name="CleanupRun"
+        component={CleanupRunScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      <Stack.Screen name="PhoneStorage" component={PhoneStorageScreen} />
+      <Stack.Screen name="PhoneStorageCategory" component={PhoneStorageCategoryScreen} />
       <Stack.Screen name="Convert" component={ConvertScreen} />
       <Stack.Screen name="TextEditor" component={TextEditorScreen} />
       <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_SCREEN_OPTIONS} />

@@ -2,7 +2,9 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Schemas } from '../api/types';
+import type { StorageCategory } from '../services/phone-storage/storage-breakdown';
 import type { CloudItem, LibraryItem } from '../services/viewer/viewer-item';
+import type { CleanupCategory } from '../state/cleanup';
 
 export type SignInStackParams = {
   Email: undefined;
@@ -40,6 +42,10 @@ export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Account: undefined;
   Backup: undefined;
+  Cleanup: { category?: CleanupCategory } | undefined;
+  CleanupRun: undefined;
+  PhoneStorage: undefined;
+  PhoneStorageCategory: { category: StorageCategory };
   CloudDuplicates: undefined;
   CloudStorage: undefined;
   Downloads: undefined;

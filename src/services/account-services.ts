@@ -2,6 +2,7 @@ import { type BackgroundBackup, createBackgroundBackup } from './background/back
 import { startTaskScheduler } from './background/task-scheduler';
 import { startBackupScheduler } from './backup/backup-scheduler';
 import { type BackupService, createBackupService } from './backup/backup-service';
+import { CleanupService } from './cleanup/cleanup-service';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { LibraryService } from './library/library-service';
 import { loadOnboarding, type Onboarding } from './onboarding';
@@ -34,6 +35,7 @@ export interface AccountServices extends SyncServices, TransferServices {
   library: LibraryService;
   fileBrowser: FileBrowser;
   backup: BackupService;
+  cleanup: CleanupService;
   background: BackgroundBackup;
   /** Starts the work that accompanies the UI, once. A headless task does not call it. */
   startForegroundTasks(): void;
@@ -65,6 +67,15 @@ export async function openAccountServices({
     ...sync,
   });
   const backup = await createBackupService({ adapters, database, api, uploader, library });
+  const cleanup = new CleanupService({
+    adapters,
+    api,
+    backup,
+    database,
+    library,
+    uploader,
+    flushMutations: () => sync.mutationQueue.flush(),
+  });
   const background = await createBackgroundBackup({ adapters, backup, library, storage });
 
   const contentLoader = new ContentLoader({
@@ -84,6 +95,7 @@ export async function openAccountServices({
     ...sync,
     ...transfers.services,
     contentLoader,
+    cleanup,
     background,
     uploader,
     library,
@@ -94,6 +106,7 @@ export async function openAccountServices({
       void uploader.sweepStagingArea();
       void contentLoader.temporaryFiles.deleteAllFiles();
       foregroundTasks = [
+        cleanup.start(),
         startBackupScheduler({ adapters, backup, library }),
         startTaskScheduler({ adapters, backup }),
         startSyncScheduler({ adapters, ...sync }),
@@ -107,6 +120,7 @@ export async function openAccountServices({
       await Promise.all([transfers.dispose(), sync.mutationQueue.dispose()]);
       await sync.changeFeed.dispose();
       await background.dispose();
+      await cleanup.dispose();
       await backup.dispose();
       await library.dispose();
       await database.close();

@@ -6,6 +6,8 @@ import type { Unsubscribe } from '../interfaces/subscription';
 import type { AccountServices } from '../services/account-services';
 
 const LOCAL_REFRESH_INTERVAL_MS = 250;
+/** Cleanup's queries read the whole library index. */
+const CLEANUP_REFRESH_INTERVAL_MS = 1_000;
 const SERVER_REFRESH_INTERVAL_MS = 2_000;
 
 /** Refreshes the queries whose data the account's services change in the background. */
@@ -16,10 +18,18 @@ export function subscribeToServiceChanges(
   const { library, backup } = account;
   const refreshLibrary = throttleRefresh(queryClient, queryKeys.library, LOCAL_REFRESH_INTERVAL_MS);
   const refreshBackup = throttleRefresh(queryClient, queryKeys.backup, LOCAL_REFRESH_INTERVAL_MS);
+  const refreshCleanup = throttleRefresh(
+    queryClient,
+    queryKeys.cleanup,
+    CLEANUP_REFRESH_INTERVAL_MS,
+  );
   const refreshFiles = throttleRefresh(queryClient, queryKeys.files, SERVER_REFRESH_INTERVAL_MS);
   const refreshPlan = throttleRefresh(queryClient, queryKeys.plan, SERVER_REFRESH_INTERVAL_MS);
 
   const subscriptions = [
+    account.cleanup.scanner.store.subscribe((state, previousState) => {
+      if (state.revision !== previousState.revision) refreshCleanup();
+    }),
     ...subscribeToFileChanges(account, queryClient, { refreshFiles, refreshPlan }),
     library.store.subscribe((state, previousState) => {
       if (state.revision !== previousState.revision) refreshLibrary();

@@ -1,6 +1,7 @@
 /** The first element of every query key. Invalidating one refreshes all the queries under it. */
 export const queryKeys = {
   backup: ['backup'],
+  cleanup: ['cleanup'],
   conversions: ['conversions'],
   device: ['device'],
   downloads: ['downloads'],
