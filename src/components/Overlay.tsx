@@ -12,6 +12,8 @@ export interface OverlayControlProps {
   isVisible: boolean;
   /** The user asked to close the overlay; the owner sets `isVisible` to false. */
   onClose: () => void;
+  /** The overlay is on screen. Only from then on does hiding it lead to `onDismissed`. */
+  onShown?: () => void;
   /** The overlay has left the screen, so iOS can present a system picker or share sheet. */
   onDismissed?: () => void;
 }
@@ -25,6 +27,7 @@ interface OverlayProps extends OverlayControlProps {
 export function Overlay({
   isVisible,
   onClose,
+  onShown,
   onDismissed,
   onBackdropPress,
   children,
@@ -33,7 +36,10 @@ export function Overlay({
   const [nestedStore] = useState(createOverlayStore);
   const hasNestedOverlay = useStore(nestedStore, (state) => state.presentedId !== null);
   // On iOS, dismissing a modal that presents another dismisses only the inner one.
-  const presentation = useOverlayPresentation(isVisible || hasNestedOverlay, onDismissed);
+  const presentation = useOverlayPresentation(isVisible || hasNestedOverlay, {
+    onShown,
+    onDismissed,
+  });
 
   return (
     <Modal

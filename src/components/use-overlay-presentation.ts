@@ -6,7 +6,7 @@ import { useOverlayState } from './overlay-store';
 /** Returns the Modal props that present an overlay once no sibling overlay is on screen. */
 export function useOverlayPresentation(
   isVisible: boolean,
-  onDismissed?: () => void,
+  { onShown, onDismissed }: { onShown?: () => void; onDismissed?: () => void },
 ): Pick<ModalProps, 'visible' | 'onShow' | 'onDismiss'> {
   const overlayId = useId();
   const { presentedId, acquirePresentation, releasePresentation } = useOverlayState();
@@ -27,7 +27,10 @@ export function useOverlayPresentation(
 
   return {
     visible: isVisible && (isPresented || presentedId === null),
-    onShow: () => acquirePresentation(overlayId),
+    onShow() {
+      acquirePresentation(overlayId);
+      onShown?.();
+    },
     onDismiss: handleDismiss,
   };
 }

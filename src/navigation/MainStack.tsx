@@ -9,7 +9,12 @@ import { BackupItemsScreen } from '../screens/backup/BackupItemsScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CleanupRunScreen } from '../screens/cleanup/CleanupRunScreen';
 import { CleanupScreen } from '../screens/cleanup/CleanupScreen';
+import { CloudDuplicatesScreen } from '../screens/cloud-storage/CloudDuplicatesScreen';
+import { CloudStorageScreen } from '../screens/cloud-storage/CloudStorageScreen';
+import { LargestFilesScreen } from '../screens/cloud-storage/LargestFilesScreen';
 import { ConvertScreen } from '../screens/convert/ConvertScreen';
+import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
+import { OfflineFolderScreen } from '../screens/downloads/OfflineFolderScreen';
 import { PhoneStorageCategoryScreen } from '../screens/phone-storage/PhoneStorageCategoryScreen';
 import { PhoneStorageScreen } from '../screens/phone-storage/PhoneStorageScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
@@ -42,6 +47,11 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="BackupItems" component={BackupItemsScreen} />
       <Stack.Screen name="Trash" component={TrashScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
+      <Stack.Screen name="Downloads" component={DownloadsScreen} />
+      <Stack.Screen name="OfflineFolder" component={OfflineFolderScreen} />
+      <Stack.Screen name="CloudStorage" component={CloudStorageScreen} />
+      <Stack.Screen name="CloudDuplicates" component={CloudDuplicatesScreen} />
+      <Stack.Screen name="LargestFiles" component={LargestFilesScreen} />
       <Stack.Screen name="KeepAwake" component={KeepAwakeScreen} options={{ animation: 'fade' }} />
     </Stack.Navigator>
   );

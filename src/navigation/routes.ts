@@ -51,6 +51,7 @@ export type MainStackParams = {
   Downloads: undefined;
   LargestFiles: { category?: Exclude<Schemas['FileCategory'], 'folder'> };
   OfflineFolder: { folderId: string; name: string };
+  Plan: undefined;
   Uploads: undefined;
   Trash: undefined;
   Convert: { file: Schemas['FileItemResponse'] };

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { useBackupSettings } from '../../state/backup';
 import { spacing } from '../../theme/tokens';
+import { DownloadsRow } from '../downloads/DownloadsRow';
 import { CloudUsage } from '../home/CloudUsage';
 
 export function SettingsScreen(): ReactNode {
@@ -26,7 +27,7 @@ export function SettingsScreen(): ReactNode {
         <AccountRow />
       </SettingsGroup>
       <Card>
-        <CloudUsage />
+        <CloudUsage onPress={() => navigation.navigate('CloudStorage')} />
       </Card>
       <SettingsGroup label={t('thisPhone')}>
         <SettingsRow
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactNode {
           value={isBackupEnabled ? t('backup.on') : t('backup.off')}
           onPress={() => navigation.navigate('Backup')}
         />
+        <DownloadsRow />
       </SettingsGroup>
       <View style={styles.footer}>
         <Logo />
