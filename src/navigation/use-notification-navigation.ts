@@ -15,13 +15,12 @@ export function useNotificationNavigation(): void {
     () =>
       notifications.addOpenListener((id) => {
         switch (id) {
-          case 'storage_full':
-            return navigation.navigate('Plan');
           case 'backup_failed':
             return navigation.navigate('BackupItems', { listName: 'skipped' });
           case 'backup_finished':
           case 'backup_overdue':
           case 'signed_out':
+          case 'storage_full':
             return navigation.navigate('Backup');
         }
       }),
