@@ -1,12 +1,14 @@
 import { createPreviewMediaViews } from './create-preview-media-views';
 import { BrowserFilePicker } from './browser-file-picker';
 import { BrowserShareSheet } from './browser-share-sheet';
+import { toDataUri } from './data-uri';
 import { renderGrayscaleThumbnail } from './grayscale-thumbnail';
 import { createLocalStorageStore, PersistentMap, persistStore } from './persistence';
 import { createSqlite } from '../../src/adapters/sqlite';
 import { createWebSocketClient } from '../../src/adapters/web-socket-client';
 import type { Adapters } from '../../src/interfaces/adapters';
 import type { Device } from '../../src/interfaces/device';
+import { readSource } from '../../test/fakes/byte-source';
 import { createPortableFakes, type PortableFakes } from '../../test/fakes/create-portable-fakes';
 
 export type PreviewAdapters = Adapters & PortableFakes;
@@ -24,6 +26,7 @@ export async function createPreviewAdapters(
 
   fakes.mediaLibrary.setAccess('undetermined');
   fakes.mediaLibrary.renderThumbnail = renderGrayscaleThumbnail;
+  fakes.mediaWriter.createDisplayUri = async (content) => toDataUri(await readSource(content));
   persistStore('media-library', fakes.mediaLibrary.store);
   persistStore('network-monitor', fakes.networkMonitor.store);
   persistStore('notifications', fakes.notifications.store);

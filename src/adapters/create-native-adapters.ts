@@ -10,6 +10,7 @@ import { createFileSystem } from './file-system';
 import { createHttpClient } from './http-client';
 import { createMediaLibrary } from './media-library';
 import { createMediaViews } from './media-views';
+import { createMediaWriter } from './media-writer';
 import { createNetworkMonitor } from './network-monitor';
 import { createNotifications } from './notifications';
 import { createPhoneDeleter } from './phone-deleter';
@@ -35,6 +36,7 @@ export function createNativeAdapters(): Adapters {
     keyValueStore: AsyncStorage,
     mediaLibrary: createMediaLibrary(),
     mediaViews: createMediaViews(),
+    mediaWriter: createMediaWriter(),
     networkMonitor: createNetworkMonitor(),
     notifications: createNotifications(),
     phoneDeleter: createPhoneDeleter(),

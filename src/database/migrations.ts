@@ -2,12 +2,14 @@ import { type Database, selectSingleRow } from './database';
 import { BACKUP_SCHEMA } from './schema/backup';
 import { CLEANUP_SCHEMA } from './schema/cleanup';
 import { LIBRARY_SCHEMA } from './schema/library';
+import { PHOTOS_SCHEMA } from './schema/photos';
 import { TRANSFERS_SCHEMA } from './schema/transfers';
 
 /** Append only: `user_version` is the number of these scripts that a database has applied. */
 export const MIGRATIONS: readonly string[] = [
   LIBRARY_SCHEMA,
   BACKUP_SCHEMA,
+  PHOTOS_SCHEMA,
   CLEANUP_SCHEMA,
   TRANSFERS_SCHEMA,
 ];

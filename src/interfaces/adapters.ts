@@ -9,6 +9,7 @@ import type { HttpClient } from './http-client';
 import type { KeyValueStore } from './key-value-store';
 import type { MediaLibrary } from './media-library';
 import type { MediaViews } from './media-views';
+import type { MediaWriter } from './media-writer';
 import type { NetworkMonitor } from './network-monitor';
 import type { Notifications } from './notifications';
 import type { PhoneDeleter } from './phone-deleter';
@@ -33,6 +34,7 @@ export interface Adapters {
   keyValueStore: KeyValueStore;
   mediaLibrary: MediaLibrary;
   mediaViews: MediaViews;
+  mediaWriter: MediaWriter;
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
   phoneDeleter: PhoneDeleter;

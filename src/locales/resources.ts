@@ -10,6 +10,8 @@ import files from './en/files.json';
 import home from './en/home.json';
 import navigation from './en/navigation.json';
 import onboarding from './en/onboarding.json';
+import photos from './en/photos.json';
+import saveToPhone from './en/save-to-phone.json';
 import phoneStorage from './en/phone-storage.json';
 import settings from './en/settings.json';
 import signIn from './en/sign-in.json';
@@ -31,6 +33,8 @@ export const englishResources = {
   home,
   navigation,
   onboarding,
+  photos,
+  saveToPhone,
   phoneStorage,
   settings,
   signIn,

@@ -9,6 +9,7 @@ import { TabBar } from '../components/TabBar';
 const TAB_ICONS: Record<keyof TabParams, { icon: IconName; selectedIcon: IconName }> = {
   Home: { icon: 'home-outline', selectedIcon: 'home' },
   Files: { icon: 'folder-outline', selectedIcon: 'folder' },
+  Photos: { icon: 'images-outline', selectedIcon: 'images' },
   Settings: { icon: 'settings-outline', selectedIcon: 'settings' },
 };
 

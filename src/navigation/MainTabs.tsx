@@ -5,6 +5,7 @@ import { FilesStack } from './FilesStack';
 import { MainTabBar } from './MainTabBar';
 import type { TabParams } from './routes';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -17,6 +18,7 @@ export function MainTabs(): ReactNode {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Files" component={FilesStack} />
+      <Tabs.Screen name="Photos" component={PhotosScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

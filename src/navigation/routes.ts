@@ -34,6 +34,7 @@ export type FilesStackParams = {
 export type TabParams = {
   Home: undefined;
   Files: NavigatorScreenParams<FilesStackParams> | undefined;
+  Photos: undefined;
   Settings: undefined;
 };
 

@@ -6,6 +6,7 @@ import { CleanupService } from './cleanup/cleanup-service';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { LibraryService } from './library/library-service';
 import { loadOnboarding, type Onboarding } from './onboarding';
+import { createPhotoServices, type PhotoServices } from './photos/photo-services';
 import { createAccountStorage, QUERY_CACHE_KEY } from './session/account-storage';
 import { startSyncScheduler } from './sync/sync-scheduler';
 import { createSyncServices, type SyncServices } from './sync/sync-services';
@@ -37,6 +38,8 @@ export interface AccountServices extends SyncServices, TransferServices {
   backup: BackupService;
   cleanup: CleanupService;
   background: BackgroundBackup;
+  timeline: PhotoServices['timeline'];
+  saveQueue: PhotoServices['saveQueue'];
   /** Starts the work that accompanies the UI, once. A headless task does not call it. */
   startForegroundTasks(): void;
   /** Stops all work and closes the database. Local data is kept. */
@@ -76,6 +79,15 @@ export async function openAccountServices({
     uploader,
     flushMutations: () => sync.mutationQueue.flush(),
   });
+  const photos = createPhotoServices({
+    adapters,
+    api,
+    backup,
+    database,
+    library,
+    accountId: user.id,
+    changeFeed: sync.changeFeed,
+  });
   const background = await createBackgroundBackup({ adapters, backup, library, storage });
 
   const contentLoader = new ContentLoader({
@@ -94,6 +106,8 @@ export async function openAccountServices({
     fileBrowser,
     ...sync,
     ...transfers.services,
+    timeline: photos.timeline,
+    saveQueue: photos.saveQueue,
     contentLoader,
     cleanup,
     background,
@@ -111,6 +125,7 @@ export async function openAccountServices({
         startTaskScheduler({ adapters, backup }),
         startSyncScheduler({ adapters, ...sync }),
         transfers.startScheduler(),
+        photos.startScheduler(),
       ];
     },
 
@@ -119,6 +134,7 @@ export async function openAccountServices({
       // Together, because a transfer may be waiting for the mutation queue.
       await Promise.all([transfers.dispose(), sync.mutationQueue.dispose()]);
       await sync.changeFeed.dispose();
+      await photos.dispose();
       await background.dispose();
       await cleanup.dispose();
       await backup.dispose();
@@ -130,6 +146,7 @@ export async function openAccountServices({
     async clearCachedContent() {
       await storage.removeItem(QUERY_CACHE_KEY);
       await transfers.deleteDownloads();
+      await photos.deleteCloudData();
       await contentLoader.temporaryFiles.deleteAllFiles();
     },
   };

@@ -7,6 +7,8 @@ export const queryKeys = {
   downloads: ['downloads'],
   files: ['files'],
   library: ['library'],
+  photoSync: ['photo-sync'],
   plan: ['plan'],
+  timeline: ['timeline'],
   uploads: ['uploads'],
 } as const;

@@ -9,6 +9,7 @@ import { type FakeFile, FakeFileSystem } from './fake-file-system';
 import { FakeHttpClient, type FetchFunction } from './fake-http-client';
 import { FakeMediaLibrary } from './fake-media-library';
 import { createFakeMediaViews } from './fake-media-views';
+import { FakeMediaWriter } from './fake-media-writer';
 import { FakeNetworkMonitor } from './fake-network-monitor';
 import { FakeNotifications } from './fake-notifications';
 import { FakePhoneDeleter } from './fake-phone-deleter';
@@ -43,6 +44,7 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     httpClient: new FakeHttpClient(fetch, fileSystem, networkMonitor),
     mediaLibrary,
     mediaViews: createFakeMediaViews(),
+    mediaWriter: new FakeMediaWriter(platform, mediaLibrary, fileSystem),
     networkMonitor,
     notifications: new FakeNotifications(),
     phoneDeleter: new FakePhoneDeleter(mediaLibrary, fileSystem),
