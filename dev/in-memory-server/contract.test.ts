@@ -275,6 +275,34 @@ describe.each([
     });
   });
 
+  describe('changes', () => {
+    it('reports a purged item without its state', async () => {
+      const { id } = (await createFolder('Trips')).body;
+      await sendRequest('POST', '/trash', { ids: [id] });
+      const { cursor } = (await sendRequest('GET', '/changes/cursor')).body;
+
+      await sendRequest('DELETE', '/trash');
+
+      const { body } = await sendRequest('GET', `/changes?cursor=${cursor}`);
+      expect(body).toMatchObject({ items: [{ itemId: id, item: null }], hasMore: false });
+    });
+  });
+
+  describe('search', () => {
+    it.each([
+      ['Café', 'CAFE'],
+      ['Tromsø 2026', '2026 tromso'],
+      ['Straße', 'strasse'],
+    ])('finds "%s" by "%s"', async (name, searchText) => {
+      await createFolder(name);
+      await createFolder('Other');
+
+      const { body } = await sendRequest('GET', `/search?q=${encodeURIComponent(searchText)}`);
+
+      expect(body.items).toMatchObject([{ name }]);
+    });
+  });
+
   describe('files', () => {
     it('lists folders first, then files in natural order, page by page', async () => {
       await uploadDirectly(createFile({ name: '10.txt' }));

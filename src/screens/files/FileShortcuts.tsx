@@ -16,6 +16,16 @@ export function FileShortcuts(): ReactNode {
   const styles = useStyles();
   const { navigate } = useMainNavigation();
   const shortcuts: (Action & { icon: IconName })[] = [
+    {
+      icon: 'arrow-down-circle-outline',
+      label: t('shortcuts.offline'),
+      onPress: () => navigate('Downloads'),
+    },
+    {
+      icon: 'pie-chart-outline',
+      label: t('shortcuts.storage'),
+      onPress: () => navigate('CloudStorage'),
+    },
     { icon: 'trash-outline', label: t('trash.title'), onPress: () => navigate('Trash') },
   ];
 

@@ -22,12 +22,15 @@ import { useFolderItemsQuery } from '../../state/files';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { SearchMode } from '../search/SearchMode';
+import { AddMenu } from '../transfers/AddMenu';
+import { UploadCard, useUploadCardClearance } from '../transfers/UploadCard';
 
 export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactNode {
   const { t } = useTranslation('files');
   const [isSearching, setIsSearching] = useState(false);
   const [isAddMenuVisible, setIsAddMenuVisible] = useState(false);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
+  const addControlsClearance = ADD_BUTTON_CLEARANCE + useUploadCardClearance();
   const folder = useCurrentFolder();
   const itemsQuery = useFolderItemsQuery(folder.id);
   const selection = useItemSelection(itemsQuery);
@@ -66,10 +69,17 @@ export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactN
         fileActions={fileActions}
         hasRecentStrip={isRoot && !selection.isActive}
         emptyState={<EmptyFolder isRoot={isRoot} onUpload={openAddMenu} />}
-        bottomClearance={selection.isActive ? FLOATING_BAR_CLEARANCE : ADD_BUTTON_CLEARANCE}
+        bottomClearance={selection.isActive ? FLOATING_BAR_CLEARANCE : addControlsClearance}
       />
       {selection.isActive && <SelectionBar items={selection.items} fileActions={fileActions} />}
       {!selection.isActive && openAddMenu && <AddButton label={t('add')} onPress={openAddMenu} />}
+      {!selection.isActive && <UploadCard />}
+      <AddMenu
+        folderId={folder.id}
+        isVisible={isAddMenuVisible}
+        onClose={() => setIsAddMenuVisible(false)}
+        onNewFolder={() => setIsCreatingFolder(true)}
+      />
       <NewFolderDialog
         parent={folder}
         isVisible={isCreatingFolder}

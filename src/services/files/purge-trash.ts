@@ -15,7 +15,11 @@ export async function purgeTrash(
   target: PurgeTarget,
 ): Promise<Schemas['PurgeResult']> {
   // An item whose restore is pending is still in the server's trash.
+  const refusalCount = mutationQueue.store.getState().refusals.length;
   await mutationQueue.flush();
+  if (mutationQueue.store.getState().refusals.length > refusalCount) {
+    throw new Error('A pending mutation was refused, so the trash differs from the confirmed one');
+  }
   const result =
     target === 'all' ? await unwrapResponse(api.DELETE('/trash')) : await purgeItems(api, target);
   changeFeed.requestPull();

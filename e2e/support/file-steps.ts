@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** The row or grid cell of an item. Its accessible name starts with the item's name. */
+export function getItem(page: Page, name: string, role: 'button' | 'checkbox' = 'button') {
+  const escapedName = name.replace(/[^\w\s]/g, '\\$&');
+  return page.getByRole(role, { name: new RegExp(`^${escapedName} `) });
+}
+
+export async function openFiles(page: Page) {
+  await page.getByRole('tab', { name: 'Files' }).click();
+}
+
+export async function chooseItemAction(page: Page, name: string, actionLabel: string) {
+  await getButton(page, `More for ${name}`).click();
+  await getButton(page, actionLabel).click();
+}
+
+export async function renameItem(page: Page, name: string, newName: string) {
+  await chooseItemAction(page, name, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill(newName);
+  await getButton(page, 'Save').click();
+}
+
+export async function createFolder(page: Page, name: string) {
+  await getButton(page, 'Add').click();
+  await getButton(page, 'New folder').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getButton(page, 'Create').click();
+}
+
+/** Drags a row sideways with a finger, and returns a function that lifts the finger. */
+export async function dragRow(page: Page, name: string, distance: number) {
+  const box = await getItem(page, name).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const getPoints = (offset) => [{ x: box.x + box.width / 2 + offset, y: box.y + box.height / 2 }];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getPoints(0) });
+  for (let step = 1; step <= 8; step++) {
+    const touchPoints = getPoints((distance * step) / 8);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
