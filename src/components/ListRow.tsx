@@ -66,6 +66,7 @@ export function ListRow({
           variant="subheadMedium"
           numberOfLines={isLargeText ? undefined : 1}
           ellipsizeMode="middle"
+          align="left"
         >
           {title}
         </Text>
