@@ -28,7 +28,9 @@ export class UploadQueue {
   private readonly dispatcher: UploadDispatcher;
   private readonly uncopiedIds = new Set<string>();
   private readonly copyTask = new CoalescingTask(() => this.copySources());
-  private readonly releaseTask = new RetryingTask('Upload release', () => this.releaseCanceled());
+  private readonly releaseTask = new RetryingTask('Upload release', (signal) =>
+    this.releaseCanceled(signal),
+  );
 
   constructor(private readonly dependencies: QueueDependencies) {
     const { database } = dependencies;
@@ -137,12 +139,15 @@ export class UploadQueue {
   }
 
   /** Frees the quota that canceled uploads reserved. One without a hash was never started. */
-  private async releaseCanceled(): Promise<void> {
-    const { database, uploader } = this.dependencies;
+  private async releaseCanceled(signal: AbortSignal): Promise<void> {
+    const { api, database } = this.dependencies;
     const uploads = await this.listUploads('canceled', BATCH_SIZE);
     await this.sourceCopies.deleteFinishedCopies();
     if (uploads.length === 0) return;
-    for (const { id, sha256 } of uploads) if (sha256) await uploader.cancelUpload(id);
+    for (const { id, sha256 } of uploads) {
+      // `uploader.cancelUpload` cannot be aborted, so offline its retries would delay sign-out.
+      if (sha256) await api.DELETE('/uploads/{id}', { params: { path: { id } }, signal });
+    }
     await queries.deleteUploads(
       database,
       uploads.map(({ id }) => id),
