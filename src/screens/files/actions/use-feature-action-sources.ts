@@ -1,8 +1,9 @@
 import type { FileActionSource } from './file-action';
 import { useConvertActions } from '../../convert/use-convert-actions';
 import { useDownloadActions } from '../../downloads/use-download-actions';
+import { useSaveActionSource } from '../../save-to-phone/use-save-action-source';
 
 /** The features that add entries to a file's menu, in the order of those entries. */
 export function useFeatureActionSources(): FileActionSource[] {
-  return [useDownloadActions(), useConvertActions()];
+  return [useSaveActionSource(), useDownloadActions(), useConvertActions()];
 }
