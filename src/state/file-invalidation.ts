@@ -19,7 +19,9 @@ export function subscribeToFileChanges(
       refreshFiles();
     }),
     changeFeed.addListener((changes) => {
-      if (changes !== 'all') {
+      if (changes === 'all') {
+        queryClient.removeQueries({ queryKey: LISTINGS_KEY, type: 'inactive' });
+      } else {
         const removedIds = changes.filter(({ item }) => item === null).map(({ itemId }) => itemId);
         removeItemsFromCache(queryClient, removedIds);
       }

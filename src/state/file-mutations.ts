@@ -19,10 +19,6 @@ export function usePendingOverlay(listing: Listing): (data: ListingData) => File
   );
 }
 
-export function usePendingMutationCount(): number {
-  return useStore(useAccount().mutationQueue.store, (state) => state.pending.length);
-}
-
 export function useIsItemPending(itemId: string): boolean {
   return useStore(useAccount().mutationQueue.store, ({ pending }) =>
     pending.some((mutation) => includesItem(mutation, itemId)),

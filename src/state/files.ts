@@ -1,4 +1,5 @@
 import {
+  type QueryFunctionContext,
   skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -28,6 +29,7 @@ import { type Listing, MATCHES_LISTING } from '../services/offline/apply-mutatio
 const RECENT_FILE_COUNT = 10;
 
 export type ListingQuery = UseInfiniteQueryResult<FileItem[]>;
+type DetailsQuery = UseQueryResult<Schemas['FileItemDetails']>;
 
 export function useViewPreferences(): ViewPreferences {
   return useStore(useAccount().fileBrowser.preferencesStore);
@@ -83,20 +85,25 @@ export function useRecentFilesQuery(): ListingQuery {
 }
 
 /** Has no data for the root, whose `itemId` is null, or for a folder whose creation is pending. */
-export function useItemDetailsQuery(
-  itemId: string | null,
-): UseQueryResult<Schemas['FileItemDetails']> {
-  const { api } = useAccount();
-  const isCreationPending = useIsCreationPending(itemId);
+export function useItemDetailsQuery(itemId: string | null): DetailsQuery {
+  return useQuery({ queryKey: buildDetailsKey(itemId), queryFn: useDetailsFetcher(itemId) });
+}
+
+/** Only the details of opened folders are persisted: those of files would crowd out the listings. */
+export function useFolderDetailsQuery(folderId: string | null): DetailsQuery {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
-    queryKey: buildDetailsKey(itemId),
-    queryFn:
-      itemId === null || isCreationPending
-        ? skipToken
-        : ({ signal }) =>
-            unwrapResponse(api.GET('/files/{id}', { params: { path: { id: itemId } }, signal })),
+    queryKey: [...buildDetailsKey(folderId), 'persisted'],
+    queryFn: useDetailsFetcher(folderId),
   });
+}
+
+function useDetailsFetcher(id: string | null) {
+  const { api } = useAccount();
+  const isCreationPending = useIsCreationPending(id);
+  if (id === null || isCreationPending) return skipToken;
+  return ({ signal }: QueryFunctionContext) =>
+    unwrapResponse(api.GET('/files/{id}', { params: { path: { id } }, signal }));
 }
 
 export function useFolderSummaryQuery({

@@ -1,7 +1,14 @@
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { buildDetailsKey, buildListingKey, LISTINGS_KEY, parseListingKey } from './file-keys';
+import {
+  buildDetailsKey,
+  buildListingKey,
+  DETAILS_KEY,
+  LISTINGS_KEY,
+  parseDetailsKey,
+  parseListingKey,
+} from './file-keys';
 import { flattenPages } from './pagination';
 import type { Schemas } from '../api/types';
 import type { FileItem } from '../services/files/file-item';
@@ -19,8 +26,8 @@ export function applyMutationToCache(queryClient: QueryClient, mutation: QueuedM
   updateListings(queryClient, (items, listing) => applyMutations(items, [mutation], listing));
   if (mutation.type !== 'rename') return;
   for (const { id } of mutation.items) {
-    queryClient.setQueryData<Schemas['FileItemDetails']>(
-      buildDetailsKey(id),
+    queryClient.setQueriesData<Schemas['FileItemDetails']>(
+      { queryKey: buildDetailsKey(id) },
       (details) => details && { ...details, name: mutation.name },
     );
   }
@@ -41,9 +48,10 @@ export function removeItemsFromCache(queryClient: QueryClient, itemIds: readonly
     type: 'inactive',
     predicate: isRemovedFolder,
   });
-  for (const queryKey of itemIds.map(buildDetailsKey)) {
-    if (queryClient.getQueryData(queryKey)) void queryClient.resetQueries({ queryKey });
-  }
+  void queryClient.resetQueries({
+    queryKey: DETAILS_KEY,
+    predicate: ({ queryKey }) => removedIds.has(parseDetailsKey(queryKey)),
+  });
 }
 
 /** Returns the most recently fetched listing of `folderId` in any sort order. */

@@ -8,6 +8,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { gutters, sizes, spacing } from '../../theme/tokens';
 
+const CURRENT_NAME_MIN_WIDTH = 64;
+
 export interface FolderReference {
   /** Null for the root. */
   id: string | null;
@@ -85,5 +87,5 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.md,
   },
   link: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  current: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  current: { flex: 1, minWidth: CURRENT_NAME_MIN_WIDTH, paddingHorizontal: spacing.sm },
 });

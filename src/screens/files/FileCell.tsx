@@ -6,12 +6,14 @@ import { FileIndicators } from './FileIndicators';
 import type { FileControlProps } from './FileRow';
 import { FileThumbnail } from './FileThumbnail';
 import { useItemStatus } from './use-item-status';
+import { Badge } from '../../components/Badge';
 import { Checkbox } from '../../components/Checkbox';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatBytes } from '../../lib/format-bytes';
 import { formatAge } from '../../lib/format-date';
+import { formatDuration } from '../../lib/format-duration';
 import { createThemedStyles } from '../../theme/themed-styles';
 import { radii, spacing } from '../../theme/tokens';
 
@@ -33,7 +35,13 @@ export function FileCell({ item, onPress, onOpenMenu, isSelected }: FileControlP
         onLongPress={isSelectable ? undefined : onOpenMenu}
         style={styles.card}
       >
-        <FileThumbnail item={item} />
+        <FileThumbnail item={item}>
+          {item.durationMs !== null && (
+            <View style={styles.duration}>
+              <Badge tone="media" icon="play" label={formatDuration(item.durationMs)} />
+            </View>
+          )}
+        </FileThumbnail>
         <View style={styles.caption}>
           <Text variant="captionMedium" numberOfLines={1} ellipsizeMode="middle">
             {item.name}
@@ -75,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.borderStrong,
   },
+  duration: { position: 'absolute', start: spacing.xs, bottom: spacing.xs },
   caption: { gap: spacing.xxs, padding: spacing.sm },
   detailLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   detail: { flex: 1 },

@@ -69,17 +69,6 @@ function PickerContent({
         ancestors={[rootFolder, ...openedFolders].slice(0, -1)}
         currentName={folder.name}
         onSelect={(index) => setOpenedFolders(openedFolders.slice(0, index))}
-        trailing={
-          <View style={styles.newFolder}>
-            <Button
-              label={t('newFolder.title')}
-              variant="text"
-              size="small"
-              disabled={isReadOnly}
-              onPress={() => setIsCreating(true)}
-            />
-          </View>
-        }
       />
       <View style={styles.fill}>
         <PagedList
@@ -108,11 +97,24 @@ function PickerContent({
             {blockReason}
           </Text>
         ) : null}
-        <Button
-          label={confirmLabel}
-          disabled={blockReason !== undefined}
-          onPress={() => onPick(folder)}
-        />
+        <View style={styles.buttons}>
+          <View style={styles.button}>
+            <Button
+              label={t('newFolder.title')}
+              variant="secondary"
+              disabled={isReadOnly}
+              onPress={() => setIsCreating(true)}
+            />
+          </View>
+          <View style={styles.button}>
+            {' '}
+            <Button
+              label={confirmLabel}
+              disabled={blockReason !== undefined}
+              onPress={() => onPick(folder)}
+            />
+          </View>
+        </View>
       </View>
       <NewFolderDialog
         parent={folder}
@@ -134,7 +136,8 @@ function selectFolders(query: ListingQuery): ListingQuery {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  newFolder: { paddingEnd: spacing.sm },
   emptyText: { padding: spacing.xxl },
   footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: gutters.list },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -7,7 +7,7 @@ import type { FilesScreenProps, FolderParams } from '../../navigation/routes';
 import type { FileItem } from '../../services/files/file-item';
 import { createCloudItem } from '../../services/viewer/viewer-item';
 import { usePendingName } from '../../state/file-mutations';
-import { useItemDetailsQuery } from '../../state/files';
+import { useFolderDetailsQuery } from '../../state/files';
 import { useOpenViewer } from '../viewer/use-open-viewer';
 
 type ScreenProps = FilesScreenProps<'Folder'>;
@@ -24,7 +24,7 @@ export function useCurrentFolder(): CurrentFolder {
   const { t } = useTranslation('files');
   const { params } = useRoute<ScreenProps['route']>();
   const id = params?.folderId ?? null;
-  const { data: details } = useItemDetailsQuery(id);
+  const { data: details } = useFolderDetailsQuery(id);
   const pendingName = usePendingName(id);
   if (!params) return { id, name: t('title'), role: 'owner', ancestors: [], item: undefined };
 

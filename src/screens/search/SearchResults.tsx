@@ -30,7 +30,11 @@ export function SearchResults({ searchText, categories }: SearchResultsProps): R
       <FileRow
         item={item}
         title={splitByMatches(item.name, searchText).map(({ text, isMatch }, index) => (
-          <Text key={index} variant={isMatch ? 'subheadStrong' : 'subhead'}>
+          <Text
+            key={index}
+            variant={isMatch ? 'subheadStrong' : 'subhead'}
+            color={isMatch ? 'textPrimary' : 'textSecondary'}
+          >
             {text}
           </Text>
         ))}

@@ -149,6 +149,16 @@ it('reports a mutation as refused after repeated internal errors', async () => {
   expect(getQueueState()).toMatchObject({ pending: [], refusals: [{ code: 'internal_error' }] });
 });
 
+it('keeps a mutation when a proxy answers in place of the server', async () => {
+  await enqueueOffline({ type: 'rename', items: [addFile('a.txt')], name: 'b.txt' });
+  const respondAsProxy = async () => new Response('<h1>Forbidden</h1>', { status: 403 });
+  phone.adapters.httpClient.interceptRequests(/PATCH/, respondAsProxy);
+
+  await expect(flushOnline()).rejects.toMatchObject({ status: 403 });
+
+  expect(getQueueState().pending).toHaveLength(1);
+});
+
 it('keeps a mutation for the next sign-in after a 401', async () => {
   await enqueueOffline({ type: 'rename', items: [addFile('a.txt')], name: 'b.txt' });
   phone.server.revokeSessions();

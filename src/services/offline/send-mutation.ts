@@ -73,9 +73,9 @@ async function catchRefusal(
     return null;
   } catch (error) {
     if (isLastAttempt && hasErrorCode(error, 'internal_error')) return 'internal_error';
-    // After a 401 the mutation waits for the account's next sign-in.
-    if (!(error instanceof ApiError) || error.status === 401 || isTransientError(error))
-      throw error;
+    // A 401 waits for the next sign-in. An uncoded reply is from a proxy or a captive portal.
+    if (hasErrorCode(error, 'unauthorized', 'unknown')) throw error;
+    if (!(error instanceof ApiError) || isTransientError(error)) throw error;
     return error.code;
   }
 }

@@ -5,7 +5,7 @@ import { useEnqueueMutation } from './use-enqueue-mutation';
 import { useToast } from '../../../components/ToastProvider';
 import type { FileItem } from '../../../services/files/file-item';
 import { validateItemName } from '../../../services/files/item-names';
-import { useItemDetailsQuery } from '../../../state/files';
+import { useFolderDetailsQuery } from '../../../state/files';
 import { getNameAndCount } from '../describe-item';
 import { FolderPicker, type PickedFolder } from '../FolderPicker';
 
@@ -58,8 +58,8 @@ export function MovePicker({ items, isVisible, onClose, onMoved }: MovePickerPro
 /** An editor can move items only within the shared folder. Undefined when `folderId` is null. */
 function useShareRoot(folderId: string | null): PickedFolder | undefined {
   const { t } = useTranslation('files');
-  const { data: folder } = useItemDetailsQuery(folderId);
-  const { data: root } = useItemDetailsQuery(folder?.ancestors[0]?.id ?? folderId);
+  const { data: folder } = useFolderDetailsQuery(folderId);
+  const { data: root } = useFolderDetailsQuery(folder?.ancestors[0]?.id ?? folderId);
   if (folderId === null) return undefined;
   return root ?? folder ?? { id: folderId, name: t('sharedTitle'), role: 'editor' };
 }
