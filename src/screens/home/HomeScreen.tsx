@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountButton } from './AccountButton';
 import { BackupStrip } from './BackupStrip';
+import { CleanupSuggestions } from './CleanupSuggestions';
 import { CloudUsage } from './CloudUsage';
 import { PhoneUsage } from './PhoneUsage';
 import { Card } from '../../components/Card';
@@ -33,8 +34,9 @@ export function HomeScreen(): ReactNode {
       </BackupStatusCard>
       <Card>
         <CloudUsage onPress={() => navigation.navigate('Tabs', { screen: 'Files' })} />
-        <PhoneUsage />
+        <PhoneUsage onPress={() => navigation.navigate('PhoneStorage')} />
       </Card>
+      <CleanupSuggestions />
     </GroupedScreen>
   );
 }

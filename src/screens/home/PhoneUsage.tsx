@@ -3,39 +3,31 @@ import { useTranslation } from 'react-i18next';
 
 import { UsagePlaceholder } from './UsagePlaceholder';
 import { UsageSection } from './UsageSection';
-import { SegmentedBar } from '../../components/SegmentedBar';
-import { Text } from '../../components/Text';
 import { formatBytes } from '../../lib/format-bytes';
-import { useDiskSpaceQuery } from '../../state/device';
+import { useBreakdownQuery } from '../../state/phone-storage';
+import { PhoneStorageBar } from '../phone-storage/PhoneStorageBar';
 
-export function PhoneUsage(): ReactNode {
+export function PhoneUsage({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation('storage');
-  const diskSpaceQuery = useDiskSpaceQuery();
+  const breakdownQuery = useBreakdownQuery();
   const heading = { icon: 'phone-portrait-outline', label: t('phone') } as const;
 
-  if (!diskSpaceQuery.data) {
+  if (!breakdownQuery.data) {
     return (
       <UsageSection {...heading}>
-        <UsagePlaceholder query={diskSpaceQuery} />
+        <UsagePlaceholder query={breakdownQuery} />
       </UsageSection>
     );
   }
 
-  const { totalBytes, freeBytes } = diskSpaceQuery.data;
-  const usedBytes = totalBytes - freeBytes;
+  const { usedBytes, totalBytes } = breakdownQuery.data;
   return (
     <UsageSection
       {...heading}
       value={t('usage', { usedSize: formatBytes(usedBytes), totalSize: formatBytes(totalBytes) })}
+      onPress={onPress}
     >
-      <SegmentedBar
-        segments={[{ label: t('phoneUsed'), value: usedBytes, hue: 'blue' }]}
-        total={totalBytes}
-        label={t('phoneUsed')}
-      />
-      <Text variant="caption" color="textTertiary" isTabular>
-        {t('free', { size: formatBytes(freeBytes) })}
-      </Text>
+      <PhoneStorageBar breakdown={breakdownQuery.data} hasLegend />
     </UsageSection>
   );
 }

@@ -47,12 +47,18 @@ export class CleanupService {
 
   /** Finishes an interrupted run, and scans after every scan of the library. */
   start(): { stop: () => void } {
+    const { backup, library } = this.dependencies;
     this.scheduleRecovery(0);
-    const stop = this.dependencies.library.store.subscribe((state, previousState) => {
-      const hasScanEnded = previousState.scanState === 'scanning' && state.scanState !== 'scanning';
-      if (hasScanEnded) void this.scanner.scan();
-    });
-    return { stop };
+    const subscriptions = [
+      library.store.subscribe(({ scanState, revision }, previous) => {
+        if (previous.scanState === 'scanning' && scanState !== 'scanning') void this.scanner.scan();
+        else if (revision !== previous.revision) this.scanner.publishRevision();
+      }),
+      backup.statusStore.subscribe(({ queuedCount }, previous) => {
+        if (queuedCount < previous.queuedCount) this.scanner.publishRevision();
+      }),
+    ];
+    return { stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()) };
   }
 
   async listCandidates(

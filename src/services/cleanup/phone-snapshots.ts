@@ -1,6 +1,6 @@
 import type { CleanupDependencies } from './cleanup-dependencies';
 import type { CleanupItem } from '../../database/queries/cleanup-items';
-import type { MediaAsset } from '../../interfaces/media-library';
+import type { MediaAsset, MediaResource } from '../../interfaces/media-library';
 import { AbortError } from '../../lib/abort';
 import { forEachConcurrently } from '../../lib/concurrency';
 import { runWithStallTimeout } from '../../lib/stall-timeout';
@@ -15,7 +15,7 @@ type Adapters = CleanupDependencies['adapters'];
 export interface PhoneVersion {
   /** Differs after any change to the item's modification time or set of resources. */
   tag: string;
-  resourceIds: string[];
+  resources: Pick<MediaResource, 'id' | 'isLocal'>[];
 }
 
 /** What an item consisted of when this run read it. */
@@ -40,7 +40,7 @@ export async function readPhoneVersions(
   }
   if (assetIds.length < items.length && (await phoneStorage.getAccess()).downloads === 'granted') {
     for (const { id, modifiedAt, sizeBytes } of await phoneStorage.listDownloads()) {
-      versions.set(id, { tag: `${modifiedAt} ${sizeBytes}`, resourceIds: [id] });
+      versions.set(id, { tag: `${modifiedAt} ${sizeBytes}`, resources: [{ id, isLocal: true }] });
     }
   }
   return versions;
@@ -48,7 +48,7 @@ export async function readPhoneVersions(
 
 function getAssetVersion({ modifiedAt, resources }: MediaAsset): PhoneVersion {
   const resourceIds = resources.map(({ id }) => id).sort();
-  return { tag: [modifiedAt, ...resourceIds].join(' '), resourceIds };
+  return { tag: [modifiedAt, ...resourceIds].join(' '), resources };
 }
 
 /** Hashes every resource of `items` again. No stored hash is trusted. */
@@ -59,28 +59,26 @@ export async function takeSnapshots(
 ): Promise<ItemSnapshot[]> {
   const versions = await readPhoneVersions(adapters, items);
   const { canReadOriginals } = await adapters.mediaLibrary.getPermission();
-  const hashesById = new Map<string, string[]>();
+  const snapshots: ItemSnapshot[] = [];
 
   await forEachConcurrently(items, { concurrency: HASH_CONCURRENCY, signal }, async (item) => {
+    const version = versions.get(item.id);
     // Without `canReadOriginals` a read omits the GPS tags, which the deletion would then lose.
-    const isReadable = item.kind === 'download' || canReadOriginals;
-    const resourceIds = isReadable ? (versions.get(item.id)?.resourceIds ?? []) : [];
-    hashesById.set(item.id, await hashResources(adapters, item, resourceIds, signal));
-    onProgress(hashesById.size / items.length);
+    const isReadable = version && (item.kind === 'download' || canReadOriginals);
+    const snapshot = isReadable ? await takeSnapshot(adapters, item, version, signal) : null;
+    snapshots.push(snapshot ?? { item, versionTag: version?.tag, hashes: [] });
+    onProgress(snapshots.length / items.length);
   });
-  return items.map((item) => ({
-    item,
-    versionTag: versions.get(item.id)?.tag,
-    hashes: hashesById.get(item.id) ?? [],
-  }));
+  return snapshots;
 }
 
-async function hashResources(
+/** Resolves to null if a resource cannot be read. */
+async function takeSnapshot(
   { fileSystem, mediaLibrary }: Adapters,
   item: CleanupItem,
-  resourceIds: readonly string[],
+  version: PhoneVersion,
   signal: AbortSignal,
-): Promise<string[]> {
+): Promise<ItemSnapshot | null> {
   const hashResource = (id: string) =>
     item.kind === 'download'
       ? runWithStallTimeout(() => fileSystem.hashFile(id), {
@@ -88,12 +86,18 @@ async function hashResources(
           timeoutMs: FILE_HASH_TIMEOUT_MS,
         })
       : runWithStallTimeout((options) => mediaLibrary.hashResource(id, options), { signal });
+  const hashes: string[] = [];
+  // Counted again, because iOS moves originals to iCloud without changing the modification time.
+  let localBytes = 0;
   try {
-    const hashes: string[] = [];
-    for (const resourceId of resourceIds) hashes.push((await hashResource(resourceId)).sha256);
-    return hashes;
+    for (const { id, isLocal } of version.resources) {
+      const { sha256, sizeBytes } = await hashResource(id);
+      hashes.push(sha256);
+      if (isLocal) localBytes += sizeBytes;
+    }
   } catch (error) {
     if (error instanceof AbortError) throw error;
-    return [];
+    return null;
   }
+  return { item: { ...item, localBytes }, versionTag: version.tag, hashes };
 }

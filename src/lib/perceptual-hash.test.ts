@@ -1,0 +1,37 @@
+import {
+  computePerceptualHash,
+  getHammingDistance,
+  THUMBNAIL_SIDE_LENGTH,
+} from './perceptual-hash';
+import { createScenePixels } from '../../test/fakes/scene-pixels';
+
+const SCENE = createScenePixels(1, THUMBNAIL_SIDE_LENGTH);
+
+function measureDistance(pixels) {
+  return getHammingDistance(computePerceptualHash(SCENE), computePerceptualHash(pixels));
+}
+
+it('is close after a change of exposure', () => {
+  expect(measureDistance(SCENE.map((pixel) => 40 + 0.7 * pixel))).toBeLessThanOrEqual(2);
+});
+
+it('is close after a shift by one row, which is 4% of the frame', () => {
+  const shifted = SCENE.map((_, index) => SCENE[(index + THUMBNAIL_SIDE_LENGTH) % SCENE.length]);
+
+  expect(measureDistance(shifted)).toBeLessThanOrEqual(6);
+});
+
+it('is far for another scene', () => {
+  expect(measureDistance(createScenePixels(2, THUMBNAIL_SIDE_LENGTH))).toBeGreaterThan(12);
+});
+
+it.each([
+  { name: 'blank', pixels: SCENE.map(() => 255) },
+  { name: 'dark and noisy', pixels: SCENE.map((pixel) => pixel / 16) },
+])('has no hash for a $name frame', ({ pixels }) => {
+  expect(computePerceptualHash(pixels)).toBeNull();
+});
+
+it('counts the sign bits of both halves in the distance', () => {
+  expect(getHammingDistance({ highBits: -1, lowBits: -1 }, { highBits: 0, lowBits: 0 })).toBe(64);
+});

@@ -1,0 +1,56 @@
+import { createCleanupFixture, listSkipReasons } from '../../../test/cleanup-fixture';
+
+async function createPhoneWithDownload() {
+  const phone = await createCleanupFixture({ platform: 'android' });
+  phone.phoneStorage.setAccess('downloads', 'granted');
+  phone.phoneStorage.addDownload('Manual.pdf');
+  await phone.scanPhone();
+  const [download] = await phone.cleanup.listCandidates('old_downloads');
+  return { phone, download };
+}
+
+it('keeps a download that is not backed up', async () => {
+  const { phone, download } = await createPhoneWithDownload();
+
+  const result = await phone.removeItems([download.id]);
+
+  expect(listSkipReasons(result)).toEqual(['not_backed_up']);
+  expect(phone.fileSystem.listFileUris()).toContain(download.id);
+});
+
+it('shows a download as backed up after its upload', async () => {
+  const { phone, download } = await createPhoneWithDownload();
+
+  await phone.cleanup.backUpItems([download]);
+
+  expect(await phone.cleanup.listCandidates('old_downloads')).toMatchObject([
+    { backupState: 'backed_up' },
+  ]);
+});
+
+it('deletes a download that is backed up', async () => {
+  const { phone, download } = await createPhoneWithDownload();
+  await phone.cleanup.backUpItems([download]);
+
+  await phone.removeItems([download.id]);
+
+  expect(phone.fileSystem.listFileUris()).not.toContain(download.id);
+  expect(phone.listCloudNames()).toEqual(['Manual.pdf']);
+});
+
+it('keeps a download that was replaced after its backup', async () => {
+  const { phone, download } = await createPhoneWithDownload();
+  await phone.cleanup.backUpItems([download]);
+  phone.phoneStorage.addDownload('Manual.pdf', { modifiedAt: Date.now() });
+
+  const result = await phone.removeItems([download.id]);
+
+  expect(listSkipReasons(result)).toEqual(['edited']);
+});
+
+it('reports a download that does not fit the quota', async () => {
+  const { phone, download } = await createPhoneWithDownload();
+  phone.setQuota(1);
+
+  expect(await phone.cleanup.backUpItems([download])).toBe('quota');
+});

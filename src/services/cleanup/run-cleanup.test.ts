@@ -1,0 +1,200 @@
+import {
+  addCleanupService,
+  createCleanupFixture,
+  listSkipReasons,
+} from '../../../test/cleanup-fixture';
+import { respondWithError } from '../../../test/fakes/request-handlers';
+import { runBeforeResponse } from '../../../test/request-spies';
+import { ApiError, NetworkError } from '../../api/errors';
+import { AbortError } from '../../lib/abort';
+
+const FILE_NAME = 'IMG_0001.JPG';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function createPhoneWithBackedUpPhotos(count, assetOptions = {}) {
+  const phone = await createCleanupFixture();
+  const photoIds = phone.mediaLibrary.addAssets(count, assetOptions).map(({ id }) => id);
+  await phone.scanAndBackUp();
+  return { phone, photoIds };
+}
+
+async function lookUpCloudState(phone) {
+  const [{ sha256 }] = phone.listCloudFiles();
+  const { data } = await phone.api.POST('/hashes/lookup', { body: { hashes: [sha256] } });
+  return data.states[sha256];
+}
+
+describe('nothing is deleted', () => {
+  it('while offline', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.networkMonitor.setConnectionType('offline');
+
+    await expect(phone.removeItems(photoIds)).rejects.toThrow(NetworkError);
+
+    expect(phone.listPhoneAssetIds()).toEqual(photoIds);
+  });
+
+  it('while the server fails', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.httpClient.interceptRequests(/hashes\/verify/, respondWithError(500, 'internal_error'));
+
+    await expect(phone.removeItems(photoIds)).rejects.toThrow(ApiError);
+
+    expect(phone.listPhoneAssetIds()).toEqual(photoIds);
+  });
+
+  it('while offline mutations stay unsent', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.flushMutations.mockRejectedValue(new NetworkError('No response'));
+
+    await expect(phone.removeItems(photoIds)).rejects.toThrow(NetworkError);
+
+    expect(phone.listPhoneAssetIds()).toEqual(photoIds);
+  });
+
+  it.each(['hashing', 'deleting'])('after a cancellation in the %s step', async (canceledStep) => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(3);
+    const controller = new AbortController();
+
+    const run = phone.cleanup.removeFromPhone(photoIds, {
+      signal: controller.signal,
+      onProgress: ({ step }) => step === canceledStep && controller.abort(),
+    });
+
+    await expect(run).rejects.toThrow(AbortError);
+    expect(phone.listPhoneAssetIds()).toEqual(photoIds);
+  });
+});
+
+describe('the system dialog', () => {
+  it('leaves declined items listed and out of the freed total', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.phoneDeleter.setDialogResult('declined');
+
+    const result = await phone.removeItems(photoIds);
+
+    expect(result).toMatchObject({ freedBytes: 0, skippedItems: [{ reason: 'declined' }] });
+    expect(await phone.listCandidateIds('backed_up')).toEqual(photoIds);
+  });
+
+  it('leaves the items that it failed to delete listed and out of the freed total', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(2);
+    phone.phoneDeleter.setDialogResult('partial_failure');
+    jest.spyOn(console, 'warn').mockImplementation();
+
+    const result = await phone.removeItems(photoIds);
+
+    expect(result).toMatchObject({
+      freedBytes: 2_000,
+      skippedItems: [{ reason: 'deletion_failed' }],
+    });
+    expect(await phone.listCandidateIds('backed_up')).toEqual([photoIds[1]]);
+  });
+
+  it('is shown once for each batch that the platform accepts', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(5);
+    phone.phoneDeleter.maxAssetCount = 2;
+
+    const result = await phone.removeItems(photoIds);
+
+    expect(result.removedCount).toBe(5);
+    expect(phone.phoneDeleter.dialogCount).toBe(3);
+  });
+
+  it('is not shown again after the user declines', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(2);
+    phone.phoneDeleter.maxAssetCount = 1;
+    phone.phoneDeleter.setDialogResult('declined');
+
+    const result = await phone.removeItems(photoIds);
+
+    expect(listSkipReasons(result)).toEqual(['declined', 'declined']);
+    expect(phone.phoneDeleter.dialogCount).toBe(1);
+  });
+
+  it('is not shown for a later batch once the connection is lost', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(2);
+    phone.phoneDeleter.maxAssetCount = 1;
+    phone.phoneDeleter.onDialogOpen = () => phone.networkMonitor.setConnectionType('offline');
+
+    const result = await phone.removeItems(photoIds);
+
+    expect(result).toMatchObject({ removedCount: 1, skippedItems: [{ reason: 'unverified' }] });
+  });
+});
+
+describe('a cloud copy that is trashed while the dialog is open', () => {
+  it('is restored after the deletion', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.phoneDeleter.onDialogOpen = () => phone.setCloudState(FILE_NAME, 'trashed');
+
+    await phone.removeItems(photoIds);
+
+    expect(await lookUpCloudState(phone)).toBe('stored');
+  });
+
+  it('stays in the trash if the user declines the deletion', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.phoneDeleter.onDialogOpen = () => phone.setCloudState(FILE_NAME, 'trashed');
+    phone.phoneDeleter.setDialogResult('declined');
+
+    await phone.removeItems(photoIds);
+
+    expect(await lookUpCloudState(phone)).toBe('trashed');
+  });
+
+  it('keeps its purge hold while the restore fails', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.httpClient.interceptRequests(/hashes\/restore/, respondWithError(500, 'internal_error'));
+
+    await phone.removeItems(photoIds);
+
+    expect(phone.httpClient.countRequests(/hashes\/holds/)).toBe(0);
+  });
+
+  it('is restored at the next launch if the connection was lost', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.phoneDeleter.onDialogOpen = () => {
+      phone.setCloudState(FILE_NAME, 'trashed');
+      phone.networkMonitor.setConnectionType('offline');
+    };
+    await phone.removeItems(photoIds);
+    phone.networkMonitor.setConnectionType('wifi');
+    const restoreResponse = new Promise((resolve) =>
+      runBeforeResponse(phone.httpClient, /hashes\/restore/, resolve),
+    );
+
+    addCleanupService(await phone.relaunch()).cleanup.start();
+    await restoreResponse;
+
+    expect(await lookUpCloudState(phone)).toBe('stored');
+  });
+
+  it('is reported if it has been purged too', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.phoneDeleter.onDialogOpen = () => phone.setCloudState(FILE_NAME, 'deleted');
+
+    const result = await phone.removeItems(photoIds);
+
+    expect(result.lostCount).toBe(1);
+  });
+});
+
+it('counts an original that is only in iCloud as nothing freed', async () => {
+  const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1, { isLocal: false });
+
+  const result = await phone.removeItems(photoIds);
+
+  expect(result).toMatchObject({ removedCount: 1, freedBytes: 0 });
+});
+
+it('counts an original that iOS has moved to iCloud since the scan as nothing freed', async () => {
+  const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+  const { id, modifiedAt } = phone.mediaLibrary.requireAsset(photoIds[0]);
+  phone.mediaLibrary.updateAsset(id, { isLocal: false, modifiedAt });
+
+  const result = await phone.removeItems(photoIds);
+
+  expect(result).toMatchObject({ removedCount: 1, freedBytes: 0 });
+});
