@@ -13,7 +13,7 @@ import { throttleRefresh } from './query-invalidation';
 import { queryKeys } from './query-keys';
 import { useAccount } from './services-context';
 import type { TileState, TimelineMonth, TimelineTotals } from '../database/queries/timeline';
-import type { SelectionSummary, TileFilter } from '../database/queries/timeline-selection';
+import type { SelectionFlags, TileFilter } from '../database/queries/timeline-selection';
 import type { PhotoDeletion, Tile, TimelineOverview } from '../services/photos/timeline';
 
 export type { TileFilter, TileState, TimelineMonth, TimelineTotals };
@@ -84,11 +84,11 @@ export function useTilePageQuery(month: string, pageIndex: number): UseQueryResu
   });
 }
 
-export function useSelectionSummaryQuery(filter: TileFilter): UseQueryResult<SelectionSummary> {
+export function useSelectionFlagsQuery(filter: TileFilter): UseQueryResult<SelectionFlags> {
   const { timeline } = useAccount();
   return useQuery({
     queryKey: [...queryKeys.timeline, 'selection', filter],
-    queryFn: () => timeline.summarizeSelection(filter),
+    queryFn: () => timeline.getSelectionFlags(filter),
     placeholderData: keepPreviousData,
   });
 }
@@ -96,7 +96,7 @@ export function useSelectionSummaryQuery(filter: TileFilter): UseQueryResult<Sel
 /** `onError` is given here because a callback of `mutate` is dropped once its caller unmounts. */
 export function usePhotoDeletionMutation(
   operation: 'trashPhotos' | 'restorePhotos',
-  onError: (error: unknown) => void,
+  onError: (error: Error) => void,
 ): UseMutationResult<void, Error, PhotoDeletion> {
   const { timeline } = useAccount();
   const queryClient = useQueryClient();

@@ -1,3 +1,4 @@
+import type { TilePosition } from './timeline';
 import { selectSingleRow, selectValues, type SqlExecutor } from '../database';
 
 /** Every tile of `months`, with the tiles of `toggledIds` removed from those or added to them. */
@@ -6,9 +7,13 @@ export interface TileFilter {
   toggledIds: readonly string[];
 }
 
+export type SelectionFlags = Record<
+  'hasTiles' | 'hasNotBackedUp' | 'hasCloudOnly' | 'hasCloud',
+  0 | 1
+>;
+
 export interface SelectionSummary {
   tileCount: number;
-  notBackedUpCount: number;
   cloudCount: number;
   cloudOnlyCount: number;
   /** Cloud photos that no hash shows to be on this phone. */
@@ -27,6 +32,25 @@ export const SELECTED_TILES = `(
     != (id IN (SELECT value FROM json_each(?1, '$.toggledIds')))
 )`;
 
+/** Runs after every tap, so each flag stops at its first match. */
+export function selectSelectionFlags(
+  database: SqlExecutor,
+  filter: TileFilter,
+): Promise<SelectionFlags> {
+  return selectSingleRow(
+    database,
+    `WITH tiles AS MATERIALIZED (SELECT asset_id, content_key FROM ${SELECTED_TILES})
+     SELECT
+       EXISTS (SELECT 1 FROM tiles) AS hasTiles,
+       EXISTS (
+         SELECT 1 FROM tiles WHERE asset_id IN (SELECT id FROM assets WHERE cloud_state != 'stored')
+       ) AS hasNotBackedUp,
+       EXISTS (SELECT 1 FROM tiles WHERE asset_id IS NULL) AS hasCloudOnly,
+       EXISTS (SELECT 1 FROM tiles CROSS JOIN cloud_photos ON display_hash = content_key) AS hasCloud`,
+    [JSON.stringify(filter)],
+  );
+}
+
 export function selectSelectionSummary(
   database: SqlExecutor,
   filter: TileFilter,
@@ -35,7 +59,6 @@ export function selectSelectionSummary(
     database,
     `SELECT
        count(*) AS tileCount,
-       count(*) FILTER (WHERE cloud_state != 'stored') AS notBackedUpCount,
        count(*) FILTER (WHERE is_in_cloud) AS cloudCount,
        count(*) - count(asset_id) AS cloudOnlyCount,
        count(*) FILTER (
@@ -73,13 +96,13 @@ export function selectCloudPhotoKeys(
   );
 }
 
-export async function selectFirstSelectedTile(
+export function selectSelectedPositions(
   database: SqlExecutor,
   filter: TileFilter,
-): Promise<{ id: string; month: string; localTime: number } | undefined> {
-  const [tile] = await database.selectRows<{ id: string; month: string; localTime: number }>(
-    `SELECT id, month, local_time AS localTime FROM ${SELECTED_TILES} LIMIT 1`,
-    [JSON.stringify(filter)],
+  limit: number,
+): Promise<TilePosition[]> {
+  return database.selectRows(
+    `SELECT id, month, local_time AS localTime FROM ${SELECTED_TILES} LIMIT ?2`,
+    [JSON.stringify(filter), limit],
   );
-  return tile;
 }

@@ -22,11 +22,15 @@ interface TileAsset extends Pick<MediaAsset, 'id' | 'mediaType'> {
   sizeBytes: number;
 }
 
-/** A photo that is on the phone is shown from there, so only the others carry their cloud file. */
-export type TileRow<File> = {
-  id: string;
+/** The timeline's sort key. */
+export interface TilePosition {
   month: string;
   localTime: number;
+  id: string;
+}
+
+/** A photo that is on the phone is shown from there, so only the others carry their cloud file. */
+export type TileRow<File> = TilePosition & {
   state: TileState;
   durationMs: number | null;
   isLive: 0 | 1;
@@ -104,7 +108,7 @@ export function selectTiles<File>(
 
 export async function selectTileIndex(
   database: SqlExecutor,
-  { month, localTime, id }: { month: string; localTime: number; id: string },
+  { month, localTime, id }: TilePosition,
 ): Promise<number> {
   const { tileIndex } = await selectSingleRow<{ tileIndex: number }>(
     database,

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { SelectionActions } from './use-selection-actions';
 import { FloatingBar } from '../../components/FloatingBar';
-import { type TileFilter, useSelectionSummaryQuery } from '../../state/photos';
+import { type TileFilter, useSelectionFlagsQuery } from '../../state/photos';
 import { useErrorToast } from '../common/use-error-toast';
 
-/** An action is enabled when the selection has at least one tile of `countName`. */
 const BUTTONS = [
-  { name: 'share', icon: 'share-outline', countName: 'tileCount' },
-  { name: 'backUp', icon: 'cloud-upload-outline', countName: 'notBackedUpCount' },
-  { name: 'save', icon: 'download-outline', countName: 'cloudOnlyCount' },
-  { name: 'delete', icon: 'trash-outline', countName: 'cloudCount' },
+  { name: 'share', icon: 'share-outline', requiredFlag: 'hasTiles' },
+  { name: 'backUp', icon: 'cloud-upload-outline', requiredFlag: 'hasNotBackedUp' },
+  { name: 'save', icon: 'download-outline', requiredFlag: 'hasCloudOnly' },
+  { name: 'delete', icon: 'trash-outline', requiredFlag: 'hasCloud' },
 ] as const;
 
 interface PhotoSelectionBarProps {
@@ -22,15 +21,15 @@ interface PhotoSelectionBarProps {
 export function PhotoSelectionBar({ filter, actions }: PhotoSelectionBarProps): ReactNode {
   const { t } = useTranslation('photos');
   const showError = useErrorToast();
-  const { data: summary } = useSelectionSummaryQuery(filter);
+  const { data: flags } = useSelectionFlagsQuery(filter);
 
   return (
     <FloatingBar
-      actions={BUTTONS.map(({ name, icon, countName }) => ({
+      actions={BUTTONS.map(({ name, icon, requiredFlag }) => ({
         icon,
         label: t(`actions.${name}`),
         isDestructive: name === 'delete',
-        disabled: !summary?.[countName],
+        disabled: !flags?.[requiredFlag],
         onPress: () => void actions[name](filter).catch(showError),
       }))}
     />

@@ -36,10 +36,9 @@ export function useSelectionActions({ onSave, onFinished }: SelectionCallbacks):
 
   const actions: SelectionActions = {
     async share(filter) {
-      const { tileCount } = await timeline.summarizeSelection(filter);
-      const tile = await timeline.findSelectedTile(filter);
+      const tile = await timeline.findOnlySelectedTile(filter);
       // The system share sheet is given one file at a time.
-      if (!tile || tileCount > 1) return showToast({ message: t('shareOne'), tone: 'neutral' });
+      if (!tile) return showToast({ message: t('shareOne'), tone: 'neutral' });
       if (tile.file) return sendFile(tile.file);
       const fileUri = await contentLoader.exportFile(toViewerItem(tile), { signal: getSignal() });
       await shareSheet.shareFile(fileUri);

@@ -68,7 +68,7 @@ export class Timeline {
 
   /** Returns `tile` among the tiles around it, across months. */
   async listNeighbors(
-    tile: Pick<Tile, 'id' | 'month' | 'localTime'>,
+    tile: timelineQueries.TilePosition,
     countPerSide = NEIGHBORS_PER_SIDE,
   ): Promise<Tile[]> {
     const tileIndex = await timelineQueries.selectTileIndex(this.database, tile);
@@ -79,13 +79,18 @@ export class Timeline {
     });
   }
 
-  async findSelectedTile(filter: TileFilter): Promise<Tile | undefined> {
-    const position = await selectionQueries.selectFirstSelectedTile(this.database, filter);
-    return position && (await this.listNeighbors(position, 0))[0];
+  /** Undefined unless exactly one tile is selected. */
+  async findOnlySelectedTile(filter: TileFilter): Promise<Tile | undefined> {
+    const [first, second] = await selectionQueries.selectSelectedPositions(
+      this.database,
+      filter,
+      2,
+    );
+    return first && !second ? (await this.listNeighbors(first, 0))[0] : undefined;
   }
 
-  summarizeSelection(filter: TileFilter): Promise<selectionQueries.SelectionSummary> {
-    return selectionQueries.selectSelectionSummary(this.database, filter);
+  getSelectionFlags(filter: TileFilter): Promise<selectionQueries.SelectionFlags> {
+    return selectionQueries.selectSelectionFlags(this.database, filter);
   }
 
   checkPossibleCopies(signal: AbortSignal): Promise<void> {
