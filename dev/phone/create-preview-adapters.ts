@@ -32,6 +32,7 @@ export async function createPreviewAdapters(
   persistStore('notifications', fakes.notifications.store);
   persistStore('phone-storage', fakes.phoneStorage.store);
   persistStore('power-monitor', fakes.powerMonitor.store);
+  if (fakes.billing) persistStore('billing', fakes.billing.store);
 
   return {
     ...fakes,

@@ -1,13 +1,17 @@
 import { clear, del, entries, set } from 'idb-keyval';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '../../src/interfaces/key-value-store';
+import type { ListableKeyValueStore } from '../../src/interfaces/key-value-store';
 import { pollUntil } from '../poll-until';
 
 const SQLITE_DIRECTORY_NAME = 'expo-sqlite';
 
-export function createLocalStorageStore(name: string): KeyValueStore {
+export function createLocalStorageStore(name: string): ListableKeyValueStore {
   return {
+    getAllKeys: async () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(`${name}/`))
+        .map((key) => key.slice(`${name}/`.length)),
     getItem: async (key) => localStorage.getItem(`${name}/${key}`),
     setItem: async (key, value) => localStorage.setItem(`${name}/${key}`, value),
     removeItem: async (key) => localStorage.removeItem(`${name}/${key}`),

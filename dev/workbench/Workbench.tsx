@@ -9,6 +9,7 @@ import { ConditionsSection } from './sections/ConditionsSection';
 import { DeviceSection } from './sections/DeviceSection';
 import { MailSection } from './sections/MailSection';
 import { PermissionsSection } from './sections/PermissionsSection';
+import { StoreSection } from './sections/StoreSection';
 import { useWorkbenchStore } from './workbench-store';
 
 const queryClient = new QueryClient();
@@ -32,6 +33,9 @@ export function Workbench() {
               <CleanupSection phone={phone} />
               <ConditionsSection phone={phone} />
               <BackgroundSection phone={phone} />
+              {phone.adapters.billing && (
+                <StoreSection phone={phone} billing={phone.adapters.billing} />
+              )}
               <DeviceSection />
             </div>
           )}

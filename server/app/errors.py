@@ -18,6 +18,7 @@ class ErrorCode(StrEnum):
     # Any route
     BAD_REQUEST = "bad_request", 400
     UNAUTHORIZED = "unauthorized", 401
+    ACCOUNT_DELETED = "account_deleted", 401
     FORBIDDEN = "forbidden", 403
     NOT_FOUND = "not_found", 404
     METHOD_NOT_ALLOWED = "method_not_allowed", 405

@@ -2,12 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createBackgroundTasks } from './background-tasks';
 import { createBackgroundUploads } from './background-uploads';
+import { createBilling } from './billing';
 import { createCrypto } from './crypto';
 import { createDevice } from './device';
 import { createFilePicker } from './file-picker';
 import { createFileProvider } from './file-provider';
 import { createFileSystem } from './file-system';
 import { createHttpClient } from './http-client';
+import { createImageCache } from './image-cache';
 import { createMediaLibrary } from './media-library';
 import { createMediaViews } from './media-views';
 import { createMediaWriter } from './media-writer';
@@ -19,6 +21,7 @@ import { createPowerMonitor } from './power-monitor';
 import { createSecureStore } from './secure-store';
 import { createShareSheet } from './share-sheet';
 import { createSqlite } from './sqlite';
+import { createSystemAppearance } from './system-appearance';
 import { createWakeLock } from './wake-lock';
 import { createWebSocketClient } from './web-socket-client';
 import type { Adapters } from '../interfaces/adapters';
@@ -27,12 +30,14 @@ export function createNativeAdapters(): Adapters {
   return {
     backgroundTasks: createBackgroundTasks(),
     backgroundUploads: createBackgroundUploads(),
+    billing: createBilling(),
     crypto: createCrypto(),
     device: createDevice(),
     filePicker: createFilePicker(),
     fileProvider: createFileProvider(),
     fileSystem: createFileSystem(),
     httpClient: createHttpClient(),
+    imageCache: createImageCache(),
     keyValueStore: AsyncStorage,
     mediaLibrary: createMediaLibrary(),
     mediaViews: createMediaViews(),
@@ -45,6 +50,7 @@ export function createNativeAdapters(): Adapters {
     secureStore: createSecureStore(),
     shareSheet: createShareSheet(),
     sqlite: createSqlite(),
+    systemAppearance: createSystemAppearance(),
     wakeLock: createWakeLock(),
     webSocketClient: createWebSocketClient(),
   };

@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { createResponseError, NetworkError } from './errors';
+import { createResponseError, isSessionError, NetworkError } from './errors';
 import type { paths } from './schema';
 import type { FileUploadRequest, HttpClient, TransferResponse } from '../interfaces/http-client';
 import { AbortError } from '../lib/abort';
@@ -11,7 +11,7 @@ interface ApiClientOptions {
   httpClient: HttpClient;
   getToken: () => string | null;
   /** Called when the server rejects the current token. */
-  onUnauthorized: () => void;
+  onUnauthorized: (error: Error) => void;
 }
 
 interface TransferOptions {
@@ -65,10 +65,12 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       throw cause instanceof AbortError ? cause : new NetworkError('No response', { cause });
     });
 
+    if (response.status < 300) return response;
+
+    const error = createResponseError(response.status, response.body);
     // A late 401 for an earlier token must not end the session that replaced it.
-    if (response.status === 401 && token !== null && token === getToken()) onUnauthorized();
-    if (response.status >= 300) throw createResponseError(response.status, response.body);
-    return response;
+    if (isSessionError(error) && token !== null && token === getToken()) onUnauthorized(error);
+    throw error;
   }
 
   /** Reads the body here, so that the timeout also covers a connection that stalls mid-response. */

@@ -25,6 +25,11 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** True when the server no longer accepts the session's token. */
+export function isSessionError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
 /** True when the same request may succeed later. */
 export function isTransientError(error: unknown): boolean {
   if (error instanceof ApiError) return error.status >= 500 || [408, 429].includes(error.status);

@@ -11,8 +11,20 @@ const CONNECTION_PRAGMAS = `
 
 /** Each account has its own file, so no query can return another account's rows. */
 export async function openAccountDatabase(sqlite: Sqlite, accountId: string): Promise<Database> {
-  const database = new Database(await sqlite.openDatabase(`account-${accountId}.db`));
+  const database = new Database(await sqlite.openDatabase(getDatabaseName(accountId)));
   await database.executeScript(CONNECTION_PRAGMAS);
   await applyMigrations(database, MIGRATIONS);
   return database;
+}
+
+/** The database must be closed. */
+export async function deleteAccountDatabase(sqlite: Sqlite, accountId: string): Promise<void> {
+  // expo-sqlite rejects the deletion of a missing database, and opening one creates it.
+  const connection = await sqlite.openDatabase(getDatabaseName(accountId));
+  await connection.close();
+  await sqlite.deleteDatabase(getDatabaseName(accountId));
+}
+
+function getDatabaseName(accountId: string): string {
+  return `account-${accountId}.db`;
 }

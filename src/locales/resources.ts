@@ -1,3 +1,4 @@
+import account from './en/account.json';
 import background from './en/background.json';
 import backup from './en/backup.json';
 import cleanup from './en/cleanup.json';
@@ -11,6 +12,7 @@ import home from './en/home.json';
 import navigation from './en/navigation.json';
 import onboarding from './en/onboarding.json';
 import photos from './en/photos.json';
+import plan from './en/plan.json';
 import saveToPhone from './en/save-to-phone.json';
 import phoneStorage from './en/phone-storage.json';
 import settings from './en/settings.json';
@@ -21,6 +23,7 @@ import viewer from './en/viewer.json';
 
 /** One namespace for each feature. */
 export const englishResources = {
+  account,
   background,
   backup,
   cleanup,
@@ -34,6 +37,7 @@ export const englishResources = {
   navigation,
   onboarding,
   photos,
+  plan,
   saveToPhone,
   phoneStorage,
   settings,

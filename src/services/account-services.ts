@@ -7,6 +7,7 @@ import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { LibraryService } from './library/library-service';
 import { loadOnboarding, type Onboarding } from './onboarding';
 import { createPhotoServices, type PhotoServices } from './photos/photo-services';
+import { PurchaseService } from './plan/purchase-service';
 import { createAccountStorage, QUERY_CACHE_KEY } from './session/account-storage';
 import { startSyncScheduler } from './sync/sync-scheduler';
 import { createSyncServices, type SyncServices } from './sync/sync-services';
@@ -38,13 +39,14 @@ export interface AccountServices extends SyncServices, TransferServices {
   backup: BackupService;
   cleanup: CleanupService;
   background: BackgroundBackup;
+  purchases: PurchaseService;
   timeline: PhotoServices['timeline'];
   saveQueue: PhotoServices['saveQueue'];
   /** Starts the work that accompanies the UI, once. A headless task does not call it. */
   startForegroundTasks(): void;
   /** Stops all work and closes the database. Local data is kept. */
   dispose(): Promise<void>;
-  /** Deletes local copies of cloud content. Sign-out calls it after `dispose`. */
+  /** Deletes local copies of cloud content. Called after `dispose` when a session ends. */
   clearCachedContent(): Promise<void>;
 }
 
@@ -90,6 +92,13 @@ export async function openAccountServices({
   });
   const background = await createBackgroundBackup({ adapters, backup, library, storage });
 
+  const purchases = new PurchaseService({
+    adapters,
+    api,
+    accountId: user.id,
+    resumeUploads: () =>
+      Promise.all([backup.retryFailures(), transfers.services.uploadQueue.retryUploads()]),
+  });
   const contentLoader = new ContentLoader({
     adapters,
     api,
@@ -108,6 +117,7 @@ export async function openAccountServices({
     ...transfers.services,
     timeline: photos.timeline,
     saveQueue: photos.saveQueue,
+    purchases,
     contentLoader,
     cleanup,
     background,
@@ -126,11 +136,13 @@ export async function openAccountServices({
         startSyncScheduler({ adapters, ...sync }),
         transfers.startScheduler(),
         photos.startScheduler(),
+        purchases.startScheduler(),
       ];
     },
 
     async dispose() {
       await Promise.all((foregroundTasks ?? []).map((task) => task.stop()));
+      await purchases.dispose();
       // Together, because a transfer may be waiting for the mutation queue.
       await Promise.all([transfers.dispose(), sync.mutationQueue.dispose()]);
       await sync.changeFeed.dispose();
@@ -147,6 +159,7 @@ export async function openAccountServices({
       await storage.removeItem(QUERY_CACHE_KEY);
       await transfers.deleteDownloads();
       await photos.deleteCloudData();
+      await adapters.imageCache.clearImages();
       await contentLoader.temporaryFiles.deleteAllFiles();
     },
   };

@@ -27,6 +27,9 @@ export function subscribeToServiceChanges(
   const refreshPlan = throttleRefresh(queryClient, queryKeys.plan, SERVER_REFRESH_INTERVAL_MS);
 
   const subscriptions = [
+    account.purchases.store.subscribe((state, previousState) => {
+      if (state.revision !== previousState.revision) refreshPlan();
+    }),
     account.cleanup.scanner.store.subscribe((state, previousState) => {
       if (state.revision !== previousState.revision) refreshCleanup();
     }),

@@ -1,5 +1,6 @@
 /** The first element of every query key. Invalidating one refreshes all the queries under it. */
 export const queryKeys = {
+  account: ['account'],
   backup: ['backup'],
   cleanup: ['cleanup'],
   conversions: ['conversions'],

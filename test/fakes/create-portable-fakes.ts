@@ -1,12 +1,14 @@
 import type { FakeAsset } from './fake-asset';
 import { FakeBackgroundTasks } from './fake-background-tasks';
 import { FakeBackgroundUploads } from './fake-background-uploads';
+import { FakeBilling } from './fake-billing';
 import { FakeCrypto } from './fake-crypto';
 import { FakeDevice } from './fake-device';
 import { FakeFilePicker } from './fake-file-picker';
 import { FakeFileProvider } from './fake-file-provider';
 import { type FakeFile, FakeFileSystem } from './fake-file-system';
 import { FakeHttpClient, type FetchFunction } from './fake-http-client';
+import { FakeImageCache } from './fake-image-cache';
 import { FakeMediaLibrary } from './fake-media-library';
 import { createFakeMediaViews } from './fake-media-views';
 import { FakeMediaWriter } from './fake-media-writer';
@@ -16,6 +18,7 @@ import { FakePhoneDeleter } from './fake-phone-deleter';
 import { FakePhoneStorage } from './fake-phone-storage';
 import { FakePowerMonitor } from './fake-power-monitor';
 import { FakeShareSheet } from './fake-share-sheet';
+import { FakeSystemAppearance } from './fake-system-appearance';
 import { FakeWakeLock } from './fake-wake-lock';
 import type { Device } from '../../src/interfaces/device';
 
@@ -36,12 +39,14 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
   return {
     backgroundTasks: new FakeBackgroundTasks(),
     backgroundUploads: platform === 'ios' ? new FakeBackgroundUploads() : null,
+    billing: platform === 'ios' ? new FakeBilling() : null,
     crypto: new FakeCrypto(),
     device: new FakeDevice(platform),
     filePicker: new FakeFilePicker(fileSystem),
     fileProvider: new FakeFileProvider(),
     fileSystem,
     httpClient: new FakeHttpClient(fetch, fileSystem, networkMonitor),
+    imageCache: new FakeImageCache(),
     mediaLibrary,
     mediaViews: createFakeMediaViews(),
     mediaWriter: new FakeMediaWriter(platform, mediaLibrary, fileSystem),
@@ -51,6 +56,7 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     phoneStorage: new FakePhoneStorage(platform, fileSystem),
     powerMonitor: new FakePowerMonitor(),
     shareSheet: new FakeShareSheet(fileSystem),
+    systemAppearance: new FakeSystemAppearance(),
     wakeLock: new FakeWakeLock(),
   };
 }

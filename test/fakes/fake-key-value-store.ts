@@ -1,7 +1,11 @@
-import type { KeyValueStore } from '../../src/interfaces/key-value-store';
+import type { ListableKeyValueStore } from '../../src/interfaces/key-value-store';
 
-export class FakeKeyValueStore implements KeyValueStore {
+export class FakeKeyValueStore implements ListableKeyValueStore {
   readonly items = new Map<string, string>();
+
+  async getAllKeys(): Promise<string[]> {
+    return [...this.items.keys()];
+  }
 
   async getItem(key: string): Promise<string | null> {
     return this.items.get(key) ?? null;
