@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { MainTabs } from './MainTabs';
 import type { MainStackParams } from './routes';
 import { useNotificationNavigation } from './use-notification-navigation';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { KeepAwakeScreen } from '../screens/background/KeepAwakeScreen';
 import { BackupItemsScreen } from '../screens/backup/BackupItemsScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
@@ -17,7 +19,8 @@ import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
 import { OfflineFolderScreen } from '../screens/downloads/OfflineFolderScreen';
 import { PhoneStorageCategoryScreen } from '../screens/phone-storage/PhoneStorageCategoryScreen';
 import { PhoneStorageScreen } from '../screens/phone-storage/PhoneStorageScreen';
-import { AccountScreen } from '../screens/settings/AccountScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { UploadsScreen } from '../screens/transfers/UploadsScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
 import { VIEWER_SCREEN_OPTIONS } from '../screens/viewer/screen-options';
@@ -32,6 +35,9 @@ export function MainStack(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Cleanup" component={CleanupScreen} />
       <Stack.Screen

@@ -42,6 +42,8 @@ export type TabParams = {
 export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Account: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
   Backup: undefined;
   Cleanup: { category?: CleanupCategory } | undefined;
   CleanupRun: undefined;

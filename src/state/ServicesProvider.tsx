@@ -19,6 +19,7 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
 
   useEffect(() => {
     void services.session.restoreSession();
+    return services.session.startTokenRevocation();
   }, [services]);
 
   useEffect(() => {

@@ -26,7 +26,7 @@ describe('a tapped notification', () => {
     { id: 'backup_finished', heading: 'Backup' },
     { id: 'backup_overdue', heading: 'Backup' },
     { id: 'backup_failed', heading: 'Not backed up' },
-    { id: 'storage_full', heading: 'Backup' },
+    { id: 'storage_full', heading: 'Plan' },
   ])('opens $heading for $id', async ({ id, heading }) => {
     const phone = await createPhoneWithBackup();
     phone.adapters.notifications.tapNotification(id);

@@ -11,6 +11,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useBackupStatus } from '../../state/backup';
 import { spacing } from '../../theme/tokens';
+import { UpgradeButton } from '../plan/UpgradeButton';
 
 /** A backup that is waiting can be paused on the Backup screen; Home shows its link instead. */
 const WAITING_STATUS_NAMES: StatusName[] = ['offline', 'wifi', 'charging', 'server_unreachable'];
@@ -43,6 +44,7 @@ export function BackupStatusCard({ onPress, children }: BackupStatusCardProps): 
         {hasPauseButton && <PauseButton />}
       </View>
       {children}
+      {statusName === 'quota' && <UpgradeButton />}
       {action && <Button variant={statusName === 'off' ? 'primary' : 'secondary'} {...action} />}
     </Card>
   );
