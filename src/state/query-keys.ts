@@ -10,6 +10,9 @@ export const queryKeys = {
   library: ['library'],
   photoSync: ['photo-sync'],
   plan: ['plan'],
+  presence: ['presence'],
+  revokedItems: ['revoked-items'],
+  shares: ['shares'],
   timeline: ['timeline'],
   uploads: ['uploads'],
 } as const;

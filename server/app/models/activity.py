@@ -16,6 +16,7 @@ class ActivityAction(StrEnum):
     RESTORE = "restore"
     EDIT = "edit"
     SHARE = "share"
+    ALLOW_EDIT = "allow_edit"
     VIEW = "view"
 
 
@@ -40,4 +41,8 @@ class Activity(Base):
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     action: Mapped[ActivityAction]
+    # The share that was created or promoted. Null once that member has been removed.
+    share_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("shares.id", ondelete="SET NULL"), index=True
+    )
     created_at: Mapped[CreatedAt]
