@@ -16,9 +16,11 @@ import plan from './en/plan.json';
 import saveToPhone from './en/save-to-phone.json';
 import phoneStorage from './en/phone-storage.json';
 import settings from './en/settings.json';
+import sharing from './en/sharing.json';
 import signIn from './en/sign-in.json';
 import storage from './en/storage.json';
 import transfers from './en/transfers.json';
+import versions from './en/versions.json';
 import viewer from './en/viewer.json';
 
 /** One namespace for each feature. */
@@ -41,8 +43,10 @@ export const englishResources = {
   saveToPhone,
   phoneStorage,
   settings,
+  sharing,
   signIn,
   storage,
   transfers,
+  versions,
   viewer,
 };

@@ -23,6 +23,8 @@ import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { UploadsScreen } from '../screens/transfers/UploadsScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
+import { VersionsScreen } from '../screens/versions/VersionsScreen';
+import { VersionViewerScreen } from '../screens/versions/VersionViewerScreen';
 import { VIEWER_SCREEN_OPTIONS } from '../screens/viewer/screen-options';
 import { TextEditorScreen } from '../screens/viewer/TextEditorScreen';
 import { ViewerScreen } from '../screens/viewer/ViewerScreen';
@@ -52,6 +54,12 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_SCREEN_OPTIONS} />
       <Stack.Screen name="BackupItems" component={BackupItemsScreen} />
       <Stack.Screen name="Trash" component={TrashScreen} />
+      <Stack.Screen name="Versions" component={VersionsScreen} />
+      <Stack.Screen
+        name="VersionViewer"
+        component={VersionViewerScreen}
+        options={VIEWER_SCREEN_OPTIONS}
+      />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Screen name="Downloads" component={DownloadsScreen} />
       <Stack.Screen name="OfflineFolder" component={OfflineFolderScreen} />

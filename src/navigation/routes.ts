@@ -31,10 +31,15 @@ export type FilesStackParams = {
   Folder: FolderParams | undefined;
 };
 
+export type SharedStackParams = FilesStackParams & {
+  SharedItems: undefined;
+};
+
 export type TabParams = {
   Home: undefined;
   Files: NavigatorScreenParams<FilesStackParams> | undefined;
   Photos: undefined;
+  Shared: NavigatorScreenParams<SharedStackParams> | undefined;
   Settings: undefined;
 };
 
@@ -59,6 +64,8 @@ export type MainStackParams = {
   Trash: undefined;
   Convert: { file: Schemas['FileItemResponse'] };
   TextEditor: { file: Schemas['FileItemResponse'] };
+  Versions: { file: Schemas['FileItemResponse'] };
+  VersionViewer: { fileName: string; fileVersion: Schemas['FileVersionResponse'] };
   Viewer: { items: (CloudItem | LibraryItem)[]; itemId: string };
   BackupItems: { listName: 'queued' | 'skipped' };
   KeepAwake: undefined;
