@@ -9,6 +9,7 @@ import { hashRoutes } from './routes/hashes';
 import { healthRoutes } from './routes/health';
 import { planRoutes } from './routes/plans';
 import { searchRoutes } from './routes/search';
+import { shareRoutes } from './routes/shares';
 import { trashRoutes } from './routes/trash';
 import { uploadRoutes } from './routes/uploads';
 import { type Item, normalizeEmail, ServerState } from './state';
@@ -23,6 +24,7 @@ const ROUTES = [
   ...healthRoutes,
   ...planRoutes,
   ...searchRoutes,
+  ...shareRoutes,
   ...trashRoutes,
   ...uploadRoutes,
 ];

@@ -20,6 +20,7 @@ export interface Account {
   /** The change feed. A cursor is an index into it. */
   changes: Schemas['Change'][];
   uploads: Map<string, Upload>;
+  shares: Map<string, Schemas['ShareResponse']>;
   assetsByKey: Map<string, Schemas['AssetRegistration']>;
   /** States that no item implies, such as `deleted`. Uploading the hash again clears its entry. */
   hashStates: Map<string, Schemas['HashState']>;
@@ -49,6 +50,7 @@ function createAccount(email: string): Account {
     items: new Map(),
     changes: [],
     uploads: new Map(),
+    shares: new Map(),
     assetsByKey: new Map(),
     hashStates: new Map(),
   };

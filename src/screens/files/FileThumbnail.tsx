@@ -10,5 +10,10 @@ type FileThumbnailProps = Omit<ComponentProps<typeof Thumbnail>, 'source' | 'typ
 
 /** The thumbnail of a cloud item, or its type tile while it has none. */
 export function FileThumbnail({ item, ...thumbnailProps }: FileThumbnailProps): ReactNode {
-  return <Thumbnail source={useThumbnailSource(item)} type={item.category} {...thumbnailProps} />;
+  const source = useThumbnailSource(item);
+  // Access to another owner's item can end, and the disk cache cannot evict single images.
+  const cachePolicy = item.role === 'owner' ? 'memory-disk' : 'memory';
+  return (
+    <Thumbnail source={source} type={item.category} cachePolicy={cachePolicy} {...thumbnailProps} />
+  );
 }

@@ -22,6 +22,7 @@ import { useFolderItemsQuery } from '../../state/files';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { SearchMode } from '../search/SearchMode';
+import { SharedFolderBar } from '../sharing/SharedFolderBar';
 import { AddMenu } from '../transfers/AddMenu';
 import { UploadCard, useUploadCardClearance } from '../transfers/UploadCard';
 
@@ -60,6 +61,7 @@ export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactN
 
   return (
     <Screen header={header}>
+      {folder.item && <SharedFolderBar folder={folder.item} />}
       <RefusalBanner style={BANNER_STYLE} />
       <StaleDataBanner query={itemsQuery} style={BANNER_STYLE} />
       {folder.role === 'owner' && <QuotaBanner style={BANNER_STYLE} />}
