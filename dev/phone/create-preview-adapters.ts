@@ -1,5 +1,6 @@
 import { createPreviewMediaViews } from './create-preview-media-views';
 import { BrowserFilePicker } from './browser-file-picker';
+import { BrowserImageTools } from './browser-image-tools';
 import { BrowserShareSheet } from './browser-share-sheet';
 import { toDataUri } from './data-uri';
 import { renderGrayscaleThumbnail } from './grayscale-thumbnail';
@@ -37,6 +38,7 @@ export async function createPreviewAdapters(
   return {
     ...fakes,
     filePicker: new BrowserFilePicker(fakes.fileSystem),
+    imageTools: new BrowserImageTools(fakes.fileSystem),
     keyValueStore: createLocalStorageStore('key-value-store'),
     mediaViews: createPreviewMediaViews(fakes),
     secureStore: createLocalStorageStore('secure-store'),

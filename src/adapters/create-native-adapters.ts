@@ -9,6 +9,7 @@ import { createFilePicker } from './file-picker';
 import { createFileProvider } from './file-provider';
 import { createFileSystem } from './file-system';
 import { createHttpClient } from './http-client';
+import { createImageTools } from './image-tools';
 import { createImageCache } from './image-cache';
 import { createMediaLibrary } from './media-library';
 import { createMediaViews } from './media-views';
@@ -18,6 +19,7 @@ import { createNotifications } from './notifications';
 import { createPhoneDeleter } from './phone-deleter';
 import { createPhoneStorage } from './phone-storage';
 import { createPowerMonitor } from './power-monitor';
+import { createScreenGuard } from './screen-guard';
 import { createSecureStore } from './secure-store';
 import { createShareSheet } from './share-sheet';
 import { createSqlite } from './sqlite';
@@ -37,6 +39,7 @@ export function createNativeAdapters(): Adapters {
     fileProvider: createFileProvider(),
     fileSystem: createFileSystem(),
     httpClient: createHttpClient(),
+    imageTools: createImageTools(),
     imageCache: createImageCache(),
     keyValueStore: AsyncStorage,
     mediaLibrary: createMediaLibrary(),
@@ -47,6 +50,7 @@ export function createNativeAdapters(): Adapters {
     phoneDeleter: createPhoneDeleter(),
     phoneStorage: createPhoneStorage(),
     powerMonitor: createPowerMonitor(),
+    screenGuard: createScreenGuard(),
     secureStore: createSecureStore(),
     shareSheet: createShareSheet(),
     sqlite: createSqlite(),

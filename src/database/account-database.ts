@@ -3,7 +3,9 @@ import { applyMigrations, MIGRATIONS } from './migrations';
 import type { Sqlite } from '../interfaces/sqlite';
 
 // A power cut can undo the last commits under NORMAL, which costs a repeated hash or lookup.
+// Without secure_delete, the name of a file that was locked would stay in the file's free pages.
 const CONNECTION_PRAGMAS = `
+  PRAGMA secure_delete = ON;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
   PRAGMA foreign_keys = ON;

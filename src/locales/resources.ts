@@ -13,6 +13,7 @@ import navigation from './en/navigation.json';
 import onboarding from './en/onboarding.json';
 import photos from './en/photos.json';
 import plan from './en/plan.json';
+import privateArea from './en/private-area.json';
 import saveToPhone from './en/save-to-phone.json';
 import phoneStorage from './en/phone-storage.json';
 import settings from './en/settings.json';
@@ -40,6 +41,7 @@ export const englishResources = {
   onboarding,
   photos,
   plan,
+  privateArea,
   saveToPhone,
   phoneStorage,
   settings,

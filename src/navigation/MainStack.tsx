@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { MainTabs } from './MainTabs';
+import { PrivateStack } from './PrivateStack';
 import type { MainStackParams } from './routes';
 import { useNotificationNavigation } from './use-notification-navigation';
 import { AccountScreen } from '../screens/account/AccountScreen';
@@ -54,6 +55,7 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_SCREEN_OPTIONS} />
       <Stack.Screen name="BackupItems" component={BackupItemsScreen} />
       <Stack.Screen name="Trash" component={TrashScreen} />
+      <Stack.Screen name="PrivateArea" component={PrivateStack} />
       <Stack.Screen name="Versions" component={VersionsScreen} />
       <Stack.Screen
         name="VersionViewer"

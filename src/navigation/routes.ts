@@ -62,6 +62,7 @@ export type MainStackParams = {
   Plan: undefined;
   Uploads: undefined;
   Trash: undefined;
+  PrivateArea: { itemIdsToLock?: string[] } | undefined;
   Convert: { file: Schemas['FileItemResponse'] };
   TextEditor: { file: Schemas['FileItemResponse'] };
   Versions: { file: Schemas['FileItemResponse'] };

@@ -8,6 +8,7 @@ import { LibraryService } from './library/library-service';
 import { loadOnboarding, type Onboarding } from './onboarding';
 import { createPhotoServices, type PhotoServices } from './photos/photo-services';
 import { PurchaseService } from './plan/purchase-service';
+import { PrivateArea } from './private-area/private-area';
 import { createAccountStorage, QUERY_CACHE_KEY } from './session/account-storage';
 import { startSyncScheduler } from './sync/sync-scheduler';
 import { createSyncServices, type SyncServices } from './sync/sync-services';
@@ -40,6 +41,7 @@ export interface AccountServices extends SyncServices, TransferServices {
   cleanup: CleanupService;
   background: BackgroundBackup;
   purchases: PurchaseService;
+  privateArea: PrivateArea;
   timeline: PhotoServices['timeline'];
   saveQueue: PhotoServices['saveQueue'];
   /** Starts the work that accompanies the UI, once. A headless task does not call it. */
@@ -105,6 +107,19 @@ export async function openAccountServices({
     downloads: transfers.services.downloads,
   });
 
+  const privateArea = new PrivateArea({
+    adapters,
+    api,
+    cleanup,
+    database,
+    library,
+    storage,
+    uploader,
+    temporaryFiles: contentLoader.temporaryFiles,
+    ...sync,
+    ...transfers.services,
+  });
+
   let foregroundTasks: { stop(): Promise<void> | void }[] | undefined;
 
   return {
@@ -117,6 +132,7 @@ export async function openAccountServices({
     ...transfers.services,
     timeline: photos.timeline,
     saveQueue: photos.saveQueue,
+    privateArea,
     purchases,
     contentLoader,
     cleanup,
@@ -141,6 +157,7 @@ export async function openAccountServices({
     },
 
     async dispose() {
+      await privateArea.lock();
       await Promise.all((foregroundTasks ?? []).map((task) => task.stop()));
       await purchases.dispose();
       // Together, because a transfer may be waiting for the mutation queue.

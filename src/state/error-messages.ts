@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { ApiError, NetworkError } from '../api/errors';
 import { i18n } from '../locales/i18n';
 import { TransferError } from '../services/downloads/transfer-error';
+import { PrivateAreaError } from '../services/private-area/private-area-error';
 import { StoreError } from '../services/plan/store-error';
 
 /** Maps any error to the text that users see. An API code without wording fails the type check. */
@@ -16,5 +17,6 @@ export function getErrorMessage(error: unknown): string {
   }
   if (error instanceof TransferError) return i18n.t(`downloads:errors.${error.reason}`);
   if (error instanceof StoreError) return i18n.t('plan:storeError');
+  if (error instanceof PrivateAreaError) return i18n.t(`privateArea:errors.${error.reason}`);
   return i18n.t('errors:unexpected');
 }

@@ -10,6 +10,7 @@ export const queryKeys = {
   library: ['library'],
   photoSync: ['photo-sync'],
   plan: ['plan'],
+  privateArea: ['private-area'],
   presence: ['presence'],
   revokedItems: ['revoked-items'],
   shares: ['shares'],

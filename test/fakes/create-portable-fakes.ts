@@ -8,6 +8,7 @@ import { FakeFilePicker } from './fake-file-picker';
 import { FakeFileProvider } from './fake-file-provider';
 import { type FakeFile, FakeFileSystem } from './fake-file-system';
 import { FakeHttpClient, type FetchFunction } from './fake-http-client';
+import { FakeImageTools } from './fake-image-tools';
 import { FakeImageCache } from './fake-image-cache';
 import { FakeMediaLibrary } from './fake-media-library';
 import { createFakeMediaViews } from './fake-media-views';
@@ -17,6 +18,7 @@ import { FakeNotifications } from './fake-notifications';
 import { FakePhoneDeleter } from './fake-phone-deleter';
 import { FakePhoneStorage } from './fake-phone-storage';
 import { FakePowerMonitor } from './fake-power-monitor';
+import { FakeScreenGuard } from './fake-screen-guard';
 import { FakeShareSheet } from './fake-share-sheet';
 import { FakeSystemAppearance } from './fake-system-appearance';
 import { FakeWakeLock } from './fake-wake-lock';
@@ -46,6 +48,7 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     fileProvider: new FakeFileProvider(),
     fileSystem,
     httpClient: new FakeHttpClient(fetch, fileSystem, networkMonitor),
+    imageTools: new FakeImageTools(fileSystem),
     imageCache: new FakeImageCache(),
     mediaLibrary,
     mediaViews: createFakeMediaViews(),
@@ -55,6 +58,7 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     phoneDeleter: new FakePhoneDeleter(mediaLibrary, fileSystem),
     phoneStorage: new FakePhoneStorage(platform, fileSystem),
     powerMonitor: new FakePowerMonitor(),
+    screenGuard: new FakeScreenGuard(),
     shareSheet: new FakeShareSheet(fileSystem),
     systemAppearance: new FakeSystemAppearance(),
     wakeLock: new FakeWakeLock(),

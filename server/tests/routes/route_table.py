@@ -156,10 +156,12 @@ ROUTES = {
     "GET /private/items/{id}/content": (OWNER_HIDDEN, lambda s: Request(s.locked_file_id)),
     "GET /private/items/{id}/thumbnail": (OWNER_HIDDEN, lambda s: Request(s.locked_file_id)),
     "POST /private/items/{id}/restore": (OWNER_HIDDEN, lambda s: Request(s.locked_file_id)),
+    "POST /private/items/{id}/purge": (OWN_ACCOUNT, lambda s: Request(s.locked_file_id)),
     "GET /private/trash": (OWN_ACCOUNT, lambda s: Request()),
     "DELETE /private/trash": (OWN_ACCOUNT, lambda s: Request()),
     "DELETE /private/trash/{id}": (OWN_ACCOUNT, lambda s: Request(s.locked_file_id)),
     "GET /private/plaintext": (OWN_ACCOUNT, lambda s: Request()),
+    "POST /private/plaintext/lookup": (OWN_ACCOUNT, lambda s: Request(body=HASHES)),
     "POST /private/plaintext/purge": (OWN_ACCOUNT, lambda s: Request(body={"files": []})),
     # Plans
     "GET /plan": (OWN_ACCOUNT, lambda s: Request()),
