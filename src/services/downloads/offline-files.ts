@@ -51,6 +51,7 @@ export class OfflineFiles {
     const pins = await queries.selectPins<FileItem>(this.dependencies.database);
     this.store.setState(({ revision }) => ({ pins, revision: revision + 1 }));
   }, REFRESH_DELAY_MS);
+  private hasSyncSucceeded = false;
 
   constructor(private readonly dependencies: OfflineDependencies) {}
 
@@ -72,8 +73,9 @@ export class OfflineFiles {
 
   async unpinItems(itemIds: readonly string[]): Promise<void> {
     const { database, downloads } = this.dependencies;
-    for (const id of itemIds) await downloads.deleteCopies(await queries.deletePin(database, id));
+    const unpinnedIds = await Promise.all(itemIds.map((id) => queries.deletePin(database, id)));
     await this.refreshStore();
+    await downloads.deleteCopies(unpinnedIds.flat());
   }
 
   listChildren(folderId: string): Promise<FileItem[]> {
@@ -98,6 +100,13 @@ export class OfflineFiles {
     this.syncTask.runInBackground();
   }
 
+  /** Skips listing every pin again when the change feed is enough to keep all of them current. */
+  resumeSync(): void {
+    const { pins } = this.store.getState();
+    const hasStalePin = pins.some(({ item, isComplete }) => !isComplete || item.role !== 'owner');
+    if (hasStalePin || !this.hasSyncSucceeded) this.requestSync();
+  }
+
   async dispose(): Promise<void> {
     await this.syncTask.dispose();
     await this.publishTask.dispose();
@@ -106,10 +115,12 @@ export class OfflineFiles {
   private async syncPins(signal: AbortSignal): Promise<void> {
     const pinIds = this.store.getState().pins.map(({ item }) => item.id);
     if (pinIds.length === 0) return;
+    this.hasSyncSucceeded = false;
     for (const pinId of pinIds) await this.refreshListing(pinId, signal);
     await this.refreshStore();
     this.store.setState(({ revision }) => ({ errorsByPinId: {}, listingRevision: revision }));
     for (const pinId of pinIds) await this.downloadMissingFiles(pinId, signal);
+    this.hasSyncSucceeded = true;
     await this.refreshStore();
   }
 

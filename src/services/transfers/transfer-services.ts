@@ -88,7 +88,8 @@ export async function createTransfers(dependencies: TransferDependencies): Promi
 
   function resumeTransfers() {
     void uploadQueue.resumeUploads();
-    syncDownloads();
+    sharedAccessTask.runInBackground();
+    offlineFiles.resumeSync();
   }
 
   return {
