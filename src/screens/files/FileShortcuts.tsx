@@ -17,6 +17,11 @@ export function FileShortcuts(): ReactNode {
   const { navigate } = useMainNavigation();
   const shortcuts: (Action & { icon: IconName })[] = [
     {
+      icon: 'lock-closed-outline',
+      label: t('shortcuts.private'),
+      onPress: () => navigate('PrivateArea'),
+    },
+    {
       icon: 'arrow-down-circle-outline',
       label: t('shortcuts.offline'),
       onPress: () => navigate('Downloads'),

@@ -1,6 +1,7 @@
 import type { FileActionSource } from './file-action';
 import { useConvertActions } from '../../convert/use-convert-actions';
 import { useDownloadActions } from '../../downloads/use-download-actions';
+import { useLockActionSource } from '../../private-area/use-lock-action-source';
 import { useSaveActionSource } from '../../save-to-phone/use-save-action-source';
 import { useShareActions } from '../../sharing/use-share-actions';
 import { useVersionActions } from '../../versions/use-version-actions';
@@ -12,6 +13,7 @@ export function useFeatureActionSources(): FileActionSource[] {
     useSaveActionSource(),
     useDownloadActions(),
     useConvertActions(),
+    useLockActionSource(),
     useVersionActions(),
   ];
 }
