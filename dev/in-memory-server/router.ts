@@ -89,5 +89,8 @@ export function getBearerToken(request: Request): string {
 function requireAccount(state: ServerState, request: Request): Account {
   const account = state.accountsByToken.get(getBearerToken(request));
   if (!account) throw new ApiError(401, 'unauthorized', 'The bearer token is missing or revoked');
+  if (state.accountsByEmail.get(account.user.email) !== account) {
+    throw new ApiError(401, 'account_deleted', "The bearer token's account was deleted");
+  }
   return account;
 }

@@ -1,6 +1,7 @@
 import { getFileType } from './file-types';
 import { insertItem } from './items';
 import { dispatchRequest } from './router';
+import { accountRoutes } from './routes/account';
 import { assetRoutes } from './routes/assets';
 import { authRoutes, createSession } from './routes/auth';
 import { changeRoutes } from './routes/changes';
@@ -16,6 +17,7 @@ import { type Item, normalizeEmail, ServerState } from './state';
 import type { Schemas } from '../../src/api/types';
 
 const ROUTES = [
+  ...accountRoutes,
   ...assetRoutes,
   ...authRoutes,
   ...changeRoutes,

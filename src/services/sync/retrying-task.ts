@@ -1,4 +1,4 @@
-import { hasErrorCode, isTransientError } from '../../api/errors';
+import { isSessionError, isTransientError } from '../../api/errors';
 import { AbortError, throwIfAborted } from '../../lib/abort';
 import { BackoffTimer } from '../../lib/backoff-timer';
 import { CoalescingTask } from '../../lib/coalescing-task';
@@ -22,9 +22,7 @@ export class RetryingTask {
   runInBackground(): void {
     this.run().catch((error: unknown) => {
       const isExpected =
-        error instanceof AbortError ||
-        isTransientError(error) ||
-        hasErrorCode(error, 'unauthorized');
+        error instanceof AbortError || isTransientError(error) || isSessionError(error);
       if (!isExpected) console.error(`${this.logName} failed`, error);
     });
   }
