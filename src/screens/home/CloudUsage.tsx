@@ -5,6 +5,7 @@ import { UsagePlaceholder } from './UsagePlaceholder';
 import { UsageSection } from './UsageSection';
 import { ProgressBar } from '../../components/ProgressBar';
 import { formatBytes } from '../../lib/format-bytes';
+import { formatUsedBytes } from '../../lib/format-used-bytes';
 import { getQuotaUsage } from '../../services/quota-usage';
 import { usePlanQuery } from '../../state/plan';
 
@@ -26,7 +27,10 @@ export function CloudUsage({ onPress }: { onPress?: () => void }): ReactNode {
   return (
     <UsageSection
       {...heading}
-      value={t('usage', { usedSize: formatBytes(usedBytes), totalSize: formatBytes(quotaBytes) })}
+      value={t('usage', {
+        usedSize: formatUsedBytes(usedBytes, quotaBytes),
+        totalSize: formatBytes(quotaBytes),
+      })}
       onPress={onPress}
     >
       <ProgressBar
