@@ -20,8 +20,9 @@ export function useNotificationNavigation(): void {
           case 'backup_finished':
           case 'backup_overdue':
           case 'signed_out':
-          case 'storage_full':
             return navigation.navigate('Backup');
+          case 'storage_full':
+            return navigation.navigate('Plan');
         }
       }),
     [navigation, notifications],

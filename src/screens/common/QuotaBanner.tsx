@@ -4,12 +4,14 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { formatBytes } from '../../lib/format-bytes';
+import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { getQuotaUsage } from '../../services/quota-usage';
 import { usePlanQuery } from '../../state/plan';
 
 /** Appears only when cloud storage is almost full or full. */
 export function QuotaBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation('storage');
+  const navigation = useMainNavigation();
   const { data: plan } = usePlanQuery();
   if (!plan) return null;
 
@@ -21,6 +23,10 @@ export function QuotaBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactN
         tone={level === 'full' ? 'danger' : 'accent'}
         title={t(`quota.${level}.title`)}
         message={t(`quota.${level}.message`, { size: formatBytes(freeBytes) })}
+        action={{
+          label: t('quota.action'),
+          onPress: () => navigation.navigate('Plan', undefined, { pop: true }),
+        }}
       />
     </View>
   );

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { isSubscribed } from '../../services/plan/store-subscription';
+import { InfoCard } from '../settings/InfoCard';
+
+export function NoStoreCard({ plan }: { plan: Schemas['PlanResponse'] }): ReactNode {
+  const { t } = useTranslation('plan', { keyPrefix: 'noStore' });
+  return isSubscribed(plan) ? (
+    <InfoCard icon="card-outline" title={t('subscribedTitle')} message={t('subscribedMessage')} />
+  ) : (
+    <InfoCard icon="storefront-outline" title={t('title')} message={t('message')} />
+  );
+}

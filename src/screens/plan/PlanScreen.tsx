@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CurrentPlanCard } from './CurrentPlanCard';
+import { NoStoreCard } from './NoStoreCard';
+import { PlanLinks } from './PlanLinks';
+import { PlanNotice } from './PlanNotice';
+import { PurchaseFooter } from './PurchaseFooter';
+import { UpgradePicker } from './UpgradePicker';
+import { useUnstoredBytes } from './use-unstored-bytes';
+import { ErrorState } from '../../components/ErrorState';
+import { GroupedScreen } from '../../components/GroupedScreen';
+import { Header } from '../../components/Header';
+import { CardSkeleton } from '../../components/Skeleton';
+import { useBackLink } from '../../navigation/use-back-link';
+import { listUpgrades } from '../../services/plan/upgrades';
+import { getErrorMessage } from '../../state/error-messages';
+import { usePlanQuery } from '../../state/plan';
+import { useOffersQuery } from '../../state/purchases';
+import { useAccount } from '../../state/services-context';
+import { useRefreshControl } from '../common/use-refresh-control';
+
+export function PlanScreen(): ReactNode {
+  const { t } = useTranslation('plan');
+  const backLink = useBackLink();
+  const { hasStore } = useAccount().purchases;
+  const { data: plan, error, refetch } = usePlanQuery();
+  const offersQuery = useOffersQuery();
+  const unstoredBytes = useUnstoredBytes();
+  const refreshControl = useRefreshControl(refetch);
+  const [selectedId, setSelectedId] = useState<string>();
+  const header = <Header back={backLink} title={t('title')} />;
+
+  if (!plan) {
+    return (
+      <GroupedScreen header={header}>
+        {error ? (
+          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+        ) : (
+          <CardSkeleton />
+        )}
+      </GroupedScreen>
+    );
+  }
+
+  const hasLargerTier = plan.premiumTiers.some((tier) => tier.quotaBytes > plan.quotaBytes);
+  const upgrades = listUpgrades(plan, offersQuery.data ?? [], unstoredBytes);
+  const selectedUpgrade =
+    upgrades.find(({ id }) => id === selectedId) ??
+    upgrades.find(({ isRecommended }) => isRecommended) ??
+    upgrades[0];
+
+  return (
+    <GroupedScreen
+      header={header}
+      refreshControl={refreshControl}
+      footer={hasStore && hasLargerTier && <PurchaseFooter upgrade={selectedUpgrade} />}
+    >
+      <PlanNotice plan={plan} />
+      <CurrentPlanCard plan={plan} unstoredBytes={unstoredBytes} />
+      <PlanLinks plan={plan} />
+      {!hasStore && <NoStoreCard plan={plan} />}
+      {hasStore && hasLargerTier && (
+        <UpgradePicker
+          label={t(`tiers.${plan.plan}`)}
+          offersQuery={offersQuery}
+          upgrades={upgrades}
+          selectedId={selectedUpgrade?.id}
+          onSelect={setSelectedId}
+        />
+      )}
+    </GroupedScreen>
+  );
+}
