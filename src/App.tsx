@@ -7,9 +7,9 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastProvider } from './components/ToastProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
+import { PreferredThemeProvider } from './screens/settings/PreferredThemeProvider';
 import type { Services } from './services/create-services';
 import { ServicesProvider } from './state/ServicesProvider';
-import { ThemeProvider } from './theme/ThemeProvider';
 
 // RootNavigator hides the splash screen.
 void preventAutoHideAsync();
@@ -19,7 +19,7 @@ export function App({ services }: { services: Services }): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ServicesProvider services={services}>
-          <ThemeProvider preference="system">
+          <PreferredThemeProvider>
             <ErrorBoundary>
               <ToastProvider>
                 <ThemedNavigationContainer>
@@ -27,7 +27,7 @@ export function App({ services }: { services: Services }): ReactNode {
                 </ThemedNavigationContainer>
               </ToastProvider>
             </ErrorBoundary>
-          </ThemeProvider>
+          </PreferredThemeProvider>
         </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

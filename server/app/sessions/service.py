@@ -52,13 +52,17 @@ def start_device_session(
     session.add(
         DeviceSession(id=session_id, user_id=user_id, device_name=device_name, platform=platform)
     )
-    return encode_token({"sid": str(session_id)}, audience=TOKEN_AUDIENCE, secret_key=secret_key)
+    claims = {"sid": str(session_id), "sub": str(user_id)}
+    return encode_token(claims, audience=TOKEN_AUDIENCE, secret_key=secret_key)
 
 
 def authenticate_token(session: Session, *, token: str, secret_key: SecretStr) -> Caller:
-    """Return the token's user and renew its session, or raise `unauthorized`."""
-    session_id = _decode_session_id(token, secret_key)
+    """Return the token's user and renew its session, or raise an error with status 401."""
+    session_id, user_id = _decode_session_token(token, secret_key)
     row = session.connection().execute(_SELECT_SESSION, {"device_session_id": session_id}).first()
+    # A phone erases its local data on `account_deleted`, and keeps it on `unauthorized`.
+    if row is None and _is_user_deleted(session, user_id):
+        raise ApiError(ErrorCode.ACCOUNT_DELETED, "The token's account was deleted.")
     now = get_current_time()
     if row is None or now - row.last_used_at >= IDLE_TIMEOUT:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The session has expired or was revoked.")
@@ -96,8 +100,14 @@ def delete_expired_sessions(session: Session) -> None:
     session.execute(delete(DeviceSession).where(DeviceSession.last_used_at <= cutoff))
 
 
-def _decode_session_id(token: str, secret_key: SecretStr) -> UUID:
+def _is_user_deleted(session: Session, user_id: UUID) -> bool:
+    user = session.get(User, user_id)
+    return user is None or user.deleted_at is not None
+
+
+def _decode_session_token(token: str, secret_key: SecretStr) -> tuple[UUID, UUID]:
+    """Return the ids of the session and of its user."""
     claims = decode_token(token, audience=TOKEN_AUDIENCE, secret_key=secret_key)
     if claims is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is invalid.")
-    return UUID(claims["sid"])
+    return UUID(claims["sid"]), UUID(claims["sub"])

@@ -51,7 +51,7 @@ def test_every_token_is_revoked_at_once(owner, sign_in):
 
     owner.delete("/account")
 
-    assert read_error(tablet.get("/account")) == (401, "unauthorized")
+    assert read_error(tablet.get("/account")) == (401, "account_deleted")
 
 
 def test_members_lose_access_at_once(owner, viewer, shared_folder):

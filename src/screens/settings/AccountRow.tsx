@@ -8,7 +8,7 @@ import { useAccount } from '../../state/services-context';
 import { sizes } from '../../theme/tokens';
 
 export function AccountRow(): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation('account');
   const navigation = useMainNavigation();
   const { email } = useAccount().user;
 
@@ -16,8 +16,8 @@ export function AccountRow(): ReactNode {
     <ListRow
       leading={<Avatar name={email} size={sizes.row} isOwn />}
       title={email}
-      subtitle={t('account.title')}
-      accessibilityLabel={t('account.rowLabel', { email })}
+      subtitle={t('title')}
+      accessibilityLabel={t('rowLabel', { email })}
       hasChevron
       onPress={() => navigation.navigate('Account')}
     />

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AccountRow } from './AccountRow';
+import { AppearanceSheet } from './AppearanceSheet';
 import { Card } from '../../components/Card';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
@@ -11,24 +12,42 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Text } from '../../components/Text';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
+import { useColorSchemePreference } from '../../state/appearance';
 import { useBackupSettings } from '../../state/backup';
+import { usePlanQuery } from '../../state/plan';
+import { useServices } from '../../state/services-context';
 import { spacing } from '../../theme/tokens';
+import { useErrorToast } from '../common/use-error-toast';
 import { DownloadsRow } from '../downloads/DownloadsRow';
 import { CloudUsage } from '../home/CloudUsage';
+import { getPlanName } from '../plan/plan-name';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useMainNavigation();
   const { isEnabled: isBackupEnabled } = useBackupSettings();
+  const { device } = useServices().adapters;
+  const { data: plan } = usePlanQuery();
+  const colorSchemePreference = useColorSchemePreference();
+  const showError = useErrorToast();
+  const [isAppearanceVisible, setIsAppearanceVisible] = useState(false);
 
   return (
     <GroupedScreen header={<Header title={t('title')} />}>
       <SettingsGroup>
         <AccountRow />
       </SettingsGroup>
-      <Card>
-        <CloudUsage onPress={() => navigation.navigate('CloudStorage')} />
-      </Card>
+      <SettingsGroup>
+        <Card>
+          <CloudUsage onPress={() => navigation.navigate('CloudStorage')} />
+        </Card>
+        <SettingsRow
+          icon="sparkles-outline"
+          label={t('plan')}
+          value={plan && getPlanName(plan)}
+          onPress={() => navigation.navigate('Plan')}
+        />
+      </SettingsGroup>
       <SettingsGroup label={t('thisPhone')}>
         <SettingsRow
           icon="cloud-upload-outline"
@@ -36,7 +55,30 @@ export function SettingsScreen(): ReactNode {
           value={isBackupEnabled ? t('backup.on') : t('backup.off')}
           onPress={() => navigation.navigate('Backup')}
         />
+        <SettingsRow
+          icon="phone-portrait-outline"
+          label={t('phoneStorage')}
+          onPress={() => navigation.navigate('PhoneStorage')}
+        />
         <DownloadsRow />
+      </SettingsGroup>
+      <SettingsGroup label={t('general')}>
+        <SettingsRow
+          icon="contrast-outline"
+          label={t('appearance.title')}
+          value={t(`appearance.${colorSchemePreference}`)}
+          onPress={() => setIsAppearanceVisible(true)}
+        />
+        <SettingsRow
+          icon="options-outline"
+          label={t('permissions')}
+          onPress={() => void device.openSettings().catch(showError)}
+        />
+        <SettingsRow
+          icon="shield-checkmark-outline"
+          label={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </SettingsGroup>
       <View style={styles.footer}>
         <Logo />
@@ -44,6 +86,10 @@ export function SettingsScreen(): ReactNode {
           {t('tagline')}
         </Text>
       </View>
+      <AppearanceSheet
+        isVisible={isAppearanceVisible}
+        onClose={() => setIsAppearanceVisible(false)}
+      />
     </GroupedScreen>
   );
 }

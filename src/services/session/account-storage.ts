@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../interfaces/key-value-store';
+import type { KeyValueStore, ListableKeyValueStore } from '../../interfaces/key-value-store';
 
 /** Holds the persisted server replies, such as folder listings. */
 export const QUERY_CACHE_KEY = 'query-cache';
@@ -10,7 +10,7 @@ export interface AccountStorage extends KeyValueStore {
 
 /** A view of `keyValueStore` that holds only the keys of the account with `userId`. */
 export function createAccountStorage(keyValueStore: KeyValueStore, userId: string): AccountStorage {
-  const keyPrefix = `account.${userId}.`;
+  const keyPrefix = getKeyPrefix(userId);
   let isClosed = false;
 
   return {
@@ -25,4 +25,17 @@ export function createAccountStorage(keyValueStore: KeyValueStore, userId: strin
       isClosed = true;
     },
   };
+}
+
+export async function deleteAccountStorage(
+  keyValueStore: ListableKeyValueStore,
+  userId: string,
+): Promise<void> {
+  const keys = await keyValueStore.getAllKeys();
+  const accountKeys = keys.filter((key) => key.startsWith(getKeyPrefix(userId)));
+  await Promise.all(accountKeys.map((key) => keyValueStore.removeItem(key)));
+}
+
+function getKeyPrefix(userId: string): string {
+  return `account.${userId}.`;
 }

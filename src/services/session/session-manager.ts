@@ -1,9 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
+import { LocalAccounts } from './local-accounts';
+import { RevocationQueue } from './revocation-queue';
 import { deleteSession, loadSession, saveSession, type Session } from './session-storage';
 import { type ApiClient, createApiClient, unwrapResponse } from '../../api/client';
-import { hasErrorCode, isTransientError } from '../../api/errors';
+import { hasErrorCode } from '../../api/errors';
 import type { Adapters } from '../../interfaces/adapters';
+import type { Unsubscribe } from '../../interfaces/subscription';
 import { Semaphore } from '../../lib/semaphore';
 import { type AccountServices, openAccountServices } from '../account-services';
 import { FileProviderService } from '../file-provider/file-provider-service';
@@ -15,6 +18,8 @@ export type SessionState =
   /** `expiredEmail` is set when the server ended the session. */
   | { status: 'signed_out'; expiredEmail: string | null }
   | { status: 'signed_in'; account: AccountServices };
+
+type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';
 
 export interface Credentials {
   email: string;
@@ -28,6 +33,8 @@ export class SessionManager {
   private readonly apiUrl: string;
   private readonly anonymousApi: ApiClient;
   private readonly fileProvider: FileProviderService;
+  private readonly localAccounts: LocalAccounts;
+  private readonly revocationQueue: RevocationQueue;
   /** Keeps a sign-in from opening a database that the previous session is still closing. */
   private readonly transitionLock = new Semaphore(1);
 
@@ -36,6 +43,10 @@ export class SessionManager {
     this.apiUrl = apiUrl;
     this.anonymousApi = this.createApi(null);
     this.fileProvider = new FileProviderService(adapters.fileProvider, apiUrl);
+    this.localAccounts = new LocalAccounts(adapters);
+    this.revocationQueue = new RevocationQueue(adapters.secureStore, (token) =>
+      this.createApi(token).DELETE('/auth/session'),
+    );
   }
 
   /** Opens the stored session without a request. Does nothing once an account is signed in. */
@@ -44,6 +55,8 @@ export class SessionManager {
       if (this.getAccount()) return;
       try {
         const session = await loadSession(this.adapters);
+        if (session) await this.localAccounts.addAccount(session.user);
+        await this.localAccounts.purgeDeletedAccounts();
         if (session) {
           await this.openAccount(session);
         } else {
@@ -85,11 +98,36 @@ export class SessionManager {
   async signOut(): Promise<void> {
     const account = this.getAccount();
     if (!account) return;
-    await this.transitionLock.runTask(async () => {
-      await this.closeAccount(account, null);
-      await account.clearCachedContent();
-    });
-    await revokeToken(account.api);
+    await this.closeAccount(account, 'signed_out');
+    await this.revocationQueue.flush();
+  }
+
+  /** Deletes the account on the server, then everything that this phone holds for it. */
+  async deleteAccount(): Promise<void> {
+    const account = this.getAccount();
+    if (!account) return;
+    try {
+      await account.api.DELETE('/account');
+    } catch (error) {
+      // The response to an earlier attempt was lost.
+      if (!hasErrorCode(error, 'account_deleted')) throw error;
+    }
+    await this.closeAccount(account, 'account_deleted');
+  }
+
+  /** Completes offline sign-outs on the server: now, on reconnection and on each foreground. */
+  startTokenRevocation(): Unsubscribe {
+    const { device, networkMonitor } = this.adapters;
+    const subscriptions = [
+      networkMonitor.addChangeListener((connectionType) => {
+        if (connectionType !== 'offline') void this.revocationQueue.flush();
+      }),
+      device.addAppStateListener((appState) => {
+        if (appState === 'active') void this.revocationQueue.flush();
+      }),
+    ];
+    void this.revocationQueue.flush();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
   private async openAccount({ token, user }: Session): Promise<void> {
@@ -100,13 +138,28 @@ export class SessionManager {
     this.setState({ status: 'signed_in', account });
   }
 
-  private async closeAccount(account: AccountServices, expiredEmail: string | null): Promise<void> {
-    // Concurrent requests each report their 401.
-    if (account !== this.getAccount()) return;
-    await deleteSession(this.adapters);
-    this.setState({ status: 'signed_out', expiredEmail });
-    await Promise.all([account.dispose(), this.fileProvider.removeAccount()]);
-    await account.background.endSession({ hasExpired: expiredEmail !== null });
+  private closeAccount(account: AccountServices, reason: SessionEndReason): Promise<void> {
+    return this.transitionLock.runTask(async () => {
+      // Concurrent requests each report their 401.
+      if (account !== this.getAccount()) return;
+      // Recorded before the session is deleted, so that the next launch resumes after a kill.
+      if (reason === 'signed_out') await this.enqueueRevocation();
+      if (reason === 'account_deleted') await this.localAccounts.markDeleted(account.user);
+      await deleteSession(this.adapters);
+
+      const hasExpired = reason === 'expired';
+      this.setState({ status: 'signed_out', expiredEmail: hasExpired ? account.user.email : null });
+      await Promise.all([account.dispose(), this.fileProvider.removeAccount()]);
+      await account.background.endSession({ hasExpired });
+      // Also after an expiry, which is how a lost phone learns that it was signed out remotely.
+      await account.clearCachedContent();
+      await this.localAccounts.purgeDeletedAccounts();
+    });
+  }
+
+  private async enqueueRevocation(): Promise<void> {
+    const session = await loadSession(this.adapters);
+    if (session) await this.revocationQueue.enqueueToken(session.token);
   }
 
   private createApi(token: string | null): ApiClient {
@@ -114,27 +167,19 @@ export class SessionManager {
       baseUrl: this.apiUrl,
       httpClient: this.adapters.httpClient,
       getToken: () => token,
-      onUnauthorized: () => void this.expireSession(api),
+      onUnauthorized: (error) => void this.handleRejectedToken(api, error),
     });
     return api;
   }
 
-  private async expireSession(rejectedApi: ApiClient): Promise<void> {
+  private async handleRejectedToken(rejectedApi: ApiClient, error: Error): Promise<void> {
     const account = this.getAccount();
     if (account?.api !== rejectedApi) return;
-    await this.transitionLock.runTask(() => this.closeAccount(account, account.user.email));
+    const reason = hasErrorCode(error, 'account_deleted') ? 'account_deleted' : 'expired';
+    await this.closeAccount(account, reason);
   }
 
   private setState(state: SessionState): void {
     this.store.setState(state, true);
-  }
-}
-
-/** The phone has already deleted the token, so one that cannot be revoked expires unused. */
-async function revokeToken(api: ApiClient): Promise<void> {
-  try {
-    await api.DELETE('/auth/session');
-  } catch (error) {
-    if (!isTransientError(error) && !hasErrorCode(error, 'unauthorized')) throw error;
   }
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PendingWorkBanner } from './PendingWorkBanner';
 import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
-import { useBackupStatus } from '../../state/backup';
 import { getErrorMessage } from '../../state/error-messages';
 import { useSignOutMutation } from '../../state/session';
 
@@ -14,8 +14,7 @@ export function SignOutDialog({
   isVisible: boolean;
   onClose: () => void;
 }): ReactNode {
-  const { t } = useTranslation('settings');
-  const queuedCount = useBackupStatus((status) => status.queuedCount);
+  const { t } = useTranslation('account');
   const signOut = useSignOutMutation();
 
   return (
@@ -31,7 +30,7 @@ export function SignOutDialog({
         onPress: () => signOut.mutate(),
       }}
     >
-      {queuedCount > 0 && <Banner message={t('signOut.queuedWarning', { count: queuedCount })} />}
+      <PendingWorkBanner />
       {signOut.isError && <Banner tone="danger" message={getErrorMessage(signOut.error)} />}
     </Dialog>
   );

@@ -1,0 +1,7 @@
+import { defineRoute } from '../router';
+
+export const accountRoutes = [
+  defineRoute('delete', '/account', async ({ state, account }) => {
+    state.accountsByEmail.delete(account.user.email);
+  }),
+];
