@@ -1,6 +1,12 @@
 import type { FileMutation } from './file-mutation';
 import type { ApiClient } from '../../api/client';
-import { ApiError, type ApiErrorCode, hasErrorCode, isTransientError } from '../../api/errors';
+import {
+  ApiError,
+  type ApiErrorCode,
+  hasErrorCode,
+  isSessionError,
+  isTransientError,
+} from '../../api/errors';
 import { splitIntoBatches } from '../../lib/batches';
 import { forEachConcurrently } from '../../lib/concurrency';
 import type { FileItem } from '../files/file-item';
@@ -74,7 +80,7 @@ async function catchRefusal(
   } catch (error) {
     if (isLastAttempt && hasErrorCode(error, 'internal_error')) return 'internal_error';
     // A 401 waits for the next sign-in. An uncoded reply is from a proxy or a captive portal.
-    if (hasErrorCode(error, 'unauthorized', 'unknown')) throw error;
+    if (isSessionError(error) || hasErrorCode(error, 'unknown')) throw error;
     if (!(error instanceof ApiError) || isTransientError(error)) throw error;
     return error.code;
   }
