@@ -25,6 +25,18 @@ it('is far for another scene', () => {
   expect(measureDistance(createScenePixels(2, THUMBNAIL_SIDE_LENGTH))).toBeGreaterThan(12);
 });
 
+it('is far for two scenes with the same horizon', () => {
+  const [first, second] = [1, 2].map((sceneNumber) =>
+    createScenePixels(sceneNumber, THUMBNAIL_SIDE_LENGTH).map(
+      (pixel, index) => pixel / 8 + (index < SCENE.length / 2 ? 220 : 0),
+    ),
+  );
+
+  const distance = getHammingDistance(computePerceptualHash(first), computePerceptualHash(second));
+
+  expect(distance).toBeGreaterThan(12);
+});
+
 it.each([
   { name: 'blank', pixels: SCENE.map(() => 255) },
   { name: 'dark and noisy', pixels: SCENE.map((pixel) => pixel / 16) },

@@ -1,11 +1,13 @@
+import { splitIntoBatches } from './batches';
+
 /** The side, in pixels, of the grayscale square that `computePerceptualHash` takes. */
 export const THUMBNAIL_SIDE_LENGTH = 24;
 
 const BIT_COUNT = 64;
-const SET_BIT_COUNT = 20;
-const MAX_FREQUENCY = 6;
+const SET_BIT_COUNT = 24;
+const MAX_FREQUENCY = 7;
 /** Below this standard deviation, a picture is dark or blank and its hash would describe noise. */
-const MIN_CONTRAST = 8;
+const MIN_CONTRAST = 6;
 
 /** 64 bits as two signed 32-bit integers, because BigInt is slow without a JIT. */
 export interface PerceptualHash {
@@ -30,13 +32,10 @@ const BASIS_VECTORS = createBasisVectors();
  * Returns null for a picture with too little contrast to compare.
  */
 export function computePerceptualHash(pixels: Uint8Array): PerceptualHash | null {
-  const mean = pixels.reduce((total, pixel) => total + pixel, 0) / pixels.length;
-  const variance = multiplyVectors(pixels, pixels) / pixels.length - mean ** 2;
+  const rows = subtractLineMeans(pixels);
+  const variance = computeMean(rows.map((row) => multiplyVectors(row, row) / row.length));
   if (variance < MIN_CONTRAST ** 2) return null;
 
-  const rows = POSITIONS.map((y) =>
-    POSITIONS.map((x) => (pixels[y * THUMBNAIL_SIDE_LENGTH + x] ?? 0) - mean),
-  );
   const magnitudes = computeMagnitudes(rows);
   const threshold = [...magnitudes].sort((first, second) => second - first)[SET_BIT_COUNT] ?? 0;
   const packBits = (values: number[]) =>
@@ -54,17 +53,35 @@ function countBits(value: number): number {
   return bitCount;
 }
 
+/**
+ * Removes what a whole row or column has in common. Otherwise a horizon or the gradient of a sky
+ * would set most of the bits, and different landscapes would match.
+ */
+function subtractLineMeans(pixels: Uint8Array): number[][] {
+  const rows = splitIntoBatches(Array.from(pixels), THUMBNAIL_SIDE_LENGTH);
+  const columnMeans = POSITIONS.map((x) => computeMean(rows.map((row) => row[x] ?? 0)));
+  const overallMean = computeMean(columnMeans);
+  return rows.map((row) => {
+    const rowOffset = computeMean(row) - overallMean;
+    return row.map((pixel, x) => pixel - rowOffset - (columnMeans[x] ?? 0));
+  });
+}
+
+function computeMean(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0) / values.length;
+}
+
 /** A 2D Fourier transform, first along the rows and then along the columns. */
 function computeMagnitudes(rows: number[][]): number[] {
   const spectrum: { radius: number; magnitude: number }[] = [];
   // The spectrum of a real picture is symmetric about the origin, so half of it is enough.
-  for (const horizontal of BASIS_VECTORS.filter(({ frequency }) => frequency >= 0)) {
+  for (const horizontal of BASIS_VECTORS.filter(({ frequency }) => frequency > 0)) {
     const column: ComplexVector = {
       real: rows.map((row) => multiplyVectors(row, horizontal.real)),
       imaginary: rows.map((row) => multiplyVectors(row, horizontal.imaginary)),
     };
     for (const vertical of BASIS_VECTORS) {
-      if (horizontal.frequency === 0 && vertical.frequency <= 0) continue;
+      if (vertical.frequency === 0) continue;
       const radius = Math.sqrt(horizontal.frequency ** 2 + vertical.frequency ** 2);
       spectrum.push({ radius, magnitude: computeProductMagnitude(column, vertical) });
     }

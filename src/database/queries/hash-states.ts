@@ -52,14 +52,15 @@ export async function isHashStored(database: SqlExecutor, sha256: string): Promi
   return rows.length > 0;
 }
 
-/** Returns those of `hashes` that a resource on this phone has. */
+/** Returns those of `hashes` that a resource or download on this phone has. */
 export function selectIndexedHashes(
   database: SqlExecutor,
   hashes: readonly string[],
 ): Promise<string[]> {
   return selectValues(
     database,
-    'SELECT DISTINCT sha256 AS value FROM resources WHERE sha256 IN (SELECT value FROM json_each(?))',
+    `SELECT sha256 AS value FROM resources WHERE sha256 IN (SELECT value FROM json_each(?1))
+     UNION SELECT sha256 FROM phone_downloads WHERE sha256 IN (SELECT value FROM json_each(?1))`,
     [JSON.stringify(hashes)],
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { getTileType } from './item-presentation';
 import { TypeTile } from '../../components/TypeTile';
 import type { CleanupItem } from '../../state/cleanup';
 import { sizes } from '../../theme/tokens';
 import { AssetThumbnail } from '../common/AssetThumbnail';
+import { getTileType } from '../common/tile-type';
 
 export function ItemThumbnail({ item }: { item: CleanupItem }): ReactNode {
   if (item.kind === 'download')

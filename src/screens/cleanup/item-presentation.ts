@@ -1,10 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '../../components/Icon';
-import type { FileType } from '../../components/TypeTile';
 import { formatDate } from '../../lib/format-date';
 import { formatDuration } from '../../lib/format-duration';
-import { type FileFormat, getFileFormat } from '../../services/viewer/file-format';
 import type { CleanupCategory, CleanupItem } from '../../state/cleanup';
 
 export const CATEGORY_ICONS: Record<CleanupCategory, IconName> = {
@@ -14,19 +12,6 @@ export const CATEGORY_ICONS: Record<CleanupCategory, IconName> = {
   old_downloads: 'download-outline',
   backed_up: 'cloud-done-outline',
 };
-
-const TILE_TYPES: Partial<Record<FileFormat, FileType>> = {
-  image: 'image',
-  video: 'video',
-  audio: 'audio',
-  pdf: 'pdf',
-  zip: 'archive',
-  other: 'other',
-};
-
-export function getTileType(fileName: string): FileType {
-  return TILE_TYPES[getFileFormat(fileName)] ?? 'document';
-}
 
 /** Returns text such as "Oct 18, 2026 · 0:32". */
 export function describeItem(item: CleanupItem, t: TFunction<'cleanup'>): string {

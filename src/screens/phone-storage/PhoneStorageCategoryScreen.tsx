@@ -23,9 +23,10 @@ import {
 } from '../../state/phone-storage';
 import { useServices } from '../../state/services-context';
 import { sizes } from '../../theme/tokens';
-import { describeItem, getTileType } from '../cleanup/item-presentation';
+import { describeItem } from '../cleanup/item-presentation';
 import { ItemThumbnail } from '../cleanup/ItemThumbnail';
 import { useOpenAsset } from '../cleanup/use-open-asset';
+import { getTileType } from '../common/tile-type';
 import { useErrorToast } from '../common/use-error-toast';
 
 const PAGE_SIZE = 100;

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { CategoriesGroup } from './CategoriesGroup';
 import { PhoneStorageBar } from './PhoneStorageBar';
@@ -12,14 +11,13 @@ import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { CardSkeleton, ListSkeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
 import { formatBytes } from '../../lib/format-bytes';
 import { useBackLink } from '../../navigation/use-back-link';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { useSuggestionsQuery } from '../../state/cleanup';
 import { getErrorMessage } from '../../state/error-messages';
 import { useBreakdownQuery } from '../../state/phone-storage';
-import { spacing } from '../../theme/tokens';
+import { UsageFigures } from '../common/UsageFigures';
 
 export function PhoneStorageScreen(): ReactNode {
   const { t } = useTranslation(['phoneStorage', 'cleanup']);
@@ -48,7 +46,6 @@ export function PhoneStorageScreen(): ReactNode {
 }
 
 function Breakdown(): ReactNode {
-  const { t } = useTranslation(['phoneStorage', 'storage']);
   const { data: breakdown, error, refetch } = useBreakdownQuery();
 
   if (!breakdown && error) {
@@ -67,30 +64,10 @@ function Breakdown(): ReactNode {
   return (
     <>
       <Card>
-        <View style={styles.figures}>
-          <Text variant="title1" isTabular>
-            {formatBytes(breakdown.usedBytes)}
-          </Text>
-          <Text variant="footnote" color="textTertiary" style={styles.total}>
-            {t('usedOf', { size: formatBytes(breakdown.totalBytes) })}
-          </Text>
-          <Text variant="footnote" color="textTertiary" isTabular>
-            {t('storage:free', { size: formatBytes(breakdown.freeBytes) })}
-          </Text>
-        </View>
+        <UsageFigures {...breakdown} />
         <PhoneStorageBar breakdown={breakdown} size="large" />
       </Card>
       <CategoriesGroup breakdown={breakdown} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-  },
-  total: { flexGrow: 1 },
-});

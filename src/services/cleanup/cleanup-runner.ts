@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { CleanupProgress, CleanupResult, RunOptions } from './cleanup-result';
 import { AbortError } from '../../lib/abort';
@@ -26,7 +27,14 @@ export class CleanupRunner {
     const publishState = (state: RunState) => {
       if (this.controller === controller) this.store.setState(state, true);
     };
-    const onProgress = (progress: CleanupProgress) => publishState({ status: 'running', progress });
+    const onProgress = ({ step, fraction }: CleanupProgress) => {
+      // Whole percentages only, or the screen would render once for every hashed item.
+      const progress = { step, fraction: Math.floor(100 * fraction) / 100 };
+      const state = this.store.getState();
+      if (state.status !== 'running' || !shallow(state.progress, progress)) {
+        publishState({ status: 'running', progress });
+      }
+    };
 
     onProgress({ step: 'hashing', fraction: 0 });
     try {

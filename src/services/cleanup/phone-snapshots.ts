@@ -2,10 +2,12 @@ import type { CleanupDependencies } from './cleanup-dependencies';
 import type { CleanupItem } from '../../database/queries/cleanup-items';
 import type { MediaAsset, MediaResource } from '../../interfaces/media-library';
 import { AbortError } from '../../lib/abort';
+import { splitIntoBatches } from '../../lib/batches';
 import { forEachConcurrently } from '../../lib/concurrency';
 import { runWithStallTimeout } from '../../lib/stall-timeout';
 import { canReadLibrary } from '../media-permission';
 
+const ASSET_BATCH_SIZE = 500;
 const HASH_CONCURRENCY = 2;
 /** `hashFile` reports no progress, so this bounds the whole read of a download. */
 const FILE_HASH_TIMEOUT_MS = 30 * 60_000;
@@ -34,8 +36,9 @@ export async function readPhoneVersions(
   const versions = new Map<string, PhoneVersion>();
   const assetIds = items.filter(({ kind }) => kind !== 'download').map(({ id }) => id);
   if (assetIds.length > 0 && canReadLibrary(await mediaLibrary.getPermission())) {
-    for (const asset of await mediaLibrary.getAssets(assetIds)) {
-      versions.set(asset.id, getAssetVersion(asset));
+    for (const batch of splitIntoBatches(assetIds, ASSET_BATCH_SIZE)) {
+      const assets = await mediaLibrary.getAssets(batch);
+      for (const asset of assets) versions.set(asset.id, getAssetVersion(asset));
     }
   }
   if (assetIds.length < items.length && (await phoneStorage.getAccess()).downloads === 'granted') {

@@ -5,6 +5,7 @@ import { ignoreServerFailure } from './ignore-server-failure';
 import type { ItemSnapshot } from './phone-snapshots';
 import { type DeletionPlan, prepareDeletion } from './prepare-deletion';
 import { restoreJournaledCopies } from './restore-cloud-copies';
+import { indexDownloads } from './scan-steps';
 import { deleteIndexedAssets } from '../../database/queries/assets';
 import { deleteIndexedDownloads } from '../../database/queries/phone-downloads';
 import { deleteAssetHashes } from '../../database/queries/resource-hashes';
@@ -92,9 +93,10 @@ async function releaseCloudCopies(dependencies: CleanupDependencies): Promise<nu
 
 /** Records what the run learned, so that backup repairs a damaged copy and uploads an edit. */
 async function updateIndex(
-  { database, library }: CleanupDependencies,
+  dependencies: CleanupDependencies,
   { removedItems, skippedItems }: DeletionOutcome,
 ): Promise<void> {
+  const { database, library } = dependencies;
   const removedIds = removedItems.map(({ id }) => id);
   await deleteIndexedAssets(database, removedIds);
   await deleteIndexedDownloads(database, removedIds);
@@ -102,7 +104,7 @@ async function updateIndex(
   // An edit can keep the modification time, so a scan alone would keep the old hashes.
   const editedItems = skippedItems.filter(({ reason }) => reason === 'edited');
   for (const { item } of editedItems) await deleteAssetHashes(database, item.id);
-  if (editedItems.length > 0) await library.scan();
+  if (editedItems.length > 0) await Promise.all([library.scan(), indexDownloads(dependencies)]);
 
   const skippedHashes = skippedItems.flatMap(({ hashes }) => hashes);
   await ignoreServerFailure(() => library.refreshCloudStates(skippedHashes));

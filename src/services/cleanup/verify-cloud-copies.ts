@@ -7,7 +7,7 @@ import { sleep } from '../../lib/sleep';
 import { MAX_HASHES_PER_REQUEST } from '../library/hash-state-tracker';
 
 const FIRST_POLL_DELAY_MS = 100;
-const MAX_POLL_DELAY_MS = 2_000;
+const MAX_POLL_DELAY_MS = 1_000;
 /** Enough for the server to re-read the largest allowed file. */
 export const PENDING_TIMEOUT_MS = 10 * 60_000;
 
@@ -39,14 +39,18 @@ export async function waitForVerification(
   let pendingHashes = hashes;
   let lastProgressAt = Date.now();
   let delayMs = FIRST_POLL_DELAY_MS;
-  while (Date.now() - lastProgressAt < PENDING_TIMEOUT_MS) {
-    const states = await requestVerification(dependencies, pendingHashes, signal);
-    const remainingHashes = pendingHashes.filter((hash) => states.get(hash) === 'pending');
-    if (remainingHashes.length === 0) return;
-    if (remainingHashes.length < pendingHashes.length) lastProgressAt = Date.now();
-    pendingHashes = remainingHashes;
+  while (pendingHashes.length > 0 && Date.now() - lastProgressAt < PENDING_TIMEOUT_MS) {
+    // One batch a poll, so that a large run does not ask for every hash again and again.
+    const batch = pendingHashes.slice(0, MAX_HASHES_PER_REQUEST);
+    const states = await requestVerification(dependencies, batch, signal);
+    const unfinishedHashes = batch.filter((hash) => states.get(hash) === 'pending');
+    pendingHashes = unfinishedHashes.concat(pendingHashes.slice(batch.length));
     onProgress(1 - pendingHashes.length / hashes.length);
-    await sleep(delayMs, signal);
-    delayMs = Math.min(2 * delayMs, MAX_POLL_DELAY_MS);
+
+    if (unfinishedHashes.length < batch.length) lastProgressAt = Date.now();
+    if (unfinishedHashes.length > 0) {
+      await sleep(delayMs, signal);
+      delayMs = Math.min(2 * delayMs, MAX_POLL_DELAY_MS);
+    }
   }
 }
