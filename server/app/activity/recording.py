@@ -17,6 +17,8 @@ from app.models.share import Share
 # Range requests and presence renewals within this interval count as one view.
 VIEW_INTERVAL = timedelta(minutes=30)
 
+_ACCESS_ENDING_ACTIONS = {ActivityAction.MOVE, ActivityAction.DELETE}
+
 _SELECT_SHARES = select(Share).where(Share.item_id == any_(bindparam("item_ids")))
 
 
@@ -31,6 +33,7 @@ def record_activity(
     *,
     actor_id: UUID,
     previous_name: str | None = None,
+    share_id: UUID | None = None,
     destination_path_ids: Sequence[UUID] = (),
 ) -> None:
     """Log a change to those of `items` that are inside a share, and notify the members.
@@ -48,11 +51,20 @@ def record_activity(
             previous_name=previous_name,
             actor_id=actor_id,
             action=action,
+            share_id=share_id,
         )
         for item, path_ids in path_ids_by_item.items()
         if path_ids & shared_item_ids
     )
-    queue_event(session, EventType.SHARED_FILES_CHANGED, (share.user_id for share in shares))
+    member_ids = [share.user_id for share in shares]
+    queue_event(session, EventType.SHARED_FILES_CHANGED, member_ids)
+    if action in _ACCESS_ENDING_ACTIONS:
+        queue_event(session, EventType.SHARES_CHANGED, member_ids)
+
+
+def record_share_change(session: Session, action: ActivityAction, share: Share) -> None:
+    item = session.get_one(FileItem, share.item_id)
+    record_activity(session, action, [item], actor_id=share.owner_id, share_id=share.id)
 
 
 def record_view(session: Session, item: FileItem, member_id: UUID) -> None:

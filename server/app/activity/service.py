@@ -4,13 +4,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.orm import Session, defer
 
 from app.access.service import require_access
 from app.activity.schemas import ActivityEntry, ActivityPage, ListActivityQuery
 from app.models.activity import Activity
-from app.models.share import Role
+from app.models.share import Role, Share
 from app.pagination import Keyset, fetch_page
 from app.schemas import Timestamp
 from app.users.service import get_emails
@@ -38,9 +38,26 @@ def list_activity(session: Session, user_id: UUID, query: ListActivityQuery) -> 
         groups = groups[: query.limit]
         next_cursor = _NEWEST_FIRST.encode_cursor_after(groups[-1][-1])
 
-    emails = get_emails(session, {group[0].actor_id for group in groups})
-    entries = [_build_entry(group, emails.get(group[0].actor_id)) for group in groups]
+    actor_emails = get_emails(session, {group[0].actor_id for group in groups})
+    member_emails = _get_member_emails(session, user_id, {group[0].share_id for group in groups})
+    entries = [
+        _build_entry(
+            group,
+            actor_email=actor_emails.get(group[0].actor_id),
+            member_email=member_emails.get(group[0].share_id),
+        )
+        for group in groups
+    ]
     return ActivityPage(items=entries, next_cursor=next_cursor)
+
+
+def _get_member_emails(
+    session: Session, user_id: UUID, share_ids: set[UUID | None]
+) -> dict[UUID | None, str]:
+    """Map each of `share_ids` that `user_id` may see to its member's address."""
+    is_visible = or_(Share.owner_id == user_id, Share.user_id == user_id)
+    shares = session.scalars(select(Share).where(Share.id.in_(share_ids), is_visible))
+    return {share.id: share.email for share in shares}
 
 
 def _group_events(events: list[Activity]) -> list[list[Activity]]:
@@ -57,16 +74,20 @@ def _is_repetition(*, later: Activity, earlier: Activity) -> bool:
     return (
         later.actor_id == earlier.actor_id
         and later.action == earlier.action
+        and later.share_id == earlier.share_id
         and later.created_at - earlier.created_at <= MAX_GAP_WITHIN_GROUP
     )
 
 
-def _build_entry(group: list[Activity], actor_email: str | None) -> ActivityEntry:
+def _build_entry(
+    group: list[Activity], *, actor_email: str | None, member_email: str | None
+) -> ActivityEntry:
     latest = group[0]
     return ActivityEntry(
         id=latest.id,
         action=latest.action,
         actor_email=actor_email,
+        member_email=member_email,
         item_id=latest.item_id,
         item_name=latest.item_name,
         previous_name=latest.previous_name,

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from app.access.grants import load_grants
 from app.access.service import require_access
-from app.activity.recording import record_activity
+from app.activity.recording import record_share_change
 from app.errors import ApiError, ErrorCode
 from app.mail.service import queue_mail
 from app.models.activity import ActivityAction
@@ -52,6 +52,9 @@ def resolve_edit_request(
     require_share_owner(share, user_id)
     request = _require_request(session, request_id)  # It may have changed before the lock.
     if request.state == EditRequestState.PENDING:
+        if state == EditRequestState.APPROVED:
+            share.role = Role.EDITOR
+            record_share_change(session, ActivityAction.ALLOW_EDIT, share)
         _apply_decision(session, owner, share, request, state)
     elif request.state != state:
         raise ApiError(ErrorCode.EDIT_REQUEST_RESOLVED, f"The request is already {request.state}.")
@@ -78,9 +81,6 @@ def _apply_decision(
 ) -> None:
     item = session.get_one(FileItem, share.item_id)
     request.state = state
-    if state == EditRequestState.APPROVED:
-        share.role = Role.EDITOR
-        record_activity(session, ActivityAction.SHARE, [item], actor_id=owner.id)
     mail = build_decision_mail(share, owner_email=owner.email, item_name=item.name)
     queue_mail(session, mail, user_id=owner.id, item_id=item.id)
     notify_share_changed(session, share)

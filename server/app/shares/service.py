@@ -7,7 +7,7 @@ from sqlalchemy import any_, exists, func, select
 from sqlalchemy.orm import Session
 
 from app.access.service import require_access
-from app.activity.recording import record_activity
+from app.activity.recording import record_share_change
 from app.errors import ApiError, ErrorCode
 from app.mail.service import queue_mail
 from app.models.activity import ActivityAction
@@ -46,7 +46,7 @@ def create_share(session: Session, user_id: UUID, request: CreateShareRequest) -
     )
     session.add(share)
     item.change_sequence = owner.change_sequence
-    record_activity(session, ActivityAction.SHARE, [item], actor_id=user_id)
+    record_share_change(session, ActivityAction.SHARE, share)
     mail = build_invitation_mail(share, owner_email=owner.email, item_name=item.name)
     queue_mail(session, mail, user_id=owner.id, item_id=item.id)
     notify_share_changed(session, share)
@@ -58,6 +58,8 @@ def change_role(session: Session, *, user_id: UUID, share_id: UUID, role: Role) 
     require_share_owner(share, user_id)
     if role != share.role:
         share.role = role
+        if role == Role.EDITOR:
+            record_share_change(session, ActivityAction.ALLOW_EDIT, share)
         settle_edit_request(session, owner, share)
         _cancel_unauthorized_uploads(session, share)
         notify_share_changed(session, share)

@@ -65,6 +65,14 @@ def test_member_is_told_when_an_ancestor_of_the_share_is_trashed(connect, owner,
         assert receive_pending_events(websocket, stranger) == {"shares_changed"}
 
 
+def test_member_is_told_that_access_to_a_trashed_item_ended(connect, owner, viewer, shared_folder):
+    file = upload_file(owner, parent=shared_folder)
+    with connect(viewer) as websocket:
+        trash_item(owner, file)
+
+        assert "shares_changed" in receive_pending_events(websocket, viewer)
+
+
 def test_removed_member_is_told_only_of_the_removal(connect, owner, stranger, shared_folder):
     share = share_item(owner, shared_folder, stranger)
     with connect(stranger) as websocket:

@@ -6,6 +6,7 @@ from tests.support.factories import (
     rename_item,
     replace_content,
     restore_item,
+    share_item,
     trash_item,
     upload_file,
 )
@@ -41,6 +42,37 @@ def test_rename_entry_has_both_names(owner, editor, shared_folder):
     entry = list_entries(owner, shared_folder)[0]
 
     assert (entry["previousName"], entry["itemName"]) == ("Shared", "Family")
+
+
+def test_owner_sees_who_was_given_access(owner, viewer, shared_folder):
+    (entry,) = list_entries(owner, shared_folder)
+
+    assert entry["memberEmail"] == viewer.email
+
+
+def test_member_does_not_see_who_else_was_given_access(owner, viewer, stranger, shared_folder):
+    share_item(owner, shared_folder, stranger)
+
+    entries = list_entries(viewer, shared_folder)
+
+    assert [entry["memberEmail"] for entry in entries] == [None, viewer.email]
+
+
+def test_approval_is_logged(owner, stranger, shared_folder):
+    share = share_item(owner, shared_folder, stranger)
+    request = stranger.post("/edit-requests", json={"shareId": share["id"]}).json()
+
+    owner.post(f"/edit-requests/{request['id']}/approve")
+
+    assert list_actions(owner, shared_folder) == ["allow_edit", "share"]
+
+
+def test_promotion_is_logged(owner, stranger, shared_folder):
+    share = share_item(owner, shared_folder, stranger)
+
+    owner.patch(f"/shares/{share['id']}", json={"role": "editor"})
+
+    assert list_actions(owner, shared_folder) == ["allow_edit", "share"]
 
 
 def test_repeated_events_of_one_actor_are_grouped(owner, editor, shared_folder):
