@@ -5,19 +5,23 @@ import { useTranslation } from 'react-i18next';
 import type { TabParams } from './routes';
 import type { IconName } from '../components/Icon';
 import { TabBar } from '../components/TabBar';
+import { useEditRequestsQuery } from '../state/shares';
 
 const TAB_ICONS: Record<keyof TabParams, { icon: IconName; selectedIcon: IconName }> = {
   Home: { icon: 'home-outline', selectedIcon: 'home' },
   Files: { icon: 'folder-outline', selectedIcon: 'folder' },
   Photos: { icon: 'images-outline', selectedIcon: 'images' },
+  Shared: { icon: 'people-outline', selectedIcon: 'people' },
   Settings: { icon: 'settings-outline', selectedIcon: 'settings' },
 };
 
 export function MainTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation('navigation');
+  const requestCount = useEditRequestsQuery().data?.length;
   const tabs = state.routes.map((route) => {
     const name = route.name as keyof TabParams;
-    return { key: route.name, label: t(`tabs.${name}`), ...TAB_ICONS[name] };
+    const badgeCount = name === 'Shared' ? requestCount : undefined;
+    return { key: route.name, label: t(`tabs.${name}`), badgeCount, ...TAB_ICONS[name] };
   });
   const selectedName = state.routeNames[state.index] ?? 'Home';
 

@@ -4,13 +4,16 @@ import type { ReactNode } from 'react';
 import { FilesStack } from './FilesStack';
 import { MainTabBar } from './MainTabBar';
 import type { TabParams } from './routes';
+import { SharedStack } from './SharedStack';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useShareSync } from '../state/share-sync';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactNode {
+  useShareSync();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -19,6 +22,7 @@ export function MainTabs(): ReactNode {
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Files" component={FilesStack} />
       <Tabs.Screen name="Photos" component={PhotosScreen} />
+      <Tabs.Screen name="Shared" component={SharedStack} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

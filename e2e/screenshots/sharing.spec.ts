@@ -1,0 +1,141 @@
+import { seedAccount } from '../../dev/accounts/seed-account';
+import { TestAccount } from '../../dev/accounts/test-account';
+import type { ServerStack } from '../../dev/stack/server-stack';
+import { chooseItemAction, getButton, getItem, openFiles } from '../support/file-steps';
+import { test } from '../support/screenshot-fixtures';
+import { openShared, replaceContent, sendInvitation, shareItem } from '../support/sharing-steps';
+
+async function createNamedAccount(stack: ServerStack, name: string) {
+  return new TestAccount(stack.apiUrl, await stack.signIn(`${name}@example.com`));
+}
+
+async function seedItemIds(account: TestAccount, baseURL: string) {
+  await seedAccount(account, baseURL);
+  return Object.fromEntries((await account.listFiles()).map(({ name, id }) => [name, id]));
+}
+
+function reportPresence(account: TestAccount, id: string) {
+  return account.api.PUT('/files/{id}/presence', { params: { path: { id } } });
+}
+
+test('owner', async ({ signedInPhone: phone, page, account, stack, baseURL, captureScreen }) => {
+  const ids = await seedItemIds(account, baseURL);
+  const maya = await createNamedAccount(stack, 'maya');
+  const jonas = await createNamedAccount(stack, 'jonas');
+  await shareItem(account, ids.Norway, maya.email, 'editor');
+  const share = await shareItem(account, ids.Norway, jonas.email, 'viewer');
+  await shareItem(account, ids.Norway, 'ingrid.christophersen@example.com', 'viewer');
+  await shareItem(account, ids['Packing list.txt'], maya.email, 'editor');
+  const tickets = await maya.createFolder('Tickets', ids.Norway);
+  for (const name of ['Ferry.txt', 'Train.txt']) await maya.uploadFile(name, name, tickets.id);
+  await jonas.api.POST('/edit-requests', { body: { shareId: share.id } });
+
+  await openShared(page);
+  await page.getByRole('radio', { name: 'Shared by me' }).click();
+  await getItem(page, 'Norway').waitFor();
+  await captureScreen('by-me');
+
+  await getItem(page, 'Norway').click();
+  await Promise.all([maya, jonas].map((member) => reportPresence(member, ids.Norway)));
+  await page.getByText('2 people are viewing').waitFor();
+  await captureScreen('own-folder');
+
+  await page.getByRole('button', { name: /are viewing/ }).click();
+  await page.getByText('Who has access').waitFor();
+  await captureScreen('people');
+
+  await getButton(page, `Approve ${jonas.email}`).click();
+  await sendInvitation(page, maya.email);
+  await page.getByText('already shared').waitFor();
+  await page.getByText('can edit now').last().waitFor({ state: 'hidden' });
+  await captureScreen('already-shared');
+
+  await page.getByRole('radio', { name: 'Activity' }).click();
+  await page.getByText('added 2 files').waitFor();
+  await captureScreen('activity');
+
+  await page.getByRole('radio', { name: 'People' }).click();
+  await getItem(page, maya.email).click();
+  await getButton(page, 'Remove access').waitFor();
+  await captureScreen('member-menu');
+
+  await getButton(page, 'Remove access').click();
+  await getButton(page, 'Remove').waitFor();
+  await captureScreen('remove-member');
+
+  await getButton(page, 'Cancel').click();
+  await phone.setConnectionType('offline');
+  await page.getByText('Sharing needs a connection.').waitFor();
+  await captureScreen('offline');
+});
+
+test('member', async ({ signedInPhone: { page }, account, stack, baseURL, captureScreen }) => {
+  const owner = await createNamedAccount(stack, 'sofia');
+  const ids = await seedItemIds(owner, baseURL);
+  await shareItem(owner, ids.Norway, account.email, 'viewer');
+  await shareItem(owner, ids.Recipes, account.email, 'editor');
+  await shareItem(owner, ids['Packing list.txt'], account.email, 'editor');
+
+  await openShared(page);
+  await getItem(page, 'Packing list.txt').waitFor();
+  await captureScreen('with-me');
+
+  await getItem(page, 'Packing list.txt').click();
+  await reportPresence(owner, ids['Packing list.txt']);
+  await page.getByRole('img', { name: `${owner.email} is viewing` }).waitFor();
+  await captureScreen('viewer');
+  await getButton(page, 'Close').click();
+
+  await getItem(page, 'Norway').click();
+  await getButton(page, 'Request edit').waitFor();
+  await captureScreen('member-folder');
+
+  await getButton(page, 'Request edit').click();
+  await page.getByRole('button', { name: /People and activity.*Requested/ }).click();
+  await page.getByText('Request sent').last().waitFor({ state: 'hidden' });
+  await captureScreen('member-people');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'More for this folder').click();
+  await getButton(page, 'Leave').waitFor();
+  await captureScreen('member-actions');
+
+  await getButton(page, 'Leave').click();
+  await page.getByText('Leave “Norway”?').waitFor();
+  await captureScreen('leave');
+});
+
+test('versions', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  await account.uploadFile('Menu.txt', 'Fish soup\n'.repeat(300));
+  await openFiles(page);
+  await replaceContent(phone, 'Menu.txt', 'Pizza');
+  await getItem(page, 'Menu.txt').filter({ hasText: '5 B ·' }).last().waitFor();
+  await chooseItemAction(page, 'Menu.txt', 'Earlier versions');
+  await getItem(page, 'Version 1').waitFor();
+  await captureScreen('versions');
+
+  await getButton(page, 'More for version 1').click();
+  await getButton(page, 'Restore').waitFor();
+  await captureScreen('version-menu');
+
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Remove version').click();
+  await page.getByText('No earlier versions').waitFor();
+  await captureScreen('versions-empty');
+});
+
+test('tab states', async ({ signedInPhone: phone, page, captureScreen }) => {
+  await openShared(page);
+  await page.getByText('Nothing shared with you').waitFor();
+  await captureScreen('with-me-empty');
+
+  await phone.failRequests(/^GET \/shared\/by-me$/);
+  await page.getByRole('radio', { name: 'Shared by me' }).click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen('error');
+
+  await phone.restoreRequests();
+  await getButton(page, 'Try again').click();
+  await page.getByText('Share with someone').waitFor();
+  await captureScreen('by-me-empty');
+});

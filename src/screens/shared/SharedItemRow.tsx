@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import type { SharedItem } from '../../state/shares';
+import { sizes } from '../../theme/tokens';
+import { OfflineIndicator } from '../downloads/OfflineIndicator';
+import { FileThumbnail } from '../files/FileThumbnail';
+import { useItemStatus } from '../files/use-item-status';
+import { AccessBadge } from '../sharing/AccessBadge';
+import { describeShares } from '../sharing/describe-sharing';
+
+interface SharedItemRowProps {
+  item: SharedItem;
+  onPress: () => void;
+  onOpenMenu: () => void;
+}
+
+export function SharedItemRow({ item, onPress, onOpenMenu }: SharedItemRowProps): ReactNode {
+  const { t } = useTranslation('files');
+  const status = useItemStatus(item);
+  const { name, shares = [] } = item;
+  return (
+    <ListRow
+      leading={<FileThumbnail item={item} size={sizes.tile} />}
+      title={name}
+      subtitle={status?.text ?? describeShares(item, shares)}
+      subtitleColor={status?.color}
+      indicators={
+        <>
+          <OfflineIndicator itemId={item.id} />
+          <AccessBadge item={item} shares={shares} />
+        </>
+      }
+      onPress={onPress}
+      onLongPress={onOpenMenu}
+      trailing={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('menuFor', { name })}
+          color="textTertiary"
+          onPress={onOpenMenu}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,141 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { chooseItemAction, openFiles, setConnectionType } from '../../../test/file-steps';
+import { respondWithError } from '../../../test/fakes/request-handlers';
+import { fillField, pressControl } from '../../../test/render-app';
+import { createOwnerFixture, OTHER_EMAIL } from '../../../test/sharing-fixture';
+import { TEST_EMAIL } from '../../../test/test-phone';
+
+async function openShareSheet() {
+  const fixture = await createOwnerFixture();
+  await openFiles(fixture.phone);
+  await chooseItemAction('Trip', 'Share');
+  await screen.findByText('Who has access');
+  return fixture;
+}
+
+async function sendInvitation(email: string) {
+  await fillField('Share with', email);
+  await pressControl('Send invitation');
+}
+
+describe('inviting', () => {
+  it('shares with the normalized address in the chosen role', async () => {
+    await openShareSheet();
+
+    await pressControl('Can edit', 'radio');
+    await sendInvitation(' Name@Example.com ');
+
+    expect(await screen.findByRole('button', { name: 'name@example.com' })).toHaveTextContent(
+      /Can edit · Not opened yet/,
+    );
+  });
+
+  it.each([
+    ['sam', 'Enter an email address like you@example.com.'],
+    [OTHER_EMAIL, 'This is already shared with that address.'],
+    [TEST_EMAIL, 'That’s your own address.'],
+  ])('explains why %s is refused', async (email, message) => {
+    await openShareSheet();
+
+    await sendInvitation(email);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('names the daily limit', async () => {
+    const { phone } = await openShareSheet();
+    const handler = respondWithError(429, 'rate_limited');
+    phone.adapters.httpClient.interceptRequests(/^POST \/shares$/, handler);
+
+    await sendInvitation('name@example.com');
+
+    expect(await screen.findByText(/100 invitations a day/)).toBeOnTheScreen();
+  });
+
+  it('keeps a typed address when the sheet is closed', async () => {
+    await openShareSheet();
+    await fillField('Share with', 'name@exa');
+
+    await pressControl('Close');
+    await chooseItemAction('Trip', 'Share');
+
+    expect(await screen.findByLabelText('Share with')).toHaveDisplayValue('name@exa');
+  });
+
+  it('is disabled with a notice when offline', async () => {
+    const { phone } = await openShareSheet();
+
+    await setConnectionType(phone, 'offline');
+
+    expect(await screen.findByText('Sharing needs a connection.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send invitation' })).toBeDisabled();
+  });
+});
+
+describe('members', () => {
+  it('changes a role', async () => {
+    await openShareSheet();
+
+    await pressControl(OTHER_EMAIL);
+    await fireEventAsync.press(await screen.findByLabelText('Can edit'));
+
+    expect(await screen.findByText('Can edit · Not opened yet')).toBeOnTheScreen();
+  });
+
+  it('removes a member after confirmation', async () => {
+    const { account } = await openShareSheet();
+
+    await pressControl(OTHER_EMAIL);
+    await pressControl('Remove access');
+    await pressControl('Remove');
+
+    await waitFor(() => expect(screen.queryByText(OTHER_EMAIL)).not.toBeOnTheScreen());
+    expect(account.shares.size).toBe(0);
+  });
+
+  it.each(['shares_changed', 'ready'])('shows a new view after the %s event', async (type) => {
+    const { phone, share } = await openShareSheet();
+
+    share.lastViewedAt = new Date().toISOString();
+    phone.adapters.webSocketClient.emitEvent(type);
+
+    expect(await screen.findByText('Can view · Last viewed: Just now')).toBeOnTheScreen();
+  });
+
+  it('names the folder that access is inherited from', async () => {
+    const { phone, folder } = await createOwnerFixture();
+    phone.server.addFolder(TEST_EMAIL, { name: 'Tickets', parentId: folder.id });
+    await openFiles(phone);
+    await pressControl('Trip');
+
+    await chooseItemAction('Tickets', 'Share');
+
+    expect(await screen.findByText('Through the folder “Trip”')).toBeOnTheScreen();
+  });
+});
+
+describe('presence', () => {
+  it('shows who is viewing a shared folder', async () => {
+    const { phone } = await createOwnerFixture();
+    const listViewers = async () => Response.json({ items: [{ email: OTHER_EMAIL }] });
+    phone.adapters.httpClient.interceptRequests(/^GET .*\/presence$/, listViewers);
+    await openFiles(phone);
+
+    await pressControl('Trip');
+
+    expect(await screen.findByText(`${OTHER_EMAIL} is viewing`)).toBeOnTheScreen();
+  });
+
+  it('ends when the app goes to the background', async () => {
+    const { phone } = await createOwnerFixture();
+    const { device, httpClient } = phone.adapters;
+    await openFiles(phone);
+    await pressControl('Trip');
+    await waitFor(() => expect(httpClient.countRequests(/^PUT .*\/presence$/)).toBe(1));
+
+    device.setAppState('background');
+
+    await waitFor(() => expect(httpClient.countRequests(/^DELETE .*\/presence$/)).toBe(1));
+  });
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { formatBytes } from '../../lib/format-bytes';
+import { formatAge, formatDate } from '../../lib/format-date';
+import type { FileVersion } from '../../services/versions/version-item';
+import { useAccount } from '../../state/services-context';
+
+interface VersionRowProps {
+  fileVersion: FileVersion;
+  onPress: () => void;
+  onOpenMenu: () => void;
+}
+
+export function VersionRow({ fileVersion, onPress, onOpenMenu }: VersionRowProps): ReactNode {
+  const { t } = useTranslation('versions');
+  const { user } = useAccount();
+  const { version, sizeBytes, expiresAt, replacedAt, replacedByEmail: email } = fileVersion;
+
+  function describeReplacement() {
+    const age = formatAge(replacedAt);
+    if (email === null) return t('replacedByDeletedAccount', { age });
+    return email === user.email ? t('replacedByYou', { age }) : t('replacedBy', { email, age });
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon="time-outline" tone="neutral" />}
+      title={t('name', { version })}
+      subtitle={describeReplacement()}
+      onPress={onPress}
+      onLongPress={onOpenMenu}
+      trailing={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('menuFor', { version })}
+          color="textTertiary"
+          onPress={onOpenMenu}
+        />
+      }
+    >
+      <Badge label={t('summary', { size: formatBytes(sizeBytes), date: formatDate(expiresAt) })} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react';
+
+import { useRestoreAction } from './use-restore-action';
+import type { MainScreenProps } from '../../navigation/routes';
+import { createVersionItem } from '../../services/versions/version-item';
+import { useAccount, useServices } from '../../state/services-context';
+import { useSendAction } from '../viewer/use-send-action';
+import { Viewer } from '../viewer/Viewer';
+
+export function VersionViewerScreen({
+  navigation,
+  route,
+}: MainScreenProps<'VersionViewer'>): ReactNode {
+  const { fileName, fileVersion } = route.params;
+  const { api } = useAccount();
+  const { fileSystem } = useServices().adapters;
+  const [item, setItem] = useState(() =>
+    createVersionItem({ api, fileSystem }, fileName, fileVersion),
+  );
+  const closeViewer = () => navigation.goBack();
+  const restoreAction = useRestoreAction(fileVersion, closeViewer);
+  const { action: sendAction } = useSendAction(item);
+
+  return (
+    <Viewer
+      item={item}
+      items={[item]}
+      onItemChange={setItem}
+      onClose={closeViewer}
+      actions={[restoreAction, sendAction]}
+      onOpenElsewhere={sendAction.onPress}
+    />
+  );
+}

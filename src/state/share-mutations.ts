@@ -1,0 +1,85 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import { queryKeys } from './query-keys';
+import { useAccount, useServices } from './services-context';
+import { ApiError } from '../api/errors';
+import { generateUuid } from '../lib/uuid';
+import {
+  fetchItemShares,
+  type MemberRole,
+  selectRequestShare,
+  type Share,
+} from '../services/sharing/share';
+
+export type EditDecision = 'approve' | 'decline';
+
+type ShareMutation<Variables, Result = unknown> = UseMutationResult<Result, Error, Variables>;
+
+export function useCreateShareMutation(): ShareMutation<Pick<Share, 'itemId' | 'email' | 'role'>> {
+  const { api, mutationQueue } = useAccount();
+  const { crypto } = useServices().adapters;
+  return useShareMutation(async (invitation) => {
+    // The item's creation, or the name that the mail should carry, may still be queued.
+    await mutationQueue.flush();
+    return api.POST('/shares', { body: { ...invitation, id: generateUuid(crypto) } });
+  });
+}
+
+export function useChangeRoleMutation(): ShareMutation<{ shareId: string; role: MemberRole }> {
+  const { api } = useAccount();
+  return useShareMutation(({ shareId, role }) =>
+    api.PATCH('/shares/{id}', { params: { path: { id: shareId } }, body: { role } }),
+  );
+}
+
+/** Takes the share's id. */
+export function useRemoveShareMutation(): ShareMutation<string> {
+  const { api } = useAccount();
+  return useShareMutation((id) => api.DELETE('/shares/{id}', { params: { path: { id } } }));
+}
+
+/** Takes an item's id. It succeeds if the caller has no share of that item itself any more. */
+export function useLeaveShareMutation(): ShareMutation<string, void> {
+  const { api, mutationQueue } = useAccount();
+  return useShareMutation(async (itemId) => {
+    // Queued changes inside the share would be refused afterwards.
+    await mutationQueue.flush();
+    const shares = await fetchItemShares(api, itemId);
+    const id = shares.find((share) => share.itemId === itemId)?.id;
+    if (id) await api.DELETE('/shares/{id}', { params: { path: { id } } });
+  });
+}
+
+/** Takes an item's id, and returns the share that the request was made for. */
+export function useRequestEditMutation(): ShareMutation<string, Share> {
+  const { api } = useAccount();
+  const { crypto } = useServices().adapters;
+  return useShareMutation(async (itemId) => {
+    const share = selectRequestShare(await fetchItemShares(api, itemId), itemId);
+    if (!share) throw new ApiError(404, 'not_found', `Item ${itemId} has no share for the caller`);
+    await api.POST('/edit-requests', { body: { shareId: share.id, id: generateUuid(crypto) } });
+    return share;
+  });
+}
+
+export function useResolveRequestMutation(requestId: string): ShareMutation<EditDecision> {
+  const { api } = useAccount();
+  return useShareMutation((decision) =>
+    api.POST(`/edit-requests/{id}/${decision}`, { params: { path: { id: requestId } } }),
+  );
+}
+
+/** Refetches after a failure too, because a refusal usually means that the screen is out of date. */
+function useShareMutation<Variables, Result>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+): ShareMutation<Variables, Result> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSettled() {
+      for (const queryKey of [queryKeys.shares, queryKeys.files, queryKeys.revokedItems]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
+  });
+}

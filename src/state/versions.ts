@@ -1,0 +1,54 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { CURSOR_PAGINATION_OPTIONS, flattenPages } from './pagination';
+import { queryKeys } from './query-keys';
+import { useAccount } from './services-context';
+import { unwrapResponse } from '../api/client';
+import type { FileVersion } from '../services/versions/version-item';
+
+/** Takes the version's id. */
+type VersionMutation = UseMutationResult<unknown, Error, string>;
+
+export function useVersionsQuery(fileId: string): UseInfiniteQueryResult<FileVersion[]> {
+  const { api } = useAccount();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION_OPTIONS,
+    queryKey: [...queryKeys.files, 'versions', fileId],
+    queryFn: ({ pageParam: cursor, signal }) => {
+      const params = { path: { id: fileId }, query: { cursor } };
+      return unwrapResponse(api.GET('/files/{id}/versions', { params, signal }));
+    },
+    select: flattenPages,
+  });
+}
+
+export function useRestoreVersionMutation(): VersionMutation {
+  const { api } = useAccount();
+  return useVersionMutation((id) =>
+    api.POST('/versions/{id}/restore', { params: { path: { id } } }),
+  );
+}
+
+export function useRemoveVersionMutation(): VersionMutation {
+  const { api } = useAccount();
+  return useVersionMutation((id) => api.DELETE('/versions/{id}', { params: { path: { id } } }));
+}
+
+function useVersionMutation(mutationFn: (versionId: string) => Promise<unknown>): VersionMutation {
+  const { changeFeed } = useAccount();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSettled() {
+      changeFeed.requestPull();
+      void queryClient.invalidateQueries({ queryKey: queryKeys.files });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.plan });
+    },
+  });
+}
