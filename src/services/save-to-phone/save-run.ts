@@ -1,6 +1,6 @@
 import type { SavablePhoto } from './savable-photo';
 import { type SaveDependencies, savePhoto } from './save-photo';
-import { hasErrorCode, NetworkError } from '../../api/errors';
+import { isSessionError, NetworkError } from '../../api/errors';
 import type { Database } from '../../database/database';
 import { selectHashesOnPhone } from '../../database/queries/hashes-on-phone';
 import { selectUnhashedAssetsBySize } from '../../database/queries/match-candidates';
@@ -89,9 +89,7 @@ async function saveQueuedPhoto(
     return assetId;
   } catch (error) {
     const isInterruption =
-      error instanceof AbortError ||
-      error instanceof NetworkError ||
-      hasErrorCode(error, 'unauthorized');
+      error instanceof AbortError || error instanceof NetworkError || isSessionError(error);
     // The partial download stays, and the next run resumes it.
     if (isInterruption) throw error;
     await fileSystem.deleteEntry(directoryUri);
