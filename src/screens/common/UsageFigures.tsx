@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { formatBytes } from '../../lib/format-bytes';
+import { formatUsedBytes } from '../../lib/format-used-bytes';
 import { spacing } from '../../theme/tokens';
 
 interface UsageFiguresProps {
@@ -17,7 +18,7 @@ export function UsageFigures({ usedBytes, totalBytes, freeBytes }: UsageFiguresP
   return (
     <View style={styles.figures}>
       <Text variant="title1" isTabular>
-        {formatBytes(usedBytes)}
+        {formatUsedBytes(usedBytes, totalBytes)}
       </Text>
       <Text variant="footnote" color="textTertiary" style={styles.total}>
         {t('usedOf', { size: formatBytes(totalBytes) })}
