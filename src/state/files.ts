@@ -20,6 +20,7 @@ import { queryKeys } from './query-keys';
 import { PERSISTED_QUERY_OPTIONS } from './query-persistence';
 import { useAccount } from './services-context';
 import { unwrapResponse } from '../api/client';
+import { NetworkError } from '../api/errors';
 import type { Schemas } from '../api/types';
 import type { ViewPreferences } from '../services/files/file-browser';
 import type { FileItem } from '../services/files/file-item';
@@ -37,7 +38,7 @@ export function useViewPreferences(): ViewPreferences {
 
 /** Lists the children of `folderId`, or of the root when it is null, with the pending mutations. */
 export function useFolderItemsQuery(folderId: string | null): ListingQuery {
-  const { api } = useAccount();
+  const { api, offlineFiles } = useAccount();
   const queryClient = useQueryClient();
   const { sortOrder } = useViewPreferences();
   const isOnline = useIsOnline();
@@ -59,9 +60,18 @@ export function useFolderItemsQuery(folderId: string | null): ListingQuery {
     ...PERSISTED_QUERY_OPTIONS,
     ...CURSOR_PAGINATION_OPTIONS,
     queryKey: buildListingKey(listing),
-    queryFn: ({ pageParam: cursor, signal }) => {
+    queryFn: async ({ pageParam: cursor, signal }) => {
       const query = { parent: folderId, cursor, ...sortOrder };
-      return unwrapResponse(api.GET('/files', { params: { query }, signal }));
+      try {
+        return await unwrapResponse(api.GET('/files', { params: { query }, signal }));
+      } catch (error) {
+        // A folder that is available offline opens even if its listing was never cached.
+        const isUncached = folderId !== null && !findCachedFolder(queryClient, folderId);
+        if (!(error instanceof NetworkError && isUncached)) throw error;
+        const items = await offlineFiles.listChildren(folderId);
+        if (items.length === 0) throw error;
+        return { items: items.sort(createItemComparator(sortOrder)), nextCursor: null };
+      }
     },
     enabled: !isCreationPending,
     initialData: getInitialData,
