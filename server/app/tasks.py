@@ -13,7 +13,7 @@ from app.jobs.runner import JobHandler
 from app.jobs.tasks import sweep_jobs
 from app.mail.tasks import send_queued_mail
 from app.models.job import JobKind
-from app.objects.tasks import delete_queued_objects, expire_purge_holds
+from app.objects.tasks import delete_queued_objects, expire_pending_objects, expire_purge_holds
 from app.plans.tasks import expire_subscriptions
 from app.private_area.tasks import apply_due_resets, purge_expired_locked_trash
 from app.thumbnails.tasks import create_thumbnail
@@ -40,6 +40,7 @@ PERIODIC_TASKS: dict[Callable[[Context], None], timedelta] = {
     expire_subscriptions: timedelta(minutes=1),
     apply_due_resets: timedelta(minutes=1),
     cancel_expired_uploads: timedelta(hours=1),
+    expire_pending_objects: timedelta(hours=1),
     expire_purge_holds: timedelta(hours=1),
     scrub_objects: timedelta(hours=1),
     purge_expired_locked_trash: timedelta(hours=1),
