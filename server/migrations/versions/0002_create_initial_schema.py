@@ -45,6 +45,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("batch_id", "object_key", name=op.f("pk_object_deletions")),
     )
     op.create_table(
+        "pending_objects",
+        sa.Column("object_key", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("object_key", name=op.f("pk_pending_objects")),
+    )
+    op.create_table(
         "rate_limit_hits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.BigInteger(), nullable=False),
@@ -942,6 +948,7 @@ def downgrade() -> None:
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_rate_limit_hits_key"), table_name="rate_limit_hits")
     op.drop_table("rate_limit_hits")
+    op.drop_table("pending_objects")
     op.drop_table("object_deletions")
     op.drop_index(op.f("ix_jobs_run_at"), table_name="jobs")
     op.drop_table("jobs")
