@@ -24,6 +24,15 @@ export async function upsertPartialDownload(
   );
 }
 
+export async function updateDownloadSize(
+  database: SqlExecutor,
+  { itemId, sha256 }: DownloadKey,
+  sizeBytes: number,
+): Promise<void> {
+  const sql = 'UPDATE downloads SET size_bytes = ? WHERE item_id = ? AND sha256 = ?';
+  await database.runStatement(sql, [sizeBytes, itemId, sha256]);
+}
+
 /** Records the download as verified and as the most recently used. */
 export async function markDownloadUsed(
   database: SqlExecutor,
@@ -102,7 +111,6 @@ export async function deleteDownload(
   ]);
 }
 
-/** A partial download counts toward the cache in full, as it does for eviction. */
 export function selectDownloadTotals(database: SqlExecutor): Promise<DownloadTotals> {
   return selectSingleRow(
     database,

@@ -62,3 +62,19 @@ it('clears the download cache from Settings', async () => {
   expect(await screen.findByText('5 B freed on this phone')).toBeOnTheScreen();
   expect(fixture.listLocalCopies()).toEqual([]);
 });
+
+it('opens a pinned folder offline that was never opened before', async () => {
+  const { offlineFiles } = fixture.phone.account;
+  const folder = fixture.addCloudFolder('Trip');
+  fixture.addCloudFolder('Day 1', folder.id);
+  await offlineFiles.pinItems([folder]);
+  await offlineFiles.runSync();
+  await renderApp(fixture.phone);
+  await pressControl('Files', 'tab');
+  await screen.findByText('Trip');
+  fixture.networkMonitor.setConnectionType('offline');
+
+  await pressControl(/^Trip/);
+
+  expect(await screen.findByText('Day 1')).toBeOnTheScreen();
+});

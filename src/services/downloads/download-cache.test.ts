@@ -130,6 +130,22 @@ describe('eviction', () => {
     expect(await fixture.readText(await cache.fetchFile(file))).toBe('Hello');
   });
 
+  it('evicts nothing for a large file that failed to download', async () => {
+    const cache = await createBoundedCache(8);
+    const [first, second, large] = await Promise.all(
+      ['1111', '2222', 'Larger than the cache'].map((content) =>
+        fixture.addCloudFile({ name: content, content }),
+      ),
+    );
+    for (const file of [first, second]) await cache.fetchFile(file);
+    fixture.networkMonitor.setConnectionType('offline');
+    await expect(cache.fetchFile(large)).rejects.toThrow(NetworkError);
+
+    await cache.fetchFile(first);
+
+    expect(await cache.findFile(second)).not.toBeNull();
+  });
+
   it('aborts the download of an evicted item', async () => {
     const file = await fixture.addCloudFile();
     fixture.beforeContentResponse = () => {

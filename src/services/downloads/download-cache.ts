@@ -120,15 +120,20 @@ export class DownloadCache {
 
     throwIfAborted(signal);
     await queries.upsertPartialDownload(database, { ...key, sizeBytes, isOwned: role === 'owner' });
-    await downloadVerifiedFile(this.dependencies, {
-      path: `/files/${id}/content`,
-      sha256: key.sha256,
-      sizeBytes,
-      destinationUri,
-      signal,
-      // Callers that wait for the item's lock see this download's progress too.
-      onProgress: (bytes) => this.listFetches(id).forEach((fetch) => fetch.onProgress?.(bytes)),
-    });
+    try {
+      await downloadVerifiedFile(this.dependencies, {
+        path: `/files/${id}/content`,
+        sha256: key.sha256,
+        sizeBytes,
+        destinationUri,
+        signal,
+        // Callers that wait for the item's lock see this download's progress too.
+        onProgress: (bytes) => this.listFetches(id).forEach((fetch) => fetch.onProgress?.(bytes)),
+      });
+    } catch (error) {
+      await this.recordPartialSize(key);
+      throw error;
+    }
     throwIfAborted(signal);
     await queries.markDownloadUsed(database, key, fileName);
 
@@ -137,6 +142,15 @@ export class DownloadCache {
     }
     this.publishChange();
     return destinationUri;
+  }
+
+  /** Otherwise failing to open one large file would evict the rest of the cache. */
+  private async recordPartialSize(key: queries.DownloadKey): Promise<void> {
+    const { database, fileSystem } = this.dependencies;
+    const entries = await fileSystem.listDirectory(this.getDirectoryUri(key));
+    const sizeBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+    await queries.updateDownloadSize(database, key, sizeBytes);
+    this.publishChange();
   }
 
   /** A file larger than the whole cache is still being fetched here, so it stays until the next. */
