@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ItemInfoSheet } from './ItemInfoSheet';
 import { MediaPager } from './MediaPager';
@@ -11,6 +12,7 @@ import type { ViewerProps } from './viewer-props';
 import { ViewerActionBar } from './ViewerActionBar';
 import { ViewerPage } from './ViewerPage';
 import { ViewerTopBar } from './ViewerTopBar';
+import { useBottomInset } from '../../components/use-bottom-inset';
 import { type FileFormat, getItemFormat, isPhotoOrVideo } from '../../services/viewer/file-format';
 import { getContentKey, type ViewerItem } from '../../services/viewer/viewer-item';
 import type { ColorName } from '../../theme/colors';
@@ -31,6 +33,7 @@ export function FileViewer<Item extends ViewerItem>({
   onItemChange,
   onClose,
   actions = [],
+  titleAccessory,
   onOpenMenu,
   onShowInfo,
   onOpenElsewhere,
@@ -41,8 +44,10 @@ export function FileViewer<Item extends ViewerItem>({
   const isFocused = useIsFocused();
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const [isInfoVisible, setIsInfoVisible] = useState(false);
-  const [topInset, setTopInset] = useState(0);
-  const [bottomInset, setBottomInset] = useState(0);
+  const [topBarHeight, setTopBarHeight] = useState(0);
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+  const topInset = useSafeAreaInsets().top + topBarHeight;
+  const bottomInset = useBottomInset() + actionBarHeight;
 
   const format = getItemFormat(item);
   const darkBackground = DARK_BACKGROUNDS[format];
@@ -69,17 +74,18 @@ export function FileViewer<Item extends ViewerItem>({
             <ViewerPage key={`${getContentKey(item)}/${format}`} item={item} isActive />
           )}
           <ViewerTopBar
+            titleAccessory={titleAccessory}
             item={item}
             onClose={onClose}
             onOpenMenu={onOpenMenu}
-            onHeightChange={setTopInset}
+            onHeightChange={setTopBarHeight}
           />
           <ViewerActionBar
             actions={[
               ...actions,
               { icon: 'information-circle-outline', label: t('info'), onPress: showInfo },
             ]}
-            onHeightChange={setBottomInset}
+            onHeightChange={setActionBarHeight}
           />
         </ViewerContext>
       </ThemeProvider>

@@ -7,6 +7,8 @@ import { Viewer } from './Viewer';
 import type { MainScreenProps } from '../../navigation/routes';
 import { canEditText } from '../../services/viewer/text-file';
 import { useFileActions } from '../files/actions/use-file-actions';
+import { usePresence } from '../sharing/use-presence';
+import { ViewerAvatars } from '../sharing/ViewerAvatars';
 
 export function ViewerScreen({ navigation, route }: MainScreenProps<'Viewer'>): ReactNode {
   const { t } = useTranslation('viewer');
@@ -14,6 +16,7 @@ export function ViewerScreen({ navigation, route }: MainScreenProps<'Viewer'>): 
   const { showMenu, showInfo, overlays } = useFileActions({ onDeleted: removeItem });
   const send = useSendAction(item);
   const file = item.source === 'cloud' ? item.file : undefined;
+  const viewerEmails = usePresence(file?.id);
 
   const actions = [send.action];
   if (file && canEditText(file)) {
@@ -32,6 +35,7 @@ export function ViewerScreen({ navigation, route }: MainScreenProps<'Viewer'>): 
         onItemChange={selectItem}
         onClose={() => navigation.goBack()}
         actions={actions}
+        titleAccessory={<ViewerAvatars emails={viewerEmails} />}
         onOpenMenu={file && (() => showMenu([file]))}
         onShowInfo={file && (() => showInfo(file))}
         onOpenElsewhere={send.action.onPress}

@@ -11,11 +11,15 @@ import { Text } from '../../components/Text';
 import { createThemedStyles, getFloatingStyle } from '../../theme/themed-styles';
 import { radii, sizes, spacing } from '../../theme/tokens';
 
-interface ViewerTopBarProps extends Pick<ViewerProps, 'item' | 'onClose' | 'onOpenMenu'> {
+interface ViewerTopBarProps extends Pick<
+  ViewerProps,
+  'item' | 'titleAccessory' | 'onClose' | 'onOpenMenu'
+> {
   onHeightChange: (height: number) => void;
 }
 
 export function ViewerTopBar({
+  titleAccessory,
   item,
   onClose,
   onOpenMenu,
@@ -24,12 +28,12 @@ export function ViewerTopBar({
   const { t } = useTranslation(['viewer', 'common']);
   const styles = useStyles();
   const summary = useItemSummary(item);
-  const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  const { top } = useSafeAreaInsets();
 
   return (
     <FadingControls
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
-      style={[styles.bar, { paddingTop }]}
+      style={[styles.bar, { top }]}
     >
       <View style={styles.capsule}>
         <IconButton icon="chevron-down" label={t('common:close')} onPress={onClose} />
@@ -48,6 +52,7 @@ export function ViewerTopBar({
           {summary}
         </Text>
       </View>
+      {titleAccessory}
       {onOpenMenu ? (
         <View style={styles.capsule}>
           <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={onOpenMenu} />
@@ -61,11 +66,11 @@ export function ViewerTopBar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    top: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
   capsule: { ...getFloatingStyle(colors), borderRadius: radii.capsule },

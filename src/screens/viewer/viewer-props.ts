@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { Action } from '../../components/action';
 import type { IconName } from '../../components/Icon';
 import type { ViewerItem } from '../../services/viewer/viewer-item';
@@ -15,6 +17,8 @@ export interface ViewerProps<Item extends ViewerItem = ViewerItem> {
   onClose: () => void;
   /** The buttons of the bottom bar, before Info. */
   actions?: readonly ViewerAction[];
+  /** Shown in the top bar, after the title. */
+  titleAccessory?: ReactNode;
   onOpenMenu?: () => void;
   /** Replaces the viewer's own info sheet. */
   onShowInfo?: () => void;

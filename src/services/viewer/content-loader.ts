@@ -38,7 +38,8 @@ export class ContentLoader {
         if (item.file.thumbnailState !== 'ready') return null;
         return {
           ...api.getRemoteSource(`/files/${item.id}/thumbnail?version=${item.file.version}`),
-          isCacheable: true,
+          // Access to another owner's file can end, and the disk cache cannot evict single images.
+          isCacheable: item.file.role === 'owner',
         };
     }
   }
