@@ -5,6 +5,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { queryKeys } from './query-keys';
 import { useAccount, useServices } from './services-context';
@@ -15,6 +16,10 @@ import { type DeletionSummary, fetchDeletionSummary } from '../services/account/
 export type DeviceSession = Schemas['DeviceSessionResponse'];
 
 const DEVICES_KEY = [...queryKeys.account, 'devices'];
+
+export function usePendingMutationCount(): number {
+  return useStore(useAccount().mutationQueue.store, (state) => state.pending.length);
+}
 
 export function useDevicesQuery(): UseQueryResult<DeviceSession[]> {
   const { api } = useAccount();

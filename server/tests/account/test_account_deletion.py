@@ -54,6 +54,14 @@ def test_every_token_is_revoked_at_once(owner, sign_in):
     assert read_error(tablet.get("/account")) == (401, "account_deleted")
 
 
+def test_token_reports_the_deletion_after_the_purge(owner, run_jobs):
+    owner.delete("/account")
+
+    run_jobs()
+
+    assert read_error(owner.get("/account")) == (401, "account_deleted")
+
+
 def test_members_lose_access_at_once(owner, viewer, shared_folder):
     owner.delete("/account")
 

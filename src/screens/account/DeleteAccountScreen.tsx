@@ -16,10 +16,11 @@ export function DeleteAccountScreen(): ReactNode {
   const { email } = useAccount().user;
 
   return (
-    <GroupedScreen header={<Header back={backLink} title={t('title')} />} footer={<DeletionForm />}>
+    <GroupedScreen header={<Header back={backLink} title={t('title')} />}>
       <Banner tone="danger" title={t('warningTitle')} message={t('warning', { email })} />
       <SubscriptionWarning />
       <LossGroup />
+      <DeletionForm />
     </GroupedScreen>
   );
 }

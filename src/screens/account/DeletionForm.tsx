@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/ToastProvider';
 import { useDeleteAccountMutation, useDeletionSummaryQuery } from '../../state/account';
@@ -20,7 +21,7 @@ export function DeletionForm(): ReactNode {
   const isConfirmed = confirmation.trim().toUpperCase() === CONFIRMATION_WORD;
 
   return (
-    <>
+    <Card>
       <TextField
         label={t('fieldLabel', { word: CONFIRMATION_WORD })}
         error={deleteAccount.isError ? getErrorMessage(deleteAccount.error) : undefined}
@@ -38,6 +39,6 @@ export function DeletionForm(): ReactNode {
         disabled={!isConfirmed || !isLossShown}
         onPress={() => deleteAccount.mutate()}
       />
-    </>
+    </Card>
   );
 }

@@ -6,6 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { formatAge } from '../../lib/format-date';
 import type { DeviceSession } from '../../state/account';
+import { useServices } from '../../state/services-context';
 
 const PLATFORM_ICONS = { ios: 'logo-apple', android: 'logo-android' } as const;
 
@@ -16,8 +17,11 @@ interface DeviceRowProps {
 
 export function DeviceRow({ device, onSignOut }: DeviceRowProps): ReactNode {
   const { t } = useTranslation('account');
-  const name = device.deviceName ?? t('devices.unnamed');
-  const icon = device.platform ? PLATFORM_ICONS[device.platform] : 'phone-portrait-outline';
+  const thisDevice = useServices().adapters.device;
+  const { name, platform } = device.isCurrent
+    ? thisDevice
+    : { name: device.deviceName ?? t('devices.unnamed'), platform: device.platform };
+  const icon = platform ? PLATFORM_ICONS[platform] : 'phone-portrait-outline';
   const tile = <IconTile icon={icon} tone="neutral" />;
 
   if (device.isCurrent) {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { usePendingMutationCount } from '../../state/account';
 import { useBackupStatus } from '../../state/backup';
-import { usePendingMutationCount } from '../../state/file-mutations';
 import { useUploadStatus } from '../../state/uploads';
 
 /** Lists what has not reached the server, if anything. */

@@ -25,7 +25,7 @@ interface CurrentPlanCardProps {
 export function CurrentPlanCard({ plan, unstoredBytes }: CurrentPlanCardProps): ReactNode {
   const { t } = useTranslation(['plan', 'storage']);
   const isLargeText = useLargeText();
-  const { level, usedFraction } = getQuotaUsage(plan);
+  const { freeBytes, level, usedFraction } = getQuotaUsage(plan);
   const subscription = getStoreSubscription(plan);
 
   return (
@@ -46,7 +46,7 @@ export function CurrentPlanCard({ plan, unstoredBytes }: CurrentPlanCardProps): 
             totalSize: formatBytes(plan.quotaBytes),
           })}
         </Text>
-        {unstoredBytes > 0 && (
+        {unstoredBytes > freeBytes && (
           <Text variant="footnote" color="textSecondary">
             {t('libraryNeeds', { size: formatBytes(unstoredBytes) })}
           </Text>

@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CloudStorageLink } from './CloudStorageLink';
 import { CurrentPlanCard } from './CurrentPlanCard';
+import { ManageSubscriptionLink } from './ManageSubscriptionLink';
 import { NoStoreCard } from './NoStoreCard';
-import { PlanLinks } from './PlanLinks';
 import { PlanNotice } from './PlanNotice';
 import { PurchaseFooter } from './PurchaseFooter';
 import { UpgradePicker } from './UpgradePicker';
@@ -13,7 +14,9 @@ import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
 import { CardSkeleton } from '../../components/Skeleton';
 import { useBackLink } from '../../navigation/use-back-link';
+import { isSubscribed } from '../../services/plan/store-subscription';
 import { listUpgrades } from '../../services/plan/upgrades';
+import { getQuotaUsage } from '../../services/quota-usage';
 import { getErrorMessage } from '../../state/error-messages';
 import { usePlanQuery } from '../../state/plan';
 import { useOffersQuery } from '../../state/purchases';
@@ -58,7 +61,7 @@ export function PlanScreen(): ReactNode {
     >
       <PlanNotice plan={plan} />
       <CurrentPlanCard plan={plan} unstoredBytes={unstoredBytes} />
-      <PlanLinks plan={plan} />
+      {hasStore && isSubscribed(plan) && <ManageSubscriptionLink />}
       {!hasStore && <NoStoreCard plan={plan} />}
       {hasStore && hasLargerTier && (
         <UpgradePicker
@@ -69,6 +72,7 @@ export function PlanScreen(): ReactNode {
           onSelect={setSelectedId}
         />
       )}
+      {getQuotaUsage(plan).level !== 'normal' && <CloudStorageLink />}
     </GroupedScreen>
   );
 }

@@ -1,42 +1,39 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { CAMERA_ROLL_ALBUM_ID } from '../../../test/fakes/fake-asset';
-import { pressControl, renderApp } from '../../../test/render-app';
-import { createSignedInPhone, TEST_EMAIL } from '../../../test/test-phone';
+import { pressControl, relaunchApp, renderApp } from '../../../test/render-app';
+import { createSignedInPhone } from '../../../test/test-phone';
+import { darkColors } from '../../theme/colors';
 
-async function openAccountScreen(phone) {
+let phone;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone();
   await renderApp(phone);
   await pressControl('Settings', 'tab');
-  await pressControl(`Account, ${TEST_EMAIL}`);
-}
-
-it('names the tab that a pushed screen returns to', async () => {
-  await openAccountScreen(await createSignedInPhone());
-
-  expect(await screen.findByRole('button', { name: 'Back to Settings' })).toBeOnTheScreen();
 });
 
-it('returns to sign-in after a confirmed sign-out', async () => {
-  await openAccountScreen(await createSignedInPhone());
+it('applies the chosen appearance to the app and to system controls', async () => {
+  await pressControl(/^Appearance/);
+  await pressControl('Dark', 'radio');
 
-  await pressControl('Sign out');
-  await screen.findByText('Sign out of Tuckaway?');
-  await fireEventAsync.press(screen.getByLabelText('Sign out'));
-
-  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('');
+  await waitFor(() =>
+    expect(screen.getByText('Privacy')).toHaveStyle({ color: darkColors.textPrimary }),
+  );
+  expect(phone.adapters.systemAppearance.preference).toBe('dark');
 });
 
-it('warns of items that are not backed up before signing out', async () => {
-  const phone = await createSignedInPhone();
-  phone.adapters.mediaLibrary.addAssets(3);
-  await phone.account.backup.updateSettings({
-    isEnabled: true,
-    isPaused: true,
-    albumIds: [CAMERA_ROLL_ALBUM_ID],
+it('keeps the appearance after a relaunch', async () => {
+  await phone.services.appearance.savePreference('dark');
+
+  await relaunchApp(phone);
+
+  expect(await screen.findByRole('heading', { name: 'Home' })).toHaveStyle({
+    color: darkColors.textPrimary,
   });
-  await openAccountScreen(phone);
+});
 
-  await pressControl('Sign out');
+it('discloses what the server can read', async () => {
+  await pressControl('Privacy');
 
-  expect(await screen.findByText('3 items aren’t backed up yet.')).toBeOnTheScreen();
+  expect(await screen.findByText(/the server can read them/)).toBeOnTheScreen();
 });

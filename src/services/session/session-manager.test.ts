@@ -1,4 +1,5 @@
 import { QUERY_CACHE_KEY } from './account-storage';
+import { pollUntil } from '../../../dev/poll-until';
 import { createSignedInPhone, TEST_EMAIL, TestPhone } from '../../../test/test-phone';
 
 function getSessionState(phone) {
@@ -108,13 +109,20 @@ describe('signOut', () => {
     await expect(api.GET('/plan')).rejects.toMatchObject({ status: 401 });
   });
 
-  it('deletes the token while offline', async () => {
+  it('leaves no token on the phone', async () => {
     const phone = await createSignedInPhone();
-    phone.adapters.networkMonitor.setConnectionType('offline');
 
     await phone.services.session.signOut();
 
     expect(phone.adapters.secureStore.items.size).toBe(0);
+  });
+
+  it('clears the image cache', async () => {
+    const phone = await createSignedInPhone();
+
+    await phone.services.session.signOut();
+
+    expect(phone.adapters.imageCache.clearCount).toBe(1);
   });
 
   it('leaves no cached listing, even after a late write', async () => {
@@ -129,7 +137,47 @@ describe('signOut', () => {
   });
 });
 
+describe('an offline sign-out', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createSignedInPhone();
+    phone.adapters.networkMonitor.setConnectionType('offline');
+    await phone.services.session.signOut();
+    await phone.restartServices();
+  });
+
+  it('lasts through a relaunch', async () => {
+    await phone.services.session.restoreSession();
+
+    expect(getSessionState(phone).status).toBe('signed_out');
+  });
+
+  it('revokes the token when a connection returns', async () => {
+    phone.services.session.startTokenRevocation();
+
+    phone.adapters.networkMonitor.setConnectionType('wifi');
+    await pollUntil(
+      'an empty secure store',
+      async () => phone.adapters.secureStore.items.size === 0,
+    );
+
+    expect(phone.server.state.accountsByToken.size).toBe(0);
+  });
+});
+
 describe('a 401 response', () => {
+  it('clears cached listings', async () => {
+    const phone = await createSignedInPhone();
+    const { storage } = phone.account;
+    await storage.setItem(QUERY_CACHE_KEY, 'listings');
+
+    await expireSession(phone);
+    await phone.services.session.waitUntilIdle();
+
+    expect(await storage.getItem(QUERY_CACHE_KEY)).toBeNull();
+  });
+
   it('signs out and remembers the address', async () => {
     const phone = await createSignedInPhone();
 
