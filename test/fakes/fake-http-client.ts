@@ -78,7 +78,8 @@ export class FakeHttpClient implements HttpClient {
 
   async downloadFile(request: FileDownloadRequest): Promise<TransferResponse> {
     const { url, headers, signal } = request;
-    const response = await this.fetch(new Request(url, { headers, signal }));
+    // Chromium's cache would cut a Range request down to the size of the file's previous version.
+    const response = await this.fetch(new Request(url, { headers, signal, cache: 'no-store' }));
     if (!response.ok) return { status: response.status, body: await response.text() };
     const content = createByteSource(new Uint8Array(await response.arrayBuffer()));
     this.fileSystem.writeFile(request.destinationUri, content);
