@@ -39,5 +39,6 @@ export function createPreviewMediaViews({ fileSystem, httpClient }: PortableFake
     ImageView: withBrowserUrl(ImageView),
     VideoPlayer: withBrowserUrl(VideoPlayer),
     WebView: IframeWebView,
+    isPictureInPictureSupported: () => document.pictureInPictureEnabled,
   };
 }

@@ -1,6 +1,6 @@
 import { useEvent, useEventListener } from 'expo';
-import { isPictureInPictureSupported, useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasReachedEnd, toMilliseconds } from './playback-time';
@@ -14,14 +14,13 @@ export function VideoPlayer({
   onError,
   children,
 }: VideoPlayerProps): ReactNode {
-  const [view, setView] = useState<VideoView | null>(null);
+  const viewRef = useRef<VideoView>(null);
   const [positionMs, setPositionMs] = useState(0);
   const player = useVideoPlayer(source, (createdPlayer) => {
     createdPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const hasPictureInPicture = allowsPictureInPicture && isPictureInPictureSupported();
 
   useEventListener(player, 'timeUpdate', (event) =>
     setPositionMs(toMilliseconds(event.currentTime)),
@@ -45,12 +44,12 @@ export function VideoPlayer({
   return (
     <>
       <VideoView
-        ref={setView}
+        ref={viewRef}
         player={player}
         nativeControls={false}
         contentFit="contain"
-        allowsPictureInPicture={hasPictureInPicture}
-        startsPictureInPictureAutomatically={hasPictureInPicture && isPlaying}
+        allowsPictureInPicture={allowsPictureInPicture}
+        startsPictureInPictureAutomatically={allowsPictureInPicture && isPlaying}
         // Android's default surface does not follow the pager's transforms.
         surfaceType="textureView"
         style={styles.video}
@@ -62,9 +61,9 @@ export function VideoPlayer({
         durationMs: toMilliseconds(player.duration),
         togglePlayback,
         seekTo,
-        enterFullscreen: () => void view?.enterFullscreen(),
-        startPictureInPicture: hasPictureInPicture
-          ? () => void view?.startPictureInPicture()
+        enterFullscreen: () => void viewRef.current?.enterFullscreen(),
+        startPictureInPicture: allowsPictureInPicture
+          ? () => void viewRef.current?.startPictureInPicture()
           : null,
       })}
     </>

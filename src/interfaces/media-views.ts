@@ -27,7 +27,7 @@ export interface Playback {
 
 export interface VideoPlayback extends Playback {
   enterFullscreen: () => void;
-  /** Null where the phone or `allowsPictureInPicture` rules it out. */
+  /** Null without `allowsPictureInPicture`. */
   startPictureInPicture: (() => void) | null;
 }
 
@@ -62,4 +62,5 @@ export interface MediaViews {
   VideoPlayer: ComponentType<VideoPlayerProps>;
   AudioPlayer: ComponentType<PlayerProps>;
   WebView: ComponentType<WebViewProps>;
+  isPictureInPictureSupported: () => boolean;
 }

@@ -45,10 +45,13 @@ export function connectToHost(
     }
   }
 
+  function handleEvent(event: MessageEvent<string>) {
+    // mammoth's ZIP reader schedules its work by posting messages to this window.
+    if (event.source !== window) handleMessage(JSON.parse(event.data));
+  }
+
   // iOS dispatches messages on `window` and Android on `document`; the capture phase sees both.
-  window.addEventListener('message', (event) => handleMessage(JSON.parse(event.data)), {
-    capture: true,
-  });
+  window.addEventListener('message', handleEvent, { capture: true });
   window.addEventListener('load', () => postToHost({ type: 'ready' }));
 }
 

@@ -12,6 +12,7 @@ const DURATION_MS = 60_000;
 /** Host elements that keep their props, so that a test can read a source or fire an event. */
 export function createFakeMediaViews(): MediaViews {
   return {
+    isPictureInPictureSupported: () => true,
     AudioPlayer: FakeAudioPlayer,
     ImageView: (props) => createElement('ImageView', { ...props, testID: 'image-view' }),
     VideoPlayer: FakeVideoPlayer,

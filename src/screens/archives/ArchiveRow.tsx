@@ -3,19 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { type FileType, TypeTile } from '../../components/TypeTile';
+import { TypeTile } from '../../components/TypeTile';
 import { formatBytes } from '../../lib/format-bytes';
 import { type ArchiveChild, isArchiveFile } from '../../services/archives/archive-listing';
-import { type FileFormat, getFileFormat } from '../../services/viewer/file-format';
-
-const TILE_TYPES: Partial<Record<FileFormat, FileType>> = {
-  image: 'image',
-  video: 'video',
-  audio: 'audio',
-  pdf: 'pdf',
-  zip: 'archive',
-  other: 'other',
-};
+import { getTileType } from '../common/tile-type';
 
 export function ArchiveRow({
   child,
@@ -40,7 +31,7 @@ export function ArchiveRow({
 
   return (
     <ListRow
-      leading={<TypeTile type={TILE_TYPES[getFileFormat(child.name)] ?? 'document'} />}
+      leading={<TypeTile type={getTileType(child.name)} />}
       title={child.name}
       subtitle={formatBytes(child.entry.sizeBytes)}
       indicators={

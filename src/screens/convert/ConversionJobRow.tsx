@@ -8,12 +8,20 @@ import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { formatAge } from '../../lib/format-date';
+import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { createCloudItem } from '../../services/viewer/viewer-item';
 import { useItemDetailsQuery } from '../../state/files';
 import { useOpenViewer } from '../viewer/use-open-viewer';
 
-export function ConversionJobRow({ job }: { job: Schemas['ConversionJobResponse'] }): ReactNode {
+interface ConversionJobRowProps {
+  job: Schemas['ConversionJobResponse'];
+  /** A result counts against the quota of the source's owner. */
+  isOwner: boolean;
+}
+
+export function ConversionJobRow({ job, isOwner }: ConversionJobRowProps): ReactNode {
   const { t } = useTranslation(['convert', 'viewer']);
+  const navigation = useMainNavigation();
   if (job.state === 'done') return job.resultId && <ResultRow fileId={job.resultId} />;
 
   if (job.state === 'failed') {
@@ -29,6 +37,14 @@ export function ConversionJobRow({ job }: { job: Schemas['ConversionJobResponse'
         <Text variant="footnote" color="textSecondary">
           {t(`viewer:failures.${failure}.message`)}
         </Text>
+        {failure === 'quota_exceeded' && isOwner && (
+          <Button
+            label={t('viewer:seePlans')}
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('Plan')}
+          />
+        )}
       </ListRow>
     );
   }

@@ -30,6 +30,7 @@ import { useItemSummary } from '../viewer/use-item-summary';
 export function ConvertScreen({ route }: MainScreenProps<'Convert'>): ReactNode {
   const { t } = useTranslation('convert');
   const { file } = route.params;
+  const isOwner = file.role === 'owner';
   const backLink = useBackLink();
   const isOnline = useIsOnline();
   const summary = useItemSummary(createCloudItem(file));
@@ -59,7 +60,7 @@ export function ConvertScreen({ route }: MainScreenProps<'Convert'>): ReactNode 
           message={t('offlineMessage')}
         />
       )}
-      {file.role === 'owner' && <QuotaBanner />}
+      {isOwner && <QuotaBanner />}
       <SettingsGroup note={jobs.some(isJobActive) ? t('runningNote') : undefined}>
         <ListRow
           leading={<FileThumbnail item={file} size={sizes.tile} />}
@@ -67,7 +68,7 @@ export function ConvertScreen({ route }: MainScreenProps<'Convert'>): ReactNode 
           subtitle={summary}
         />
         {jobs.map((job) => (
-          <ConversionJobRow key={job.id} job={job} />
+          <ConversionJobRow key={job.id} job={job} isOwner={isOwner} />
         ))}
       </SettingsGroup>
       <TargetFormatGroup formats={targets} selectedFormat={format} onSelect={setChosenFormat} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, TextInput, View } from 'react-native';
 
 import { useLeaveGuard } from './use-leave-guard';
+import { hasErrorCode } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -42,6 +43,8 @@ export function TextEditor({
   const hasUnsavedChanges = text !== savedContent.text && !savedFile;
   const isReplaced = savedFile?.id === file.id;
   const isProse = ['text', 'markdown'].includes(getFileFormat(file.name));
+  const isOwnQuotaFull = file.role === 'owner' && hasErrorCode(error, 'quota_exceeded');
+  const planAction = { label: t('seePlans'), onPress: () => navigation.navigate('Plan') };
   const leaveGuard = useLeaveGuard(hasUnsavedChanges);
 
   // An effect, because the guard has to be lifted before the screen can close.
@@ -66,7 +69,12 @@ export function TextEditor({
       <Screen header={<Header back={backLink} title={file.name} actions={saveButton} />}>
         {error && (
           <View style={styles.banner}>
-            <Banner tone="danger" title={t('editor.saveFailed')} message={getErrorMessage(error)} />
+            <Banner
+              tone="danger"
+              title={t('editor.saveFailed')}
+              message={getErrorMessage(error)}
+              action={isOwnQuotaFull ? planAction : undefined}
+            />
           </View>
         )}
         <TextInput

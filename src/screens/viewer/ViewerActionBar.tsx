@@ -18,11 +18,11 @@ interface ViewerActionBarProps {
 
 export function ViewerActionBar({ actions, onHeightChange }: ViewerActionBarProps): ReactNode {
   const styles = useStyles();
-  const paddingBottom = useBottomInset();
+  const bottom = useBottomInset();
   return (
     <FadingControls
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom }]}
+      style={[styles.bar, { bottom }]}
     >
       <View role="toolbar" style={styles.capsule}>
         {actions.map(({ icon, label, onPress, isLoading }) => (
@@ -46,7 +46,7 @@ export function ViewerActionBar({ actions, onHeightChange }: ViewerActionBarProp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { bottom: 0, alignItems: 'center', paddingTop: spacing.md },
+  bar: { alignItems: 'center', paddingTop: spacing.md },
   capsule: {
     ...getFloatingStyle(colors),
     maxWidth: '100%',

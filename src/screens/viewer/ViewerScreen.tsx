@@ -5,8 +5,10 @@ import { useSendAction } from './use-send-action';
 import { useViewerSelection } from './use-viewer-selection';
 import { Viewer } from './Viewer';
 import type { MainScreenProps } from '../../navigation/routes';
+import { canSaveToPhone } from '../../services/save-to-phone/savable-photo';
 import { canEditText } from '../../services/viewer/text-file';
 import { useFileActions } from '../files/actions/use-file-actions';
+import { useSaveToPhone } from '../save-to-phone/use-save-to-phone';
 import { usePresence } from '../sharing/use-presence';
 import { ViewerAvatars } from '../sharing/ViewerAvatars';
 
@@ -14,11 +16,19 @@ export function ViewerScreen({ navigation, route }: MainScreenProps<'Viewer'>): 
   const { t } = useTranslation('viewer');
   const { items, item, selectItem, removeItem } = useViewerSelection(route.params);
   const { showMenu, showInfo, overlays } = useFileActions({ onDeleted: removeItem });
+  const { startSave, overlay: saveOverlay } = useSaveToPhone();
   const send = useSendAction(item);
   const file = item.source === 'cloud' ? item.file : undefined;
   const viewerEmails = usePresence(file?.id);
 
   const actions = [send.action];
+  if (file && canSaveToPhone(file)) {
+    actions.push({
+      icon: 'download-outline',
+      label: t('save'),
+      onPress: () => startSave({ files: [file] }),
+    });
+  }
   if (file && canEditText(file)) {
     actions.push({
       icon: 'create-outline',
@@ -41,6 +51,7 @@ export function ViewerScreen({ navigation, route }: MainScreenProps<'Viewer'>): 
         onOpenElsewhere={send.action.onPress}
       />
       {overlays}
+      {saveOverlay}
       {send.dialog}
     </>
   );

@@ -1,0 +1,145 @@
+import { createDocx, createPdf, createWav } from '../../test/factories/documents';
+import { createZip } from '../../test/factories/zip-archive';
+import { test } from '../support/screenshot-fixtures';
+import { getDocument, openFile, pressButton, pressRow, readSample } from '../support/viewer-steps';
+
+const CODE =
+  '# Splits the bill\ndef split_cost(total, people=2):\n    print("Each pays", total / people)\n';
+
+test('media', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  await account.uploadFile('Fjord.jpg', readSample('Norway/Fjord.jpg'));
+  await account.uploadFile('Harbor.jpg', readSample('Norway/Harbor.jpg'));
+  await account.uploadFile('From the ferry.mp4', readSample('Norway/From the ferry.mp4'));
+  await account.uploadFile('Grandma tells the story of the lighthouse.wav', createWav(95));
+
+  await openFile(page, 'Grandma');
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Forward 15 seconds');
+  await captureScreen('audio');
+  await pressButton(page, 'Close');
+
+  await openFile(page, 'From the ferry.mp4');
+  await pressButton(page, 'Pause');
+  await captureScreen('video');
+  await pressButton(page, 'Close');
+
+  await openFile(page, 'Fjord.jpg');
+  await page.getByRole('img', { name: 'Fjord.jpg' }).locator('img').nth(1).waitFor();
+  await captureScreen('photo');
+  await pressButton(page, 'Close');
+
+  await phone.failRequests(/content$/);
+  await openFile(page, 'Harbor.jpg');
+  await page.getByText('This is a small preview').waitFor();
+  await captureScreen('photo-preview-only');
+});
+
+test('documents', async ({ signedInPhone: { page }, account, captureScreen }) => {
+  for (const [name, content, selector] of [
+    ['Cabin booking.pdf', readSample('Documents/Cabin booking.pdf'), 'canvas'],
+    ['Lemon cake.md', readSample('Recipes/Lemon cake.md'), 'h1'],
+    ['Budget.csv', readSample('Documents/Budget.csv'), 'td'],
+    ['Packing list.txt', readSample('Packing list.txt'), 'article:not(:empty)'],
+    ['split.py', CODE, 'span'],
+    [
+      'Letter.docx',
+      createDocx(['Dear Sam,', 'The cabin is booked for the last week of June.']),
+      'p',
+    ],
+  ]) {
+    await account.uploadFile(name, content);
+    await openFile(page, name);
+    await getDocument(page).locator(selector).first().waitFor();
+    await captureScreen(name.split('.').pop());
+    await pressButton(page, 'Close');
+  }
+});
+
+test('failures', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  await account.uploadFile('Kitchen plan.dwg', 'drawing');
+  await account.uploadFile('Scan.pdf', createPdf().subarray(0, 60));
+  await account.uploadFile('Payslip.pdf', createPdf({ password: 'sesame' }));
+
+  await openFile(page, 'Kitchen plan.dwg');
+  await captureScreen('unsupported');
+  await pressButton(page, 'Close');
+
+  await openFile(page, 'Scan.pdf');
+  await page.getByText('This file is damaged').waitFor();
+  await captureScreen('damaged');
+  await pressButton(page, 'Close');
+
+  await phone.stallRequests(/content$/);
+  await openFile(page, 'Payslip.pdf');
+  await captureScreen('loading');
+  await phone.setConnectionType('offline');
+  await page.getByText('This didn’t load').waitFor();
+  await captureScreen('offline');
+
+  await phone.restoreRequests();
+  await phone.setConnectionType('wifi');
+  await pressButton(page, 'Try again');
+  await page.getByText('This PDF is locked').waitFor();
+  await captureScreen('pdf-password');
+});
+
+test('archives', async ({ signedInPhone: { page }, account, captureScreen }) => {
+  const content = readSample('Norway/Summit.jpg');
+  await account.uploadFile('Empty.zip', createZip([]));
+  await account.uploadFile(
+    'Trip.zip',
+    createZip([
+      { name: 'Photos/Summit.jpg', content },
+      { name: 'Tickets.pdf', content, isEncrypted: true },
+      { name: 'Route.txt', content: 'Bergen, Flåm, Oslo' },
+    ]),
+  );
+
+  await openFile(page, 'Empty.zip');
+  await page.getByText('This archive is empty').waitFor();
+  await captureScreen('zip-empty');
+  await pressButton(page, 'Back');
+
+  await openFile(page, 'Trip.zip');
+  await page.getByText('Route.txt').waitFor();
+  await captureScreen('zip');
+  await pressRow(page, 'Photos');
+  await pressRow(page, 'Summit.jpg');
+  await page.getByRole('img', { name: 'Summit.jpg' }).locator('img').waitFor();
+  await pressButton(page, 'Info');
+  await captureScreen('zip-entry-info');
+});
+
+test('editor', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  await account.uploadFile('Packing list.txt', readSample('Packing list.txt'));
+  await openFile(page, 'Packing list.txt');
+  await pressButton(page, 'Edit');
+  await page.getByLabel('File contents').fill(`${readSample('Packing list.txt')}Sun cream`);
+  await captureScreen('editor');
+
+  await phone.failRequests(/^POST \/uploads/, 413, 'quota_exceeded');
+  await pressButton(page, 'Save');
+  await page.getByText('Your changes aren’t saved yet').waitFor();
+  await pressButton(page, 'Back');
+  await captureScreen('editor-discard');
+});
+
+test('convert', async ({ signedInPhone: phone, page, account, stack, email, captureScreen }) => {
+  await account.uploadFile('Fjord.jpg', readSample('Norway/Fjord.jpg'));
+  await openFile(page, 'Fjord.jpg');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Convert');
+  await page.getByText('Convert to PNG').waitFor();
+  await captureScreen('convert');
+
+  await pressButton(page, 'Convert to PNG');
+  await page.getByRole('button', { name: 'Open Fjord.png' }).waitFor();
+  await captureScreen('convert-done');
+
+  await stack.setUsedBytes(email, 1_999_999_990);
+  await page.getByText('WebP', { exact: true }).click();
+  await pressButton(page, 'Convert to WebP');
+  await page.getByText('Not converted to WebP').waitFor();
+  await phone.setConnectionType('offline');
+  await captureScreen('convert-failed-offline');
+});

@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+type Point = [x: number, y: number];
+
+const DRAG_STEP_COUNT = 10;
+
+export function readSample(relativePath: string): Buffer {
+  return readFileSync(path.join(__dirname, '../../dev/public/samples/cloud', relativePath));
+}
+
+/** Opens a file of the root folder. */
+export async function openFile(page: Page, name: string) {
+  await page.getByRole('tab', { name: 'Files' }).click();
+  await pressRow(page, name);
+}
+
+/** Takes the last match, because the Recent strip above the list repeats names. */
+export async function pressRow(page: Page, name: string) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .last()
+    .click();
+}
+
+export async function pressButton(page: Page, name: string) {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function getDocument(page: Page) {
+  return page.frameLocator('iframe[title="Document"]');
+}
+
+/** Moves one finger along each path, all at the same time. */
+export async function dragFingers(page: Page, ...paths: [from: Point, to: Point][]) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
+    const fraction = step / DRAG_STEP_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: paths.map(([from, to], id) => ({
+        id,
+        x: from[0] + (to[0] - from[0]) * fraction,
+        y: from[1] + (to[1] - from[1]) * fraction,
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
