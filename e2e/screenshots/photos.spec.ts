@@ -49,6 +49,10 @@ test('save to phone', async ({ signedInPhone: phone, page, account, baseURL, cap
   await phone.relaunch();
   await openPhotos(page);
   await page.getByRole('button', { name: 'Allow access' }).waitFor();
+  await page
+    .getByRole('button', { name: /Only in your cloud$/ })
+    .nth(5)
+    .waitFor();
   await captureScreen('cloud-only');
 
   await phone.setPhotoAccess('full');

@@ -11,6 +11,8 @@ export interface TimelineTotals {
   backedUpCount: number;
   notBackedUpCount: number;
   cloudOnlyCount: number;
+  /** Also counts the cloud photos whose likely phone copies are still being checked. */
+  cloudCount: number;
 }
 
 /** `checking`: the asset looks like a cloud photo, but their hashes have not been compared yet. */
@@ -74,7 +76,8 @@ export function selectTimelineTotals(database: SqlExecutor): Promise<TimelineTot
     database,
     `SELECT
        phone_count - unstored_count AS backedUpCount, unstored_count AS notBackedUpCount,
-       tile_count - phone_count AS cloudOnlyCount
+       tile_count - phone_count AS cloudOnlyCount,
+       (SELECT count(DISTINCT display_hash) FROM cloud_photos) AS cloudCount
      FROM (
        SELECT count(*) AS tile_count, count(asset_id) AS phone_count, count(*) FILTER (
          WHERE asset_id IN (SELECT id FROM assets WHERE cloud_state != 'stored')

@@ -6,6 +6,8 @@ import { TotalsSheet } from './TotalsSheet';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { canReadLibrary } from '../../services/media-permission';
+import { useMediaPermission } from '../../state/library';
 import type { TimelineTotals } from '../../state/photos';
 import { createThemedStyles } from '../../theme/themed-styles';
 import { radii, spacing } from '../../theme/tokens';
@@ -19,7 +21,10 @@ export function TotalsStrip({ totals, onSaveAll }: TotalsStripProps): ReactNode 
   const { t } = useTranslation('photos');
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { backedUpCount, notBackedUpCount, cloudOnlyCount } = totals;
+  const { backedUpCount, notBackedUpCount, cloudCount } = totals;
+  const hasAccess = canReadLibrary(useMediaPermission());
+  // Without photo access, the number of photos on the phone is unknown.
+  if (!hasAccess) return null;
 
   return (
     <>
@@ -34,7 +39,7 @@ export function TotalsStrip({ totals, onSaveAll }: TotalsStripProps): ReactNode 
             color={notBackedUpCount === 0 ? 'success' : 'textSecondary'}
             isTabular
           >
-            {t('totals.inCloud', { count: backedUpCount + cloudOnlyCount })}
+            {t('totals.inCloud', { count: cloudCount })}
           </Text>
         </View>
         <Icon name="chevron-forward" size="xs" color="textTertiary" />

@@ -33,7 +33,7 @@ export function SaveCard({ onPress }: { onPress: () => void }): ReactNode {
         {phase === 'finished' ? resultTile : <IconTile icon="download-outline" />}
         <View style={styles.text}>
           <Text variant="subheadStrong">{title}</Text>
-          <Text variant="caption" color="textSecondary" isTabular numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" isTabular numberOfLines={2}>
             {message}
           </Text>
         </View>

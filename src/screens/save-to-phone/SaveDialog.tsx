@@ -6,7 +6,11 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { getSavePhase, getSaveProgress } from '../../services/save-to-phone/save-status';
+import {
+  getSavePhase,
+  getSaveProgress,
+  type SaveStatus,
+} from '../../services/save-to-phone/save-status';
 import { useSaveStatus } from '../../state/save-to-phone';
 import { useAccount } from '../../state/services-context';
 import { useErrorToast } from '../common/use-error-toast';
@@ -21,25 +25,18 @@ export function SaveDialog({ isVisible, onClose }: SaveDialogProps): ReactNode {
   const { t } = useTranslation(['saveToPhone', 'common']);
   const { saveQueue } = useAccount();
   const showError = useErrorToast();
-  const status = useSaveStatus();
-  // The queue is cleared only after the dialog has faded out, so that its text does not change.
-  const [shouldClearQueue, setShouldClearQueue] = useState(false);
+  const status = useLastActiveStatus();
   const phase = getSavePhase(status);
   const isRunning = phase === 'saving' || phase === 'paused';
 
   function closeAndClear() {
-    setShouldClearQueue(true);
     onClose();
-  }
-
-  function handleDismissed() {
-    if (shouldClearQueue) saveQueue.clear().catch(showError);
-    setShouldClearQueue(false);
+    saveQueue.clear().catch(showError);
   }
 
   const retryAction = {
     label: t('common:tryAgain'),
-    onPress: () => void saveQueue.resume().catch(showError),
+    onPress: () => void saveQueue.retry().catch(showError),
   };
   const buttonProps = isRunning
     ? {
@@ -56,7 +53,7 @@ export function SaveDialog({ isVisible, onClose }: SaveDialogProps): ReactNode {
   return (
     <Dialog
       isVisible={isVisible}
-      onDismissed={handleDismissed}
+
       {...describeSave(status, t)}
       {...buttonProps}
     >
@@ -69,4 +66,12 @@ export function SaveDialog({ isVisible, onClose }: SaveDialogProps): ReactNode {
       {phase === 'paused' && <Button {...retryAction} variant="text" size="small" />}
     </Dialog>
   );
+}
+
+/** Outlasts the clearing of the queue, so that the dialog keeps its text while it fades out. */
+function useLastActiveStatus(): SaveStatus {
+  const status = useSaveStatus();
+  const [lastStatus, setLastStatus] = useState(status);
+  if (status !== lastStatus && getSavePhase(status) !== 'idle') setLastStatus(status);
+  return lastStatus;
 }

@@ -1,7 +1,7 @@
 import { type ApiClient, unwrapResponse } from '../../api/client';
 import type { Schemas } from '../../api/types';
 
-/** Keeps the parsing of one reply, about 300 KB, well under a frame budget of 50 ms. */
+/** Bounds a reply to about 300 KB, because it is parsed on the JavaScript thread. */
 export const PHOTOS_PER_REQUEST = 250;
 
 export type CloudPhoto = Schemas['PhotoResponse'];

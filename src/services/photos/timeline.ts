@@ -6,6 +6,7 @@ import * as timelineQueries from '../../database/queries/timeline';
 import * as selectionQueries from '../../database/queries/timeline-selection';
 import { updateTimeline } from '../../database/queries/update-timeline';
 import { splitIntoBatches } from '../../lib/batches';
+import { CoalescingTask } from '../../lib/coalescing-task';
 import type { BackupService } from '../backup/backup-service';
 import type { FileItem } from '../files/file-item';
 import type { LibraryService } from '../library/library-service';
@@ -44,6 +45,8 @@ interface TimelineDependencies {
 export class Timeline {
   readonly mirror: PhotoMirror;
   private readonly database: Database;
+  /** The overview and the visible pages are read together, and share one update. */
+  private readonly updateTask = new CoalescingTask(() => this.applyChanges());
 
   constructor(private readonly dependencies: TimelineDependencies) {
     this.database = dependencies.database;
@@ -52,7 +55,7 @@ export class Timeline {
   }
 
   async getOverview(): Promise<TimelineOverview> {
-    await this.applyChanges();
+    await this.updateTask.requestRun();
     const [months, totals] = await Promise.all([
       timelineQueries.selectTimelineMonths(this.database),
       timelineQueries.selectTimelineTotals(this.database),
@@ -61,7 +64,7 @@ export class Timeline {
   }
 
   async listTiles(month: string, pageIndex: number): Promise<Tile[]> {
-    await this.applyChanges();
+    await this.updateTask.requestRun();
     const offset = pageIndex * TILES_PER_PAGE;
     return timelineQueries.selectTiles(this.database, { month, offset, limit: TILES_PER_PAGE });
   }

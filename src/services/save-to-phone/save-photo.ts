@@ -43,7 +43,7 @@ export async function savePhoto(
         isFlattened: false,
       };
     } catch (error) {
-      // PhotoKit refuses an incomplete set, such as an edit whose original was deleted.
+      // PhotoKit can refuse an incomplete set, such as an edit whose original was deleted.
       console.warn(`Saving file ${photo.file.id} without its other resources`, error);
     }
   }

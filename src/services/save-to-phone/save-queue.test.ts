@@ -118,6 +118,17 @@ describe('restoring', () => {
 });
 
 describe('duplicates', () => {
+  it('marks a saved photo as backed up, even if the result is dismissed at once', async () => {
+    const { phone, cloud, describeTiles } = await createPhotosFixture();
+    await saveFiles(phone, cloud.addPhoto('beach').file);
+
+    await phone.account.saveQueue.clear();
+    // Runs never overlap, so the end of a second one shows that the first has ended.
+    await saveFiles(phone, cloud.addPhoto('mountain').file);
+
+    expect(await describeTiles()).toContain('beach.jpg: backed_up');
+  });
+
   it('skips a photo that is on the phone, even if backup never hashed it', async () => {
     const { phone, cloud, mediaLibrary, addPhonePhoto } = await createPhotosFixture();
     addPhonePhoto('beach');

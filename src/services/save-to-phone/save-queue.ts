@@ -22,26 +22,36 @@ export class SaveQueue {
   /** Resolves once the photos are queued. They join a save that is in progress. */
   async enqueue(request: SaveRequest): Promise<void> {
     const { api, database } = this.dependencies;
+    const photos = 'files' in request ? await resolveSavablePhotos(api, request.files) : [];
     await this.changeQueue(async () => {
       const { queued } = await queries.selectSaveCounts(database);
       if (queued === 0) await queries.clearSaveQueue(database);
       if ('tiles' in request) await queries.insertQueuedTiles(database, request.tiles);
-      else
-        await queries.insertQueuedPhotos(database, await resolveSavablePhotos(api, request.files));
+      else await queries.insertQueuedPhotos(database, photos);
     });
   }
 
-  /** Continues a stored or paused queue, and tries its failed photos again. */
+  /** Continues a stored or paused queue. */
   resume(): Promise<void> {
+    return this.queueLock.runTask(() => this.publishAndRun());
+  }
+
+  /** Like `resume`, but also queues the failed photos again. */
+  retry(): Promise<void> {
     return this.changeQueue(() => queries.requeueFailedSaves(this.dependencies.database));
   }
 
   /** Stops saving and forgets the results. Photos that were saved stay on the phone. */
   clear(): Promise<void> {
     const { adapters, database, directoryUri } = this.dependencies;
+    const hasQueuedPhotos = this.store.getState().counts.queued > 0;
+    this.store.setState(IDLE_SAVE_STATUS);
     return this.changeQueue(async () => {
-      await this.saveTask.dispose();
-      this.saveTask = this.createSaveTask();
+      // A run with nothing left to save may still be marking its assets as backed up.
+      if (hasQueuedPhotos) {
+        await this.saveTask.dispose();
+        this.saveTask = this.createSaveTask();
+      }
       await queries.clearSaveQueue(database);
       await adapters.fileSystem.deleteEntry(directoryUri);
     });
@@ -54,10 +64,14 @@ export class SaveQueue {
   private changeQueue(change: () => Promise<void>): Promise<void> {
     return this.queueLock.runTask(async () => {
       await change();
-      const counts = await queries.selectSaveCounts(this.dependencies.database);
-      this.store.setState({ counts, pauseError: null });
-      if (counts.queued > 0) this.saveTask.runInBackground();
+      await this.publishAndRun();
     });
+  }
+
+  private async publishAndRun(): Promise<void> {
+    const counts = await queries.selectSaveCounts(this.dependencies.database);
+    this.store.setState({ counts, pauseError: null });
+    if (counts.queued > 0) this.saveTask.runInBackground();
   }
 
   private createSaveTask(): RetryingTask {
