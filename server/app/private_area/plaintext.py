@@ -22,6 +22,14 @@ from app.trash.purge import purge_items
 from app.users.owner_lock import LockedOwner, lock_owner
 
 
+def find_files_by_hash(session: Session, owner_id: UUID, hashes: list[str]) -> list[FileItem]:
+    """Leave out empty files, which are all identical and reveal nothing."""
+    statement = select(FileItem).where(
+        FileItem.owner_id == owner_id, FileItem.sha256.in_(hashes), FileItem.size_bytes > 0
+    )
+    return list(session.scalars(statement.order_by(FileItem.created_at)))
+
+
 def purge_plaintext(session: Session, owner_id: UUID, request: PurgePlaintextRequest) -> list[UUID]:
     """Return the ids of the requested items that still exist afterwards."""
     owner = lock_owner(session, owner_id)

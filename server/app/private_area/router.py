@@ -6,6 +6,9 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Header, Request, Response
 
 from app.errors import ApiError, ErrorCode
+from app.files.schemas import FileItemList
+from app.files.serialization import serialize_items
+from app.hashes.schemas import HashBatchRequest
 from app.private_area import items, locks, plaintext, trash
 from app.private_area.schemas import (
     CreateLockedFolderRequest,
@@ -105,6 +108,12 @@ def restore_locked_item(id: UUID, caller: CallerDep, session: SessionDep) -> Loc
     return LockedItemResponse.model_validate(trash.restore_item(session, caller.user_id, id))
 
 
+@router.post("/items/{id}/purge", status_code=204)
+def purge_moved_item(id: UUID, caller: CallerDep, session: SessionDep) -> None:
+    """Permanently delete an item that was moved out. A folder with children is kept."""
+    trash.purge_childless_item(session, caller.user_id, id)
+
+
 @router.get("/trash")
 def list_locked_trash(
     caller: CallerDep, session: SessionDep, cursor: UUID | None = None
@@ -131,6 +140,15 @@ def list_unpurged_copies(
 ) -> LockedItemPage:
     """List the locked files whose plaintext still exists, to resume an interrupted locking."""
     return items.list_unpurged_copies(session, caller.user_id, cursor)
+
+
+@router.post("/plaintext/lookup")
+def look_up_plaintext(
+    body: HashBatchRequest, caller: CallerDep, session: SessionDep
+) -> FileItemList:
+    """List the caller's non-empty files, trashed or not, that have one of the hashes."""
+    files = plaintext.find_files_by_hash(session, caller.user_id, body.hashes)
+    return FileItemList(items=serialize_items(session, caller.user_id, files))
 
 
 @router.post("/plaintext/purge")

@@ -3,8 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select, true
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, and_, delete, exists, select, true
+from sqlalchemy.orm import Session, aliased
 
 from app.clock import get_current_time
 from app.models.locked_item import LockedItem
@@ -57,6 +57,14 @@ def purge_trashed_item(session: Session, owner_id: UUID, item_id: UUID) -> None:
     """Do nothing for an item that another device has restored meanwhile."""
     owner = lock_owner(session, owner_id)
     purge_locked_items(session, owner, IS_TRASH_ROOT, LockedItem.id == item_id)
+
+
+def purge_childless_item(session: Session, owner_id: UUID, item_id: UUID) -> None:
+    """Do nothing for a folder that has children: another device may have just added one."""
+    child = aliased(LockedItem)
+    has_children = exists().where(child.parent_id == item_id)
+    owner = lock_owner(session, owner_id)
+    purge_locked_items(session, owner, LockedItem.id == item_id, ~has_children)
 
 
 def empty_trash(session: Session, owner_id: UUID) -> None:

@@ -155,3 +155,28 @@ def test_trash_is_kept_for_30_days(owner, area, context, advance_time, days, exp
     purge_expired_locked_trash(context)
 
     assert get_used_bytes(owner) == expected_used_bytes
+
+
+def test_moved_file_is_purged_without_the_trash(owner, area):
+    item = upload_locked_file(area)
+
+    area.post(f"/private/items/{item['id']}/purge")
+
+    assert get_used_bytes(owner) == 0
+
+
+def test_moved_folder_with_a_child_is_kept(area):
+    folder = create_locked_folder(area)
+    item = upload_locked_file(area, parentId=folder["id"])
+
+    area.post(f"/private/items/{folder['id']}/purge")
+
+    assert list_locked_ids(area, parent=folder["id"]) == [item["id"]]
+
+
+def test_other_account_cannot_purge_an_item(area, stranger):
+    item = upload_locked_file(area)
+
+    set_up_private_area(stranger).post(f"/private/items/{item['id']}/purge")
+
+    assert list_locked_ids(area) == [item["id"]]

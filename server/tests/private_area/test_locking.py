@@ -164,3 +164,12 @@ def test_file_can_be_moved_out_of_a_full_account(owner, area, context):
     upload_file(owner, "unlocked.bin", bytes(100), sourceId=item["id"])
 
     assert list_names(owner) == ["unlocked.bin"]
+
+
+def test_lookup_lists_only_the_callers_copies(owner, stranger, area):
+    file = upload_file(owner, "own.txt", b"same content")
+    share_item(stranger, upload_file(stranger, "foreign.txt", b"same content"), owner)
+
+    response = area.post("/private/plaintext/lookup", json={"hashes": [file["sha256"]]})
+
+    assert [item["name"] for item in response.json()["items"]] == ["own.txt"]

@@ -1,0 +1,136 @@
+import { chooseItemAction, getButton, getItem, openFiles, renameItem } from './support/file-steps';
+import { expect, test } from './support/fixtures';
+import {
+  chooseAreaAction,
+  enterPassphrase,
+  goBack,
+  lockFirstItem,
+  openPrivateArea,
+  setPassphrase,
+} from './support/private-area-steps';
+import { readPhoneStorage, readServerStorage } from './support/stored-data';
+import { getDocument } from './support/viewer-steps';
+
+const MARKER = 'zq7marker';
+
+async function pickDocument(page, name, content) {
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Upload files').click();
+  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+}
+
+async function openAreaWithFile(page, account) {
+  await account.uploadFile('Diary.txt', 'Dear diary');
+  await openFiles(page);
+  await lockFirstItem(page, 'Diary.txt');
+  await getButton(page, 'Open private area').click();
+  await getItem(page, 'Diary.txt').waitFor();
+}
+
+test('acceptance 9: a locked file leaves Files, and only the right passphrase shows it', async ({
+  signedInPhone: { page },
+  account,
+}) => {
+  await account.uploadFile('Diary.txt', 'Dear diary');
+  await openFiles(page);
+
+  await lockFirstItem(page, 'Diary.txt');
+  await getButton(page, 'Done').click();
+  await expect(page.getByText('No files yet')).toBeVisible();
+  expect(await account.listFiles()).toEqual([]);
+
+  await openPrivateArea(page);
+  await enterPassphrase(page, 'a wrong guess');
+  await expect(page.getByText('That passphrase isn’t right.')).toBeVisible();
+
+  await enterPassphrase(page);
+  await getItem(page, 'Diary.txt').click();
+  await expect(getDocument(page).getByText('Dear diary')).toBeVisible();
+});
+
+test('the name and content of a locked file are stored nowhere', async ({
+  signedInPhone: phone,
+  page,
+  account,
+  stack,
+}) => {
+  const name = `${MARKER}.txt`;
+  const listLeaks = async () => {
+    const contents = {
+      ...(await readServerStorage(stack, account)),
+      ...(await readPhoneStorage(phone)),
+    };
+    return Object.keys(contents).filter((location) => contents[location].includes(MARKER));
+  };
+  const viewFile = async () => {
+    await getItem(page, name).click();
+    await getDocument(page).getByText(`body ${MARKER}`).waitFor();
+    await getButton(page, 'Close').click();
+  };
+  await openFiles(page);
+  await getButton(page, 'Upload').click();
+  await pickDocument(page, name, `body ${MARKER}`);
+  await viewFile();
+  await expect
+    .poll(listLeaks)
+    .toEqual(['tables', 'objects', 'changeFeed', 'phoneFiles', 'phoneTables', 'phoneValues']);
+
+  await lockFirstItem(page, name);
+  await getButton(page, 'Open private area').click();
+  await viewFile();
+  await goBack(page);
+
+  await expect.poll(listLeaks).toEqual([]);
+});
+
+test('a picked file is added, renamed and moved to Files', async ({
+  signedInPhone: { page },
+  account,
+}) => {
+  await openPrivateArea(page);
+  await setPassphrase(page);
+  await getButton(page, 'Add files').click();
+  await pickDocument(page, 'Draft.txt', 'text');
+
+  await renameItem(page, 'Draft.txt', 'Final.txt');
+  await getItem(page, 'Final.txt').click();
+  await getButton(page, 'Move to Files').click();
+  await getButton(page, 'Move here').click();
+
+  await expect(page.getByText('No locked files yet')).toBeVisible();
+  expect(await account.listFiles()).toMatchObject([{ name: 'Final.txt', sizeBytes: 4 }]);
+});
+
+test('a deleted file is restored from the private trash', async ({
+  signedInPhone: { page },
+  account,
+}) => {
+  await openAreaWithFile(page, account);
+  await chooseItemAction(page, 'Diary.txt', 'Delete');
+  await page.getByText('No locked files yet').waitFor();
+
+  await chooseAreaAction(page, 'Private trash');
+  await chooseItemAction(page, 'Diary.txt', 'Restore');
+  await page.getByText('Trash is empty').waitFor();
+  await goBack(page);
+
+  await expect(getItem(page, 'Diary.txt')).toBeVisible();
+});
+
+test('an open file closes after 5 minutes in the background', async ({
+  signedInPhone: phone,
+  page,
+  account,
+}) => {
+  await openAreaWithFile(page, account);
+  await getItem(page, 'Diary.txt').click();
+  await getDocument(page).getByText('Dear diary').waitFor();
+
+  await phone.setAppState('background');
+  await page.clock.setSystemTime(Date.now() + 5 * 60_000);
+  await phone.setAppState('active');
+
+  await expect(page.getByText('Diary.txt')).toHaveCount(0);
+  await enterPassphrase(page);
+  await expect(getItem(page, 'Diary.txt')).toBeVisible();
+});

@@ -1,0 +1,137 @@
+import { seedAccount } from '../../dev/accounts/seed-account';
+import { turnOnBackup } from '../support/backup-steps';
+import { chooseItemAction, getButton, getItem, openFiles } from '../support/file-steps';
+import {
+  chooseAreaAction,
+  enterPassphrase,
+  getPassphraseField,
+  goBack,
+  lockFirstItem,
+  openPrivateArea,
+  setPassphrase,
+} from '../support/private-area-steps';
+import { test } from '../support/screenshot-fixtures';
+import { readSample } from '../support/viewer-steps';
+
+test('passphrase', async ({ signedInPhone: phone, page, captureScreen }) => {
+  await phone.setConnectionType('offline');
+  await openPrivateArea(page);
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen('offline');
+
+  await phone.setConnectionType('wifi');
+  await getPassphraseField(page).waitFor();
+  await captureScreen('set-up');
+
+  await setPassphrase(page);
+  await page.getByText('No locked files yet').waitFor();
+  await captureScreen('empty');
+
+  await chooseAreaAction(page, 'Change passphrase');
+  await getButton(page, 'Save').click();
+  await page.getByText('Enter your passphrase.').waitFor();
+  await captureScreen('change');
+
+  await goBack(page);
+  await getButton(page, 'Lock now').click();
+  await enterPassphrase(page, 'a wrong guess');
+  await page.getByText('That passphrase isn’t right.').waitFor();
+  await captureScreen('unlock');
+
+  await getButton(page, 'Forgot your passphrase?').click();
+  await captureScreen('reset');
+
+  await getButton(page, 'Reset in 7 days').click();
+  await page.getByText('A reset was requested').waitFor();
+  await captureScreen('reset-pending');
+});
+
+test('locking', async ({ signedInPhone: phone, page, account, baseURL, captureScreen }) => {
+  await seedAccount(account, baseURL);
+  await account.uploadFile('Summit copy.jpg', readSample('Norway/Summit.jpg'));
+  const folder = (await account.listFiles()).find(({ name }) => name === 'Norway');
+  await account.api.POST('/shares', {
+    body: { itemId: folder.id, email: 'sam@example.com', role: 'viewer' },
+  });
+  await openFiles(page);
+  await chooseItemAction(page, 'Norway', 'Lock');
+  await setPassphrase(page);
+  await page.getByText('What happens').waitFor();
+  await captureScreen('review');
+
+  await phone.stallRequests(/^POST \/uploads/);
+  await getButton(page, 'Lock').click();
+  await page.getByText('0 of 7 done').waitFor();
+  await captureScreen('progress');
+
+  await getButton(page, 'Cancel').click();
+  await phone.restoreRequests();
+  await phone.failRequests(/plaintext\/purge/);
+  await chooseItemAction(page, 'Norway', 'Lock');
+  await enterPassphrase(page);
+  await getButton(page, 'Lock').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen('failed');
+
+  await goBack(page);
+  await phone.restoreRequests();
+  await openPrivateArea(page);
+  await enterPassphrase(page);
+  await getButton(page, 'Finish').waitFor();
+  await captureScreen('interrupted');
+
+  await getButton(page, 'Finish').click();
+  await getButton(page, 'Lock').click();
+  await page.getByText('7 files locked').waitFor();
+  await captureScreen('summary');
+});
+
+test('locked items', async ({ signedInPhone: phone, page, account, baseURL, captureScreen }) => {
+  await seedAccount(account, baseURL);
+  await openFiles(page);
+  await lockFirstItem(page, 'Norway');
+  await getButton(page, 'Open private area').click();
+  await getItem(page, 'Norway').click();
+  await getItem(page, 'Summit.jpg').locator('img').waitFor();
+  await captureScreen('folder');
+
+  await getItem(page, 'Summit.jpg').click();
+  await getButton(page, 'Move to Files').waitFor();
+  await captureScreen('viewer');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'More for Fjord.jpg').click();
+  await captureScreen('menu');
+
+  await phone.stallRequests(/^POST \/uploads/);
+  await getButton(page, 'Move to Files').click();
+  await getButton(page, 'Move here').click();
+  await page.getByText('0 of 1 done').waitFor();
+  await captureScreen('moving-out');
+
+  await getButton(page, 'Cancel').click();
+  await chooseItemAction(page, 'Fjord.jpg', 'Delete');
+  await getButton(page, 'Undo').waitFor();
+  await getButton(page, 'Undo').waitFor({ state: 'hidden' });
+  await goBack(page);
+  await chooseAreaAction(page, 'Private trash');
+  await getItem(page, 'Fjord.jpg').waitFor();
+  await captureScreen('trash');
+});
+
+test('phone copy', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  await phone.takePhoto();
+  await turnOnBackup(page);
+  await openFiles(page);
+  await page.getByRole('button', { name: /^Recent: / }).waitFor();
+  const [backupFolder] = await account.listFiles();
+  await chooseItemAction(page, backupFolder.name, 'Lock');
+  await setPassphrase(page);
+  await getButton(page, 'Lock').click();
+  await getButton(page, 'Remove from this phone').waitFor();
+  await captureScreen('phone-copy');
+
+  await getButton(page, 'Remove from this phone').click();
+  await page.getByText('Removed from this phone').waitFor();
+  await captureScreen('phone-copy-removed');
+});

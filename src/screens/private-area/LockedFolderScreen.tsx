@@ -1,0 +1,116 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InterruptedBanner } from './InterruptedBanner';
+import { LockedAddMenu } from './LockedAddMenu';
+import { LockedItemList } from './LockedItemList';
+import { useLockedItemActions } from './use-locked-item-actions';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import type { PrivateScreenProps } from '../../navigation/private-routes';
+import type { LockedItem } from '../../services/private-area/locked-item';
+import { useLockedFolderQuery } from '../../state/locked-items';
+import { useAccount } from '../../state/services-context';
+import { QuotaBanner } from '../common/QuotaBanner';
+import { BANNER_STYLE } from '../files/banner-style';
+
+export function LockedFolderScreen({
+  navigation,
+  route: { params },
+}: PrivateScreenProps<'LockedFolder'>): ReactNode {
+  const { t } = useTranslation(['privateArea', 'files']);
+  const { privateArea } = useAccount();
+  const folderId = params?.folderId ?? null;
+  const title = params?.name ?? t('title');
+  const query = useLockedFolderQuery(folderId);
+  const items = query.data ?? [];
+  const itemActions = useLockedItemActions(items);
+  const [visibleMenu, setVisibleMenu] = useState<'add' | 'area' | null>(null);
+  const closeMenu = () => setVisibleMenu(null);
+
+  function openItem({ id, kind, metadata: { name } }: LockedItem) {
+    if (kind === 'folder')
+      navigation.push('LockedFolder', { folderId: id, name, parentName: title });
+    else navigation.navigate('LockedViewer', { folderId, itemId: id });
+  }
+
+  const areaActions: SheetAction[] = [
+    {
+      icon: 'trash-outline',
+      label: t('trash.title'),
+      onPress: () => navigation.navigate('LockedTrash'),
+    },
+    {
+      icon: 'key-outline',
+      label: t('change.title'),
+      onPress: () => navigation.navigate('ChangePassphrase'),
+    },
+  ];
+  const header = (
+    <Header
+      back={{ label: params?.parentName, onPress: () => navigation.goBack() }}
+      title={title}
+      subtitle={t('folder.subtitle')}
+      actions={
+        <>
+          <IconButton
+            icon="lock-closed-outline"
+            label={t('folder.lockNow')}
+            onPress={() => void privateArea.lock()}
+          />
+          {!params && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('folder.menu')}
+              onPress={() => setVisibleMenu('area')}
+            />
+          )}
+        </>
+      }
+    />
+  );
+  const emptyState = (
+    <EmptyState
+      icon={params ? 'folder-open-outline' : 'lock-closed-outline'}
+      title={t(params ? 'files:emptyFolder.title' : 'folder.emptyRoot.title')}
+      message={t(params ? 'files:emptyFolder.message' : 'folder.emptyRoot.message')}
+      action={{ label: t('folder.addFiles'), onPress: () => setVisibleMenu('add') }}
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      <QuotaBanner style={BANNER_STYLE} />
+      {!params && (
+        <InterruptedBanner onFinish={(itemIds) => navigation.navigate('Locking', { itemIds })} />
+      )}
+      <LockedItemList
+        query={query}
+        emptyState={emptyState}
+        onPress={openItem}
+        onOpenMenu={itemActions.showMenu}
+        bottomClearance={ADD_BUTTON_CLEARANCE}
+      />
+      {items.length > 0 && (
+        <AddButton label={t('folder.add')} onPress={() => setVisibleMenu('add')} />
+      )}
+      <LockedAddMenu
+        folderId={folderId}
+        items={items}
+        isVisible={visibleMenu === 'add'}
+        onClose={closeMenu}
+      />
+      <ActionSheet
+        title={t('title')}
+        actions={areaActions}
+        isVisible={visibleMenu === 'area'}
+        onClose={closeMenu}
+      />
+      {itemActions.overlays}
+    </Screen>
+  );
+}
