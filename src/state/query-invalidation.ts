@@ -31,7 +31,10 @@ export function subscribeToServiceChanges(
       if (state.revision !== previousState.revision) refreshPlan();
     }),
     account.cleanup.scanner.store.subscribe((state, previousState) => {
-      if (state.revision !== previousState.revision) refreshCleanup();
+      const hasHashingEnded = previousState.progress !== null && state.progress === null;
+      // Unthrottled, or an empty state would appear between the progress bar and the results.
+      if (hasHashingEnded) void queryClient.invalidateQueries({ queryKey: queryKeys.cleanup });
+      else if (state.revision !== previousState.revision) refreshCleanup();
     }),
     ...subscribeToFileChanges(account, queryClient, { refreshFiles, refreshPlan }),
     library.store.subscribe((state, previousState) => {
