@@ -12,7 +12,7 @@ export function VideoPlayer({
   source,
   allowsPictureInPicture,
   onError,
-  children,
+  Controls,
 }: VideoPlayerProps): ReactNode {
   const viewRef = useRef<VideoView>(null);
   const [positionMs, setPositionMs] = useState(0);
@@ -25,7 +25,9 @@ export function VideoPlayer({
   useEventListener(player, 'timeUpdate', (event) =>
     setPositionMs(toMilliseconds(event.currentTime)),
   );
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEffect(() => {
     if (status === 'error') onError();
   }, [status, onError]);
@@ -54,18 +56,20 @@ export function VideoPlayer({
         surfaceType="textureView"
         style={styles.video}
       />
-      {children({
-        isPlaying,
-        isBuffering: status === 'loading',
-        positionMs,
-        durationMs: toMilliseconds(player.duration),
-        togglePlayback,
-        seekTo,
-        enterFullscreen: () => void viewRef.current?.enterFullscreen(),
-        startPictureInPicture: allowsPictureInPicture
-          ? () => void viewRef.current?.startPictureInPicture()
-          : null,
-      })}
+      <Controls
+        playback={{
+          isPlaying,
+          isBuffering: status === 'loading',
+          positionMs,
+          durationMs: toMilliseconds(player.duration),
+          togglePlayback,
+          seekTo,
+          enterFullscreen: () => void viewRef.current?.enterFullscreen(),
+          startPictureInPicture: allowsPictureInPicture
+            ? () => void viewRef.current?.startPictureInPicture()
+            : null,
+        }}
+      />
     </>
   );
 }

@@ -32,13 +32,15 @@ export interface VideoPlayback extends Playback {
 }
 
 /** A player starts when it mounts, and renders its controls through `children`. */
-export interface PlayerProps<Controls = Playback> {
+export interface PlayerProps {
   source: MediaSource;
   onError: () => void;
-  children: (playback: Controls) => ReactNode;
+  children: (playback: Playback) => ReactNode;
 }
 
-export interface VideoPlayerProps extends PlayerProps<VideoPlayback> {
+export interface VideoPlayerProps extends Omit<PlayerProps, 'children'> {
+  /** Rendered over the video. */
+  Controls: ComponentType<{ playback: VideoPlayback }>;
   allowsPictureInPicture: boolean;
 }
 

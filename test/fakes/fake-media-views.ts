@@ -29,15 +29,16 @@ function FakeAudioPlayer({ children, ...props }: PlayerProps) {
   );
 }
 
-function FakeVideoPlayer({ children, ...props }: VideoPlayerProps) {
+function FakeVideoPlayer({ Controls, ...props }: VideoPlayerProps) {
   const [presentation, setPresentation] = useState('inline');
-  const controls = children({
+  const playback = {
     ...useFakePlayback(),
     enterFullscreen: () => setPresentation('fullscreen'),
     startPictureInPicture: props.allowsPictureInPicture
       ? () => setPresentation('picture-in-picture')
       : null,
-  });
+  };
+  const controls = createElement(Controls, { playback });
   return createElement('VideoPlayer', { ...props, presentation, testID: 'video-player' }, controls);
 }
 

@@ -16,9 +16,11 @@ export function VideoPage({ item, isActive }: { item: ViewerItem; isActive: bool
   return (
     <PlayerSourceLoader item={item} poster={poster}>
       {(playerProps) => (
-        <VideoPlayer {...playerProps} allowsPictureInPicture={allowsPictureInPicture}>
-          {(playback) => <VideoControls playback={playback} />}
-        </VideoPlayer>
+        <VideoPlayer
+          {...playerProps}
+          allowsPictureInPicture={allowsPictureInPicture}
+          Controls={VideoControls}
+        />
       )}
     </PlayerSourceLoader>
   );

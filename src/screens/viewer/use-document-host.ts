@@ -44,7 +44,9 @@ export function useDocumentHost(
   );
   const reportError = (error: unknown) => setState({ status: 'failed', error });
 
-  useEffect(() => postMessage({ type: 'style', cssVariables }), [postMessage, cssVariables]);
+  useEffect(() => {
+    postMessage({ type: 'style', cssVariables });
+  }, [postMessage, cssVariables]);
 
   function handleMessage(message: PageMessage) {
     switch (message.type) {
