@@ -65,15 +65,16 @@ export async function openAccountServices({
   const library = new LibraryService({ database, api, mediaLibrary: adapters.mediaLibrary });
   const fileBrowser = await createFileBrowser({ database, storage });
   const sync = await createSyncServices({ adapters, api, library, storage });
+  const backup = await createBackupService({ adapters, database, api, uploader, library });
   const transfers = await createTransfers({
     adapters,
     api,
+    backup,
     database,
     uploader,
     accountId: user.id,
     ...sync,
   });
-  const backup = await createBackupService({ adapters, database, api, uploader, library });
   const cleanup = new CleanupService({
     adapters,
     api,
