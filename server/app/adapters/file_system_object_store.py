@@ -41,7 +41,7 @@ class FileSystemObjectStore:
         self._delete_abandoned_writes()
 
     def write_object(self, key: str, chunks: Iterable[bytes]) -> None:
-        temporary_path = self._temporary_directory / uuid.uuid4().hex
+        temporary_path = self._temporary_directory / f"{key}_{uuid.uuid4().hex}"
         with self._translate_errors():
             try:
                 with temporary_path.open("xb") as file:
@@ -98,6 +98,9 @@ class FileSystemObjectStore:
 
     def delete_object(self, key: str) -> None:
         with suppress(ObjectNotFoundError), self._translate_errors():
+            for temporary_path in self._temporary_directory.iterdir():
+                if temporary_path.name.startswith(f"{key}_"):
+                    temporary_path.unlink(missing_ok=True)
             self._get_object_path(key).unlink()
 
     def _read_chunks(self, key: str, start: int, end: int) -> Iterator[bytes]:

@@ -3,7 +3,6 @@
 import hashlib
 import math
 from collections.abc import Iterable, Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Protocol
@@ -77,7 +76,7 @@ class ObjectStore(Protocol):
         """Make the object readable at `path`, as a link or a copy. Never write to `path`."""
 
     def delete_object(self, key: str) -> None:
-        """Delete the object, if it exists."""
+        """Delete the object, if it exists, and whatever an interrupted write of it has left."""
 
 
 def count_parts(size_bytes: int) -> int:
@@ -90,16 +89,3 @@ def hash_object(store: ObjectStore, key: str) -> str:
     for chunk in store.read_range(key):
         digest.update(chunk)
     return digest.hexdigest()
-
-
-@contextmanager
-def delete_on_error(store: ObjectStore, key: str) -> Iterator[None]:
-    """Delete a new object if the block that records it fails.
-
-    Enter it inside the transaction: an error during the commit does not prove a rollback.
-    """
-    try:
-        yield
-    except Exception:
-        store.delete_object(key)
-        raise

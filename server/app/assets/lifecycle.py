@@ -20,14 +20,13 @@ IS_FILE_OF_RESOURCE = and_(
 )
 
 
-def untrash_assets(session: Session, condition: ColumnElement[bool]) -> int:
-    """Show every asset that includes a matching file, and return how many there are."""
-    statement = (
+def untrash_assets(session: Session, condition: ColumnElement[bool]) -> None:
+    """Show every asset that includes a matching file."""
+    session.connection().execute(
         update(Asset)
         .where(IS_RESOURCE_OF_ASSET, IS_FILE_OF_RESOURCE, condition)
         .values(is_trashed=False)
     )
-    return session.connection().execute(statement).rowcount
 
 
 def delete_orphaned_assets(session: Session, owner_id: UUID, hashes: Collection[str]) -> None:

@@ -4,16 +4,18 @@ Backup names its assets. Any other image or video gets a standalone asset, keyed
 is dropped as soon as a named asset includes that hash. Each photo therefore appears once.
 """
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, delete, update
+from sqlalchemy import and_, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from app.assets.lifecycle import IS_RESOURCE_OF_ASSET, untrash_assets
 from app.assets.schemas import AssetMetadata, CaptureMetadata, MediaMetadata
 from app.clock import get_current_time
+from app.database import is_any_of
 from app.models.asset import Asset
 from app.models.asset_resource import AssetResource, ResourceRole
 from app.models.file_item import FileCategory, FileItem
@@ -22,6 +24,7 @@ from app.users.owner_lock import LockedOwner
 # An asset key, a role and a SHA-256.
 ResourceRow = tuple[str, ResourceRole, str]
 
+_TIMELINE_CATEGORIES = (FileCategory.IMAGE, FileCategory.VIDEO)
 # The offset is left out: see apply_extracted_metadata.
 _REFRESHED_COLUMNS = sorted(
     {*AssetMetadata.model_fields, "is_trashed"} - {"capture_offset_minutes"}
@@ -36,18 +39,31 @@ _DELETE_ASSETS = delete(Asset).where(
 )
 
 
-def attach_file_to_asset(
-    session: Session, file: FileItem, sha256: str, media: MediaMetadata
+@dataclass(frozen=True)
+class NewContent:
+    """What a file has just received."""
+
+    sha256: str
+    category: FileCategory
+    media: MediaMetadata
+
+    @property
+    def asset_key(self) -> str:
+        return self.media.asset_key or build_standalone_key(self.sha256)
+
+
+def attach_contents_to_assets(
+    session: Session, owner_id: UUID, contents: Sequence[NewContent]
 ) -> None:
-    if media.asset_key is not None:
-        delete_assets(session, file.owner_id, [build_standalone_key(sha256)])
-    elif file.category not in (FileCategory.IMAGE, FileCategory.VIDEO):
-        return
-    elif untrash_assets(session, FileItem.id == file.id) > 0:
-        return  # The content is in the timeline already.
-    asset_key = media.asset_key or build_standalone_key(sha256)
-    upsert_assets(session, file.owner_id, {asset_key: media})
-    insert_resources(session, file.owner_id, [(asset_key, media.resource_role, sha256)])
+    if named := [content for content in contents if content.media.asset_key is not None]:
+        delete_assets(session, owner_id, [build_standalone_key(item.sha256) for item in named])
+        _insert_contents(session, owner_id, named)
+    if unnamed := [
+        content
+        for content in contents
+        if content.media.asset_key is None and content.category in _TIMELINE_CATEGORIES
+    ]:
+        _attach_unnamed_contents(session, owner_id, unnamed)
 
 
 def apply_extracted_metadata(
@@ -109,3 +125,24 @@ def insert_resources(session: Session, owner_id: UUID, resources: list[ResourceR
 
 def delete_assets(session: Session, owner_id: UUID, asset_keys: list[str]) -> None:
     session.connection().execute(_DELETE_ASSETS, {"owner_id": owner_id, "asset_keys": asset_keys})
+
+
+def _attach_unnamed_contents(
+    session: Session, owner_id: UUID, contents: Sequence[NewContent]
+) -> None:
+    """Show the assets that include the contents already, and give the rest standalone assets."""
+    is_matching_resource = and_(
+        AssetResource.owner_id == owner_id,
+        is_any_of(AssetResource.sha256, [content.sha256 for content in contents]),
+    )
+    known_hashes = set(session.scalars(select(AssetResource.sha256).where(is_matching_resource)))
+    if known_hashes:
+        untrash_assets(session, is_matching_resource)
+    if standalone := [content for content in contents if content.sha256 not in known_hashes]:
+        _insert_contents(session, owner_id, standalone)
+
+
+def _insert_contents(session: Session, owner_id: UUID, contents: Sequence[NewContent]) -> None:
+    upsert_assets(session, owner_id, {content.asset_key: content.media for content in contents})
+    resources = [(item.asset_key, item.media.resource_role, item.sha256) for item in contents]
+    insert_resources(session, owner_id, resources)

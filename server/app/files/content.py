@@ -1,24 +1,26 @@
 """Adds stored objects to the tree as files, and finds a file's object again."""
 
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete
+from sqlalchemy import any_, bindparam, delete
 from sqlalchemy.orm import Session
 
 from app.access.service import Destination
 from app.activity.recording import record_activity
 from app.assets.schemas import CaptureMetadata, MediaMetadata
-from app.assets.service import attach_file_to_asset
+from app.assets.service import NewContent, attach_contents_to_assets
 from app.errors import ApiError, ErrorCode
 from app.files.file_types import get_category, resolve_mime_type
-from app.files.tree import find_available_name, insert_item
+from app.files.tree import find_available_names, insert_items
 from app.models.activity import ActivityAction
 from app.models.file_item import FileItem, ItemKind, ThumbnailState
 from app.models.hash_tombstone import HashTombstone
 
-_DELETE_HASH_TOMBSTONE = delete(HashTombstone).where(
-    HashTombstone.owner_id == bindparam("owner_id"), HashTombstone.sha256 == bindparam("sha256")
+_DELETE_HASH_TOMBSTONES = delete(HashTombstone).where(
+    HashTombstone.owner_id == bindparam("owner_id"),
+    HashTombstone.sha256 == any_(bindparam("hashes")),
 )
 
 
@@ -29,6 +31,35 @@ class StoredContent:
     object_key: UUID
     size_bytes: int
     sha256: str
+
+
+@dataclass(frozen=True)
+class NewFile:
+    id: UUID
+    name: str
+    content: StoredContent
+    mime_type: str | None
+    media: MediaMetadata | None
+    thumbnail_state: ThumbnailState
+
+
+def create_files(
+    session: Session, destination: Destination, new_files: Sequence[NewFile], *, actor_id: UUID
+) -> list[FileItem]:
+    """Insert files and add their sizes to the owner's `used_bytes`. The caller checks the quota.
+
+    It never overwrites: a name that is in use gets a number.
+    """
+    if not new_files:
+        return []
+    media_by_file = {_build_file_item(new_file): new_file.media for new_file in new_files}
+    files = list(media_by_file)
+    names = find_available_names(session, destination, [new_file.name for new_file in new_files])
+    destination.owner.used_bytes += sum(file.size_bytes for file in files)
+    insert_items(session, destination, dict(zip(names, files, strict=True)))
+    _index_contents(session, destination.owner.id, media_by_file)
+    record_activity(session, ActivityAction.UPLOAD, files, actor_id=actor_id)
+    return files
 
 
 def create_file(
@@ -43,38 +74,13 @@ def create_file(
     media: MediaMetadata | None = None,
     thumbnail_state: ThumbnailState = ThumbnailState.UNAVAILABLE,
 ) -> FileItem:
-    """Insert a file and add its size to the owner's `used_bytes`. The caller checks the quota.
-
-    It never overwrites: a name that is in use gets a number.
-    """
-    resolved_mime_type = resolve_mime_type(name, mime_type)
-    capture_columns = media.model_dump(include=set(CaptureMetadata.model_fields)) if media else {}
-    file = FileItem(
-        id=file_id,
-        kind=ItemKind.FILE,
-        category=get_category(resolved_mime_type),
-        mime_type=resolved_mime_type,
-        size_bytes=content.size_bytes,
-        sha256=content.sha256,
-        object_key=content.object_key,
-        thumbnail_state=thumbnail_state,
-        **capture_columns,
-    )
-    available_name = find_available_name(session, destination, name)
-    destination.owner.used_bytes += content.size_bytes
-    insert_item(session, destination, file, available_name)
-    index_content(session, file, media)
-    record_activity(session, ActivityAction.UPLOAD, [file], actor_id=actor_id)
-    return file
+    new_file = NewFile(file_id, name, content, mime_type, media, thumbnail_state)
+    return create_files(session, destination, [new_file], actor_id=actor_id)[0]
 
 
-def index_content(session: Session, file: FileItem, media: MediaMetadata | None = None) -> None:
+def index_content(session: Session, file: FileItem) -> None:
     """Update the tables that are keyed by hash, after `file` has received new content."""
-    sha256 = require_content(file).sha256
-    session.connection().execute(
-        _DELETE_HASH_TOMBSTONE, {"owner_id": file.owner_id, "sha256": sha256}
-    )
-    attach_file_to_asset(session, file, sha256, media or MediaMetadata())
+    _index_contents(session, file.owner_id, {file: None})
 
 
 def require_content(item: FileItem) -> StoredContent:
@@ -82,3 +88,32 @@ def require_content(item: FileItem) -> StoredContent:
     if item.object_key is None or item.sha256 is None:
         raise ApiError(ErrorCode.NOT_A_FILE, f"Item {item.id} is not a file.")
     return StoredContent(item.object_key, item.size_bytes, item.sha256)
+
+
+def _build_file_item(new_file: NewFile) -> FileItem:
+    mime_type = resolve_mime_type(new_file.name, new_file.mime_type)
+    media = new_file.media
+    capture_columns = media.model_dump(include=set(CaptureMetadata.model_fields)) if media else {}
+    return FileItem(
+        id=new_file.id,
+        kind=ItemKind.FILE,
+        category=get_category(mime_type),
+        mime_type=mime_type,
+        size_bytes=new_file.content.size_bytes,
+        sha256=new_file.content.sha256,
+        object_key=new_file.content.object_key,
+        thumbnail_state=new_file.thumbnail_state,
+        **capture_columns,
+    )
+
+
+def _index_contents(
+    session: Session, owner_id: UUID, media_by_file: Mapping[FileItem, MediaMetadata | None]
+) -> None:
+    contents = [
+        NewContent(require_content(file).sha256, file.category, media or MediaMetadata())
+        for file, media in media_by_file.items()
+    ]
+    hashes = [content.sha256 for content in contents]
+    session.connection().execute(_DELETE_HASH_TOMBSTONES, {"owner_id": owner_id, "hashes": hashes})
+    attach_contents_to_assets(session, owner_id, contents)

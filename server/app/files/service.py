@@ -19,7 +19,7 @@ from app.errors import ApiError, ErrorCode
 from app.files.file_types import DEFAULT_MIME_TYPE, get_category, resolve_mime_type
 from app.files.names import set_name
 from app.files.schemas import CreateFolderRequest, UpdateItemRequest
-from app.files.tree import find_available_name, find_child, get_parent, insert_item, move_subtree
+from app.files.tree import find_available_name, find_child, get_parent, insert_items, move_subtree
 from app.models.activity import ActivityAction
 from app.models.file_item import FileCategory, FileItem, ItemKind
 from app.models.share import Role
@@ -120,6 +120,6 @@ def _insert_folder(
     session: Session, destination: Destination, name: str, folder_id: UUID, *, actor_id: UUID
 ) -> FileItem:
     folder = FileItem(id=folder_id, kind=ItemKind.FOLDER, category=FileCategory.FOLDER)
-    insert_item(session, destination, folder, name)
+    insert_items(session, destination, {name: folder})
     record_activity(session, ActivityAction.CREATE_FOLDER, [folder], actor_id=actor_id)
     return folder

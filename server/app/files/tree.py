@@ -1,6 +1,7 @@
 """Keeps the invariants of a tree: unique sibling names, bounded depth and correct paths."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterator, Mapping, Sequence
+from itertools import count
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, func, select, update
@@ -59,6 +60,41 @@ def find_child(session: Session, destination: Destination, name: str) -> FileIte
     )
 
 
+def find_available_names(
+    session: Session,
+    destination: Destination,
+    names: Sequence[str],
+    *,
+    conflicting_kinds: Collection[ItemKind] = tuple(ItemKind),
+) -> list[str]:
+    """Number each name that an earlier one, or a child of those kinds, already has."""
+    statement = _SELECT_NAMES_IN_FOLDER if destination.parent else _SELECT_NAMES_IN_ROOT
+    location = {"owner_id": destination.owner.id, "parent_id": destination.parent_id}
+    used_keys: set[str] = set()
+
+    def load_used_keys(candidates: Sequence[str]) -> None:
+        name_keys = [build_name_key(candidate) for candidate in candidates]
+        children = session.execute(statement, {**location, "name_keys": name_keys})
+        used_keys.update(child.name_key for child in children if child.kind in conflicting_kinds)
+
+    def iterate_variants(name: str) -> Iterator[str]:
+        yield name
+        for first_number in count(2, NAME_CANDIDATES_PER_QUERY):
+            numbers = range(first_number, first_number + NAME_CANDIDATES_PER_QUERY)
+            variants = [build_numbered_name(name, number) for number in numbers]
+            load_used_keys(variants)
+            yield from variants
+
+    load_used_keys(names)
+    available_names = []
+    for name in names:
+        variants = iterate_variants(name)
+        available_name = next(item for item in variants if build_name_key(item) not in used_keys)
+        used_keys.add(build_name_key(available_name))
+        available_names.append(available_name)
+    return available_names
+
+
 def find_available_name(
     session: Session,
     destination: Destination,
@@ -66,21 +102,10 @@ def find_available_name(
     *,
     conflicting_kinds: Collection[ItemKind] = tuple(ItemKind),
 ) -> str:
-    """Return `name`, or its first numbered variant that no child of those kinds has."""
-    statement = _SELECT_NAMES_IN_FOLDER if destination.parent else _SELECT_NAMES_IN_ROOT
-    location = {"owner_id": destination.owner.id, "parent_id": destination.parent_id}
-    candidates = [name]
-    next_number = 2
-    while True:
-        candidates_by_key = {build_name_key(candidate): candidate for candidate in candidates}
-        children = session.execute(statement, {**location, "name_keys": list(candidates_by_key)})
-        used_keys = {child.name_key for child in children if child.kind in conflicting_kinds}
-        for key, candidate in candidates_by_key.items():
-            if key not in used_keys:
-                return candidate
-        numbers = range(next_number, next_number + NAME_CANDIDATES_PER_QUERY)
-        candidates = [build_numbered_name(name, number) for number in numbers]
-        next_number = numbers.stop
+    (available_name,) = find_available_names(
+        session, destination, [name], conflicting_kinds=conflicting_kinds
+    )
+    return available_name
 
 
 def require_depth(parent: FileItem | None, added_levels: int = 1) -> None:
@@ -88,15 +113,18 @@ def require_depth(parent: FileItem | None, added_levels: int = 1) -> None:
         raise ApiError(ErrorCode.NESTING_TOO_DEEP, f"Nesting exceeds {MAX_DEPTH} levels.")
 
 
-def insert_item(session: Session, destination: Destination, item: FileItem, name: str) -> None:
-    """Add `item` to the tree. The caller has checked that `name` is available."""
+def insert_items(
+    session: Session, destination: Destination, items_by_name: Mapping[str, FileItem]
+) -> None:
+    """Add the items to the tree. The caller has checked that their names are available."""
     require_depth(destination.parent)
-    set_name(item, name)
-    item.owner_id = destination.owner.id
-    item.parent_id = destination.parent_id
-    item.path_ids = [*destination.path_ids, item.id]
-    item.change_sequence = destination.owner.change_sequence
-    session.add(item)
+    for name, item in items_by_name.items():
+        set_name(item, name)
+        item.owner_id = destination.owner.id
+        item.parent_id = destination.parent_id
+        item.path_ids = [*destination.path_ids, item.id]
+        item.change_sequence = destination.owner.change_sequence
+        session.add(item)
     session.flush()
 
 

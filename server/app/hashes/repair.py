@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from app.files.content import require_content
@@ -13,14 +13,14 @@ from app.users.owner_lock import LockedOwner
 
 _SELECT_CORRUPT_FILES = select(FileItem).where(
     FileItem.owner_id == bindparam("owner_id"),
-    FileItem.sha256 == bindparam("sha256"),
+    FileItem.sha256 == any_(bindparam("hashes")),
     FileItem.is_corrupt,
     FileItem.trashed_at.is_(None),
 )
 
 
-def list_corrupt_files(session: Session, owner_id: UUID, sha256: str) -> list[FileItem]:
-    return list(session.scalars(_SELECT_CORRUPT_FILES, {"owner_id": owner_id, "sha256": sha256}))
+def list_corrupt_files(session: Session, owner_id: UUID, hashes: list[str]) -> list[FileItem]:
+    return list(session.scalars(_SELECT_CORRUPT_FILES, {"owner_id": owner_id, "hashes": hashes}))
 
 
 def find_intact_object_key(session: Session, file: FileItem) -> UUID | None:

@@ -1,11 +1,12 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 
-from app.adapters.object_store import ObjectNotFoundError, delete_on_error, hash_object
+from app.adapters.object_store import ObjectNotFoundError, hash_object
 from app.context import Context
 from app.hashes import integrity, repair
 from app.models.file_item import FileItem
+from app.objects.pending import allocate_object_keys, claim_objects
 from app.objects.service import queue_object_deletions
 from app.users.owner_lock import lock_owner
 
@@ -37,10 +38,12 @@ def repair_file(context: Context, file_id: UUID) -> None:
     if file is None or source_key is None:
         return
     store = context.adapters.object_store
-    copy_key = uuid4()
+    with context.open_transaction() as session:
+        (copy_key,) = allocate_object_keys(session, 1)
     store.write_object(str(copy_key), store.read_range(str(source_key)))
     sha256 = hash_object(store, str(copy_key))
-    with context.open_transaction() as session, delete_on_error(store, str(copy_key)):
+    with context.open_transaction() as session:
+        claim_objects(session, [copy_key])
         owner = lock_owner(session, file.owner_id)
         file = session.scalar(
             select(FileItem).filter_by(id=file_id, is_corrupt=True, sha256=sha256)

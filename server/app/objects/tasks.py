@@ -4,6 +4,7 @@ from app.adapters.object_store import MultipartUpload
 from app.context import Context
 from app.objects import service
 from app.objects.keys import build_preview_key, build_thumbnail_key
+from app.objects.pending import delete_expired_objects
 from app.objects.purge_holds import delete_expired_holds
 
 
@@ -21,6 +22,11 @@ def delete_queued_objects(context: Context, batch_id: UUID) -> None:
         store.delete_object(build_preview_key(deletion.object_key))
     with context.open_transaction() as session:
         service.dequeue_deletions(session, batch_id)
+
+
+def expire_pending_objects(context: Context) -> None:
+    with context.open_transaction() as session:
+        delete_expired_objects(session)
 
 
 def expire_purge_holds(context: Context) -> None:

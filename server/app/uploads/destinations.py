@@ -49,8 +49,12 @@ def lock_upload_destination(session: Session, user_id: UUID, request: UploadRequ
     return Destination(owner, None)
 
 
-def require_upload_space(session: Session, owner: LockedOwner, request: UploadRequest) -> None:
-    require_free_space(owner, request.size_bytes - _get_credit_bytes(session, owner, request))
+def require_upload_space(
+    session: Session, owner: LockedOwner, request: UploadRequest, *, uncharged_bytes: int = 0
+) -> None:
+    """`uncharged_bytes` were accepted in this transaction, but are not yet in `used_bytes`."""
+    credit_bytes = _get_credit_bytes(session, owner, request)
+    require_free_space(owner, uncharged_bytes + request.size_bytes - credit_bytes)
 
 
 def _get_credit_bytes(session: Session, owner: LockedOwner, request: UploadRequest) -> int:

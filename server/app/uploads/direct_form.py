@@ -4,6 +4,7 @@ FastAPI's own form handling would spool the file to disk first, and do so before
 """
 
 from collections.abc import Iterator
+from typing import TypeVar
 
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
@@ -11,29 +12,33 @@ from python_multipart import MultipartParser
 from python_multipart.exceptions import FormParserError
 from python_multipart.multipart import parse_options_header
 
-from app.adapters.object_store import PART_SIZE_BYTES
 from app.errors import ApiError, ErrorCode
-from app.uploads.schemas import UploadRequest
+from app.schemas import ApiModel
 from app.web.body_limit import MAX_JSON_BODY_BYTES
 
-_FORM_SCHEMA = {
-    "type": "object",
-    "required": ["metadata", "file"],
-    "properties": {
-        "metadata": {"type": "string", "description": "An UploadRequest as JSON"},
-        "file": {"type": "string", "format": "binary", "description": "At most one part"},
-    },
-}
-DIRECT_FORM_OPENAPI = {
-    "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": _FORM_SCHEMA}}}
-}
+MetadataT = TypeVar("MetadataT", bound=ApiModel)
+
+
+def describe_form(*, metadata: str, file: str) -> dict[str, object]:
+    """Return a route's `openapi_extra`, given the description of each field."""
+    schema = {
+        "type": "object",
+        "required": ["metadata", "file"],
+        "properties": {
+            "metadata": {"type": "string", "description": metadata},
+            "file": {"type": "string", "format": "binary", "description": file},
+        },
+    }
+    content = {"multipart/form-data": {"schema": schema}}
+    return {"requestBody": {"required": True, "content": content}}
 
 
 class DirectUploadForm:
     """The fields `metadata` and `file`, in either order."""
 
-    def __init__(self, content_type: str, body: Iterator[bytes]) -> None:
+    def __init__(self, content_type: str, body: Iterator[bytes], *, max_file_bytes: int) -> None:
         self.file_size_bytes = 0
+        self._max_file_bytes = max_file_bytes
         self._boundary = parse_options_header(content_type)[1].get(b"boundary", b"")
         if not self._boundary:
             raise ApiError(ErrorCode.BAD_REQUEST, "Content-Type has no multipart boundary.")
@@ -61,10 +66,10 @@ class DirectUploadForm:
         except FormParserError:
             raise ApiError(ErrorCode.BAD_REQUEST, "The body is not multipart/form-data.") from None
 
-    def parse_metadata(self) -> UploadRequest:
+    def parse_metadata(self, model: type[MetadataT]) -> MetadataT:
         """Call after `read_file`."""
         try:
-            return UploadRequest.model_validate_json(self._metadata)
+            return model.model_validate_json(self._metadata)
         except ValidationError as error:
             details = [{**detail, "loc": ("metadata", *detail["loc"])} for detail in error.errors()]
             raise RequestValidationError(details) from None
@@ -82,8 +87,9 @@ class DirectUploadForm:
         if self._field_name == b"file":
             self._file_chunks.append(data[start:end])
             self.file_size_bytes += end - start
-            if self.file_size_bytes > PART_SIZE_BYTES:
-                raise ApiError(ErrorCode.BODY_TOO_LARGE, f"file exceeds {PART_SIZE_BYTES} bytes.")
+            if self.file_size_bytes > self._max_file_bytes:
+                message = f"file exceeds {self._max_file_bytes} bytes."
+                raise ApiError(ErrorCode.BODY_TOO_LARGE, message)
         elif self._field_name == b"metadata":
             self._metadata += data[start:end]
             if len(self._metadata) > MAX_JSON_BODY_BYTES:

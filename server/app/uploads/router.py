@@ -3,11 +3,14 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response
 
 from app.adapters.object_store import PART_SIZE_BYTES
-from app.uploads import service, transfers
-from app.uploads.direct_form import DIRECT_FORM_OPENAPI, DirectUploadForm
+from app.uploads import direct_transfers, service, transfers
+from app.uploads.direct_form import DirectUploadForm, describe_form
 from app.uploads.request_body import open_body
 from app.uploads.schemas import (
+    MAX_BATCH_BYTES,
+    MAX_BATCH_FILE_COUNT,
     CreateUploadResponse,
+    UploadBatchResponse,
     UploadProgressResponse,
     UploadRequest,
     UploadResultResponse,
@@ -27,13 +30,32 @@ async def create_upload(
     return CreateUploadResponse(upload_id=body.id, part_size_bytes=PART_SIZE_BYTES)
 
 
-@router.post("/direct", openapi_extra=DIRECT_FORM_OPENAPI)
+@router.post(
+    "/direct",
+    openapi_extra=describe_form(metadata="An UploadRequest as JSON", file="At most one part"),
+)
 async def upload_file(
     request: Request, caller: CallerDep, context: ContextDep
 ) -> UploadResultResponse:
     """Upload a file of at most one part in a single, repeatable request."""
-    form = DirectUploadForm(request.headers.get("Content-Type", ""), await open_body(request))
-    return await transfers.receive_direct_upload(context, caller.user_id, form)
+    form = await _open_form(request, max_file_bytes=PART_SIZE_BYTES)
+    return await direct_transfers.receive_direct_upload(context, caller.user_id, form)
+
+
+@router.post(
+    "/direct/batch",
+    openapi_extra=describe_form(
+        metadata=f"JSON with `uploads`: up to {MAX_BATCH_FILE_COUNT} UploadRequest objects",
+        file=f"Their contents, concatenated; at most {MAX_BATCH_BYTES} bytes",
+    ),
+)
+async def upload_file_batch(
+    request: Request, caller: CallerDep, context: ContextDep
+) -> UploadBatchResponse:
+    """Upload several small, new files to one folder. Repeatable, and all or nothing."""
+    form = await _open_form(request, max_file_bytes=MAX_BATCH_BYTES)
+    results = await direct_transfers.receive_upload_batch(context, caller.user_id, form)
+    return UploadBatchResponse(results=results)
 
 
 @router.get("/{id}")
@@ -72,3 +94,8 @@ async def complete_upload(
     """Hash the stored bytes and, if they match, create the file. Repeatable."""
     result = await transfers.complete_upload(context, caller.user_id, id)
     return result or Response(status_code=202)
+
+
+async def _open_form(request: Request, *, max_file_bytes: int) -> DirectUploadForm:
+    content_type = request.headers.get("Content-Type", "")
+    return DirectUploadForm(content_type, await open_body(request), max_file_bytes=max_file_bytes)

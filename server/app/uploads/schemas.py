@@ -12,6 +12,9 @@ from app.private_area.schemas import LockedItemResponse, LockedUploadFields
 from app.schemas import ApiModel, NonNegativeInt32, NonNegativeInt53, Sha256
 
 MAX_FILE_BYTES = 50_000_000_000
+MAX_BATCH_FILE_COUNT = 32
+# A batch is held in memory, because its metadata may follow its content.
+MAX_BATCH_BYTES = 2 * 1024 * 1024
 
 _MIME_TYPE = re.compile(r"[a-z0-9.+_-]{1,127}/[a-z0-9.+_-]{1,127}")
 
@@ -60,6 +63,22 @@ class UploadRequest(ApiModel):
         return self
 
 
+class UploadBatchRequest(ApiModel):
+    """New files for one folder. Their contents are concatenated in the order of `uploads`."""
+
+    uploads: Annotated[list[UploadRequest], Field(min_length=1, max_length=MAX_BATCH_FILE_COUNT)]
+
+    @model_validator(mode="after")
+    def _require_new_sibling_files(self) -> Self:
+        if any(upload.locked or upload.replaces for upload in self.uploads):
+            raise ValueError("uploads must not have locked or replaces")
+        if len({upload.parent_id for upload in self.uploads}) > 1:
+            raise ValueError("uploads must have the same parentId")
+        if len({upload.id for upload in self.uploads}) < len(self.uploads):
+            raise ValueError("uploads must have distinct ids")
+        return self
+
+
 class CreateUploadResponse(ApiModel):
     upload_id: UUID
     part_size_bytes: int
@@ -75,3 +94,8 @@ class UploadResultResponse(ApiModel):
     file: FileItemResponse | None
     """Null for a locked upload. Its id is not the upload's if a file was replaced or repaired."""
     locked_item: LockedItemResponse | None
+
+
+class UploadBatchResponse(ApiModel):
+    results: list[UploadResultResponse]
+    """In the order of the request's `uploads`."""

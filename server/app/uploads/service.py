@@ -24,7 +24,7 @@ from app.uploads.destinations import (
 from app.uploads.results import (
     UploadResult,
     create_id_conflict_error,
-    find_repeated_result,
+    find_repeated_results,
     find_result,
 )
 from app.uploads.schemas import UploadRequest
@@ -47,7 +47,7 @@ def create_upload(
     if _is_repeated(session, user_id, request):
         queue_multipart_deletions(session, {UUID(multipart.key): multipart.multipart_id})
         return
-    corrupt_files = list_corrupt_files(session, owner.id, request.sha256)
+    corrupt_files = list_corrupt_files(session, owner.id, [request.sha256])
     reserved_bytes = 0
     if choose_repaired_file(corrupt_files, user_id, request) is None:
         require_upload_space(session, owner, request)
@@ -137,7 +137,7 @@ def create_expired_error(upload_id: UUID) -> ApiError:
 def _is_repeated(session: Session, user_id: UUID, request: UploadRequest) -> bool:
     upload = session.get(Upload, request.id)
     if upload is None:
-        return find_repeated_result(session, user_id, request) is not None
+        return request.id in find_repeated_results(session, user_id, [request])
     if upload.expires_at <= get_current_time():
         cancel_uploads(session, Upload.id == request.id)
         return False

@@ -1,43 +1,26 @@
-"""Orders the steps of each upload request: bytes become durable, then the row commits."""
+"""Orders the steps of a resumable upload: bytes become durable, then the row commits."""
 
-from collections.abc import Callable, Iterator
-from typing import TypeVar, TypeVarTuple
+from collections.abc import Iterator
 from uuid import UUID, uuid4
 
-from anyio import CapacityLimiter, to_thread
-
-from app.adapters.object_store import (
-    MultipartUpload,
-    ObjectNotFoundError,
-    ObjectStore,
-    delete_on_error,
-    hash_object,
-)
+from app.adapters.object_store import MultipartUpload, ObjectNotFoundError, ObjectStore
 from app.context import Context
-from app.errors import ApiError, ErrorCode
+from app.errors import ApiError
 from app.uploads import completion, service
 from app.uploads.assembly import wait_for_assembly
-from app.uploads.direct_form import DirectUploadForm
 from app.uploads.request_body import require_exact_length
 from app.uploads.schemas import UploadRequest, UploadResultResponse
+from app.uploads.transfer_threads import run_transfer
 from app.web.dependencies import run_in_transaction
-
-MAX_CONCURRENT_TRANSFERS = 512
-
-T = TypeVar("T")
-Ts = TypeVarTuple("Ts")
-
-# A transfer holds its thread while it waits for the client, so it must not use the default pool.
-_transfer_limiter = CapacityLimiter(MAX_CONCURRENT_TRANSFERS)
 
 
 async def create_upload(context: Context, user_id: UUID, request: UploadRequest) -> None:
     store = context.adapters.object_store
-    multipart = await _run_transfer(_create_multipart_upload, store, request.size_bytes)
+    multipart = await run_transfer(_create_multipart_upload, store, request.size_bytes)
     try:
         await run_in_transaction(context, service.create_upload, user_id, request, multipart)
     except ApiError:
-        await _run_transfer(store.abort_multipart_upload, multipart)
+        await run_transfer(store.abort_multipart_upload, multipart)
         raise
 
 
@@ -51,7 +34,7 @@ async def receive_part(
     store = context.adapters.object_store
     chunks = require_exact_length(body, part.size_bytes)
     try:
-        await _run_transfer(store.write_part, part.multipart, part_number, chunks)
+        await run_transfer(store.write_part, part.multipart, part_number, chunks)
     except ObjectNotFoundError:
         # Either a duplicate of this request got there first, or the store has lost the parts.
         if await run_in_transaction(context, service.find_missing_part, *part_key) is None:
@@ -71,7 +54,7 @@ async def complete_upload(
     request = UploadRequest.model_validate(upload.request)
     store = context.adapters.object_store
     try:
-        sha256 = await _run_transfer(wait_for_assembly, store, upload.multipart)
+        sha256 = await run_transfer(wait_for_assembly, store, upload.multipart)
     except ObjectNotFoundError:
         await run_in_transaction(context, service.discard_upload, upload.multipart)
         raise service.create_expired_error(upload_id) from None
@@ -79,30 +62,10 @@ async def complete_upload(
         return None
     if sha256 != request.sha256:
         await run_in_transaction(context, service.discard_upload, upload.multipart)
-        raise _create_mismatch_error(request)
+        raise completion.create_mismatch_error(request)
     return await run_in_transaction(
         context, completion.finish_resumable_upload, user_id, request, upload.object_key
     )
-
-
-async def receive_direct_upload(
-    context: Context, user_id: UUID, form: DirectUploadForm
-) -> UploadResultResponse:
-    store = context.adapters.object_store
-    object_key = uuid4()
-    request = await _run_transfer(_write_verified_object, store, str(object_key), form)
-    try:
-        return await run_in_transaction(
-            context, completion.finish_direct_upload, user_id, request, object_key
-        )
-    except ApiError:
-        # Only a refusal proves a rollback. After a database error the commit may have succeeded.
-        await _run_transfer(store.delete_object, str(object_key))
-        raise
-
-
-async def _run_transfer(function: Callable[[*Ts], T], *args: *Ts) -> T:
-    return await to_thread.run_sync(function, *args, limiter=_transfer_limiter)
 
 
 def _create_multipart_upload(store: ObjectStore, size_bytes: int) -> MultipartUpload:
@@ -111,19 +74,3 @@ def _create_multipart_upload(store: ObjectStore, size_bytes: int) -> MultipartUp
         # The client sends no part for an empty file, but S3 cannot assemble zero parts.
         store.write_part(multipart, 1, [])
     return multipart
-
-
-def _write_verified_object(store: ObjectStore, key: str, form: DirectUploadForm) -> UploadRequest:
-    store.write_object(key, form.read_file())
-    with delete_on_error(store, key):
-        request = form.parse_metadata()
-        if form.file_size_bytes != request.size_bytes or hash_object(store, key) != request.sha256:
-            raise _create_mismatch_error(request)
-    return request
-
-
-def _create_mismatch_error(request: UploadRequest) -> ApiError:
-    return ApiError(
-        ErrorCode.HASH_MISMATCH,
-        f"The stored bytes do not match sha256={request.sha256}, sizeBytes={request.size_bytes}.",
-    )

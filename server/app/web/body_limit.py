@@ -11,7 +11,7 @@ from app.adapters.object_store import PART_SIZE_BYTES
 MAX_JSON_BODY_BYTES = 1_000_000
 MAX_UPLOAD_BODY_BYTES = PART_SIZE_BYTES + MAX_JSON_BODY_BYTES
 
-_UPLOAD_PATH = re.compile(r"/uploads/(direct|[^/]+/parts/[^/]+)$")
+_UPLOAD_PATH = re.compile(r"/uploads/(direct|direct/batch|[^/]+/parts/[^/]+)$")
 
 
 class BodyLimitMiddleware:

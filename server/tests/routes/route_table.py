@@ -124,6 +124,10 @@ ROUTES = {
     # Uploads and hashes
     "POST /uploads": (EDITOR, lambda s: Request(body=s.build_upload_body())),
     "POST /uploads/direct": (EDITOR, lambda s: Request(body=s.build_upload_body())),
+    "POST /uploads/direct/batch": (
+        EDITOR,
+        lambda s: Request(body={"uploads": [s.build_upload_body()]}),
+    ),
     "GET /uploads/{id}": (UPLOADER, lambda s: Request(s.upload_id)),
     "PUT /uploads/{id}/parts/{n}": (UPLOADER, lambda s: Request(s.upload_id, b"content")),
     "POST /uploads/{id}/complete": (UPLOADER, lambda s: Request(s.upload_id)),

@@ -5,6 +5,7 @@ import pytest
 
 from app.adapters.object_store import PART_SIZE_BYTES
 from app.uploads.direct_form import DirectUploadForm
+from app.uploads.schemas import UploadRequest
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import compute_sha256, send_direct_upload, upload_file
 from tests.support.object_stores import list_stored_files
@@ -39,10 +40,11 @@ def test_file_may_precede_metadata(owner):
 
 
 def test_form_may_be_split_at_any_byte():
-    form = DirectUploadForm(CONTENT_TYPE, (bytes([byte]) for byte in FILE_FIRST_BODY))
+    body = (bytes([byte]) for byte in FILE_FIRST_BODY)
+    form = DirectUploadForm(CONTENT_TYPE, body, max_file_bytes=PART_SIZE_BYTES)
 
     assert b"".join(form.read_file()) == b"content"
-    assert form.parse_metadata().name == "a.txt"
+    assert form.parse_metadata(UploadRequest).name == "a.txt"
 
 
 def test_name_in_use_keeps_both_files(owner):

@@ -1,0 +1,92 @@
+"""Uploads that take one request: keys are recorded, bytes become durable, then the rows commit."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from io import BytesIO
+from uuid import UUID
+
+from fastapi.exceptions import RequestValidationError
+
+from app.adapters.object_store import ObjectStore, hash_object
+from app.context import Context
+from app.errors import ApiError, ErrorCode
+from app.objects.pending import allocate_object_keys
+from app.uploads.completion import create_mismatch_error, finish_direct_uploads
+from app.uploads.direct_form import DirectUploadForm
+from app.uploads.schemas import UploadBatchRequest, UploadRequest, UploadResultResponse
+from app.uploads.storing import VerifiedUpload
+from app.uploads.transfer_threads import run_transfer
+from app.web.dependencies import run_in_transaction
+
+
+async def receive_direct_upload(
+    context: Context, user_id: UUID, form: DirectUploadForm
+) -> UploadResultResponse:
+    store = context.adapters.object_store
+    async with _allocate_objects(context, 1) as (object_key,):
+        upload = await run_transfer(_write_streamed_file, store, object_key, form)
+        (result,) = await run_in_transaction(context, finish_direct_uploads, user_id, [upload])
+    return result
+
+
+async def receive_upload_batch(
+    context: Context, user_id: UUID, form: DirectUploadForm
+) -> list[UploadResultResponse]:
+    store = context.adapters.object_store
+    files = await run_transfer(_split_batch, form)
+    async with _allocate_objects(context, len(files)) as object_keys:
+        writes = [
+            asyncio.create_task(run_transfer(_write_buffered_file, store, key, request, content))
+            for key, (request, content) in zip(object_keys, files, strict=True)
+        ]
+        # Every write has to end before a failed one causes the objects to be deleted.
+        await asyncio.gather(*writes, return_exceptions=True)
+        uploads = [write.result() for write in writes]
+        return await run_in_transaction(context, finish_direct_uploads, user_id, uploads)
+
+
+@asynccontextmanager
+async def _allocate_objects(context: Context, key_count: int) -> AsyncIterator[list[UUID]]:
+    object_keys = await run_in_transaction(context, allocate_object_keys, key_count)
+    try:
+        yield object_keys
+    except (ApiError, RequestValidationError):
+        # Only a refusal proves a rollback. After a database error the commit may have succeeded,
+        # and if it has not, the objects expire.
+        for object_key in object_keys:
+            await run_transfer(context.adapters.object_store.delete_object, str(object_key))
+        raise
+
+
+def _split_batch(form: DirectUploadForm) -> list[tuple[UploadRequest, bytes]]:
+    content = BytesIO(b"".join(form.read_file()))
+    requests = form.parse_metadata(UploadBatchRequest).uploads
+    expected_bytes = sum(request.size_bytes for request in requests)
+    if form.file_size_bytes != expected_bytes:
+        message = f"file has {form.file_size_bytes} bytes, but sizeBytes sum to {expected_bytes}."
+        raise ApiError(ErrorCode.HASH_MISMATCH, message)
+    return [(request, content.read(request.size_bytes)) for request in requests]
+
+
+def _write_streamed_file(
+    store: ObjectStore, object_key: UUID, form: DirectUploadForm
+) -> VerifiedUpload:
+    store.write_object(str(object_key), form.read_file())
+    request = form.parse_metadata(UploadRequest)
+    if form.file_size_bytes != request.size_bytes:
+        raise create_mismatch_error(request)
+    return _verify_object(store, object_key, request)
+
+
+def _write_buffered_file(
+    store: ObjectStore, object_key: UUID, request: UploadRequest, content: bytes
+) -> VerifiedUpload:
+    store.write_object(str(object_key), [content])
+    return _verify_object(store, object_key, request)
+
+
+def _verify_object(store: ObjectStore, object_key: UUID, request: UploadRequest) -> VerifiedUpload:
+    if hash_object(store, str(object_key)) != request.sha256:
+        raise create_mismatch_error(request)
+    return VerifiedUpload(request, object_key)

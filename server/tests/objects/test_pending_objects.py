@@ -1,0 +1,68 @@
+from datetime import timedelta
+
+import pytest
+
+from app.objects.pending import PENDING_OBJECT_LIFETIME
+from app.objects.tasks import expire_pending_objects
+from tests.support.factories import send_direct_upload, upload_file
+from tests.support.object_stores import build_failing_method, list_stored_files, override_store
+from tests.support.responses import list_names, read_error
+from tests.support.uploads import download_content
+
+
+@pytest.fixture
+def run_expiry_after(context, advance_time, run_jobs):
+    def run_expiry(duration):
+        advance_time(duration)
+        expire_pending_objects(context)
+        run_jobs()
+
+    return run_expiry
+
+
+def crash_upload_before_commit(context, user):
+    with override_store(context, read_range=build_failing_method(RuntimeError)):
+        send_direct_upload(user)
+
+
+def test_uncommitted_object_is_deleted_once_expired(
+    context, owner, storage_directory, run_expiry_after
+):
+    crash_upload_before_commit(context, owner)
+
+    run_expiry_after(PENDING_OBJECT_LIFETIME)
+
+    assert list_stored_files(storage_directory) == []
+
+
+def test_uncommitted_object_is_kept_until_expired(
+    context, owner, storage_directory, run_expiry_after
+):
+    crash_upload_before_commit(context, owner)
+
+    run_expiry_after(PENDING_OBJECT_LIFETIME - timedelta(minutes=1))
+
+    assert len(list_stored_files(storage_directory)) == 1
+
+
+def test_committed_object_does_not_expire(owner, run_expiry_after):
+    file = upload_file(owner, content=b"content")
+
+    run_expiry_after(PENDING_OBJECT_LIFETIME)
+
+    assert download_content(owner, file) == b"content"
+
+
+def test_object_that_expired_during_its_upload_becomes_no_file(context, owner, run_expiry_after):
+    store = context.adapters.object_store
+
+    def read_then_expire(key):
+        chunks = list(store.read_range(key))
+        run_expiry_after(PENDING_OBJECT_LIFETIME)
+        return chunks
+
+    with override_store(context, read_range=read_then_expire):
+        response = send_direct_upload(owner)
+
+    assert read_error(response) == (410, "upload_expired")
+    assert list_names(owner) == []
