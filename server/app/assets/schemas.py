@@ -46,6 +46,8 @@ class MediaMetadata(AssetMetadata):
     asset_key: AssetKey | None = None
     """Files with the same key form one asset. Without it, the file is an asset by itself."""
     resource_role: ResourceRole = ResourceRole.ORIGINAL
+    still_sha256: Sha256 | None = None
+    """For the video of a Live Photo that has no `assetKey`: the hash of its still image."""
 
 
 class ResourceRegistration(ApiModel):

@@ -49,7 +49,7 @@ class NewContent:
 
     @property
     def asset_key(self) -> str:
-        return self.media.asset_key or build_standalone_key(self.sha256)
+        return self.media.asset_key or build_standalone_key(self.media.still_sha256 or self.sha256)
 
 
 def attach_contents_to_assets(
@@ -138,8 +138,23 @@ def _attach_unnamed_contents(
     known_hashes = set(session.scalars(select(AssetResource.sha256).where(is_matching_resource)))
     if known_hashes:
         untrash_assets(session, is_matching_resource)
-    if standalone := [content for content in contents if content.sha256 not in known_hashes]:
-        _insert_contents(session, owner_id, standalone)
+    new_contents = [content for content in contents if content.sha256 not in known_hashes]
+    if originals := [content for content in new_contents if not content.media.still_sha256]:
+        _insert_contents(session, owner_id, originals)
+    if live_videos := [content for content in new_contents if content.media.still_sha256]:
+        _insert_live_videos(session, owner_id, live_videos)
+
+
+def _insert_live_videos(session: Session, owner_id: UUID, videos: Sequence[NewContent]) -> None:
+    """Leave each asset's metadata to its still image, which may arrive before or after."""
+    metadata_by_key = {video.asset_key: video.media for video in videos}
+    is_existing = and_(Asset.owner_id == owner_id, Asset.asset_key.in_(metadata_by_key))
+    for asset_key in session.scalars(select(Asset.asset_key).where(is_existing)):
+        del metadata_by_key[asset_key]
+    if metadata_by_key:
+        upsert_assets(session, owner_id, metadata_by_key)
+    resources = [(video.asset_key, ResourceRole.LIVE_VIDEO, video.sha256) for video in videos]
+    insert_resources(session, owner_id, resources)
 
 
 def _insert_contents(session: Session, owner_id: UUID, contents: Sequence[NewContent]) -> None:
