@@ -1,4 +1,5 @@
 import pytest
+from PIL import ExifTags, Image
 
 from tests.support.factories import purge_item, replace_content, trash_item, upload_file
 from tests.support.media_files import (
@@ -93,6 +94,17 @@ def test_manual_upload_takes_its_metadata_from_the_file(owner, run_jobs):
     (file,) = list_items(owner, "/files")
     assert (file["capturedAt"], file["captureOffsetMinutes"]) == ("2022-01-01T03:30:00Z", -300)
     assert (file["width"], file["height"]) == (80, 40)
+
+
+def test_photo_without_date_time_original_is_dated_by_date_time(owner, run_jobs):
+    exif = Image.Exif()
+    exif[ExifTags.Base.DateTime] = "2022:01:12 07:30:14"
+    upload_file(owner, "photo.jpg", encode_image(exif=exif.tobytes()))
+
+    run_jobs()
+
+    (file,) = list_items(owner, "/files")
+    assert file["capturedAt"] == "2022-01-12T07:30:14Z"
 
 
 def test_time_zone_in_the_file_overrides_that_of_the_phone(owner, run_jobs):

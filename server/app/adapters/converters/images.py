@@ -96,7 +96,9 @@ def _read_metadata(image: Image.Image) -> SourceMetadata:
 
 def _read_capture_time(exif: Image.Exif) -> datetime | None:
     tags = exif.get_ifd(ExifTags.IFD.Exif)
-    local_time = str(tags.get(ExifTags.Base.DateTimeOriginal, "")).strip("\0 ").replace(":", "-", 2)
+    # Some phones write only DateTime.
+    time_tag = tags.get(ExifTags.Base.DateTimeOriginal, exif.get(ExifTags.Base.DateTime, ""))
+    local_time = str(time_tag).strip("\0 ").replace(":", "-", 2)
     offset = str(tags.get(ExifTags.Base.OffsetTimeOriginal, "")).strip("\0 ")
     # Cameras fill an unknown time or offset with zeros or blanks.
     for text in (local_time + offset, local_time):
