@@ -74,6 +74,7 @@ test('a removed member’s phone drops its listings and downloads', async ({
 
   await owner.api.DELETE('/shares/{id}', { params: { path: { id } } });
   await phone.relaunch();
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
   await phone.setConnectionType('wifi');
 
   await expect.poll(() => readLocalCaches(phone)).not.toMatch(/Itinerary|Trip/);

@@ -37,10 +37,10 @@ test('owner', async ({ signedInPhone: phone, page, account, stack, baseURL, capt
 
   await getItem(page, 'Norway').click();
   await Promise.all([maya, jonas].map((member) => reportPresence(member, ids.Norway)));
-  await page.getByText('2 people are viewing').waitFor();
+  await page.getByText('2 viewing now').waitFor();
   await captureScreen('own-folder');
 
-  await page.getByRole('button', { name: /are viewing/ }).click();
+  await page.getByRole('button', { name: /2 viewing now/ }).click();
   await page.getByText('Who has access').waitFor();
   await captureScreen('people');
 

@@ -7,6 +7,7 @@ import { flattenPages } from './pagination';
 import { throttleRefresh } from './query-invalidation';
 import { queryKeys } from './query-keys';
 import { useAccount } from './services-context';
+import { ACTIVITY_KEY } from './shares';
 import type { FileItem } from '../services/files/file-item';
 import { findRevokedItemIds } from '../services/sharing/revoked-items';
 
@@ -64,6 +65,10 @@ function useRevokedItemRemoval(): void {
   useEffect(() => {
     if (!revokedIds?.length) return;
     removeItemsFromCache(queryClient, revokedIds);
+    void queryClient.resetQueries({
+      queryKey: ACTIVITY_KEY,
+      predicate: ({ queryKey }) => revokedIds.some((id) => queryKey.includes(id)),
+    });
     // An item that only moved within the share comes back in its new folder.
     void queryClient.invalidateQueries({ queryKey: LISTINGS_KEY });
   }, [queryClient, revokedIds]);

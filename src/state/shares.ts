@@ -18,6 +18,8 @@ import type { FileItem } from '../services/files/file-item';
 import { MATCHES_LISTING } from '../services/offline/apply-mutations';
 import { fetchItemShares, type Share } from '../services/sharing/share';
 
+export const ACTIVITY_KEY = [...queryKeys.files, 'activity'] as const;
+
 export type ShareDirection = 'with-me' | 'by-me';
 export type SharedItem = FileItem & { shares?: Share[] };
 
@@ -64,7 +66,7 @@ export function useActivityQuery(
   const { api } = useAccount();
   return useInfiniteQuery({
     ...CURSOR_PAGINATION_OPTIONS,
-    queryKey: [...queryKeys.files, 'activity', itemId],
+    queryKey: [...ACTIVITY_KEY, itemId],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/activity', { params: { query: { item: itemId, cursor } }, signal })),
     select: flattenPages,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import type { SharedItem } from '../../state/shares';
@@ -8,8 +9,7 @@ import { sizes } from '../../theme/tokens';
 import { OfflineIndicator } from '../downloads/OfflineIndicator';
 import { FileThumbnail } from '../files/FileThumbnail';
 import { useItemStatus } from '../files/use-item-status';
-import { AccessBadge } from '../sharing/AccessBadge';
-import { describeShares } from '../sharing/describe-sharing';
+import { describeShares, getAccessBadge } from '../sharing/describe-sharing';
 
 interface SharedItemRowProps {
   item: SharedItem;
@@ -21,18 +21,14 @@ export function SharedItemRow({ item, onPress, onOpenMenu }: SharedItemRowProps)
   const { t } = useTranslation('files');
   const status = useItemStatus(item);
   const { name, shares = [] } = item;
+  const badge = getAccessBadge(item, shares);
   return (
     <ListRow
       leading={<FileThumbnail item={item} size={sizes.tile} />}
       title={name}
       subtitle={status?.text ?? describeShares(item, shares)}
       subtitleColor={status?.color}
-      indicators={
-        <>
-          <OfflineIndicator itemId={item.id} />
-          <AccessBadge item={item} shares={shares} />
-        </>
-      }
+      indicators={<OfflineIndicator itemId={item.id} />}
       onPress={onPress}
       onLongPress={onOpenMenu}
       trailing={
@@ -43,6 +39,8 @@ export function SharedItemRow({ item, onPress, onOpenMenu }: SharedItemRowProps)
           onPress={onOpenMenu}
         />
       }
-    />
+    >
+      {badge && <Badge {...badge} />}
+    </ListRow>
   );
 }

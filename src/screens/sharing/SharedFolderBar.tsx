@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AccessBadge } from './AccessBadge';
-import { describeShares, describeViewers } from './describe-sharing';
+import { describeShares, describeViewers, getAccessBadge } from './describe-sharing';
 import { RequestEditButton } from './RequestEditButton';
 import { ShareSheet } from './ShareSheet';
 import { usePresence } from './use-presence';
 import { SMALL_AVATAR_SIZE, ViewerAvatars } from './ViewerAvatars';
+import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
@@ -33,6 +33,7 @@ export function SharedFolderBar({ folder }: { folder: FileItem }): ReactNode {
   const requestState = selectRequestShare(shares, folder.id)?.editRequest?.state;
   const canRequestEdit = folder.role === 'viewer' && requestState !== 'pending';
   const isDeclined = canRequestEdit && requestState === 'declined';
+  const badge = getAccessBadge(folder, shares);
   const numberOfLines = isLargeText ? undefined : 1;
 
   return (
@@ -57,7 +58,7 @@ export function SharedFolderBar({ folder }: { folder: FileItem }): ReactNode {
         </View>
         {!canRequestEdit && (
           <>
-            <AccessBadge item={folder} shares={shares} />
+            {badge && <Badge {...badge} />}
             <Icon name="chevron-forward" size="sm" color="textTertiary" />
           </>
         )}
