@@ -63,7 +63,9 @@ test('the name and content of a locked file are stored nowhere', async ({
     return Object.keys(contents).filter((location) => contents[location].includes(MARKER));
   };
   const viewFile = async () => {
-    await getItem(page, name).click();
+    // The upload card shows the name too, but it has no menu.
+    await getButton(page, `More for ${name}`).waitFor();
+    await getItem(page, name).first().click();
     await getDocument(page).getByText(`body ${MARKER}`).waitFor();
     await getButton(page, 'Close').click();
   };
@@ -94,7 +96,7 @@ test('a picked file is added, renamed and moved to Files', async ({
 
   await renameItem(page, 'Draft.txt', 'Final.txt');
   await getItem(page, 'Final.txt').click();
-  await getButton(page, 'Move to Files').click();
+  await getButton(page, 'Move out').click();
   await getButton(page, 'Move here').click();
 
   await expect(page.getByText('No locked files yet')).toBeVisible();

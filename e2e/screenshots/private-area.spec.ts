@@ -96,7 +96,7 @@ test('locked items', async ({ signedInPhone: phone, page, account, baseURL, capt
   await captureScreen('folder');
 
   await getItem(page, 'Summit.jpg').click();
-  await getButton(page, 'Move to Files').waitFor();
+  await getButton(page, 'Move out').waitFor();
   await captureScreen('viewer');
 
   await getButton(page, 'Close').click();

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   useMutation,
   type UseMutationResult,
@@ -5,7 +6,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, use, useEffect } from 'react';
+import { createContext, use, useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { queryKeys } from './query-keys';
@@ -25,13 +26,13 @@ export function usePrivateContext(): PrivateContext {
   return context;
 }
 
-/** Protects the screen while mounted and locks on unmount. Returns null while the area is locked. */
+/** Protects the screen while it has focus, and locks on blur. Returns null while the area is locked. */
 export function useGuardedPrivateArea(): PrivateContext | null {
   const { privateArea } = useAccount();
   const queryClient = useQueryClient();
   const context = useStore(privateArea.store, (state) => state.context);
 
-  useEffect(() => privateArea.guardScreens(), [privateArea]);
+  useFocusEffect(useCallback(() => privateArea.guardScreens(), [privateArea]));
   useEffect(() => {
     if (!context) return;
     return () => queryClient.removeQueries({ queryKey: DECRYPTED_KEY });

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useLockedItemActions } from './use-locked-item-actions';
 import type { PrivateScreenProps } from '../../navigation/private-routes';
@@ -11,6 +12,7 @@ export function LockedViewerScreen({
   navigation,
   route,
 }: PrivateScreenProps<'LockedViewer'>): ReactNode {
+  const { t } = useTranslation('privateArea');
   const context = usePrivateContext();
   const { data: siblings } = useLockedFolderQuery(route.params.folderId);
   const [itemId, setItemId] = useState(route.params.itemId);
@@ -38,7 +40,7 @@ export function LockedViewerScreen({
           item={viewerItem}
           onItemChange={({ id }) => setItemId(id)}
           onClose={() => navigation.goBack()}
-          actions={[getMoveOutAction(lockedItem)]}
+          actions={[{ ...getMoveOutAction(lockedItem), label: t('item.moveOutShort') }]}
           onOpenMenu={() => showMenu(lockedItem)}
         />
       )}

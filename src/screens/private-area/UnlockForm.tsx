@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ export function UnlockForm({ resetAt, hasItemsToLock }: UnlockFormProps): ReactN
   const form = useForm({ defaultValues: EMPTY_PASSPHRASE_VALUES });
   const unlock = usePassphraseMutation('unlock');
   const showToast = useToast();
+  const isFocused = useIsFocused();
   const [isResetDialogVisible, setResetDialogVisible] = useState(false);
 
   const submitForm = form.handleSubmit(async ({ currentPassphrase }) => {
@@ -77,7 +79,7 @@ export function UnlockForm({ resetAt, hasItemsToLock }: UnlockFormProps): ReactN
         control={form.control}
         name="currentPassphrase"
         label={t('passphrase.label')}
-        autoFocus
+        autoFocus={isFocused}
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />

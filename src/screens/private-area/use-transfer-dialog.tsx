@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '../../api/errors';
 import { Dialog } from '../../components/Dialog';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { AbortError } from '../../lib/abort';
+import { useMainNavigation } from '../../navigation/use-main-navigation';
 import type { PrivateContext } from '../../services/private-area/private-context';
 import type { TransferFailure, TransferOptions } from '../../services/private-area/transfer-run';
 import { getErrorMessage } from '../../state/error-messages';
@@ -22,7 +24,8 @@ export function useTransferDialog(title: string): {
   startTransfer: (transfer: Transfer) => void;
   dialogs: ReactNode;
 } {
-  const { t } = useTranslation(['privateArea', 'common']);
+  const { t } = useTranslation(['privateArea', 'common', 'storage']);
+  const navigation = useMainNavigation();
   const showToast = useToast();
   const failureDialog = useOverlayTarget<string>();
   const { mutation, progress, cancelTransfer } = useTransferMutation(
@@ -42,6 +45,10 @@ export function useTransferDialog(title: string): {
     if (!(error instanceof AbortError)) failureDialog.open(getErrorMessage(error));
   }
 
+  const planAction = {
+    label: t('storage:quota.action'),
+    onPress: () => navigation.navigate('Plan'),
+  };
   const dialogs = (
     <>
       <Dialog
@@ -61,6 +68,7 @@ export function useTransferDialog(title: string): {
         onClose={failureDialog.close}
         title={t('transfer.failedTitle')}
         message={failureDialog.target}
+        confirm={hasErrorCode(mutation.error, 'quota_exceeded') ? planAction : undefined}
       />
     </>
   );

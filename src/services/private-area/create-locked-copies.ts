@@ -11,7 +11,10 @@ import {
   type TransferFailure,
   type TransferOptions,
 } from './transfer-run';
-import { selectPhoneCopies } from '../../database/queries/phone-copies';
+import {
+  selectPhoneCopies,
+  selectUnhashedAssetIdsBySize,
+} from '../../database/queries/phone-copies';
 import { throwIfAborted } from '../../lib/abort';
 import { downloadVerifiedFile } from '../downloads/verified-download';
 import type { FileItem } from '../files/file-item';
@@ -48,16 +51,24 @@ export async function createLockedCopies(
     }));
   const failures = await runTransfers(context, transfers, options);
 
-  const phoneCopies = await selectPhoneCopies(
-    context.database,
-    files.map(({ sha256 }) => sha256),
-  );
   return {
     files,
     folderIds: plan.folders.map(({ id }) => id),
     failures,
-    phoneItemIds: [...new Set(phoneCopies.map(({ id }) => id))],
+    phoneItemIds: await findPhoneItemIds(context, files, options.signal),
   };
+}
+
+async function findPhoneItemIds(
+  { database, library }: PrivateContext,
+  files: readonly PlannedFile[],
+  signal: AbortSignal,
+): Promise<string[]> {
+  const sizes = files.map(({ sizeBytes }) => sizeBytes);
+  const hashes = files.map(({ sha256 }) => sha256);
+  await library.hashAssets(await selectUnhashedAssetIdsBySize(database, sizes), signal);
+  const phoneCopies = await selectPhoneCopies(database, hashes);
+  return [...new Set(phoneCopies.map(({ id }) => id))];
 }
 
 /** Returns the locked counterparts of `folders`, and the copies already in them or in the root. */

@@ -1,6 +1,7 @@
 import { selectPhotoResources } from './locked-item';
 import { listLockedFolder } from './locked-listings';
 import { moveItemsOut } from './move-out';
+import { createByteSource } from '../../../test/fakes/byte-source';
 import { CAMERA_ROLL_ALBUM_ID } from '../../../test/fakes/fake-asset';
 import { createUnlockedPhone, signal } from '../../../test/private-area-fixture';
 import { unwrapResponse } from '../../api/client';
@@ -39,6 +40,16 @@ it('removes the phone copy on request', async () => {
 
   expect(result).toMatchObject({ lockedCount: 2, removedPhoneItemCount: 1 });
   expect(await phone.adapters.mediaLibrary.getAssets([asset.id])).toEqual([]);
+});
+
+it('finds a phone copy that was never backed up', async () => {
+  const phone = await createUnlockedPhone();
+  const asset = phone.adapters.mediaLibrary.addAsset({ content: createByteSource('pixels') });
+  await phone.account.library.scan();
+
+  const copies = await phone.createCopies([await phone.cloud.uploadFile('Photo.jpg', 'pixels')]);
+
+  expect(copies.phoneItemIds).toEqual([asset.id]);
 });
 
 it('does not back up a phone copy that stays', async () => {

@@ -30,7 +30,7 @@ export class PrivateArea {
     });
   }
 
-  /** Call while any screen of the area is mounted. Unsubscribing locks it. */
+  /** Call while any screen of the area is shown. Unsubscribing locks it. */
   guardScreens(): Unsubscribe {
     const { device, screenGuard } = this.dependencies.adapters;
     const stopWatching = watchBackgroundTimeout(device, () => void this.lock());

@@ -5,6 +5,7 @@ import { LockingProgress } from './LockingProgress';
 import { LockingReviewStep } from './LockingReviewStep';
 import { LockingSummary } from './LockingSummary';
 import { PhoneCopyStep } from './PhoneCopyStep';
+import { hasErrorCode } from '../../../api/errors';
 import { ErrorState } from '../../../components/ErrorState';
 import { GroupedScreen } from '../../../components/GroupedScreen';
 import { Header } from '../../../components/Header';
@@ -16,7 +17,7 @@ import {
 import { finishLocking } from '../../../services/private-area/finish-locking';
 import { getErrorMessage } from '../../../state/error-messages';
 import { usePrivateMutation, useTransferMutation } from '../../../state/locked-items';
-import { QuotaBanner } from '../../common/QuotaBanner';
+import { UpgradeButton } from '../../plan/UpgradeButton';
 
 interface FinishRequest {
   copies: LockedCopies;
@@ -41,8 +42,10 @@ export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking
   function renderError(error: Error, onRetry: () => void) {
     const message = t('locking.failedMessage', { reason: getErrorMessage(error) });
     return (
-      <GroupedScreen header={header}>
-        <QuotaBanner />
+      <GroupedScreen
+        header={header}
+        footer={hasErrorCode(error, 'quota_exceeded') && <UpgradeButton />}
+      >
         <ErrorState title={t('locking.failed')} message={message} onRetry={onRetry} />
       </GroupedScreen>
     );
