@@ -56,11 +56,17 @@ describe.each([
     token = (await sendRequest('POST', '/auth/session', { email, code })).body.token;
   }
 
-  function uploadDirectly({ metadata, bytes }) {
+  function uploadDirectly({ metadata, bytes }, path = '/uploads/direct') {
     const form = new FormData();
     form.set('metadata', JSON.stringify(metadata));
     form.set('file', new Blob([bytes]));
-    return sendRequest('POST', '/uploads/direct', form);
+    return sendRequest('POST', path, form);
+  }
+
+  function uploadBatch(files) {
+    const metadata = { uploads: files.map((file) => file.metadata) };
+    const bytes = Buffer.concat(files.map((file) => file.bytes));
+    return uploadDirectly({ metadata, bytes }, '/uploads/direct/batch');
   }
 
   async function createUpload({ metadata }) {
@@ -114,6 +120,27 @@ describe.each([
       await sendRequest('DELETE', '/auth/session');
 
       expect(await sendRequest('GET', '/plan')).toEqual(matchError(401, 'unauthorized'));
+    });
+  });
+
+  describe('upload batches', () => {
+    it('answers in the order of the files', async () => {
+      const files = [createFile({ sizeBytes: 10 }), createFile({ sizeBytes: 20 })];
+
+      const { body } = await uploadBatch(files);
+
+      expect(body.results).toMatchObject(
+        files.map(({ metadata }) => ({ sha256: metadata.sha256 })),
+      );
+    });
+
+    it('stores nothing if one file is refused', async () => {
+      const damagedFile = { ...createFile({ sizeBytes: 20 }), bytes: Buffer.alloc(20) };
+
+      const response = await uploadBatch([createFile({ sizeBytes: 10 }), damagedFile]);
+
+      expect(response).toEqual(matchError(422, 'hash_mismatch'));
+      expect(await getPlan()).toMatchObject({ usedBytes: 0 });
     });
   });
 

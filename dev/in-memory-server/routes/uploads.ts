@@ -17,12 +17,29 @@ export const uploadRoutes = [
   }),
 
   defineRoute('post', '/uploads/direct', async ({ account, request }) => {
-    // React Native types the result as its own FormData, which has no `get`.
-    const form = (await request.formData()) as unknown as FormData;
-    const bytes = Buffer.from(await (form.get('file') as Blob).arrayBuffer());
-    const upload = findOrBuildUpload(account, JSON.parse(String(form.get('metadata'))));
-    if (upload.metadata.sizeBytes > 0) storePart(upload, 1, bytes);
-    return completeUpload(account, upload);
+    const { metadata, bytes } = await readForm<Schemas['UploadRequest']>(request);
+    return storeDirectUpload(account, metadata, bytes);
+  }),
+
+  defineRoute('post', '/uploads/direct/batch', async ({ account, request }) => {
+    const { metadata, bytes } = await readForm<{ uploads: Schemas['UploadRequest'][] }>(request);
+    const { items, uploads, hashStates } = account;
+    const snapshot = {
+      items: new Map(items),
+      uploads: new Map(uploads),
+      hashStates: new Map(hashStates),
+    };
+    let end = 0;
+    try {
+      const results = metadata.uploads.map((upload) => {
+        end += upload.sizeBytes;
+        return storeDirectUpload(account, upload, bytes.subarray(end - upload.sizeBytes, end));
+      });
+      return { results };
+    } catch (error) {
+      Object.assign(account, snapshot);
+      throw error;
+    }
   }),
 
   defineRoute('get', '/uploads/{id}', async ({ account, params }) => {
@@ -43,6 +60,21 @@ export const uploadRoutes = [
     if (!account.uploads.get(params.id)?.result) account.uploads.delete(params.id);
   }),
 ];
+
+async function readForm<Metadata>(
+  request: Request,
+): Promise<{ metadata: Metadata; bytes: Buffer }> {
+  // React Native types the result as its own FormData, which has no `get`.
+  const form = (await request.formData()) as unknown as FormData;
+  const bytes = Buffer.from(await (form.get('file') as Blob).arrayBuffer());
+  return { metadata: JSON.parse(String(form.get('metadata'))), bytes };
+}
+
+function storeDirectUpload(account: Account, metadata: Schemas['UploadRequest'], bytes: Buffer) {
+  const upload = findOrBuildUpload(account, metadata);
+  if (upload.metadata.sizeBytes > 0) storePart(upload, 1, bytes);
+  return completeUpload(account, upload);
+}
 
 function findOrBuildUpload(account: Account, metadata: Schemas['UploadRequest']): Upload {
   const id = metadata.id ?? randomUUID();

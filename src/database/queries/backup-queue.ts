@@ -1,4 +1,4 @@
-import { type Database, selectValues, type SqlExecutor } from '../database';
+import { type Database, type SqlExecutor } from '../database';
 
 /** An `unchecked` asset awaits hashing or its lookup; an `uploadable` one has had both. */
 type QueueStage = 'unchecked' | 'uploadable';
@@ -8,24 +8,36 @@ const STAGE_CONDITIONS: Record<QueueStage, string> = {
   uploadable: `cloud_state NOT IN ('unknown', 'stored')`,
 };
 
+export interface QueuedAsset {
+  id: string;
+  sizeBytes: number;
+}
+
 /** Returns the requested assets first, then the newest. Each of the two groups stops at `limit`. */
+export async function selectQueuedAssets(
+  database: SqlExecutor,
+  stage: QueueStage,
+  limit: number,
+): Promise<QueuedAsset[]> {
+  // Two queries stop early in an index; one query ordered by both keys would sort the whole queue.
+  const selectGroup = (condition: string) =>
+    database.selectRows<QueuedAsset>(
+      `SELECT id, size_bytes AS sizeBytes FROM backup_items
+       WHERE state = 'queued' AND ${STAGE_CONDITIONS[stage]} AND ${condition}
+       ORDER BY captured_at DESC, id LIMIT ?`,
+      [limit],
+    );
+  const requestedAssets = await selectGroup('id IN backup_requests');
+  const otherAssets = await selectGroup('id NOT IN backup_requests');
+  return [...requestedAssets, ...otherAssets];
+}
+
 export async function selectQueuedAssetIds(
   database: SqlExecutor,
   stage: QueueStage,
   limit: number,
 ): Promise<string[]> {
-  // Two queries stop early in an index; one query ordered by both keys would sort the whole queue.
-  const selectGroup = (condition: string) =>
-    selectValues(
-      database,
-      `SELECT id AS value FROM backup_items
-       WHERE state = 'queued' AND ${STAGE_CONDITIONS[stage]} AND ${condition}
-       ORDER BY captured_at DESC, id LIMIT ?`,
-      [limit],
-    );
-  const requestedIds = await selectGroup('id IN backup_requests');
-  const otherIds = await selectGroup('id NOT IN backup_requests');
-  return [...requestedIds, ...otherIds];
+  return (await selectQueuedAssets(database, stage, limit)).map((asset) => asset.id);
 }
 
 /** Queues the assets whatever their album, their last failure, or their removal from the cloud. */

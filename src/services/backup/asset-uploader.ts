@@ -9,10 +9,12 @@ import { type BackupAsset, selectUploadableAsset } from '../../database/queries/
 import type { FailureReason } from '../../database/queries/backup-failures';
 import { deleteAssetHashes } from '../../database/queries/resource-hashes';
 import { AbortError } from '../../lib/abort';
+import { CoalescingTask } from '../../lib/coalescing-task';
 
 /** Takes one asset out of the queue: it ends verified or with a failure, or the call rejects. */
 export class AssetUploader {
   private readonly resourceUploader: ResourceUploader;
+  private quotaCheck: CoalescingTask | undefined;
 
   constructor(
     private readonly dependencies: BackupDependencies,
@@ -31,9 +33,15 @@ export class AssetUploader {
 
     const reason = requireFailureReason(outcome);
     await recordFailures(this.dependencies, { assets: [asset], reason, signal });
-    if (reason === 'quota') await skipAssetsOverQuota(this.dependencies, signal);
+    if (reason === 'quota') await this.checkQuota(signal);
     // The bytes may have changed since they were hashed, so a retry has to hash them again.
     if (reason === 'hash_mismatch') await deleteAssetHashes(database, assetId);
+  }
+
+  /** Every asset in flight is refused at about the same time, so they share the checks. */
+  private checkQuota(runSignal: AbortSignal): Promise<void> {
+    this.quotaCheck ??= new CoalescingTask(() => skipAssetsOverQuota(this.dependencies, runSignal));
+    return this.quotaCheck.requestRun();
   }
 
   /** Stops at the first resource that is not verified, and returns its outcome. */

@@ -3,6 +3,7 @@ import { createByteSource, hashSource } from '../../../test/fakes/byte-source';
 import { dropRequest } from '../../../test/fakes/request-handlers';
 import { holdRequests, runBeforeResponse } from '../../../test/request-spies';
 import { PART_SIZE_BYTES } from '../uploads/parts';
+import { MAX_BATCHED_FILE_BYTES } from '../uploads/upload-batcher';
 
 describe('conditions', () => {
   it.each([
@@ -129,7 +130,7 @@ describe('interruptions', () => {
 
   it('uploads each photo once when two runs are started together', async () => {
     const { mediaLibrary, httpClient, scanAndBackUp } = await createBackupFixture();
-    mediaLibrary.addAssets(10);
+    mediaLibrary.addAssets(10, { sizeBytes: MAX_BATCHED_FILE_BYTES + 1 });
 
     await Promise.all([scanAndBackUp(), scanAndBackUp()]);
 

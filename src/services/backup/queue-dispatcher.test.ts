@@ -2,6 +2,7 @@ import { createBackupFixture } from '../../../test/backup-fixture';
 import { holdRequests } from '../../../test/request-spies';
 import { waitForState } from '../../../test/wait-for-state';
 import { PART_SIZE_BYTES } from '../uploads/parts';
+import { MAX_BATCHED_FILE_BYTES } from '../uploads/upload-batcher';
 
 /** Returns a function that lists the resources in the order in which they were read for upload. */
 function recordUploadOrder(mediaLibrary) {
@@ -33,7 +34,7 @@ it('uploads a requested asset before newer ones', async () => {
 
 it('keeps four uploads in flight', async () => {
   const { mediaLibrary, httpClient, scanAndBackUp, getStatus } = await createBackupFixture();
-  mediaLibrary.addAssets(8);
+  mediaLibrary.addAssets(8, { sizeBytes: MAX_BATCHED_FILE_BYTES + 1 });
   const waiters = [];
   httpClient.interceptRequests(/direct/, async (request, forward) => {
     await new Promise((resolve) => {
@@ -45,6 +46,21 @@ it('keeps four uploads in flight', async () => {
   await scanAndBackUp();
 
   expect(getStatus().verifiedCount).toBe(8);
+});
+
+it('sends many small assets in few requests when the link is slow', async () => {
+  const { mediaLibrary, httpClient, scanAndBackUp } = await createBackupFixture();
+  const [oldest] = mediaLibrary.addAssets(100);
+  const { releaseRequests } = holdRequests(httpClient, /direct/);
+  const copyResourceRanges = mediaLibrary.copyResourceRanges.bind(mediaLibrary);
+  mediaLibrary.copyResourceRanges = async (resourceId, ...args) => {
+    await copyResourceRanges(resourceId, ...args);
+    if (resourceId === oldest.resources[0].id) releaseRequests();
+  };
+
+  await scanAndBackUp();
+
+  expect(httpClient.countRequests(/direct/)).toBeLessThan(15);
 });
 
 it('uploads while older assets are still being hashed', async () => {

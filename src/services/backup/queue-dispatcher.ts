@@ -1,19 +1,21 @@
 import type { AssetChecker } from './asset-checker';
 import type { AssetUploader } from './asset-uploader';
 import type { Database } from '../../database/database';
-import { selectQueuedAssetIds } from '../../database/queries/backup-queue';
+import { type QueuedAsset, selectQueuedAssets } from '../../database/queries/backup-queue';
 import { AbortError, throwIfAborted } from '../../lib/abort';
+import { MAX_BATCH_FILE_COUNT, MAX_BATCHED_FILE_BYTES } from '../uploads/upload-batcher';
 
 /** Twice the uploader's connections, so that the next files are staged while four are sent. */
-const CONCURRENT_ASSET_COUNT = 8;
-const QUEUE_PAGE_SIZE = 200;
+const SLOT_COUNT = 8;
+const QUEUE_PAGE_SIZE = 400;
 
 /** Keeps the upload slots filled from the queue, while one more task checks the assets ahead. */
 export class QueueDispatcher {
   private readonly controller = new AbortController();
   private readonly errors: unknown[] = [];
   private readonly uploadingIds = new Set<string>();
-  private uploadableIds: string[] = [];
+  private usedSlotCount = 0;
+  private uploadableAssets: QueuedAsset[] = [];
   private isChecking = false;
   private mayHaveUncheckedAssets = true;
   private hasPendingEvent = false;
@@ -43,7 +45,7 @@ export class QueueDispatcher {
   }
 
   invalidateQueue(): void {
-    this.uploadableIds = [];
+    this.uploadableAssets = [];
     this.mayHaveUncheckedAssets = true;
     this.emitEvent();
   }
@@ -59,17 +61,26 @@ export class QueueDispatcher {
   }
 
   private async startUploads(): Promise<void> {
-    while (this.uploadingIds.size < CONCURRENT_ASSET_COUNT) {
-      if (this.uploadableIds.length === 0) {
-        const queuedIds = await selectQueuedAssetIds(this.database, 'uploadable', QUEUE_PAGE_SIZE);
-        this.uploadableIds = queuedIds.filter((id) => !this.uploadingIds.has(id));
+    while (this.usedSlotCount < SLOT_COUNT) {
+      if (this.uploadableAssets.length === 0) {
+        const queuedAssets = await selectQueuedAssets(this.database, 'uploadable', QUEUE_PAGE_SIZE);
+        this.uploadableAssets = queuedAssets.filter(({ id }) => !this.uploadingIds.has(id));
       }
-      const assetId = this.uploadableIds.shift();
-      if (assetId === undefined || this.errors.length > 0) return;
-      this.uploadingIds.add(assetId);
-      const upload = this.assetUploader.uploadAsset(assetId, this.controller.signal);
-      this.watchTask(upload, () => this.uploadingIds.delete(assetId));
+      const asset = this.uploadableAssets.shift();
+      if (asset === undefined || this.errors.length > 0) return;
+      this.startUpload(asset);
     }
+  }
+
+  private startUpload({ id, sizeBytes }: QueuedAsset): void {
+    // Small assets share a request, so they also share a slot.
+    const slotCount = sizeBytes <= MAX_BATCHED_FILE_BYTES ? 1 / MAX_BATCH_FILE_COUNT : 1;
+    this.uploadingIds.add(id);
+    this.usedSlotCount += slotCount;
+    this.watchTask(this.assetUploader.uploadAsset(id, this.controller.signal), () => {
+      this.uploadingIds.delete(id);
+      this.usedSlotCount -= slotCount;
+    });
   }
 
   private watchTask(task: Promise<void>, releaseSlot: () => void): void {

@@ -1,10 +1,11 @@
 import { createBackupFixture } from '../../../test/backup-fixture';
+import { MAX_BATCHED_FILE_BYTES } from '../uploads/upload-batcher';
 
-async function exceedQuota() {
+async function exceedQuota({ sizeBytes = 1_001 } = {}) {
   const fixture = await createBackupFixture();
   fixture.setQuota(1_000);
   fixture.mediaLibrary.addAsset({ fileName: 'small.jpg', sizeBytes: 900 });
-  fixture.mediaLibrary.addAssets(15, { sizeBytes: 1_001 });
+  fixture.mediaLibrary.addAssets(15, { sizeBytes });
   await fixture.scanAndBackUp();
   return fixture;
 }
@@ -22,8 +23,8 @@ it('lists each item that does not fit', async () => {
   expect(await listItems('skipped')).toMatchObject(Array(15).fill({ state: 'quota' }));
 });
 
-it('does not send every oversized item to learn that it is refused', async () => {
-  const { httpClient } = await exceedQuota();
+it('does not send every large item to learn that it is refused', async () => {
+  const { httpClient } = await exceedQuota({ sizeBytes: MAX_BATCHED_FILE_BYTES + 1 });
 
   expect(httpClient.countRequests(/direct/)).toBeLessThan(10);
 });

@@ -7,11 +7,13 @@ import { sleep } from '../../lib/sleep';
 export const MAX_CONCURRENT_TRANSFERS = 4;
 const COMPLETION_POLL_INTERVAL_MS = 100;
 
-interface Transfer {
+export interface Transfer {
   fileUri: string;
   signal: AbortSignal;
   onProgress: (transferredBytes: number) => void;
 }
+
+type FileRequest = Parameters<ApiClient['uploadFile']>[0];
 
 export function describePartRequest(
   uploadId: string,
@@ -81,9 +83,23 @@ export class UploadApi {
       ...transfer,
       method: 'POST',
       path: '/uploads/direct',
-      multipart: { fileFieldName: 'file', fields: { metadata: JSON.stringify(metadata) } },
+      multipart: createForm(metadata),
     });
     return JSON.parse(body) as Schemas['UploadResultResponse'];
+  }
+
+  /** Makes one attempt: after a failure, the caller sends each file by itself. */
+  async sendUploadBatch(
+    uploads: Schemas['UploadRequest'][],
+    transfer: Transfer,
+  ): Promise<Schemas['UploadResultResponse'][]> {
+    const body = await this.sendFileOnce({
+      ...transfer,
+      method: 'POST',
+      path: '/uploads/direct/batch',
+      multipart: createForm({ uploads }),
+    });
+    return (JSON.parse(body) as Schemas['UploadBatchResponse']).results;
   }
 
   async cancelUpload(uploadId: string): Promise<void> {
@@ -92,12 +108,12 @@ export class UploadApi {
   }
 
   /** Takes a connection for each attempt, so that a backoff delay holds none. */
-  private sendFile(options: Parameters<ApiClient['uploadFile']>[0]): Promise<string> {
-    const { signal } = options;
-    return this.sendRequest(
-      () => this.connections.runTask(() => this.api.uploadFile(options), { signal }),
-      signal,
-    );
+  private sendFile(options: FileRequest): Promise<string> {
+    return this.sendRequest(() => this.sendFileOnce(options), options.signal);
+  }
+
+  private sendFileOnce(options: FileRequest): Promise<string> {
+    return this.connections.runTask(() => this.api.uploadFile(options), { signal: options.signal });
   }
 
   private sendRequest<Result>(
@@ -106,4 +122,8 @@ export class UploadApi {
   ): Promise<Result> {
     return retryRequest(request, { delaysMs: this.retryDelaysMs, signal });
   }
+}
+
+function createForm(metadata: object): FileRequest['multipart'] {
+  return { fileFieldName: 'file', fields: { metadata: JSON.stringify(metadata) } };
 }

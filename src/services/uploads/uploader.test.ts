@@ -1,4 +1,5 @@
 import { PART_SIZE_BYTES } from './parts';
+import { MAX_BATCHED_FILE_BYTES } from './upload-batcher';
 import { createFileSource } from './upload-source';
 import { createPatternSource } from '../../../test/fakes/byte-source';
 import { dropRequest } from '../../../test/fakes/request-handlers';
@@ -43,7 +44,11 @@ describe('sending', () => {
 
   it('shares 4 connections among all uploads', async () => {
     const { uploader, httpClient, createUploadRequest } = createUploadFixture();
-    const requests = await Promise.all(Array.from({ length: 10 }, () => createUploadRequest()));
+    const requests = await Promise.all(
+      Array.from({ length: 10 }, () =>
+        createUploadRequest({ sizeBytes: MAX_BATCHED_FILE_BYTES + 1 }),
+      ),
+    );
     let activeCount = 0;
     let peakCount = 0;
     httpClient.interceptRequests(/direct/, (request, forward) => {

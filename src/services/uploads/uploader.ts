@@ -2,6 +2,7 @@ import { openUpload, uploadInParts } from './multipart-upload';
 import { type Part, PART_SIZE_BYTES } from './parts';
 import { StagingArea } from './staging-area';
 import { UploadApi } from './upload-api';
+import { UploadBatcher } from './upload-batcher';
 import { convertErrorToOutcome, UploadError, type UploadOutcome } from './upload-outcome';
 import type { UploadMetadata, UploadRequest } from './upload-request';
 import type { ApiClient } from '../../api/client';
@@ -31,11 +32,13 @@ export interface Uploader {
 export function createUploader(dependencies: UploaderDependencies): Uploader {
   const uploadApi = new UploadApi(dependencies.api, dependencies.retryDelaysMs);
   const stagingArea = new StagingArea(dependencies.fileSystem, dependencies.readTimeoutMs);
+  const batcher = new UploadBatcher(uploadApi, dependencies.fileSystem);
 
   function uploadDirectly({ metadata, source, signal, onProgress }: UploadRequest) {
     const part: Part = { partNumber: 1, offset: 0, length: metadata.sizeBytes };
     return stagingArea.stageParts({ source, parts: [part], signal }, (getPartUri) =>
-      uploadApi.sendDirectUpload(metadata, {
+      batcher.sendFile({
+        metadata,
         fileUri: getPartUri(part),
         signal,
         // The transferred bytes include the form's boundaries and its metadata field.

@@ -1,0 +1,128 @@
+import { MAX_CONCURRENT_TRANSFERS, type Transfer, type UploadApi } from './upload-api';
+import type { UploadMetadata } from './upload-request';
+import type { Schemas } from '../../api/types';
+import type { FileSystem } from '../../interfaces/file-system';
+import { Semaphore } from '../../lib/semaphore';
+
+/** Above this size, sending the bytes takes longer than the round trip that a batch saves. */
+export const MAX_BATCHED_FILE_BYTES = 256 * 1024;
+/** Bounds the time for which concatenating a batch holds the JavaScript thread. */
+export const MAX_BATCH_FILE_COUNT = 16;
+/** The server's limit. */
+const MAX_BATCH_BYTES = 2 * 1024 * 1024;
+
+type UploadResult = Schemas['UploadResultResponse'];
+
+interface StagedFile extends Transfer {
+  metadata: UploadMetadata;
+}
+
+interface WaitingFile extends StagedFile {
+  resolve: (result: UploadResult | Promise<UploadResult>) => void;
+}
+
+/** Sends direct uploads. Small files that have to wait for a connection share one request. */
+export class UploadBatcher {
+  private readonly requestSlots = new Semaphore(MAX_CONCURRENT_TRANSFERS);
+  private readonly waitingFiles = new Set<WaitingFile>();
+
+  constructor(
+    private readonly uploadApi: UploadApi,
+    private readonly fileSystem: FileSystem,
+  ) {}
+
+  sendFile(file: StagedFile): Promise<UploadResult> {
+    if (!canBeBatched(file.metadata)) return this.sendSingleFile(file);
+    return new Promise((resolve, reject) => {
+      const waitingFile = { ...file, resolve };
+      this.waitingFiles.add(waitingFile);
+      this.requestSlots
+        .runTask(() => this.sendWaitingFiles(waitingFile), { signal: file.signal })
+        .catch((error: Error) => {
+          if (this.waitingFiles.delete(waitingFile)) reject(error);
+        });
+    });
+  }
+
+  private async sendWaitingFiles(firstFile: WaitingFile): Promise<void> {
+    // An earlier batch may have included the file.
+    if (!this.waitingFiles.has(firstFile)) return;
+    const files = this.dequeueBatch(firstFile.metadata.parentId);
+    // The staging directory of `firstFile` lasts until that file has its result.
+    const results =
+      files.length > 1 ? await this.trySendBatch(files, `${firstFile.fileUri}.batch`) : [];
+    await Promise.allSettled(
+      files.map((file, index) => {
+        const result = Promise.resolve(results[index] ?? this.sendSingleFile(file));
+        file.resolve(result);
+        return result;
+      }),
+    );
+  }
+
+  private dequeueBatch(parentId: UploadMetadata['parentId']): WaitingFile[] {
+    const files: WaitingFile[] = [];
+    let totalBytes = 0;
+    for (const file of this.waitingFiles) {
+      if (file.metadata.parentId !== parentId) continue;
+      totalBytes += file.metadata.sizeBytes;
+      if (files.length === MAX_BATCH_FILE_COUNT || totalBytes > MAX_BATCH_BYTES) break;
+      this.waitingFiles.delete(file);
+      files.push(file);
+    }
+    return files;
+  }
+
+  /**
+   * Resolves to no results if the batch fails, or if one of its files is aborted. A batch is all or
+   * nothing, so only a request for each file shows which of them the error belongs to.
+   */
+  private async trySendBatch(files: StagedFile[], batchUri: string): Promise<UploadResult[]> {
+    const controller = new AbortController();
+    const abortBatch = () => controller.abort();
+    for (const { signal } of files) signal.addEventListener('abort', abortBatch);
+    if (files.some(({ signal }) => signal.aborted)) abortBatch();
+    try {
+      await this.concatenateFiles(files, batchUri);
+      return await this.uploadApi.sendUploadBatch(
+        files.map((file) => file.metadata),
+        {
+          fileUri: batchUri,
+          signal: controller.signal,
+          onProgress: (transferredBytes) => distributeProgress(files, transferredBytes),
+        },
+      );
+    } catch {
+      return [];
+    } finally {
+      for (const { signal } of files) signal.removeEventListener('abort', abortBatch);
+    }
+  }
+
+  private async concatenateFiles(files: StagedFile[], destinationUri: string): Promise<void> {
+    const bytes = new Uint8Array(files.reduce((total, file) => total + file.metadata.sizeBytes, 0));
+    let offset = 0;
+    for (const { fileUri, metadata } of files) {
+      const range = { offset: 0, length: metadata.sizeBytes };
+      bytes.set(await this.fileSystem.readBytes(fileUri, range), offset);
+      offset += metadata.sizeBytes;
+    }
+    await this.fileSystem.appendBytes(destinationUri, bytes);
+  }
+
+  private sendSingleFile({ metadata, fileUri, signal, onProgress }: StagedFile) {
+    return this.uploadApi.sendDirectUpload(metadata, { fileUri, signal, onProgress });
+  }
+}
+
+function canBeBatched({ sizeBytes, locked, replaces }: UploadMetadata): boolean {
+  return sizeBytes <= MAX_BATCHED_FILE_BYTES && !locked && !replaces;
+}
+
+function distributeProgress(files: StagedFile[], transferredBytes: number): void {
+  let offset = 0;
+  for (const { metadata, onProgress } of files) {
+    if (transferredBytes > offset) onProgress(transferredBytes - offset);
+    offset += metadata.sizeBytes;
+  }
+}
