@@ -51,6 +51,22 @@ test('lapsed', async ({ signedInPhone: phone, page, account, stack, email, captu
   await captureScreen('lapsed');
 });
 
+test('without a cached plan', async ({ phone, page, account, captureScreen }) => {
+  await phone.failRequests(/^GET \/plan$/);
+  await phone.signIn(account);
+  await phone.skipOnboarding();
+  await openSetting(page, /^Plan/);
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await retryButton.waitFor();
+  await captureScreen('error');
+
+  await phone.restoreRequests();
+  await phone.stallRequests(/^GET \/plan$/);
+  await retryButton.click();
+  await retryButton.waitFor({ state: 'hidden' });
+  await captureScreen('loading');
+});
+
 test.describe('on Android', () => {
   test.use({ platform: 'android' });
 

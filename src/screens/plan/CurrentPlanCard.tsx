@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getPlanName } from './plan-name';
+import { usePlanName } from './use-plan-name';
 import type { Schemas } from '../../api/types';
 import { Card } from '../../components/Card';
 import { ProgressRing } from '../../components/ProgressRing';
@@ -24,6 +24,7 @@ interface CurrentPlanCardProps {
 
 export function CurrentPlanCard({ plan, unstoredBytes }: CurrentPlanCardProps): ReactNode {
   const { t } = useTranslation(['plan', 'storage']);
+  const planName = usePlanName(plan);
   const isLargeText = useLargeText();
   const { freeBytes, level, usedFraction } = getQuotaUsage(plan);
   const subscription = getStoreSubscription(plan);
@@ -38,7 +39,7 @@ export function CurrentPlanCard({ plan, unstoredBytes }: CurrentPlanCardProps): 
       />
       <View style={styles.text}>
         <Text role="heading" variant="title3">
-          {getPlanName(plan)}
+          {planName}
         </Text>
         <Text variant="footnote" color="textSecondary">
           {t('usage', {

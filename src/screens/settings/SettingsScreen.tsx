@@ -20,14 +20,14 @@ import { spacing } from '../../theme/tokens';
 import { useErrorToast } from '../common/use-error-toast';
 import { DownloadsRow } from '../downloads/DownloadsRow';
 import { CloudUsage } from '../home/CloudUsage';
-import { getPlanName } from '../plan/plan-name';
+import { usePlanName } from '../plan/use-plan-name';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useMainNavigation();
   const { isEnabled: isBackupEnabled } = useBackupSettings();
   const { device } = useServices().adapters;
-  const { data: plan } = usePlanQuery();
+  const planName = usePlanName(usePlanQuery().data);
   const colorSchemePreference = useColorSchemePreference();
   const showError = useErrorToast();
   const [isAppearanceVisible, setIsAppearanceVisible] = useState(false);
@@ -44,7 +44,7 @@ export function SettingsScreen(): ReactNode {
         <SettingsRow
           icon="sparkles-outline"
           label={t('plan')}
-          value={plan && getPlanName(plan)}
+          value={planName}
           onPress={() => navigation.navigate('Plan')}
         />
       </SettingsGroup>
