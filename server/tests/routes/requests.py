@@ -30,7 +30,7 @@ def send_request(caller, route, request):
     url = f"{path}?{urlencode(request.query, errors='surrogatepass')}"
     is_encoded = request.body is None or isinstance(request.body, bytes)
     content = request.body if is_encoded else json.dumps(request.body)
-    if route == "POST /uploads/direct":
+    if route.startswith("POST /uploads/direct"):
         return caller.post(url, data={"metadata": content}, files={"file": ("a", b"content")})
 
     headers = {"Content-Type": "application/json"}

@@ -32,6 +32,8 @@ def list_field_paths(schema, path):
 
 
 def get_body_schema(route):
+    if route == "POST /uploads/direct/batch":
+        return {"properties": {"uploads": {"items": get_body_schema("POST /uploads")}}}
     # The metadata field of a direct upload holds the body of a resumable one.
     operation = OPERATIONS["POST /uploads" if route == "POST /uploads/direct" else route]
     content = operation.get("requestBody", {}).get("content", {})
