@@ -107,7 +107,6 @@ function PickerContent({
             />
           </View>
           <View style={styles.button}>
-            {' '}
             <Button
               label={confirmLabel}
               disabled={blockReason !== undefined}
