@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory } from 'expo-file-system';
 import {
+  type ImagePickerAsset,
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
@@ -23,19 +24,27 @@ export function createFilePicker(): FilePicker {
 /** With any other quality or representation mode, the library re-encodes the image. */
 async function pickIosMedia(): Promise<PickedFile[]> {
   const { assets } = await launchImageLibraryAsync({
-    mediaTypes: ['images', 'videos'],
+    mediaTypes: ['images', 'livePhotos', 'videos'],
     allowsMultipleSelection: true,
     quality: 1,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     shouldDownloadFromNetwork: true,
   });
-  return (assets ?? []).map(({ uri, fileName, fileSize, mimeType }) => ({
+  return (assets ?? []).flatMap((asset) =>
+    asset.pairedVideoAsset
+      ? [toPickedFile(asset), { ...toPickedFile(asset.pairedVideoAsset), stillUri: asset.uri }]
+      : [toPickedFile(asset)],
+  );
+}
+
+function toPickedFile({ uri, fileName, fileSize, mimeType }: ImagePickerAsset): PickedFile {
+  return {
     uri,
     name: fileName ?? uri.slice(uri.lastIndexOf('/') + 1),
     sizeBytes: fileSize ?? 0,
     mimeType: mimeType ?? null,
     isTemporary: true,
-  }));
+  };
 }
 
 /**

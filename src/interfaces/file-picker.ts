@@ -7,6 +7,8 @@ export interface PickedFile {
   mimeType: string | null;
   /** True for the picker's own copy, which the caller must move or delete. */
   isTemporary: boolean;
+  /** For the video of a Live Photo: the `uri` of its still image, which is in the same selection. */
+  stillUri?: string;
 }
 
 export interface PickedDirectory {
@@ -17,7 +19,7 @@ export interface PickedDirectory {
 
 /** The system pickers. Each resolves to an empty list when the user cancels. */
 export interface FilePicker {
-  /** Photos and videos in their stored format, without transcoding. */
+  /** Photos and videos in their stored format, without transcoding. A Live Photo is two files. */
   pickMedia(): Promise<PickedFile[]>;
   pickDocuments(options: { mimeType?: string; isMultiple: boolean }): Promise<PickedFile[]>;
   /** Returns the picked directory and every directory below it, including empty ones. */

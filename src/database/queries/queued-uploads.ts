@@ -6,6 +6,8 @@ export interface UploadDestination {
   /** Folders to create or reuse below `parentId`, outermost first. */
   folderNames: string[];
   replaces?: { fileId: string; baseVersion: number };
+  /** Makes the video of a Live Photo part of the photo with this still image. */
+  media?: { stillSha256: string };
 }
 
 export interface NewUpload {

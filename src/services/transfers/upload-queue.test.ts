@@ -95,6 +95,17 @@ describe('names and folders', () => {
 
     expect(bodies).toMatchObject([{ replaces: { fileId: file.id, baseVersion: 3 } }]);
   });
+
+  it("sends a Live Photo's video with the hash of its still image", async () => {
+    const bodies = recordRequestBodies(fixture.httpClient, /uploads\/direct/);
+    const [still, video] = fixture.filePicker.selectFiles([{ name: 'a.heic' }, { name: 'a.mov' }]);
+    const { sha256 } = await fixture.fileSystem.hashFile(still.uri);
+
+    await getQueue().enqueueFiles([{ ...video, stillUri: still.uri }], null);
+    await fixture.waitForUploads();
+
+    expect(bodies).toMatchObject([{ name: 'a.mov', media: { stillSha256: sha256 } }]);
+  });
 });
 
 describe('interruptions', () => {

@@ -45,9 +45,15 @@ export class UploadQueue {
     this.progressStore = publisher.progressStore;
   }
 
-  enqueueFiles(files: readonly PickedFile[], parentId: string | null): Promise<void> {
-    const destination = { parentId, folderNames: [] };
-    return this.enqueueEntries(files.map((source) => ({ source, destination })));
+  async enqueueFiles(files: readonly PickedFile[], parentId: string | null): Promise<void> {
+    const { fileSystem } = this.dependencies;
+    const entries: UploadEntry[] = [];
+    for (const source of files) {
+      const still = source.stillUri ? await fileSystem.hashFile(source.stillUri) : undefined;
+      const media = still && { stillSha256: still.sha256 };
+      entries.push({ source, destination: { parentId, folderNames: [], media } });
+    }
+    await this.enqueueEntries(entries);
   }
 
   /** A folder with the same name is reused. */

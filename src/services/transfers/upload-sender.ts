@@ -77,11 +77,12 @@ export class UploadSender {
     options: SendOptions,
   ): Promise<UploadOutcome> {
     const { fileSystem, uploader } = this.dependencies;
-    const { id, name, source, destination } = upload;
+    const { id, name, source } = upload;
+    const { replaces, media } = upload.destination;
     const { fileUri, ...digest } = await this.prepareContent(upload);
     const mimeType = source?.mimeType;
     return uploader.uploadFile({
-      metadata: { id, name, parentId, mimeType, replaces: destination.replaces, ...digest },
+      metadata: { id, name, parentId, mimeType, replaces, media, ...digest },
       source: createFileSource(fileSystem, fileUri),
       ...options,
     });
