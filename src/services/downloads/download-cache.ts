@@ -3,17 +3,16 @@ import { createStore } from 'zustand/vanilla';
 import { toLocalFileName } from './local-file-name';
 import { type DownloadOptions, downloadVerifiedFile } from './verified-download';
 import type { ApiClient } from '../../api/client';
-import type { Schemas } from '../../api/types';
 import type { Database } from '../../database/database';
 import * as queries from '../../database/queries/downloads';
-import { deleteOfflineTrees } from '../../database/queries/offline-items';
+import { deleteOfflineTrees, hasOfflineItem } from '../../database/queries/offline-items';
 import type { FileSystem } from '../../interfaces/file-system';
 import { throwIfAborted } from '../../lib/abort';
 import { KeyedMutex } from '../../lib/keyed-mutex';
+import type { FileItem } from '../files/file-item';
 
 export const MAX_CACHE_BYTES = 500_000_000;
 
-type FileItem = Schemas['FileItemResponse'];
 export type CloudFile = Pick<FileItem, 'id' | 'name' | 'sizeBytes' | 'sha256'> &
   Partial<Pick<FileItem, 'mimeType' | 'role'>>;
 
@@ -55,7 +54,8 @@ export class DownloadCache {
     signal?.addEventListener('abort', abortFetch);
     try {
       const fileUri = await result;
-      await this.evictExcess();
+      // Eviction reads every download, and a pinned file adds nothing to the cache.
+      if (!(await hasOfflineItem(this.dependencies.database, [file.id]))) await this.evictExcess();
       return fileUri;
     } finally {
       signal?.removeEventListener('abort', abortFetch);

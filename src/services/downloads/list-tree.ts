@@ -2,6 +2,8 @@ import { type ApiClient, unwrapResponse } from '../../api/client';
 import { hasErrorCode } from '../../api/errors';
 import type { FileItem } from '../files/file-item';
 
+const PAGE_SIZE = 500;
+
 /** Returns null when the item is trashed, locked, purged or no longer shared with the caller. */
 export async function fetchVisibleItem(
   api: ApiClient,
@@ -26,7 +28,8 @@ export async function listDescendantPages(
   const pendingQueries: { parent: string; cursor?: string }[] = [{ parent: folderId }];
 
   for (let query = pendingQueries.pop(); query; query = pendingQueries.pop()) {
-    const page = await unwrapResponse(api.GET('/files', { params: { query }, signal }));
+    const params = { query: { ...query, limit: PAGE_SIZE } };
+    const page = await unwrapResponse(api.GET('/files', { params, signal }));
     pages.push(page.items);
     const subfolders = page.items.filter(({ kind }) => kind === 'folder');
     pendingQueries.push(...subfolders.map(({ id }) => ({ parent: id })));
