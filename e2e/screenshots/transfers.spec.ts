@@ -58,6 +58,9 @@ test('downloads', async ({ signedInPhone: phone, page, account, baseURL, capture
   await page.getByRole('button', { name: /Offline files/ }).click();
   await page.getByText('2 files left').waitFor();
   await captureScreen('offline-pins');
+  await phone.setConnectionType('cellular');
+  await page.getByRole('button', { name: 'Update now' }).waitFor();
+  await captureScreen('offline-mobile-data');
   await page.getByRole('button', { name: /^Norway/ }).click();
   await page.getByRole('heading', { name: 'Norway' }).waitFor();
   await captureScreen('offline-folder');

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { queryKeys } from './query-keys';
 import { useAccount } from './services-context';
 import type { DownloadTotals } from '../database/queries/downloads';
-import type { OfflineState } from '../services/downloads/offline-files';
+import type { OfflineState } from '../services/downloads/offline-state';
 import type { FileItem } from '../services/files/file-item';
 
 export function useOfflineState<Value>(selector: (state: OfflineState) => Value): Value {

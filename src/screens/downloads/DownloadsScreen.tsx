@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CacheGroup } from './CacheGroup';
 import { PinRow } from './PinRow';
 import { useOpenOfflineItem } from './use-open-offline-item';
+import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -13,24 +14,39 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import { formatBytes } from '../../lib/format-bytes';
 import { useBackLink } from '../../navigation/use-back-link';
+import { isPinDeferred } from '../../services/downloads/offline-state';
 import { useDownloadTotalsQuery, useOfflineState } from '../../state/downloads';
 import { useAccount } from '../../state/services-context';
 import { gutters, spacing } from '../../theme/tokens';
 import { useErrorToast } from '../common/use-error-toast';
 import { useRefreshControl } from '../common/use-refresh-control';
+import { BANNER_STYLE } from '../files/banner-style';
 
 export function DownloadsScreen(): ReactNode {
   const { t } = useTranslation('downloads');
   const { offlineFiles } = useAccount();
   const pins = useOfflineState((state) => state.pins);
+  const hasDeferredPins = useOfflineState((state) =>
+    state.pins.some(({ item }) => isPinDeferred(state, item.id)),
+  );
   const { cacheBytes = 0, offlineBytes = 0 } = useDownloadTotalsQuery().data ?? {};
   const openItem = useOpenOfflineItem(pins.map(({ item }) => item));
   const showError = useErrorToast();
-  const refreshControl = useRefreshControl(() => offlineFiles.runSync().catch(showError));
+  const syncPins = () => offlineFiles.runSync().catch(showError);
+  const refreshControl = useRefreshControl(syncPins);
   const paddingBottom = useBottomInset();
 
   return (
     <Screen background="pageBackground" header={<Header back={useBackLink()} title={t('title')} />}>
+      {hasDeferredPins && (
+        <View style={BANNER_STYLE}>
+          <Banner
+            icon="wifi-outline"
+            message={t('wifiOnly.message')}
+            action={{ label: t('wifiOnly.action'), onPress: () => void syncPins() }}
+          />
+        </View>
+      )}
       <FlashList
         data={pins}
         keyExtractor={({ item }) => item.id}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { formatBytes } from '../../lib/format-bytes';
-import type { Pin } from '../../services/downloads/offline-files';
+import { isPinDeferred, type Pin } from '../../services/downloads/offline-state';
 import { useIsOnline } from '../../state/device';
 import { useOfflineState } from '../../state/downloads';
 import { getErrorMessage } from '../../state/error-messages';
@@ -20,6 +20,7 @@ export function PinRow({ pin, onPress }: { pin: Pin; onPress: () => void }): Rea
   const isOnline = useIsOnline();
   const showError = useErrorToast();
   const error = useOfflineState(({ errorsByPinId }) => errorsByPinId[item.id]);
+  const isDeferred = useOfflineState((state) => isPinDeferred(state, item.id));
 
   function getSubtitle(): string {
     const size = formatBytes(pin.sizeBytes);
@@ -28,6 +29,7 @@ export function PinRow({ pin, onPress }: { pin: Pin; onPress: () => void }): Rea
     }
     if (error) return getErrorMessage(error);
     if (!isOnline) return t('pin.waiting');
+    if (isDeferred) return t('pin.waitingForWifi');
     return t('pin.downloading', { count: Math.max(pin.missingCount, 1) });
   }
 

@@ -1,3 +1,4 @@
+import { stallRequest } from '../../../test/fakes/request-handlers';
 import { createTransferFixture } from '../../../test/transfer-fixture';
 import { waitForState } from '../../../test/wait-for-state';
 
@@ -119,4 +120,80 @@ it('reports a damaged file and downloads the others', async () => {
 
   expect(getOfflineFiles().store.getState().errorsByPinId[folder.id].reason).toBe('hash_mismatch');
   expect(await readLocalCopies()).toEqual(['Tickets']);
+});
+
+describe('on mobile data with Wi-Fi only', () => {
+  const waitForPin = (predicate) =>
+    waitForState(getOfflineFiles().store, ({ pins: [pin] }) => predicate(pin));
+
+  async function runAutomaticSync() {
+    const { listingRevision } = getOfflineFiles().store.getState();
+    getOfflineFiles().requestSync();
+    await waitForState(getOfflineFiles().store, (state) => state.listingRevision > listingRevision);
+  }
+
+  async function deferEdit() {
+    await pinAndSync(file);
+    const editedFile = await fixture.setCloudContent(file, 'New tickets');
+    await runAutomaticSync();
+    return editedFile;
+  }
+
+  beforeEach(async () => {
+    fixture.phone.account.startForegroundTasks();
+    await fixture.phone.account.changeFeed.pullChanges();
+    fixture.networkMonitor.setConnectionType('cellular');
+  });
+
+  it('downloads what the user has just pinned', async () => {
+    await getOfflineFiles().pinItems([folder]);
+    await waitForPin((pin) => pin.isComplete);
+
+    expect(await readLocalCopies()).toEqual(['Tickets']);
+  });
+
+  it('keeps listing the version that is on the phone', async () => {
+    await deferEdit();
+
+    expect(getOfflineFiles().store.getState().pins).toMatchObject([
+      { item: { sha256: file.sha256 }, isComplete: true },
+    ]);
+  });
+
+  it.each([
+    ['on Wi-Fi', () => fixture.networkMonitor.setConnectionType('wifi')],
+    ['without Wi-Fi only', () => fixture.phone.account.backup.updateSettings({ wifiOnly: false })],
+  ])('downloads the new version %s', async (_description, allowDownloads) => {
+    const { sha256 } = await deferEdit();
+
+    await allowDownloads();
+    await waitForPin((pin) => pin.item.sha256 === sha256 && pin.isComplete);
+
+    expect(await readLocalCopies()).toContain('New tickets');
+  });
+
+  it('still removes a pin that is no longer accessible', async () => {
+    await pinAndSync(folder);
+    fixture.removeCloudItem(folder);
+
+    await runAutomaticSync();
+
+    expect(fixture.listLocalCopies()).toEqual([]);
+  });
+
+  it('aborts an update that began on Wi-Fi', async () => {
+    await deferEdit();
+    const stalledRequest = new Promise((resolve) => {
+      fixture.beforeContentResponse = (request) => {
+        resolve(request);
+        return stallRequest();
+      };
+    });
+    fixture.networkMonitor.setConnectionType('wifi');
+    const { signal } = await stalledRequest;
+
+    fixture.networkMonitor.setConnectionType('cellular');
+
+    expect(signal.aborted).toBe(true);
+  });
 });

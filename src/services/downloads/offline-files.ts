@@ -2,13 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import type { DownloadCache } from './download-cache';
 import { fetchVisibleItem, listDescendantPages } from './list-tree';
+import { isPinDeferred, type OfflineState } from './offline-state';
 import { TransferError } from './transfer-error';
 import type { ApiClient } from '../../api/client';
 import { ApiError } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import type { Database } from '../../database/database';
 import * as queries from '../../database/queries/offline-items';
-import { AbortError } from '../../lib/abort';
+import { AbortError, throwIfAborted } from '../../lib/abort';
 import { forEachConcurrently } from '../../lib/concurrency';
 import { ThrottledTask } from '../../lib/throttled-task';
 import type { FileItem } from '../files/file-item';
@@ -16,19 +17,6 @@ import { RetryingTask } from '../sync/retrying-task';
 
 const DOWNLOAD_CONCURRENCY = 4;
 const REFRESH_DELAY_MS = 300;
-
-export type Pin = queries.PinTotals<FileItem>;
-
-export interface OfflineState {
-  /** Folders first, then by name. */
-  pins: readonly Pin[];
-  /** Why some of a pin's files could not be downloaded by the latest sync. */
-  errorsByPinId: Partial<Record<string, Error>>;
-  /** Increases after any change to a pin or a download. */
-  revision: number;
-  /** Increases after the pinned folders have been listed again. */
-  listingRevision: number;
-}
 
 interface OfflineDependencies {
   api: ApiClient;
@@ -43,15 +31,18 @@ export class OfflineFiles {
   readonly store = createStore<OfflineState>(() => ({
     pins: [],
     errorsByPinId: {},
+    isWaitingForWifi: false,
+    requestedPinIds: [],
     revision: 0,
     listingRevision: 0,
   }));
-  private readonly syncTask = new RetryingTask('Offline sync', (signal) => this.syncPins(signal));
+  private readonly syncTask = new RetryingTask('Offline sync', () => this.syncPins());
   private readonly publishTask = new ThrottledTask(async () => {
     const pins = await queries.selectPins<FileItem>(this.dependencies.database);
     this.store.setState(({ revision }) => ({ pins, revision: revision + 1 }));
   }, REFRESH_DELAY_MS);
-  private hasSyncSucceeded = false;
+  private syncController = new AbortController();
+  private hasSyncedAllPins = false;
 
   constructor(private readonly dependencies: OfflineDependencies) {}
 
@@ -68,6 +59,7 @@ export class OfflineFiles {
       for (const item of items) await queries.upsertOfflineItems(transaction, item.id, [item]);
     });
     await this.refreshStore();
+    this.markRequested(items.map(({ id }) => id));
     this.requestSync();
   }
 
@@ -92,7 +84,15 @@ export class OfflineFiles {
     if (isPinAffected) this.requestSync();
   }
 
+  setWaitingForWifi(isWaitingForWifi: boolean): void {
+    if (isWaitingForWifi === this.store.getState().isWaitingForWifi) return;
+    this.store.setState({ isWaitingForWifi });
+    if (isWaitingForWifi) this.syncController.abort();
+  }
+
+  /** Syncs every pin at the user's request, so it does not wait for Wi-Fi. */
   runSync(): Promise<void> {
+    this.markRequested(this.listPinIds());
     return this.syncTask.run();
   }
 
@@ -104,33 +104,61 @@ export class OfflineFiles {
   resumeSync(): void {
     const { pins } = this.store.getState();
     const hasStalePin = pins.some(({ item, isComplete }) => !isComplete || item.role !== 'owner');
-    if (hasStalePin || !this.hasSyncSucceeded) this.requestSync();
+    if (hasStalePin || !this.hasSyncedAllPins) this.requestSync();
   }
 
   async dispose(): Promise<void> {
+    this.syncController.abort();
     await this.syncTask.dispose();
     await this.publishTask.dispose();
   }
 
-  private async syncPins(signal: AbortSignal): Promise<void> {
-    const pinIds = this.store.getState().pins.map(({ item }) => item.id);
-    if (pinIds.length === 0) return;
-    this.hasSyncSucceeded = false;
-    for (const pinId of pinIds) await this.refreshListing(pinId, signal);
+  private listPinIds(): string[] {
+    return this.store.getState().pins.map(({ item }) => item.id);
+  }
+
+  private markRequested(pinIds: readonly string[]): void {
+    this.store.setState((state) => ({ requestedPinIds: [...state.requestedPinIds, ...pinIds] }));
+  }
+
+  private async syncPins(): Promise<void> {
+    const allPinIds = this.listPinIds();
+    if (allPinIds.length === 0) return;
+    // A deferred pin keeps its old listing, which names the versions that are on the phone.
+    const pinIds = allPinIds.filter((pinId) => !isPinDeferred(this.store.getState(), pinId));
+    this.syncController = new AbortController();
+    const { signal } = this.syncController;
+    this.hasSyncedAllPins = false;
+
+    for (const pinId of allPinIds) {
+      const item = await this.fetchOrEvictPin(pinId, signal);
+      if (item && pinIds.includes(pinId)) await this.refreshListing(item, signal);
+    }
     await this.refreshStore();
     this.store.setState(({ revision }) => ({ errorsByPinId: {}, listingRevision: revision }));
     for (const pinId of pinIds) await this.downloadMissingFiles(pinId, signal);
-    this.hasSyncSucceeded = true;
     await this.refreshStore();
+
+    throwIfAborted(signal);
+    this.hasSyncedAllPins = pinIds.length === allPinIds.length;
+    this.store.setState(({ requestedPinIds }) => ({
+      requestedPinIds: requestedPinIds.filter((pinId) => !pinIds.includes(pinId)),
+    }));
   }
 
-  private async refreshListing(pinId: string, signal: AbortSignal): Promise<void> {
-    const { api, database, downloads } = this.dependencies;
-    await this.dependencies.waitForCreation(pinId);
+  /** Returns null after evicting a pin that the account can no longer see. */
+  private async fetchOrEvictPin(pinId: string, signal: AbortSignal): Promise<FileItem | null> {
+    const { api, downloads, waitForCreation } = this.dependencies;
+    await waitForCreation(pinId);
     const item = await fetchVisibleItem(api, pinId, signal);
-    if (!item) return downloads.evictItems([pinId]);
-    const pages = item.kind === 'folder' ? await listDescendantPages(api, pinId, signal) : [];
-    await queries.replaceOfflineItems(database, pinId, [[item], ...pages]);
+    if (!item) await downloads.evictItems([pinId]);
+    return item;
+  }
+
+  private async refreshListing(item: FileItem, signal: AbortSignal): Promise<void> {
+    const { api, database } = this.dependencies;
+    const pages = item.kind === 'folder' ? await listDescendantPages(api, item.id, signal) : [];
+    await queries.replaceOfflineItems(database, item.id, [[item], ...pages]);
   }
 
   private async downloadMissingFiles(pinId: string, signal: AbortSignal): Promise<void> {

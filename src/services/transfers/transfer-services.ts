@@ -3,7 +3,10 @@ import type { ApiClient } from '../../api/client';
 import type { Database } from '../../database/database';
 import { deleteAllDownloads } from '../../database/queries/downloads';
 import type { Adapters } from '../../interfaces/adapters';
+import type { ConnectionType } from '../../interfaces/network-monitor';
+import { CoalescingTask } from '../../lib/coalescing-task';
 import { ThrottledTask } from '../../lib/throttled-task';
+import type { BackupService } from '../backup/backup-service';
 import { DownloadCache } from '../downloads/download-cache';
 import { OfflineFiles } from '../downloads/offline-files';
 import { evictRevokedDownloads } from '../downloads/revoked-downloads';
@@ -19,6 +22,7 @@ interface TransferDependencies extends SyncServices {
   adapters: Pick<Adapters, 'crypto' | 'device' | 'fileSystem' | 'networkMonitor'>;
   accountId: string;
   api: ApiClient;
+  backup: BackupService;
   database: Database;
   uploader: Uploader;
 }
@@ -47,7 +51,7 @@ export function getTransfersDirectoryUri(
 }
 
 export async function createTransfers(dependencies: TransferDependencies): Promise<Transfers> {
-  const { accountId, api, database, uploader, changeFeed, liveEvents, mutationQueue } =
+  const { accountId, api, backup, database, uploader, changeFeed, liveEvents, mutationQueue } =
     dependencies;
   const { crypto, device, fileSystem, networkMonitor } = dependencies.adapters;
   const directoryUri = getTransfersDirectoryUri(fileSystem, accountId);
@@ -86,7 +90,9 @@ export async function createTransfers(dependencies: TransferDependencies): Promi
     sharedAccessTask.runInBackground();
   }
 
-  function resumeTransfers() {
+  function resumeTransfers(connectionType: ConnectionType) {
+    const isMetered = connectionType === 'cellular' || connectionType === 'metered_wifi';
+    offlineFiles.setWaitingForWifi(isMetered && backup.settingsStore.getState().wifiOnly);
     void uploadQueue.resumeUploads();
     sharedAccessTask.runInBackground();
     offlineFiles.resumeSync();
@@ -97,23 +103,27 @@ export async function createTransfers(dependencies: TransferDependencies): Promi
 
     startScheduler() {
       const sharedSyncTask = new ThrottledTask(async () => syncDownloads(), SHARED_SYNC_DELAY_MS);
+      const resumeTask = new CoalescingTask(async () =>
+        resumeTransfers(await networkMonitor.getConnectionType()),
+      );
       const subscriptions = [
-        networkMonitor.addChangeListener((connectionType) => {
-          if (connectionType !== 'offline') resumeTransfers();
-        }),
+        networkMonitor.addChangeListener(resumeTransfers),
         device.addAppStateListener((appState) => {
-          if (appState === 'active') resumeTransfers();
+          if (appState === 'active') void resumeTask.requestRun();
+        }),
+        backup.settingsStore.subscribe((settings, previousSettings) => {
+          if (settings.wifiOnly !== previousSettings.wifiOnly) void resumeTask.requestRun();
         }),
         liveEvents.addListener((type) => {
           if (type === 'shares_changed') syncDownloads();
           if (type === 'shared_files_changed') sharedSyncTask.scheduleRun();
         }),
       ];
-      resumeTransfers();
+      void resumeTask.requestRun();
       return {
-        stop() {
+        async stop() {
           for (const unsubscribe of subscriptions) unsubscribe();
-          return sharedSyncTask.dispose();
+          await Promise.all([resumeTask.waitUntilIdle(), sharedSyncTask.dispose()]);
         },
       };
     },
