@@ -19,12 +19,17 @@ export async function createMemberFixture(role: MemberRole) {
   const account = phone.server.state.ensureAccount(TEST_EMAIL);
   const folder = phone.server.addFolder(TEST_EMAIL, { name: 'Trip', role, canEditParent: false });
   const canEditParent = role === 'editor';
-  phone.server.addFile(TEST_EMAIL, { name: 'Plan.txt', parentId: folder.id, role, canEditParent });
+  const file = phone.server.addFile(TEST_EMAIL, {
+    name: 'Plan.txt',
+    parentId: folder.id,
+    role,
+    canEditParent,
+  });
   const share = insertShare(account, {
     itemId: folder.id,
     email: TEST_EMAIL,
     ownerEmail: OTHER_EMAIL,
     role,
   });
-  return { phone, account, folder, share };
+  return { phone, account, folder, file, share };
 }

@@ -50,7 +50,7 @@ export function useLeaveShareMutation(): ShareMutation<string, void> {
   });
 }
 
-/** Takes an item's id, and returns the share that the request was made for. */
+/** Takes an item's id, and returns the member's share as it was before the request. */
 export function useRequestEditMutation(): ShareMutation<string, Share> {
   const { api } = useAccount();
   const { crypto } = useServices().adapters;

@@ -97,6 +97,16 @@ describe('as a member', () => {
     expect(await screen.findByText('Requested')).toBeOnTheScreen();
   });
 
+  it('says so when a request is already pending', async () => {
+    const { phone, share } = await createMemberFixture('viewer');
+    insertEditRequest(share);
+    await openShared(phone);
+
+    await chooseItemAction('Trip', 'Request edit');
+
+    expect(await screen.findByText(/still waiting for an answer/)).toBeOnTheScreen();
+  });
+
   it('lets a declined viewer ask again', async () => {
     const { phone, share } = await createMemberFixture('viewer');
     insertEditRequest(share).state = 'declined';
@@ -128,6 +138,16 @@ describe('as a member', () => {
     await pressControl('Leave');
 
     expect(await screen.findByText('Nothing shared with you')).toBeOnTheScreen();
+  });
+
+  it('keeps thumbnails out of the disk cache', async () => {
+    const { phone, file } = await createMemberFixture('viewer');
+    file.thumbnailState = 'ready';
+    await openShared(phone);
+
+    await pressControl('Trip');
+
+    expect(await screen.findByTestId('thumbnail-image')).toHaveProp('cachePolicy', 'memory');
   });
 
   it('drops the persisted listings of an open folder when access ends', async () => {

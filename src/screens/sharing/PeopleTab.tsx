@@ -6,13 +6,13 @@ import { EditRequests } from './EditRequests';
 import { type Invitation, InvitationForm } from './InvitationForm';
 import { MemberList } from './MemberList';
 import { OwnEditRequest } from './OwnEditRequest';
+import { hasErrorCode } from '../../api/errors';
 import { ErrorState } from '../../components/ErrorState';
 import { ListSkeleton } from '../../components/Skeleton';
 import type { FileItem } from '../../services/files/file-item';
 import { useIsOnline } from '../../state/device';
 import { getErrorMessage } from '../../state/error-messages';
 import { useItemSharesQuery } from '../../state/shares';
-import { hasErrorCode } from '../../api/errors';
 
 interface PeopleTabProps {
   item: FileItem;

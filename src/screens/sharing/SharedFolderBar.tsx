@@ -77,18 +77,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     marginHorizontal: gutters.list,
     marginBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.surfaceMuted,
   },
-  inline: { flexDirection: 'row', alignItems: 'center' },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.sm,
-    paddingStart: spacing.md,
+    paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import '../../locales/i18n';
 import { describeActivity } from './describe-activity';
 import type { Schemas } from '../../api/types';
 

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { chooseItemAction, openFiles, setConnectionType } from '../../../test/file-steps';
 import { respondWithError } from '../../../test/fakes/request-handlers';
+import { chooseItemAction, openFiles, setConnectionType } from '../../../test/file-steps';
 import { fillField, pressControl } from '../../../test/render-app';
 import { createOwnerFixture, OTHER_EMAIL } from '../../../test/sharing-fixture';
 import { TEST_EMAIL } from '../../../test/test-phone';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ToastProvider';
+import { hasPendingRequest } from '../../services/sharing/share';
 import { useRequestEditMutation } from '../../state/share-mutations';
 import { useErrorToast } from '../common/use-error-toast';
 
@@ -11,8 +12,12 @@ export function useRequestEdit(): { requestEdit: (itemId: string) => void; isPen
   const { mutateAsync, isPending } = useRequestEditMutation();
 
   async function sendRequest(itemId: string) {
-    const { ownerEmail } = await mutateAsync(itemId);
-    showToast({ message: t('ownRequest.sent', { email: ownerEmail }) });
+    const share = await mutateAsync(itemId);
+    showToast(
+      hasPendingRequest(share)
+        ? { message: t('ownRequest.alreadySent'), tone: 'neutral' }
+        : { message: t('ownRequest.sent', { email: share.ownerEmail }) },
+    );
   }
 
   return { requestEdit: (itemId) => void sendRequest(itemId).catch(showError), isPending };

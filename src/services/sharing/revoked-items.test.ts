@@ -8,7 +8,7 @@ async function createFixture() {
   const fixture = await createMemberFixture('viewer');
   const cachedItems = structuredClone([...fixture.account.items.values()]);
   const findIds = () => findRevokedItemIds(fixture.phone.account.api, cachedItems);
-  return { ...fixture, file: fixture.phone.server.listFiles(TEST_EMAIL)[0], findIds };
+  return { ...fixture, findIds };
 }
 
 it('finds nothing while the share lasts', async () => {
