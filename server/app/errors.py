@@ -19,6 +19,7 @@ class ErrorCode(StrEnum):
     BAD_REQUEST = "bad_request", 400
     UNAUTHORIZED = "unauthorized", 401
     ACCOUNT_DELETED = "account_deleted", 401
+    ACCOUNT_NOT_FOUND = "account_not_found", 401
     FORBIDDEN = "forbidden", 403
     NOT_FOUND = "not_found", 404
     METHOD_NOT_ALLOWED = "method_not_allowed", 405
