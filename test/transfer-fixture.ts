@@ -12,6 +12,12 @@ export async function createTransferFixture() {
   const requestedRanges = [];
   const getCloudItems = () => server.state.ensureAccount(TEST_EMAIL).items;
 
+  async function storeContent({ id }, content) {
+    const source = typeof content === 'string' ? createByteSource(content) : content;
+    contentByItemId.set(id, source);
+    return { ...Object.assign(getCloudItems().get(id), await hashSource(source)) };
+  }
+
   const fixture = {
     ...adapters,
     phone,
@@ -25,13 +31,12 @@ export async function createTransferFixture() {
     }),
 
     addCloudFile({ name = 'notes.txt', content = `Content of ${name}`, ...fields } = {}) {
-      return fixture.setCloudContent(server.addFile(TEST_EMAIL, { name, ...fields }), content);
+      return storeContent(server.addFile(TEST_EMAIL, { name, ...fields }), content);
     },
 
-    async setCloudContent({ id }, content) {
-      const source = typeof content === 'string' ? createByteSource(content) : content;
-      contentByItemId.set(id, source);
-      return { ...Object.assign(getCloudItems().get(id), await hashSource(source)) };
+    setCloudContent({ id }, content) {
+      getCloudItems().get(id).version++;
+      return storeContent({ id }, content);
     },
 
     corruptCloudContent({ id, sizeBytes }) {

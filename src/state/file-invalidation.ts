@@ -1,13 +1,17 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { LISTINGS_KEY } from './file-keys';
-import { applyMutationToCache, removeItemsFromCache } from './listing-cache';
+import {
+  applyMutationToCache,
+  removeItemsFromCache,
+  replaceOlderVersionsInCache,
+} from './listing-cache';
 import type { Unsubscribe } from '../interfaces/subscription';
-import type { SyncServices } from '../services/sync/sync-services';
+import type { AccountServices } from '../services/account-services';
 
 /** Keeps the cached listings and the plan in step with this phone's and other devices' changes. */
 export function subscribeToFileChanges(
-  { changeFeed, liveEvents, mutationQueue }: SyncServices,
+  { changeFeed, liveEvents, mutationQueue, offlineFiles }: AccountServices,
   queryClient: QueryClient,
   { refreshFiles, refreshPlan }: { refreshFiles: () => void; refreshPlan: () => void },
 ): Unsubscribe[] {
@@ -27,6 +31,12 @@ export function subscribeToFileChanges(
       }
       refreshFiles();
       refreshPlan();
+    }),
+    // A pinned file's new version replaces its old copy, which a closed folder may still list.
+    offlineFiles.store.subscribe(({ pins, listingRevision }, previousState) => {
+      if (listingRevision === previousState.listingRevision) return;
+      const pinnedItems = pins.map(({ item }) => item);
+      replaceOlderVersionsInCache(queryClient, pinnedItems);
     }),
     // The change feed does not cover items of other owners.
     liveEvents.addListener((type) => {

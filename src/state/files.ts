@@ -65,9 +65,9 @@ export function useFolderItemsQuery(folderId: string | null): ListingQuery {
       try {
         return await unwrapResponse(api.GET('/files', { params: { query }, signal }));
       } catch (error) {
-        // A folder that is available offline opens even if its listing was never cached.
-        const isUncached = folderId !== null && !findCachedFolder(queryClient, folderId);
-        if (!(error instanceof NetworkError && isUncached)) throw error;
+        if (!(error instanceof NetworkError) || folderId === null || cursor) throw error;
+        if (isOnline && findCachedFolder(queryClient, folderId)) throw error;
+        // Unlike a cached listing, a pin's is complete and names the versions on the phone.
         const items = await offlineFiles.listChildren(folderId);
         if (items.length === 0) throw error;
         return { items: items.sort(createItemComparator(sortOrder)), nextCursor: null };

@@ -33,6 +33,19 @@ export function applyMutationToCache(queryClient: QueryClient, mutation: QueuedM
   }
 }
 
+export function replaceOlderVersionsInCache(
+  queryClient: QueryClient,
+  files: readonly FileItem[],
+): void {
+  const filesById = new Map(files.map((file) => [file.id, file]));
+  updateListings(queryClient, (items) =>
+    items.map((item) => {
+      const file = filesById.get(item.id);
+      return file && file.version > item.version ? file : item;
+    }),
+  );
+}
+
 /** Keeps the names of purged and locked items out of listings that are not refetched. */
 export function removeItemsFromCache(queryClient: QueryClient, itemIds: readonly string[]): void {
   if (itemIds.length === 0) return;

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { stallRequest } from '../../../test/fakes/request-handlers';
+import { openFiles, setConnectionType } from '../../../test/file-steps';
 import { pressControl, renderApp } from '../../../test/render-app';
 import { createTransferFixture } from '../../../test/transfer-fixture';
 
@@ -13,8 +14,7 @@ beforeEach(async () => {
 });
 
 async function chooseAction({ name }, label) {
-  await renderApp(fixture.phone);
-  await pressControl('Files', 'tab');
+  await openFiles(fixture.phone);
   await pressControl(`More for ${name}`);
   await pressControl(label);
 }
@@ -69,8 +69,7 @@ it('opens a pinned folder offline that was never opened before', async () => {
   fixture.addCloudFolder('Day 1', folder.id);
   await offlineFiles.pinItems([folder]);
   await offlineFiles.runSync();
-  await renderApp(fixture.phone);
-  await pressControl('Files', 'tab');
+  await openFiles(fixture.phone);
   await screen.findByText('Trip');
   fixture.networkMonitor.setConnectionType('offline');
 
@@ -78,3 +77,27 @@ it('opens a pinned folder offline that was never opened before', async () => {
 
   expect(await screen.findByText('Day 1')).toBeOnTheScreen();
 });
+
+it.each(['file', 'folder'])(
+  'sends the new version offline when a pinned %s was updated while its listing was closed',
+  async (pinnedKind) => {
+    const { offlineFiles } = fixture.phone.account;
+    const folder = fixture.addCloudFolder('Trip');
+    const tickets = await fixture.addCloudFile({ name: 'Tickets.pdf', parentId: folder.id });
+    await openFiles(fixture.phone);
+    await pressControl(/^Trip/);
+    await screen.findByText('Tickets.pdf');
+    await pressControl('Files', 'link');
+    await fixture.setCloudContent(tickets, 'New');
+    await act(() => offlineFiles.pinItems([pinnedKind === 'file' ? tickets : folder]));
+    await act(() => offlineFiles.runSync());
+    await setConnectionType(fixture.phone, 'offline');
+
+    await pressControl(/^Trip/);
+    await screen.findByText(/^3 B/);
+    await pressControl('More for Tickets.pdf');
+    await pressControl('Send a copy');
+
+    await waitFor(() => expect(fixture.shareSheet.sharedFiles).toHaveLength(1));
+  },
+);
