@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
+import { useWakeLock } from '../../state/background';
 import { useAccount } from '../../state/services-context';
 import { useUploadStatus } from '../../state/uploads';
 import { createThemedStyles, getFloatingStyle } from '../../theme/themed-styles';
@@ -30,7 +31,9 @@ export function UploadCard(): ReactNode {
   const navigation = useMainNavigation();
   const bottom = useBottomInset() + ADD_BUTTON_CLEARANCE;
   const status = useUploadStatus((currentStatus) => currentStatus);
-  const { firstUpload, queuedCount, quotaFailureCount } = status;
+  const { firstUpload, queuedCount, quotaFailureCount, isWaitingForServer } = status;
+  // Locking the screen suspends the app, and these uploads with it.
+  useWakeLock(queuedCount > 0 && !isWaitingForServer);
   useAutoDismiss(firstUpload?.state === 'completed');
   if (!firstUpload) return null;
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../../test/render-app';
+import { holdRequests } from '../../../test/request-spies';
 import { TEST_EMAIL } from '../../../test/test-phone';
 import { createTransferFixture } from '../../../test/transfer-fixture';
 
@@ -23,6 +24,16 @@ it('lists a picked file once it is uploaded', async () => {
 
   expect(await screen.findByText('1 item uploaded')).toBeOnTheScreen();
   expect(await screen.findAllByText('Lease.pdf')).not.toHaveLength(0);
+});
+
+it('keeps the screen on until the uploads end', async () => {
+  const { releaseRequests } = holdRequests(fixture.httpClient, /^POST \/uploads/);
+  await uploadFiles([{ name: 'Lease.pdf' }]);
+  await waitFor(() => expect(fixture.wakeLock.isHeld).toBe(true));
+
+  releaseRequests();
+
+  await waitFor(() => expect(fixture.wakeLock.isHeld).toBe(false));
 });
 
 it('uploads a refused file on Try again, once there is space', async () => {
