@@ -11,7 +11,7 @@ import { unwrapResponse } from '../api/client';
 import type { Schemas } from '../api/types';
 import { sleep } from '../lib/sleep';
 import { matchesSearch } from '../services/files/name-search';
-import { MATCHES_LISTING } from '../services/offline/apply-mutations';
+import { MATCHES_LISTING, mergePendingItems } from '../services/offline/apply-mutations';
 
 const DEBOUNCE_DELAY_MS = 200;
 /** The server's limit, which is also that of a name. */
@@ -22,13 +22,14 @@ export function useSearchQuery(
   searchText: string,
   categories: Schemas['FileCategory'][],
 ): ListingQuery {
-  const { api } = useAccount();
+  const { api, mutationQueue } = useAccount();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const trimmedText = [...searchText.trim()].slice(0, MAX_SEARCH_LENGTH).join('');
 
   function searchCachedItems(): Schemas['FileItemPage'] {
-    const items = listCachedItems(queryClient)
+    const { pending } = mutationQueue.store.getState();
+    const items = mergePendingItems(listCachedItems(queryClient), pending)
       .filter(({ category }) => categories.length === 0 || categories.includes(category))
       .filter(({ name }) => matchesSearch(name, trimmedText));
     return { items, nextCursor: null };

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { listShownNames, openFiles, setConnectionType } from '../../../test/file-steps';
+import { listShownNames, openFiles, renameItem, setConnectionType } from '../../../test/file-steps';
 import { fillField, pressControl } from '../../../test/render-app';
 import { createSignedInPhone, TEST_EMAIL } from '../../../test/test-phone';
 
@@ -47,4 +47,18 @@ it('searches the cached folders offline', async () => {
   await fillField('Search files', 'cafe');
 
   await waitFor(() => expect(listShownNames()).toEqual(['Café menu.pdf']));
+});
+
+it('finds a file offline by the name of its pending rename', async () => {
+  const phone = await openSearch();
+  await setConnectionType(phone, 'offline');
+  await fillField('Search files', 'cafe');
+  await renameItem('Café menu.pdf', 'Lunch.pdf');
+  await screen.findByText('Waiting to sync');
+
+  await fillField('Search files', 'passport');
+  await screen.findByText('Nothing found');
+  await fillField('Search files', 'lunch');
+
+  await waitFor(() => expect(listShownNames()).toEqual(['Lunch.pdf']));
 });

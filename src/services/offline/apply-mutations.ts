@@ -36,6 +36,16 @@ export function applyMutations(
   return result;
 }
 
+/** Returns `items` together with those of `mutations`, as they will be. Trashed ones are left out. */
+export function mergePendingItems(
+  items: readonly FileItem[],
+  mutations: readonly QueuedMutation[],
+): FileItem[] {
+  const changedItems = computeChangedItems(items, mutations);
+  const unchangedItems = items.filter(({ id }) => !changedItems.has(id));
+  return [...changedItems.values(), ...unchangedItems].filter((item) => !item.trashedAt);
+}
+
 function computeChangedItems(
   items: readonly FileItem[],
   mutations: readonly QueuedMutation[],
