@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { USAGE_TILES } from './usage-tiles';
 import { Card } from '../../components/Card';
 import { SegmentedBar } from '../../components/SegmentedBar';
-import type { UsageEntry } from '../../services/cloud-storage/usage-breakdown';
+import { selectBarEntries, type UsageEntry } from '../../services/cloud-storage/usage-breakdown';
 import { getQuotaUsage } from '../../services/quota-usage';
 import { UsageFigures } from '../common/UsageFigures';
 
@@ -15,7 +15,7 @@ interface CloudUsageCardProps {
 
 export function CloudUsageCard({ plan, entries }: CloudUsageCardProps): ReactNode {
   const { t } = useTranslation(['cloudStorage', 'storage']);
-  const segments = entries.map(({ kind, sizeBytes }) => ({
+  const segments = selectBarEntries(entries, plan.quotaBytes).map(({ kind, sizeBytes }) => ({
     label: t(`categories.${kind}`),
     value: sizeBytes,
     hue: USAGE_TILES[kind].hue,

@@ -1,5 +1,7 @@
 import type { Schemas } from '../../api/types';
 
+const MIN_BAR_FRACTION = 0.01;
+
 export type UsageCategory = Exclude<Schemas['FileCategory'], 'folder'>;
 
 export type UsageEntry =
@@ -18,5 +20,12 @@ export function listUsageEntries(usage: Schemas['UsageResponse']): UsageEntry[] 
   ];
   return [...categoryEntries, ...otherEntries.filter(({ sizeBytes }) => sizeBytes > 0)].sort(
     (left, right) => right.sizeBytes - left.sizeBytes,
+  );
+}
+
+/** A bar gives each segment a minimum width, so several tiny ones would overstate the usage. */
+export function selectBarEntries(entries: readonly UsageEntry[], quotaBytes: number): UsageEntry[] {
+  return entries.filter(
+    ({ sizeBytes }, index) => index === 0 || sizeBytes >= quotaBytes * MIN_BAR_FRACTION,
   );
 }
