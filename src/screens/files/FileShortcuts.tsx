@@ -55,14 +55,19 @@ export function FileShortcuts(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { gap: spacing.sm, paddingHorizontal: gutters.list, paddingBottom: spacing.xs },
-  target: { justifyContent: 'center' },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: gutters.list,
+    paddingBottom: spacing.xs,
+  },
+  target: { flexGrow: 1, justifyContent: 'center' },
   capsule: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
+    padding: spacing.sm,
     borderRadius: radii.capsule,
     backgroundColor: colors.controlBackground,
   },

@@ -33,7 +33,7 @@ export function FolderHeader({
 }: FolderHeaderProps): ReactNode {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
-  const { rootName, previousName, openAncestor } = useFolderStack();
+  const { rootName, previousName, openAncestor } = useFolderStack(ancestors);
   const isRoot = id === null;
 
   return (

@@ -18,6 +18,7 @@ import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
 import { FLOATING_BAR_CLEARANCE } from '../../components/FloatingBar';
 import { Screen } from '../../components/Screen';
 import type { FilesScreenProps } from '../../navigation/routes';
+import { useIsOnline } from '../../state/device';
 import { useFolderItemsQuery } from '../../state/files';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
@@ -32,6 +33,7 @@ export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactN
   const [isAddMenuVisible, setIsAddMenuVisible] = useState(false);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
   const addControlsClearance = ADD_BUTTON_CLEARANCE + useUploadCardClearance();
+  const isOnline = useIsOnline();
   const folder = useCurrentFolder();
   const itemsQuery = useFolderItemsQuery(folder.id);
   const selection = useItemSelection(itemsQuery);
@@ -64,7 +66,7 @@ export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactN
       {folder.item && <SharedFolderBar folder={folder.item} />}
       <RefusalBanner style={BANNER_STYLE} />
       <StaleDataBanner query={itemsQuery} style={BANNER_STYLE} />
-      {folder.role === 'owner' && <QuotaBanner style={BANNER_STYLE} />}
+      {folder.role === 'owner' && isOnline && <QuotaBanner style={BANNER_STYLE} />}
       <FolderItems
         query={itemsQuery}
         selection={selection}

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { dropRequest } from '../../../test/fakes/request-handlers';
-import { listShownNames, openFiles } from '../../../test/file-steps';
+import { listShownNames, openFiles, renameItem } from '../../../test/file-steps';
 import { pressControl } from '../../../test/render-app';
 import { createSignedInPhone, TEST_EMAIL } from '../../../test/test-phone';
 
@@ -105,6 +105,20 @@ it('returns to an ancestor through the breadcrumb', async () => {
   await pressControl('Taxes', 'link');
 
   expect(await screen.findByRole('heading', { name: 'Taxes' })).toBeOnTheScreen();
+});
+
+it('shows the new name of a renamed parent in the back link', async () => {
+  const phone = await createSignedInPhone();
+  const parent = phone.server.addFolder(TEST_EMAIL, { name: 'Taxes' });
+  phone.server.addFolder(TEST_EMAIL, { name: '2026', parentId: parent.id });
+  await openFiles(phone);
+  await pressControl('Taxes');
+  await renameItem('this folder', 'Money');
+  await screen.findByRole('heading', { name: 'Money' });
+
+  await pressControl('2026');
+
+  expect(await screen.findByLabelText('Back to Money')).toBeOnTheScreen();
 });
 
 it('mounts only the rows near the screen', async () => {

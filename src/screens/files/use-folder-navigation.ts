@@ -58,7 +58,7 @@ interface FolderStack {
   openAncestor: (ancestor: Schemas['Breadcrumb'] | undefined) => void;
 }
 
-export function useFolderStack(): FolderStack {
+export function useFolderStack(ancestors: CurrentFolder['ancestors']): FolderStack {
   const { t } = useTranslation('files');
   const navigation = useNavigation<ScreenProps['navigation']>();
   const { key } = useRoute();
@@ -66,10 +66,13 @@ export function useFolderStack(): FolderStack {
   const folders = routes.map(({ params }) => params as FolderParams | undefined);
   const currentIndex = routes.findIndex((route) => route.key === key);
   const rootName = routes[0]?.name === 'Folder' ? t('title') : t('sharedTitle');
+  const previousFolder = folders[currentIndex - 1];
+  // A route keeps the name that its folder had when it was opened.
+  const previousAncestor = ancestors.find(({ id }) => id === previousFolder?.folderId);
 
   return {
     rootName,
-    previousName: folders[currentIndex - 1]?.name ?? rootName,
+    previousName: previousAncestor?.name ?? previousFolder?.name ?? rootName,
     openAncestor(ancestor) {
       const index = folders.findIndex((folder) => folder?.folderId === ancestor?.id);
       if (index >= 0) navigation.pop(currentIndex - index);
