@@ -32,15 +32,19 @@ export function Thumbnail({
   const [failedSourceKey, setFailedSourceKey] = useState<string | null>(null);
   const sourceKey = source?.cacheKey ?? source?.uri ?? '';
   const hasImage = Boolean(source) && sourceKey !== failedSourceKey;
+  const isPage = hasImage && type === 'pdf';
 
   return (
-    <View style={[styles.frame, { width: size ?? '100%', borderRadius: radius }]}>
+    <View
+      style={[styles.frame, isPage && styles.page, { width: size ?? '100%', borderRadius: radius }]}
+    >
       {hasImage ? (
         <Image
           source={source}
           cachePolicy={cachePolicy}
           recyclingKey={recyclingKey}
           contentFit="cover"
+          contentPosition={isPage ? 'top' : 'center'}
           testID="thumbnail-image"
           transition={motion.fade.duration}
           onError={() => setFailedSourceKey(sourceKey)}
@@ -63,4 +67,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.controlBackground,
   },
+  page: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.borderStrong },
 }));
