@@ -9,6 +9,7 @@ from app.events.schemas import EventType
 from app.events.service import queue_event
 from app.files.tree import is_untrashed_file_of
 from app.jobs.service import enqueue_job
+from app.models.account_tombstone import AccountTombstone, hash_user_id
 from app.models.asset import Asset
 from app.models.device_session import DeviceSession
 from app.models.file_item import ItemKind
@@ -45,6 +46,7 @@ def delete_account(session: Session, *, user_id: UUID, email: str) -> None:
     lock_email(session, email)
     user = lock_owner(session, user_id)
     user.deleted_at = get_current_time()
+    session.add(AccountTombstone(user_id_hash=hash_user_id(user_id)))
     session.execute(delete(DeviceSession).where(DeviceSession.user_id == user_id))
     session.execute(delete(SignInCode).where(SignInCode.email == email))
     session.execute(

@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session
 
 from app.clock import get_current_time
 from app.errors import ApiError, ErrorCode
+from app.models.account_tombstone import AccountTombstone, hash_user_id
 from app.models.device_session import DevicePlatform, DeviceSession
 from app.models.user import User
 from app.tokens import decode_token, encode_token
@@ -60,9 +61,8 @@ def authenticate_token(session: Session, *, token: str, secret_key: SecretStr) -
     """Return the token's user and renew its session, or raise an error with status 401."""
     session_id, user_id = _decode_session_token(token, secret_key)
     row = session.connection().execute(_SELECT_SESSION, {"device_session_id": session_id}).first()
-    # A phone erases its local data on `account_deleted`, and keeps it on `unauthorized`.
-    if row is None and _is_user_deleted(session, user_id):
-        raise ApiError(ErrorCode.ACCOUNT_DELETED, "The token's account was deleted.")
+    if row is None:
+        _require_account(session, user_id)
     now = get_current_time()
     if row is None or now - row.last_used_at >= IDLE_TIMEOUT:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The session has expired or was revoked.")
@@ -100,9 +100,13 @@ def delete_expired_sessions(session: Session) -> None:
     session.execute(delete(DeviceSession).where(DeviceSession.last_used_at <= cutoff))
 
 
-def _is_user_deleted(session: Session, user_id: UUID) -> bool:
-    user = session.get(User, user_id)
-    return user is None or user.deleted_at is not None
+def _require_account(session: Session, user_id: UUID) -> None:
+    # A phone erases its data on `account_deleted`. A missing row does not prove a deletion, since
+    # the database may have been restored from a backup that predates the account.
+    if session.get(AccountTombstone, hash_user_id(user_id)) is not None:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED, "The token's account was deleted.")
+    if session.get(User, user_id) is None:
+        raise ApiError(ErrorCode.ACCOUNT_NOT_FOUND, "The token's account is not in the database.")
 
 
 def _decode_session_token(token: str, secret_key: SecretStr) -> tuple[UUID, UUID]:

@@ -1,8 +1,10 @@
 from datetime import timedelta
 
 import jwt
+from sqlalchemy import delete
 
 from app.auth.tasks import delete_expired_credentials
+from app.models.user import User
 from tests.support.database import dump_all_rows
 from tests.support.responses import list_items, read_error
 
@@ -26,6 +28,13 @@ def test_session_renews_with_use(owner, advance_time):
     advance_time(timedelta(days=89))
 
     assert owner.get("/account").status_code == 200
+
+
+def test_account_that_a_restore_lost_is_not_reported_as_deleted(context, owner):
+    with context.open_transaction() as session:
+        session.execute(delete(User))
+
+    assert read_error(owner.get("/account")) == (401, "account_not_found")
 
 
 def test_sign_out_revokes_only_that_device(owner, sign_in):

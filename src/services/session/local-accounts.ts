@@ -1,58 +1,84 @@
 import { deleteAccountStorage } from './account-storage';
+import { recoverFiles } from './file-recovery';
+import type { Session } from './session-storage';
+import type { ApiClient } from '../../api/client';
 import { deleteAccountDatabase } from '../../database/account-database';
 import type { Adapters } from '../../interfaces/adapters';
+import { openAccountServices } from '../account-services';
 import { getTransfersDirectoryUri } from '../transfers/transfer-services';
 
 const ACCOUNTS_KEY = 'local-accounts';
 
+type User = Session['user'];
+
+/** `cache` spares the queues and settings, for the account's next sign-in. */
+export type PurgeScope = 'none' | 'cache' | 'all';
+
 interface LocalAccount {
-  id: string;
-  email: string;
-  isDeleted: boolean;
+  user: User;
+  pendingPurge: PurgeScope;
+  /** The newer account of the same address. It receives the files that may have no other copy. */
+  successorId?: string;
 }
 
-/** Tracks the accounts that have data on this phone, and erases the data of deleted ones. */
+/** Tracks the accounts that have data on this phone, and erases what an ended session leaves. */
 export class LocalAccounts {
   constructor(
-    private readonly adapters: Pick<Adapters, 'fileSystem' | 'keyValueStore' | 'sqlite'>,
+    private readonly adapters: Adapters,
+    private readonly anonymousApi: ApiClient,
   ) {}
 
-  /** An address has one live account, so an earlier account with the same `email` was deleted. */
-  async addAccount({ id, email }: { id: string; email: string }): Promise<void> {
-    const otherAccounts = (await this.loadAccounts())
-      .filter((account) => account.id !== id)
-      .map((account) => (account.email === email ? { ...account, isDeleted: true } : account));
-    await this.saveAccounts([...otherAccounts, { id, email, isDeleted: false }]);
+  /** An address has one live account, so an earlier one was deleted or lost in a server restore. */
+  async addAccount(user: User): Promise<void> {
+    const otherAccounts = (await this.loadOtherAccounts(user)).map((account): LocalAccount => {
+      const isReplaced = account.user.email === user.email && account.pendingPurge !== 'all';
+      return isReplaced ? { ...account, pendingPurge: 'all', successorId: user.id } : account;
+    });
+    await this.saveAccounts([...otherAccounts, { user, pendingPurge: 'none' }]);
   }
 
-  async markDeleted({ id, email }: { id: string; email: string }): Promise<void> {
-    const otherAccounts = (await this.loadAccounts()).filter((account) => account.id !== id);
-    await this.saveAccounts([...otherAccounts, { id, email, isDeleted: true }]);
+  async setPendingPurge(user: User, pendingPurge: PurgeScope): Promise<void> {
+    await this.saveAccounts([...(await this.loadOtherAccounts(user)), { user, pendingPurge }]);
   }
 
-  /** Never rejects. An account stays listed until its data is gone, so the next call resumes. */
-  async purgeDeletedAccounts(): Promise<void> {
-    try {
-      const accounts = await this.loadAccounts();
-      const deletedAccounts = accounts.filter((account) => account.isDeleted);
-      if (deletedAccounts.length === 0) return;
-      for (const { id } of deletedAccounts) await this.deleteAccountData(id);
-      await this.saveAccounts(accounts.filter((account) => !account.isDeleted));
-    } catch (error) {
-      console.error('Local account purge failed', error);
+  /** No account may be open. A purge that fails stays pending for the next call. */
+  async runPendingPurges(): Promise<void> {
+    for (const account of await this.loadAccounts()) {
+      try {
+        if (account.pendingPurge !== 'none') await this.purgeAccount(account);
+      } catch (error) {
+        console.error('Local account purge failed', error);
+      }
     }
   }
 
-  private async deleteAccountData(accountId: string): Promise<void> {
+  private async purgeAccount({ user, pendingPurge, successorId }: LocalAccount): Promise<void> {
+    const { adapters, anonymousApi: api } = this;
+    if (successorId)
+      await recoverFiles(adapters, { lostAccountId: user.id, accountId: successorId });
+
+    const account = await openAccountServices({ adapters, api, user });
+    await account.dispose();
+    await account.clearCachedContent();
+    if (pendingPurge === 'all') await this.deleteAccount(user);
+    else await this.setPendingPurge(user, 'none');
+  }
+
+  private async deleteAccount(user: User): Promise<void> {
     const { fileSystem, keyValueStore, sqlite } = this.adapters;
-    await deleteAccountDatabase(sqlite, accountId);
-    await deleteAccountStorage(keyValueStore, accountId);
-    await fileSystem.deleteEntry(getTransfersDirectoryUri(fileSystem, accountId));
+    await deleteAccountDatabase(sqlite, user.id);
+    await deleteAccountStorage(keyValueStore, user.id);
+    await fileSystem.deleteEntry(getTransfersDirectoryUri(fileSystem, user.id));
+    await this.saveAccounts(await this.loadOtherAccounts(user));
   }
 
   private async loadAccounts(): Promise<LocalAccount[]> {
     const serializedAccounts = await this.adapters.keyValueStore.getItem(ACCOUNTS_KEY);
     return JSON.parse(serializedAccounts ?? '[]') as LocalAccount[];
+  }
+
+  private async loadOtherAccounts({ id }: User): Promise<LocalAccount[]> {
+    return (await this.loadAccounts()).filter(({ user }) => user.id !== id);
   }
 
   private saveAccounts(accounts: LocalAccount[]): Promise<void> {

@@ -125,6 +125,19 @@ describe('signOut', () => {
     expect(phone.adapters.imageCache.clearCount).toBe(1);
   });
 
+  it('finishes clearing the cache at the next launch after an interruption', async () => {
+    const phone = await createSignedInPhone();
+    const { imageCache } = phone.adapters;
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    jest.spyOn(imageCache, 'clearImages').mockRejectedValueOnce(new Error('Interrupted'));
+    await phone.services.session.signOut();
+    await phone.restartServices();
+
+    await phone.services.session.restoreSession();
+
+    expect(imageCache.clearCount).toBe(1);
+  });
+
   it('leaves no cached listing, even after a late write', async () => {
     const phone = await createSignedInPhone();
     const { storage } = phone.account;

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { LocalAccounts } from './local-accounts';
+import { LocalAccounts, type PurgeScope } from './local-accounts';
 import { RevocationQueue } from './revocation-queue';
 import { deleteSession, loadSession, saveSession, type Session } from './session-storage';
 import { type ApiClient, createApiClient, unwrapResponse } from '../../api/client';
@@ -19,7 +19,16 @@ export type SessionState =
   | { status: 'signed_out'; expiredEmail: string | null }
   | { status: 'signed_in'; account: AccountServices };
 
-type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';
+type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted' | 'account_not_found';
+
+const PURGE_SCOPES: Record<SessionEndReason, PurgeScope> = {
+  signed_out: 'cache',
+  // An expiry is also how a lost phone learns that it was signed out remotely.
+  expired: 'cache',
+  account_deleted: 'all',
+  // The server lost the account, so this phone's downloads may be the last copies.
+  account_not_found: 'none',
+};
 
 export interface Credentials {
   email: string;
@@ -43,7 +52,7 @@ export class SessionManager {
     this.apiUrl = apiUrl;
     this.anonymousApi = this.createApi(null);
     this.fileProvider = new FileProviderService(adapters.fileProvider, apiUrl);
-    this.localAccounts = new LocalAccounts(adapters);
+    this.localAccounts = new LocalAccounts(adapters, this.anonymousApi);
     this.revocationQueue = new RevocationQueue(adapters.secureStore, (token) =>
       this.createApi(token).DELETE('/auth/session'),
     );
@@ -56,7 +65,7 @@ export class SessionManager {
       try {
         const session = await loadSession(this.adapters);
         if (session) await this.localAccounts.addAccount(session.user);
-        await this.localAccounts.purgeDeletedAccounts();
+        await this.localAccounts.runPendingPurges();
         if (session) {
           await this.openAccount(session);
         } else {
@@ -144,16 +153,14 @@ export class SessionManager {
       if (account !== this.getAccount()) return;
       // Recorded before the session is deleted, so that the next launch resumes after a kill.
       if (reason === 'signed_out') await this.enqueueRevocation();
-      if (reason === 'account_deleted') await this.localAccounts.markDeleted(account.user);
+      await this.localAccounts.setPendingPurge(account.user, PURGE_SCOPES[reason]);
       await deleteSession(this.adapters);
 
-      const hasExpired = reason === 'expired';
+      const hasExpired = reason === 'expired' || reason === 'account_not_found';
       this.setState({ status: 'signed_out', expiredEmail: hasExpired ? account.user.email : null });
       await Promise.all([account.dispose(), this.fileProvider.removeAccount()]);
       await account.background.endSession({ hasExpired });
-      // Also after an expiry, which is how a lost phone learns that it was signed out remotely.
-      await account.clearCachedContent();
-      await this.localAccounts.purgeDeletedAccounts();
+      await this.localAccounts.runPendingPurges();
     });
   }
 
@@ -175,11 +182,15 @@ export class SessionManager {
   private async handleRejectedToken(rejectedApi: ApiClient, error: Error): Promise<void> {
     const account = this.getAccount();
     if (account?.api !== rejectedApi) return;
-    const reason = hasErrorCode(error, 'account_deleted') ? 'account_deleted' : 'expired';
-    await this.closeAccount(account, reason);
+    await this.closeAccount(account, getEndReason(error));
   }
 
   private setState(state: SessionState): void {
     this.store.setState(state, true);
   }
+}
+
+function getEndReason(error: Error): SessionEndReason {
+  if (hasErrorCode(error, 'account_deleted')) return 'account_deleted';
+  return hasErrorCode(error, 'account_not_found') ? 'account_not_found' : 'expired';
 }
