@@ -29,20 +29,25 @@ class Mailer(Protocol):
 
 
 class SmtpMailer:
-    """Uses implicit TLS for `smtps://`, and STARTTLS for `smtp://` when the server offers it."""
+    """Uses implicit TLS for `smtps://`, and STARTTLS for `smtp://` when the server offers it.
+
+    A URL with a login requires TLS, so that the password is never sent in plaintext.
+    """
 
     def __init__(self, smtp_url: str, *, sender: str) -> None:
         self._url = urlsplit(smtp_url)
         self._sender = sender
 
     def send_mail(self, mail: Mail) -> None:
+        has_implicit_tls = self._url.scheme == "smtps"
         delivery = aiosmtplib.send(
             self._build_message(mail),
             hostname=self._url.hostname,
             port=self._url.port,
             username=unquote(self._url.username) if self._url.username else None,
             password=unquote(self._url.password) if self._url.password else None,
-            use_tls=self._url.scheme == "smtps",
+            use_tls=has_implicit_tls,
+            start_tls=True if self._url.username and not has_implicit_tls else None,
             timeout=SMTP_TIMEOUT_SECONDS,
         )
         try:

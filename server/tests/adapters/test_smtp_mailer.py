@@ -1,46 +1,35 @@
-import email
-import email.policy
-import socketserver
-import threading
-
 import pytest
 
 from app.adapters.mailer import Mail, MailDeliveryError, SmtpMailer
+from tests.support.smtp_server import SmtpServer, create_tls_context
 
-
-class SmtpHandler(socketserver.StreamRequestHandler):
-    def handle(self):
-        self.wfile.write(self.server.greeting)
-        for command in self.rfile:
-            if command == b"DATA\r\n":
-                self.wfile.write(b"354 Continue\r\n")
-                data = b"".join(iter(self.rfile.readline, b".\r\n"))
-                self.server.messages.append(
-                    email.message_from_bytes(data, policy=email.policy.SMTP)
-                )
-            self.wfile.write(b"221 Bye\r\n" if command == b"QUIT\r\n" else b"250 OK\r\n")
+MAIL = Mail("ada@example.com", "Subject", "Body")
+ENCODED_LOGIN = "mail%40example.com:p%2Fss@"
 
 
 @pytest.fixture
 def smtp_server():
-    """Serve one connection."""
-    with socketserver.TCPServer(("127.0.0.1", 0), SmtpHandler) as server:
-        server.greeting = b"220 Ready\r\n"
-        server.messages = []
-        threading.Thread(target=server.handle_request, daemon=True).start()
+    with SmtpServer() as server:
         yield server
 
 
 @pytest.fixture
-def smtp_mailer(smtp_server):
-    url = f"smtp://127.0.0.1:{smtp_server.server_address[1]}"
+def tls_server(smtp_server, tmp_path, monkeypatch):
+    certificate_path = tmp_path / "certificate.pem"
+    smtp_server.tls_context = create_tls_context(certificate_path)
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+    return smtp_server
+
+
+def create_mailer(server, *, scheme="smtp", login=""):
+    url = f"{scheme}://{login}127.0.0.1:{server.server_address[1]}"
     return SmtpMailer(url, sender="Tuckaway <mail@example.com>")
 
 
-def test_markup_and_accents_arrive_as_plain_text(smtp_mailer, smtp_server):
+def test_markup_and_accents_arrive_as_plain_text(smtp_server):
     text = "“<b>Café</b>.html”"
 
-    smtp_mailer.send_mail(Mail("ada@example.com", subject=text, body=text))
+    create_mailer(smtp_server).send_mail(Mail("ada@example.com", subject=text, body=text))
 
     (message,) = smtp_server.messages
     assert message.get_content_type() == "text/plain"
@@ -48,16 +37,43 @@ def test_markup_and_accents_arrive_as_plain_text(smtp_mailer, smtp_server):
 
 
 @pytest.mark.parametrize("separator", ["\r\n", "\u2028", "=?utf-8?q?=0D=0A?="])
-def test_file_name_in_the_subject_cannot_add_a_header(smtp_mailer, smtp_server, separator):
-    smtp_mailer.send_mail(Mail("ada@example.com", f"a {separator}Cc: eve@example.com", "Body"))
+def test_file_name_in_the_subject_cannot_add_a_header(smtp_server, separator):
+    create_mailer(smtp_server).send_mail(
+        Mail("ada@example.com", f"a {separator}Cc: eve@example.com", "Body")
+    )
 
     (message,) = smtp_server.messages
     assert message["Cc"] is None
     assert message["Subject"].endswith("Cc: eve@example.com")
 
 
-def test_refusal_raises_a_delivery_error(smtp_mailer, smtp_server):
+def test_refusal_raises_a_delivery_error(smtp_server):
     smtp_server.greeting = b"421 Unavailable\r\n"
 
     with pytest.raises(MailDeliveryError):
-        smtp_mailer.send_mail(Mail("ada@example.com", "Subject", "Body"))
+        create_mailer(smtp_server).send_mail(MAIL)
+
+
+@pytest.mark.parametrize("scheme", ["smtp", "smtps"])
+def test_login_is_sent_over_tls(tls_server, scheme):
+    tls_server.has_implicit_tls = scheme == "smtps"
+
+    create_mailer(tls_server, scheme=scheme, login=ENCODED_LOGIN).send_mail(MAIL)
+
+    assert tls_server.logins == [("tls", "mail@example.com", "p/ss")]
+
+
+def test_login_is_not_sent_to_a_server_without_tls(smtp_server):
+    with pytest.raises(MailDeliveryError):
+        create_mailer(smtp_server, login=ENCODED_LOGIN).send_mail(MAIL)
+
+    assert smtp_server.logins == []
+
+
+def test_login_is_not_sent_to_a_server_with_an_untrusted_certificate(tls_server, monkeypatch):
+    monkeypatch.delenv("SSL_CERT_FILE")
+
+    with pytest.raises(MailDeliveryError):
+        create_mailer(tls_server, login=ENCODED_LOGIN).send_mail(MAIL)
+
+    assert tls_server.logins == []
