@@ -18,6 +18,7 @@ export async function createPlanFixture(options?: Parameters<typeof createSigned
   const fixture = {
     ...phone.adapters,
     phone,
+    premiumTiers: PREMIUM_TIERS,
     /** A test replaces it to fail the request. */
     handleReceipt: acceptReceipt,
     acceptReceipt,
@@ -49,7 +50,7 @@ export async function createPlanFixture(options?: Parameters<typeof createSigned
   );
   httpClient.interceptRequests(/^GET \/plan$/, async (request, forward) => {
     const response = await forward(request);
-    const body = { ...(await response.json()), subscription, premiumTiers: PREMIUM_TIERS };
+    const body = { ...(await response.json()), subscription, premiumTiers: fixture.premiumTiers };
     return Response.json(body, { status: response.status });
   });
   return fixture;

@@ -14,9 +14,10 @@ router = APIRouter(prefix="/plan", tags=["plan"])
 
 
 @router.get("")
-def get_plan(caller: CallerDep, session: SessionDep) -> PlanResponse:
+def get_plan(caller: CallerDep, session: SessionDep, context: ContextDep) -> PlanResponse:
     """Return the caller's plan, quota and usage."""
-    return service.get_plan(session, caller.user_id)
+    accepts_receipts = context.adapters.receipt_verifier is not None
+    return service.get_plan(session, caller.user_id, accepts_receipts=accepts_receipts)
 
 
 @router.post("/receipts")
@@ -27,7 +28,7 @@ def submit_receipt(
     with _open_verifier(context) as verifier:
         transaction = verifier.verify_receipt(body.receipt)
     purchases.apply_receipt(session, caller.user_id, transaction)
-    return service.get_plan(session, caller.user_id)
+    return service.get_plan(session, caller.user_id, accepts_receipts=True)
 
 
 @router.post("/app-store-notifications", status_code=204)

@@ -13,21 +13,23 @@ from app.plans.tiers import QUOTA_BYTES_BY_PRODUCT_ID
 from app.users.owner_lock import LockedOwner, lock_owner
 
 
-def get_plan(session: Session, user_id: UUID) -> PlanResponse:
+def get_plan(session: Session, user_id: UUID, *, accepts_receipts: bool) -> PlanResponse:
     user = session.get_one(User, user_id)
     subscription = _find_current_subscription(session, user_id) or session.scalar(
         select(Subscription).filter_by(user_id=user_id).order_by(Subscription.period_end.desc())
     )
+    tiers = [
+        TierResponse(product_id=product_id, quota_bytes=quota_bytes)
+        for product_id, quota_bytes in QUOTA_BYTES_BY_PRODUCT_ID.items()
+    ]
     return PlanResponse(
         plan=user.plan,
         quota_bytes=user.quota_bytes,
         used_bytes=user.used_bytes,
         reserved_bytes=user.reserved_bytes,
         subscription=SubscriptionResponse.model_validate(subscription) if subscription else None,
-        premium_tiers=[
-            TierResponse(product_id=product_id, quota_bytes=quota_bytes)
-            for product_id, quota_bytes in QUOTA_BYTES_BY_PRODUCT_ID.items()
-        ],
+        # Otherwise the store would charge for a purchase that the server then refuses.
+        premium_tiers=tiers if accepts_receipts else [],
     )
 
 

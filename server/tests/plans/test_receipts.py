@@ -87,6 +87,17 @@ def test_receipts_are_refused_without_a_root_certificate(owner):
     assert read_error(submit_receipt(owner, receipt)) == INVALID_RECEIPT
 
 
+def test_no_tier_is_offered_without_a_root_certificate(owner):
+    assert get_plan(owner)["premiumTiers"] == []
+
+
+@pytest.mark.usefixtures("app_store")
+def test_both_tiers_are_offered_with_a_root_certificate(owner):
+    tiers = get_plan(owner)["premiumTiers"]
+
+    assert [tier["productId"] for tier in tiers] == ["premium_200gb", "premium_2tb"]
+
+
 def test_receipt_of_another_account_is_refused(owner, stranger, app_store):
     response = submit_receipt(stranger, app_store.sign_transaction(owner))
 

@@ -47,6 +47,7 @@ export function PlanScreen(): ReactNode {
   }
 
   const hasLargerTier = plan.premiumTiers.some((tier) => tier.quotaBytes > plan.quotaBytes);
+  const isSelling = plan.premiumTiers.length > 0;
   const upgrades = listUpgrades(plan, offersQuery.data ?? [], unstoredBytes);
   const selectedUpgrade =
     upgrades.find(({ id }) => id === selectedId) ??
@@ -62,7 +63,7 @@ export function PlanScreen(): ReactNode {
       <PlanNotice plan={plan} />
       <CurrentPlanCard plan={plan} unstoredBytes={unstoredBytes} />
       {hasStore && isSubscribed(plan) && <ManageSubscriptionLink />}
-      {!hasStore && <NoStoreCard plan={plan} />}
+      {!(hasStore && isSelling) && <NoStoreCard plan={plan} />}
       {hasStore && hasLargerTier && (
         <UpgradePicker
           label={t(`tiers.${plan.plan}`)}

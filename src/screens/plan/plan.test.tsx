@@ -131,6 +131,15 @@ it('loads the prices again after the store was unreachable', async () => {
   expect(await screen.findByText(BUY_LABEL)).toBeOnTheScreen();
 });
 
+it('sells nothing when the server cannot verify a receipt', async () => {
+  fixture.premiumTiers = [];
+
+  await openPlan();
+
+  expect(await screen.findByText('Plans aren’t sold here')).toBeOnTheScreen();
+  expect(screen.queryByText(BUY_LABEL)).toBeNull();
+});
+
 it('says on Android that buying is not available', async () => {
   const { phone } = await createPlanFixture({ platform: 'android' });
 

@@ -80,6 +80,18 @@ describe('purchaseOffer', () => {
 
     expect(phone.server.listFiles(TEST_EMAIL)).toHaveLength(1);
   });
+
+  it('retries a manual upload that the quota refused', async () => {
+    const { uploadQueue } = phone.account;
+    phone.server.setQuota(TEST_EMAIL, 0);
+    await uploadQueue.enqueueFiles(fixture.filePicker.selectFiles([{ name: 'a.pdf' }]), null);
+    await waitForState(uploadQueue.statusStore, ({ quotaFailureCount }) => quotaFailureCount === 1);
+
+    await purchasePremium();
+    await waitForState(uploadQueue.statusStore, ({ completedCount }) => completedCount === 1);
+
+    expect(phone.server.listFiles(TEST_EMAIL)).toMatchObject([{ name: 'a.pdf' }]);
+  });
 });
 
 describe('a receipt that did not reach the server', () => {

@@ -1,7 +1,6 @@
 import type { Schemas } from '../../api/types';
 
 const STATUSES = {
-  pending: 'renewing',
   active: 'renewing',
   canceled: 'ending',
   expired: 'lapsed',
