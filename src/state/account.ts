@@ -10,8 +10,9 @@ import { useStore } from 'zustand';
 import { queryKeys } from './query-keys';
 import { useAccount, useServices } from './services-context';
 import { unwrapResponse } from '../api/client';
+import { hasErrorCode } from '../api/errors';
 import type { Schemas } from '../api/types';
-import { type DeletionSummary, fetchDeletionSummary } from '../services/account/deletion-summary';
+import { countCloudOnlyPhotos } from '../services/account/cloud-only-photos';
 
 export type DeviceSession = Schemas['DeviceSessionResponse'];
 
@@ -30,21 +31,37 @@ export function useDevicesQuery(): UseQueryResult<DeviceSession[]> {
   });
 }
 
-export function useSignOutDeviceMutation(): UseMutationResult<unknown, Error, string> {
+export function useSignOutDeviceMutation(): UseMutationResult<void, Error, string> {
   const { api } = useAccount();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (id) => api.DELETE('/auth/sessions/{id}', { params: { path: { id } } }),
+    async mutationFn(id) {
+      try {
+        await api.DELETE('/auth/sessions/{id}', { params: { path: { id } } });
+      } catch (error) {
+        // The device signed itself out after the list was loaded.
+        if (!hasErrorCode(error, 'not_found')) throw error;
+      }
+    },
     onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_KEY }),
   });
 }
 
-export function useDeletionSummaryQuery(): UseQueryResult<DeletionSummary> {
-  const account = useAccount();
+export function useDeletionSummaryQuery(): UseQueryResult<Schemas['AccountSummary']> {
+  const { api } = useAccount();
   return useQuery({
     queryKey: [...queryKeys.account, 'deletion-summary'],
-    queryFn: ({ signal }) => fetchDeletionSummary(account, signal),
+    queryFn: ({ signal }) => unwrapResponse(api.GET('/account/summary', { signal })),
     // The counts of an earlier visit could understate the loss.
+    gcTime: 0,
+  });
+}
+
+export function useCloudOnlyCountQuery(): UseQueryResult<number> {
+  const account = useAccount();
+  return useQuery({
+    queryKey: [...queryKeys.account, 'cloud-only-count'],
+    queryFn: () => countCloudOnlyPhotos(account),
     gcTime: 0,
   });
 }

@@ -1,33 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CloudOnlyRow } from './CloudOnlyRow';
 import { GroupPlaceholder } from './GroupPlaceholder';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { formatBytes } from '../../lib/format-bytes';
-import { useMainNavigation } from '../../navigation/use-main-navigation';
-import { useDeletionSummaryQuery } from '../../state/account';
+import { useCloudOnlyCountQuery, useDeletionSummaryQuery } from '../../state/account';
 
 export function LossGroup(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'delete' });
-  const navigation = useMainNavigation();
+  const { data: exactCount } = useCloudOnlyCountQuery();
   const summaryQuery = useDeletionSummaryQuery();
   if (!summaryQuery.data) return <GroupPlaceholder label={t('lossTitle')} query={summaryQuery} />;
 
-  const { cloudOnlyCount, fileCount, lockedFileCount, sharedItemCount, usedBytes } =
-    summaryQuery.data;
+  const { fileCount, lockedFileCount, photoCount, sharedItemCount, usedBytes } = summaryQuery.data;
+  const cloudOnlyCount = exactCount ?? photoCount;
   return (
     <SettingsGroup label={t('lossTitle')} note={t('lossNote')}>
       {cloudOnlyCount > 0 && (
-        <ListRow
-          leading={<IconTile icon="images-outline" tone="danger" />}
-          title={t('cloudOnly', { count: cloudOnlyCount })}
-          subtitle={t('cloudOnlyDetail')}
-          subtitleColor="danger"
-          hasChevron
-          onPress={() => navigation.popTo('Tabs', { screen: 'Photos' })}
-        />
+        <CloudOnlyRow count={cloudOnlyCount} isExact={exactCount !== undefined} />
       )}
       <ListRow
         leading={<IconTile icon="folder-outline" tone="neutral" />}

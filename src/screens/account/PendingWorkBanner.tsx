@@ -10,8 +10,10 @@ import { useUploadStatus } from '../../state/uploads';
 export function PendingWorkBanner(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'signOut' });
   const mutationCount = usePendingMutationCount();
-  const uploadCount = useUploadStatus((status) => status.queuedCount);
-  const backupCount = useBackupStatus((status) => status.queuedCount);
+  const uploadCount = useUploadStatus((status) => status.queuedCount + status.failedCount);
+  const backupCount = useBackupStatus(
+    (status) => status.queuedCount + status.skippedCount - status.removedCount,
+  );
   const warnings = [
     mutationCount > 0 && t('pendingChanges', { count: mutationCount }),
     uploadCount > 0 && t('queuedUploads', { count: uploadCount }),

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { CAMERA_ROLL_ALBUM_ID } from '../../../test/fakes/fake-asset';
-import { dropRequest } from '../../../test/fakes/request-handlers';
+import { dropRequest, respondWithError, stallRequest } from '../../../test/fakes/request-handlers';
 import { openFiles, renameItem, setConnectionType } from '../../../test/file-steps';
 import { createPlanFixture } from '../../../test/plan-fixture';
 import { fillField, pressControl, renderApp } from '../../../test/render-app';
@@ -35,7 +35,10 @@ it('names the tab that a pushed screen returns to', async () => {
   expect(await screen.findByRole('button', { name: 'Back to Settings' })).toBeOnTheScreen();
 });
 
-it('removes another device from the list after signing it out', async () => {
+it.each([
+  { situation: 'signing it out', respond: () => new Response(null, { status: 204 }) },
+  { situation: 'it signed itself out', respond: respondWithError(404, 'not_found') },
+])('removes another device from the list after $situation', async ({ respond }) => {
   const items = [
     {
       id: 'tablet',
@@ -46,10 +49,13 @@ it('removes another device from the list after signing it out', async () => {
     },
   ];
   stubResponse(/^GET \/auth\/sessions$/, { items });
-  fixture.httpClient.interceptRequests(/^DELETE \/auth\/sessions\/tablet$/, async () => {
-    items.pop();
-    return new Response(null, { status: 204 });
-  });
+  fixture.httpClient.interceptRequests(
+    /^DELETE \/auth\/sessions\/tablet$/,
+    async (request, forward) => {
+      items.pop();
+      return respond(request, forward);
+    },
+  );
   await openAccountScreen();
 
   await pressControl('Sign out iPad');
@@ -84,6 +90,20 @@ describe('Sign out', () => {
     expect(await screen.findByText('3 items aren’t backed up yet.')).toBeOnTheScreen();
   });
 
+  it.each([
+    { state: 'waiting', handleUpload: stallRequest },
+    { state: 'refused', handleUpload: respondWithError(413, 'quota_exceeded') },
+  ])('warns of a $state upload', async ({ handleUpload }) => {
+    fixture.httpClient.interceptRequests(/^POST \/uploads/, handleUpload);
+    const files = fixture.filePicker.selectFiles([{ name: 'a.pdf' }]);
+    await phone.account.uploadQueue.enqueueFiles(files, null);
+    await openAccountScreen();
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText('1 upload hasn’t finished.')).toBeOnTheScreen();
+  });
+
   it('warns of a change that was made offline', async () => {
     phone.server.addFile(TEST_EMAIL, { name: 'a.txt' });
     await openFiles(phone);
@@ -99,19 +119,28 @@ describe('Sign out', () => {
 });
 
 describe('Delete account', () => {
-  async function openDeletion() {
+  beforeEach(() => {
     stubResponse(/^GET \/account\/summary$/, {
       fileCount: 12,
-      photoCount: 0,
+      photoCount: 9,
       lockedFileCount: 2,
       sharedItemCount: 0,
       usedBytes: 5_000,
     });
-    stubResponse(/^GET \/photos$/, { items: [], nextCursor: null });
+    fixture.httpClient.interceptRequests(/^GET \/photos$/, stallRequest);
+  });
+
+  async function openDeletion() {
     await openAccountScreen();
     await pressControl('Delete account');
     await screen.findByText('2 locked files');
   }
+
+  it('gives an upper bound while the cloud-only photos are being counted', async () => {
+    await openDeletion();
+
+    expect(screen.getByText('Up to 9 photos and videos')).toBeOnTheScreen();
+  });
 
   it('is disabled until the whole word is typed', async () => {
     await openDeletion();
