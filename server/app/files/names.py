@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from itertools import pairwise
 from typing import Annotated
 
 from pydantic import AfterValidator
@@ -48,6 +49,7 @@ def set_name(item: FileItem, name: str) -> None:
     item.name_key = build_name_key(name)
     item.sort_key = build_sort_key(name)
     item.search_key = build_search_key(name)
+    item.search_ngrams = build_search_ngrams(item.search_key)
 
 
 def build_name_key(name: str) -> str:
@@ -59,6 +61,11 @@ def build_search_key(text: str) -> str:
     """Fold case, accents and compatibility forms."""
     decomposed = unicodedata.normalize("NFKD", text).casefold().translate(_BASE_CHARACTERS)
     return "".join(character for character in decomposed if not unicodedata.combining(character))
+
+
+def build_search_ngrams(search_key: str) -> list[str]:
+    """Return the distinct substrings of one and two characters."""
+    return sorted({*search_key, *map("".join, pairwise(search_key))})
 
 
 def build_sort_key(name: str) -> str:

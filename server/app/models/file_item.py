@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.clock import get_current_time
@@ -72,6 +73,7 @@ class FileItem(Base):
             "owner_id",
             "category",
             "search_key",
+            "search_ngrams",
             postgresql_using="gin",
             postgresql_ops={"search_key": "gin_trgm_ops"},
             postgresql_with=_GIN_OPTIONS,
@@ -92,11 +94,13 @@ class FileItem(Base):
     kind: Mapped[ItemKind]
     category: Mapped[FileCategory]
 
-    # app.files.names.set_name derives the three keys.
+    # app.files.names.set_name derives the keys and n-grams.
     name: Mapped[str]
     name_key: Mapped[str] = mapped_column(BINARY_TEXT)
     sort_key: Mapped[str] = mapped_column(BINARY_TEXT)
     search_key: Mapped[str]
+    # Indexes the search words that are too short to have a trigram.
+    search_ngrams: Mapped[list[str]] = mapped_column(ARRAY(BINARY_TEXT), deferred=True)
 
     mime_type: Mapped[str | None]
     size_bytes: Mapped[int] = mapped_column(default=0)
