@@ -53,7 +53,8 @@ class FileSystemObjectStore:
                 temporary_path.unlink(missing_ok=True)
 
     def create_multipart_upload(self, key: str) -> MultipartUpload:
-        upload = MultipartUpload(key=key, multipart_id=uuid.uuid4().hex)
+        # Staging under the key lets `delete_object` find an upload whose row was never committed.
+        upload = MultipartUpload(key=key, multipart_id=key)
         staging = self._get_staging(upload)
         with self._translate_errors():
             staging.path.mkdir()
@@ -73,9 +74,11 @@ class FileSystemObjectStore:
     def assemble_parts(self, upload: MultipartUpload) -> str:
         staging = self._get_staging(upload)
         with self._translate_errors():
-            # On a repeated call the data file has already been renamed.
-            with suppress(FileNotFoundError):
+            try:
                 self._publish_object(staging.data_path, upload.key)
+            except FileNotFoundError:
+                # An earlier call renamed the data file, and may have failed before its fsync.
+                _sync_directory(self._get_object_path(upload.key).parent)
             sha256 = self._prefix_hasher.compute_sha256(staging, self._get_object_path(upload.key))
         self.abort_multipart_upload(upload)
         return sha256
@@ -97,6 +100,7 @@ class FileSystemObjectStore:
             path.symlink_to(self._get_object_path(key).resolve(strict=True))
 
     def delete_object(self, key: str) -> None:
+        self.abort_multipart_upload(MultipartUpload(key=key, multipart_id=key))
         with suppress(ObjectNotFoundError), self._translate_errors():
             for temporary_path in self._temporary_directory.iterdir():
                 if temporary_path.name.startswith(f"{key}_"):

@@ -14,6 +14,7 @@ from app.errors import ApiError, ErrorCode
 from app.hashes.repair import list_corrupt_files
 from app.models.upload import Upload
 from app.models.upload_part import UploadPart
+from app.objects.pending import claim_objects
 from app.objects.service import queue_multipart_deletions
 from app.uploads.cancellation import cancel_uploads
 from app.uploads.destinations import (
@@ -43,6 +44,7 @@ def create_upload(
     session: Session, user_id: UUID, request: UploadRequest, multipart: MultipartUpload
 ) -> None:
     """Reserve quota for a new upload. A repeat changes nothing and discards `multipart`."""
+    claim_objects(session, [UUID(multipart.key)])
     owner = lock_upload_destination(session, user_id, request).owner
     if _is_repeated(session, user_id, request):
         queue_multipart_deletions(session, {UUID(multipart.key): multipart.multipart_id})

@@ -1,11 +1,12 @@
 """Orders the steps of a resumable upload: bytes become durable, then the row commits."""
 
 from collections.abc import Iterator
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from app.adapters.object_store import MultipartUpload, ObjectNotFoundError, ObjectStore
 from app.context import Context
 from app.errors import ApiError
+from app.objects.pending import allocate_object_keys
 from app.uploads import completion, service
 from app.uploads.assembly import wait_for_assembly
 from app.uploads.request_body import require_exact_length
@@ -16,7 +17,8 @@ from app.web.dependencies import run_in_transaction
 
 async def create_upload(context: Context, user_id: UUID, request: UploadRequest) -> None:
     store = context.adapters.object_store
-    multipart = await run_transfer(_create_multipart_upload, store, request.size_bytes)
+    (object_key,) = await run_in_transaction(context, allocate_object_keys, 1)
+    multipart = await run_transfer(_create_multipart_upload, store, object_key, request.size_bytes)
     try:
         await run_in_transaction(context, service.create_upload, user_id, request, multipart)
     except ApiError:
@@ -68,8 +70,10 @@ async def complete_upload(
     )
 
 
-def _create_multipart_upload(store: ObjectStore, size_bytes: int) -> MultipartUpload:
-    multipart = store.create_multipart_upload(str(uuid4()))
+def _create_multipart_upload(
+    store: ObjectStore, object_key: UUID, size_bytes: int
+) -> MultipartUpload:
+    multipart = store.create_multipart_upload(str(object_key))
     if size_bytes == 0:
         # The client sends no part for an empty file, but S3 cannot assemble zero parts.
         store.write_part(multipart, 1, [])

@@ -50,10 +50,23 @@ def test_assembly_leaves_nothing_staged(store, tmp_path):
     assert list((tmp_path / "staging").iterdir()) == []
 
 
-def test_full_disk_is_reported_as_full(store, monkeypatch):
-    def fail_fsync(_file):
-        raise OSError(errno.ENOSPC, "No space left on device")
+def fail_fsync(_file):
+    raise OSError(errno.ENOSPC, "No space left on device")
 
+
+def test_repeated_assembly_fails_until_the_rename_is_durable(store, monkeypatch, tmp_path):
+    (tmp_path / "objects" / "ke").mkdir()
+    upload = store.create_multipart_upload("key")
+    store.write_part(upload, 1, [b"content"])
+    monkeypatch.setattr(os, "fsync", fail_fsync)
+    with pytest.raises(ObjectStoreFullError):
+        store.assemble_parts(upload)
+
+    with pytest.raises(ObjectStoreFullError):
+        store.assemble_parts(upload)
+
+
+def test_full_disk_is_reported_as_full(store, monkeypatch):
     monkeypatch.setattr(os, "fsync", fail_fsync)
 
     with pytest.raises(ObjectStoreFullError):

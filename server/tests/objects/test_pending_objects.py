@@ -6,8 +6,8 @@ from app.objects.pending import PENDING_OBJECT_LIFETIME
 from app.objects.tasks import expire_pending_objects
 from tests.support.factories import send_direct_upload, upload_file
 from tests.support.object_stores import build_failing_method, list_stored_files, override_store
-from tests.support.responses import list_names, read_error
-from tests.support.uploads import download_content
+from tests.support.responses import list_names, read_error, read_json
+from tests.support.uploads import ResumableUpload, download_content, start_upload
 
 
 @pytest.fixture
@@ -43,6 +43,31 @@ def test_uncommitted_object_is_kept_until_expired(
     run_expiry_after(PENDING_OBJECT_LIFETIME - timedelta(minutes=1))
 
     assert len(list_stored_files(storage_directory)) == 1
+
+
+def test_staging_of_an_uncommitted_upload_is_deleted_once_expired(
+    context, owner, storage_directory, run_expiry_after
+):
+    store = context.adapters.object_store
+
+    def create_then_crash(key):
+        store.create_multipart_upload(key)
+        raise RuntimeError
+
+    with override_store(context, create_multipart_upload=create_then_crash):
+        ResumableUpload(owner, b"content").create()
+
+    run_expiry_after(PENDING_OBJECT_LIFETIME)
+
+    assert list_stored_files(storage_directory) == []
+
+
+def test_parts_of_a_committed_upload_do_not_expire(owner, run_expiry_after):
+    upload = start_upload(owner, b"content")
+
+    run_expiry_after(PENDING_OBJECT_LIFETIME)
+
+    assert download_content(owner, read_json(upload.complete())["file"]) == b"content"
 
 
 def test_committed_object_does_not_expire(owner, run_expiry_after):
