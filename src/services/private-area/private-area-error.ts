@@ -1,4 +1,4 @@
-export type PrivateAreaFailure =
+type PrivateAreaFailure =
   /** Authentication or a hash comparison failed. */
   | 'damaged'
   | 'unsupported_version'

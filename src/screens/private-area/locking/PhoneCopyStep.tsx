@@ -15,7 +15,7 @@ interface PhoneCopyStepProps {
 }
 
 export function PhoneCopyStep({ count, onChoose }: PhoneCopyStepProps): ReactNode {
-  const { t } = useTranslation(['privateArea', 'cleanup']);
+  const { t } = useTranslation('privateArea');
   const { device } = useServices().adapters;
   const footer = (
     <>
@@ -33,7 +33,7 @@ export function PhoneCopyStep({ count, onChoose }: PhoneCopyStepProps): ReactNod
           message={t('locking.phone.message')}
         />
         {device.platform === 'ios' && (
-          <Banner icon="cloud-outline" message={t('cleanup:confirm.iCloudPhotos')} />
+          <Banner icon="cloud-outline" message={t('locking.phone.iCloudPhotos')} />
         )}
       </View>
     </GroupedScreen>
