@@ -64,6 +64,18 @@ describe('pauses', () => {
     expect(outcome).toEqual({ status: 'paused', reason: 'quota' });
   });
 
+  it.each([
+    [503, 'service_unavailable'],
+    [507, 'server_storage_full'],
+  ])('pauses during a %i %s outage', async (status, code) => {
+    const { uploader, httpClient, createUploadRequest } = createUploadFixture();
+    httpClient.interceptRequests(/uploads/, respondWithError(status, code));
+
+    const outcome = await uploader.uploadFile(await createUploadRequest());
+
+    expect(outcome).toEqual({ status: 'paused', reason: 'unreachable' });
+  });
+
   it('pauses when the session is revoked', async () => {
     const { uploader, server, createUploadRequest } = createUploadFixture();
     server.revokeSessions();

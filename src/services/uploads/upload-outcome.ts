@@ -41,6 +41,10 @@ export function convertErrorToOutcome(error: unknown): UploadOutcome {
 
   // The server answers 408 when the request body stalls, which is a fault of the network.
   if (error.status === 408) return { status: 'paused', reason: 'unreachable' };
+  // An outage of the server's database or disk would otherwise fail every queued file in turn.
+  if (hasErrorCode(error, 'service_unavailable', 'server_storage_full')) {
+    return { status: 'paused', reason: 'unreachable' };
+  }
   if (error.status === 401) return { status: 'paused', reason: 'unauthorized' };
   if (isQuotaRefusal(error)) return { status: 'paused', reason: 'quota' };
   if (error.code === 'hash_mismatch') return { status: 'failed', reason: 'hash_mismatch', error };
