@@ -18,7 +18,7 @@ router = APIRouter(tags=["thumbnails"])
 def download_thumbnail(
     id: UUID, request: Request, caller: CallerDep, session: SessionDep, context: ContextDep
 ) -> Response:
-    """Download an upright sRGB JPEG of at most 500 pixels, once `thumbnailState` is ready."""
+    """Download an upright sRGB JPEG of at most 512 pixels, once `thumbnailState` is ready."""
     file = require_access(
         session, user_id=caller.user_id, item_id=id, role=Role.VIEWER, include_trashed=True
     )

@@ -7,7 +7,7 @@ from app.objects.keys import build_thumbnail_key
 from app.thumbnails.service import find_file_of_object, record_thumbnail
 from app.users.owner_lock import lock_owner
 
-THUMBNAIL_EDGE_PIXELS = 500
+THUMBNAIL_EDGE_PIXELS = 512
 
 
 def create_thumbnail(context: Context, object_key: UUID) -> None:
