@@ -5,6 +5,7 @@ import { i18n } from '../locales/i18n';
 import { TransferError } from '../services/downloads/transfer-error';
 import { PrivateAreaError } from '../services/private-area/private-area-error';
 import { StoreError } from '../services/plan/store-error';
+import { ContentError } from '../services/viewer/content-error';
 
 /** Maps any error to the text that users see. An API code without wording fails the type check. */
 export function getErrorMessage(error: unknown): string {
@@ -18,5 +19,6 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof TransferError) return i18n.t(`downloads:errors.${error.reason}`);
   if (error instanceof StoreError) return i18n.t('plan:storeError');
   if (error instanceof PrivateAreaError) return i18n.t(`privateArea:errors.${error.reason}`);
+  if (error instanceof ContentError) return i18n.t(`viewer:failures.${error.failure}.title`);
   return i18n.t('errors:unexpected');
 }
