@@ -195,6 +195,7 @@ def upgrade() -> None:
         sa.Column("name_key", sa.Text(collation="C"), nullable=False),
         sa.Column("sort_key", sa.Text(collation="C"), nullable=False),
         sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("search_ngrams", postgresql.ARRAY(sa.Text(collation="C")), nullable=False),
         sa.Column("mime_type", sa.Text(), nullable=True),
         sa.Column("size_bytes", sa.BigInteger(), nullable=False),
         sa.Column("sha256", sa.Text(), nullable=True),
@@ -291,7 +292,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_file_items_search",
         "file_items",
-        ["owner_id", "category", "search_key"],
+        ["owner_id", "category", "search_key", "search_ngrams"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_key": "gin_trgm_ops"},
