@@ -27,8 +27,14 @@ class Grants:
     def get_parent_role(self, item: FileItem) -> Role | None:
         return self._get_highest_role(item, item.path_ids[:-1])
 
+    def get_child_role(self, parent_role: Role, child_id: UUID) -> Role:
+        """Like `get_role` for an untrashed item, without reading its path."""
+        return max(
+            parent_role, self.roles_by_item_id.get(child_id, parent_role), key=_RANKS.__getitem__
+        )
+
     def can_edit_parent(self, item: FileItem) -> bool:
-        return _RANKS[self.get_parent_role(item)] >= _RANKS[Role.EDITOR]
+        return can_edit(self.get_parent_role(item))
 
     def require_role(self, item: FileItem, minimum_role: Role) -> Role:
         """Return the user's role. Raise `not_found` without one, `forbidden` if it is too low."""
@@ -54,6 +60,10 @@ class Grants:
             return None
         roles = [self.roles_by_item_id.get(item_id) for item_id in path_ids]
         return max(roles, key=lambda role: _RANKS[role], default=None)
+
+
+def can_edit(role: Role | None) -> bool:
+    return _RANKS[role] >= _RANKS[Role.EDITOR]
 
 
 def load_grants(session: Session, user_id: UUID, items: Collection[FileItem]) -> Grants:
