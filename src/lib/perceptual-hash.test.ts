@@ -11,18 +11,32 @@ function measureDistance(pixels) {
   return getHammingDistance(computePerceptualHash(SCENE), computePerceptualHash(pixels));
 }
 
+/** A blank wall that darkens toward the corners. */
+function computeVignettePixel(index) {
+  const x = (index % THUMBNAIL_SIDE_LENGTH) / THUMBNAIL_SIDE_LENGTH;
+  const y = Math.floor(index / THUMBNAIL_SIDE_LENGTH) / THUMBNAIL_SIDE_LENGTH;
+  return 250 / (1 + (x - 0.2) ** 2 + (y - 0.2) ** 2) ** 2;
+}
+
 it('is close after a change of exposure', () => {
   expect(measureDistance(SCENE.map((pixel) => 40 + 0.7 * pixel))).toBeLessThanOrEqual(2);
 });
 
 it('is close after a shift by one row, which is 4% of the frame', () => {
-  const shifted = SCENE.map((_, index) => SCENE[(index + THUMBNAIL_SIDE_LENGTH) % SCENE.length]);
+  const scene = SCENE.map((pixel, index) => (pixel + computeVignettePixel(index)) / 2);
+  const shifted = scene.map((_, index) => scene[index + THUMBNAIL_SIDE_LENGTH] ?? scene[index]);
 
-  expect(measureDistance(shifted)).toBeLessThanOrEqual(6);
+  const distance = getHammingDistance(computePerceptualHash(scene), computePerceptualHash(shifted));
+
+  expect(distance).toBeLessThanOrEqual(6);
 });
 
 it('is far for another scene', () => {
   expect(measureDistance(createScenePixels(2, THUMBNAIL_SIDE_LENGTH))).toBeGreaterThan(12);
+});
+
+it('is far for the same texture in another layout', () => {
+  expect(measureDistance(SCENE.map((pixel) => 255 - pixel))).toBeGreaterThan(12);
 });
 
 it('is far for two scenes with the same horizon', () => {
@@ -39,6 +53,7 @@ it('is far for two scenes with the same horizon', () => {
 
 it.each([
   { name: 'blank', pixels: SCENE.map(() => 255) },
+  { name: 'vignetted', pixels: SCENE.map((_, index) => computeVignettePixel(index)) },
   { name: 'dark and noisy', pixels: SCENE.map((pixel) => pixel / 16) },
 ])('has no hash for a $name frame', ({ pixels }) => {
   expect(computePerceptualHash(pixels)).toBeNull();

@@ -3,11 +3,14 @@ import { splitIntoBatches } from './batches';
 /** The side, in pixels, of the grayscale square that `computePerceptualHash` takes. */
 export const THUMBNAIL_SIDE_LENGTH = 24;
 
-const BIT_COUNT = 64;
-const SET_BIT_COUNT = 24;
-const MAX_FREQUENCY = 7;
-/** Below this standard deviation, a picture is dark or blank and its hash would describe noise. */
-const MIN_CONTRAST = 6;
+const FREQUENCY_COUNT = 48;
+const STRONG_FREQUENCY_COUNT = 17;
+const MAX_FREQUENCY = 6;
+const BLOCKS_PER_SIDE = 4;
+/** A frame with no brighter pixel shows only sensor noise. */
+const MAX_BLACK_LEVEL = 24;
+/** In a blank frame, noise and vignetting reach about 80. A hazy landscape has about 200. */
+const MIN_STRONG_MAGNITUDE = 110;
 
 /** 64 bits as two signed 32-bit integers, because BigInt is slow without a JIT. */
 export interface PerceptualHash {
@@ -25,22 +28,26 @@ const POSITIONS = Array.from({ length: THUMBNAIL_SIDE_LENGTH }, (_, position) =>
 const BASIS_VECTORS = createBasisVectors();
 
 /**
- * Marks the strongest of the picture's 64 lowest spatial frequencies. It uses Fourier magnitudes,
- * which do not change when the camera moves. The signs of the usual DCT hash do: a shift of 2% of
- * the frame already puts most photos more than 6 bits apart.
+ * 48 bits mark the strongest of the picture's lowest spatial frequencies. They use Fourier
+ * magnitudes, which do not change when the camera moves. The signs of the usual DCT hash do: a
+ * shift of 2% of the frame already puts most photos more than 6 bits apart. The other 16 bits mark
+ * the brighter blocks of the frame, which separates different scenes with the same texture.
  *
- * Returns null for a picture with too little contrast to compare.
+ * Returns null for a picture that is too dark or has too little detail to compare.
  */
 export function computePerceptualHash(pixels: Uint8Array): PerceptualHash | null {
-  const rows = subtractLineMeans(pixels);
-  const variance = computeMean(rows.map((row) => multiplyVectors(row, row) / row.length));
-  if (variance < MIN_CONTRAST ** 2) return null;
+  if (pixels.every((pixel) => pixel <= MAX_BLACK_LEVEL)) return null;
+  const rows = splitIntoBatches(Array.from(pixels), THUMBNAIL_SIDE_LENGTH);
+  const magnitudes = computeMagnitudes(subtractLineMeans(rows));
+  const detailCount = magnitudes.filter((value) => value >= MIN_STRONG_MAGNITUDE).length;
+  if (detailCount <= STRONG_FREQUENCY_COUNT) return null;
 
-  const magnitudes = computeMagnitudes(rows);
-  const threshold = [...magnitudes].sort((first, second) => second - first)[SET_BIT_COUNT] ?? 0;
-  const packBits = (values: number[]) =>
-    values.reduce((bits, value) => (bits << 1) | Number(value > threshold), 0);
-  return { highBits: packBits(magnitudes.slice(0, 32)), lowBits: packBits(magnitudes.slice(32)) };
+  const blockMeans = computeBlockMeans(rows);
+  const bits = [
+    ...markLargestValues(magnitudes, STRONG_FREQUENCY_COUNT),
+    ...markLargestValues(blockMeans, blockMeans.length / 2),
+  ];
+  return { highBits: packBits(bits.slice(0, 32)), lowBits: packBits(bits.slice(32)) };
 }
 
 export function getHammingDistance(first: PerceptualHash, second: PerceptualHash): number {
@@ -53,12 +60,29 @@ function countBits(value: number): number {
   return bitCount;
 }
 
+function packBits(bits: readonly boolean[]): number {
+  return bits.reduce((packedBits, bit) => (packedBits << 1) | Number(bit), 0);
+}
+
+function markLargestValues(values: readonly number[], markedCount: number): boolean[] {
+  const threshold = [...values].sort((first, second) => second - first)[markedCount] ?? 0;
+  return values.map((value) => value > threshold);
+}
+
+function computeBlockMeans(rows: number[][]): number[] {
+  const bands = splitIntoBatches(POSITIONS, THUMBNAIL_SIDE_LENGTH / BLOCKS_PER_SIDE);
+  return bands.flatMap((rowBand) =>
+    bands.map((columnBand) =>
+      computeMean(rowBand.flatMap((y) => columnBand.map((x) => rows[y]?.[x] ?? 0))),
+    ),
+  );
+}
+
 /**
  * Removes what a whole row or column has in common. Otherwise a horizon or the gradient of a sky
  * would set most of the bits, and different landscapes would match.
  */
-function subtractLineMeans(pixels: Uint8Array): number[][] {
-  const rows = splitIntoBatches(Array.from(pixels), THUMBNAIL_SIDE_LENGTH);
+function subtractLineMeans(rows: number[][]): number[][] {
   const columnMeans = POSITIONS.map((x) => computeMean(rows.map((row) => row[x] ?? 0)));
   const overallMean = computeMean(columnMeans);
   return rows.map((row) => {
@@ -88,7 +112,7 @@ function computeMagnitudes(rows: number[][]): number[] {
   }
   spectrum.sort((first, second) => first.radius - second.radius);
   // In every photo the magnitude falls as 1 / radius. What remains is particular to this one.
-  return spectrum.slice(0, BIT_COUNT).map(({ radius, magnitude }) => magnitude * radius);
+  return spectrum.slice(0, FREQUENCY_COUNT).map(({ radius, magnitude }) => magnitude * radius);
 }
 
 function computeProductMagnitude(first: ComplexVector, second: ComplexVector): number {
