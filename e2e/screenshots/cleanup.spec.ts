@@ -84,6 +84,21 @@ test('a run that does not finish', async ({ signedInPhone: phone, page, captureS
   await captureScreen('offline');
 });
 
+test('an edit during the dialog', async ({ signedInPhone: phone, page, captureScreen }) => {
+  const { id } = await phone.takePhoto({ capturedAt: Date.UTC(2025, 5, 1) });
+  await turnOnBackup(page);
+  await phone.evaluate(({ adapters, services }, assetId) => {
+    adapters.phoneDeleter.onDialogOpen = () => {
+      adapters.mediaLibrary.editAsset(assetId);
+      return services.session.getAccount()?.library.scan();
+    };
+  }, id);
+  await page.getByRole('button', { name: /Already in your cloud/ }).click();
+  await confirmRemoval(page);
+  await page.getByText(/changed just before/).waitFor();
+  await captureScreen('edited-during-dialog');
+});
+
 test('nothing to show', async ({ signedInPhone: phone, page, captureScreen }) => {
   await page.getByRole('button', { name: /Nothing to clean up/ }).click();
   await page.getByText('No duplicates').waitFor();

@@ -5,7 +5,11 @@
 export interface PhoneDeleter {
   /** The most assets that one system dialog accepts. */
   readonly maxAssetCount: number;
-  /** Shows the system dialog, and resolves to false if the user declines. */
+  /**
+   * Shows the system dialog, and resolves to false unless the user confirms. Android deletes for
+   * good, so there the dialog closes when an asset changes or the user leaves the app. iOS cannot
+   * close it, but keeps the assets in Recently Deleted.
+   */
   deleteLibraryAssets(assetIds: readonly string[]): Promise<boolean>;
   /** The system has no dialog for these files. */
   deleteDownloadedFiles(fileUris: readonly string[]): Promise<void>;

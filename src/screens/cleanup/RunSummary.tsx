@@ -22,6 +22,8 @@ export function RunSummary({ result }: { result: CleanupResult }): ReactNode {
   const { t } = useTranslation('cleanup');
   const isIos = useServices().adapters.device.platform === 'ios';
   const { removedCount, removedAssetCount, freedBytes, skippedItems, lostCount } = result;
+  const [outdatedItem] = result.outdatedItems;
+  const isEverythingStored = lostCount === 0 && !outdatedItem;
   const hasRemoved = removedCount > 0;
   const title = hasRemoved
     ? t('summary.freed', { size: formatBytes(freedBytes) })
@@ -45,14 +47,23 @@ export function RunSummary({ result }: { result: CleanupResult }): ReactNode {
         >
           {title}
         </Text>
-        {lostCount === 0 && (
+        {isEverythingStored && (
           <Text color="textSecondary" align="center">
             {t('summary.removed', { count: removedCount })}
           </Text>
         )}
       </View>
       {lostCount > 0 && <Banner tone="danger" message={t('summary.lost', { count: lostCount })} />}
-      {isIos && removedAssetCount > 0 && (
+      {outdatedItem && (
+        <Banner
+          tone="danger"
+          message={t('summary.outdated', {
+            name: outdatedItem.name,
+            count: result.outdatedItems.length,
+          })}
+        />
+      )}
+      {isIos && removedAssetCount > 0 && isEverythingStored && (
         <Banner icon="trash-outline" message={t('summary.recentlyDeleted')} />
       )}
       {skippedItems.length > 0 && <SkippedItemsGroup skippedItems={skippedItems} />}

@@ -34,6 +34,8 @@ export interface CleanupResult {
   skippedItems: SkippedItem[];
   /** Removed items whose cloud copy was purged meanwhile: the dialog outlasted the server's hold. */
   lostCount: number;
+  /** Removed items that changed while the dialog was open. The cloud has their earlier version. */
+  outdatedItems: CleanupItem[];
 }
 
 export interface CleanupProgress {

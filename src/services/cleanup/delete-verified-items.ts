@@ -5,17 +5,22 @@ import type { DeletionPlan } from './prepare-deletion';
 import { journalDeletion } from './restore-cloud-copies';
 import { type FinalCheck, findSkipReason } from './skip-reasons';
 import { requestVerification } from './verify-cloud-copies';
+import { watchEdits } from './watch-edits';
 import type { CleanupItem } from '../../database/queries/cleanup-items';
 import { throwIfAborted } from '../../lib/abort';
 
 export interface DeletionOutcome {
   removedItems: CleanupItem[];
+  /** Those of `removedItems` that changed while the dialog was open. */
+  outdatedItems: CleanupItem[];
   skippedItems: SkippedItem[];
 }
 
 /**
  * The only function in the app that deletes from the phone. It checks both sides once more, shows
  * one system dialog for the items that pass, and then asks the system what is gone.
+ *
+ * `plan` holds either assets or downloads: after a dialog, the check of a download would be stale.
  */
 export async function deleteVerifiedItems(
   dependencies: CleanupDependencies,
@@ -42,25 +47,28 @@ export async function deleteVerifiedItems(
   throwIfAborted(signal);
 
   const items = verifiedSnapshots.map(({ item }) => item);
-  const assetIds = items.filter(({ kind }) => kind !== 'download').map(({ id }) => id);
-  const fileUris = items.filter(({ kind }) => kind === 'download').map(({ id }) => id);
+  const itemIds = items.map(({ id }) => id);
+  if (items.length === 0) return { removedItems: [], outdatedItems: [], skippedItems };
+
+  const stopWatching = watchEdits(dependencies, verifiedSnapshots);
   let isConfirmed = true;
   try {
-    if (assetIds.length > 0)
-      isConfirmed = await adapters.phoneDeleter.deleteLibraryAssets(assetIds);
-    if (fileUris.length > 0 && isConfirmed)
-      await adapters.phoneDeleter.deleteDownloadedFiles(fileUris);
+    if (items[0]?.kind === 'download') await adapters.phoneDeleter.deleteDownloadedFiles(itemIds);
+    else isConfirmed = await adapters.phoneDeleter.deleteLibraryAssets(itemIds);
   } catch (error) {
     // Some items may be gone even so. The query below tells which.
     console.warn('The system reported a failed deletion', error);
   }
+  const editedIds = await stopWatching();
 
   const remainingVersions = await readPhoneVersions(adapters, items);
   const reason = isConfirmed ? 'deletion_failed' : 'declined';
   for (const { item, hashes } of verifiedSnapshots) {
     if (remainingVersions.has(item.id)) skippedItems.push({ item, hashes, reason });
   }
-  return { removedItems: items.filter(({ id }) => !remainingVersions.has(id)), skippedItems };
+  const removedItems = items.filter(({ id }) => !remainingVersions.has(id));
+  const outdatedItems = removedItems.filter(({ id }) => editedIds.has(id));
+  return { removedItems, outdatedItems, skippedItems };
 }
 
 /** Unlike a plain lookup, verifying again also renews the server's hold for the dialog. */

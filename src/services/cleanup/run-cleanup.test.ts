@@ -124,6 +124,36 @@ describe('the system dialog', () => {
   });
 });
 
+describe('an edit while the dialog is open', () => {
+  it('is reported for a photo that the system deletes', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(2);
+    phone.phoneDeleter.onDialogOpen = async () => {
+      phone.mediaLibrary.editAsset(photoIds[0]);
+      // The user's answer is a later event than the edit.
+      await new Promise(setImmediate);
+    };
+
+    const result = await phone.removeItems(photoIds);
+
+    expect(result.outdatedItems).toMatchObject([{ id: photoIds[0] }]);
+  });
+
+  it('keeps a download of the same run on the phone', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    phone.phoneStorage.setAccess('downloads', 'granted');
+    const downloadId = phone.phoneStorage.addDownload('Manual.pdf');
+    await phone.scanPhone();
+    await phone.cleanup.downloadBackup.backUpDownloads([downloadId]);
+    phone.phoneDeleter.onDialogOpen = () =>
+      phone.phoneStorage.addDownload('Manual.pdf', { modifiedAt: Date.now() });
+
+    const result = await phone.removeItems([downloadId, ...photoIds]);
+
+    expect(listSkipReasons(result)).toEqual(['edited']);
+    expect(phone.fileSystem.listFileUris()).toContain(downloadId);
+  });
+});
+
 describe('a cloud copy that is trashed while the dialog is open', () => {
   it('is restored after the deletion', async () => {
     const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);

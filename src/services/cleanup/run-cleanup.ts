@@ -31,25 +31,30 @@ export async function runCleanup(
     console.error('Updating the index after a deletion failed', error),
   );
 
-  const { removedItems, skippedItems } = outcome;
+  const { removedItems, outdatedItems, skippedItems } = outcome;
   return {
     removedCount: removedItems.length,
     removedAssetCount: removedItems.filter(({ kind }) => kind !== 'download').length,
     freedBytes: removedItems.reduce((total, item) => total + item.localBytes, 0),
     skippedItems,
     lostCount,
+    outdatedItems,
   };
 }
 
-/** Android limits the size of a request, so a large selection takes several dialogs. */
+/**
+ * Android limits the size of a request, so a large selection takes several dialogs. Downloads have
+ * no dialog and go last, so that declining one keeps them too.
+ */
 async function deleteInBatches(
   dependencies: CleanupDependencies,
   plan: DeletionPlan,
   signal: AbortSignal,
 ): Promise<DeletionOutcome> {
-  const batches = splitIntoBatches(
-    plan.snapshots,
-    dependencies.adapters.phoneDeleter.maxAssetCount,
+  const assets = plan.snapshots.filter(({ item }) => item.kind !== 'download');
+  const downloads = plan.snapshots.filter(({ item }) => item.kind === 'download');
+  const batches = [assets, downloads].flatMap((snapshots) =>
+    splitIntoBatches(snapshots, dependencies.adapters.phoneDeleter.maxAssetCount),
   );
   const outcomes: DeletionOutcome[] = [];
   for (const [index, snapshots] of batches.entries()) {
@@ -69,13 +74,14 @@ async function deleteInBatches(
   }
   return {
     removedItems: outcomes.flatMap((outcome) => outcome.removedItems),
+    outdatedItems: outcomes.flatMap((outcome) => outcome.outdatedItems),
     skippedItems: outcomes.flatMap((outcome) => outcome.skippedItems),
   };
 }
 
 function skipBatches(batches: ItemSnapshot[][], reason: SkipReason): DeletionOutcome {
   const skippedItems = batches.flat().map(({ item, hashes }) => ({ item, hashes, reason }));
-  return { removedItems: [], skippedItems };
+  return { removedItems: [], outdatedItems: [], skippedItems };
 }
 
 /**
