@@ -15,15 +15,21 @@ export function useBackUpItems(): (items: readonly CleanupItem[]) => Promise<boo
   const showError = useErrorToast();
 
   function showFailure(failure: BackupFailure) {
-    const action = {
-      label: t('backupFailures.seePlans'),
-      onPress: () => navigation.navigate('Plan'),
-    };
-    showToast(
-      failure === 'quota'
-        ? { tone: 'danger', message: t('backupFailures.quota'), action }
-        : { tone: 'danger', message: t('backupFailures.other') },
-    );
+    if (failure === 'quota') {
+      const action = {
+        label: t('backupFailures.seePlans'),
+        onPress: () => navigation.navigate('Plan'),
+      };
+      showToast({ tone: 'danger', message: t('backupFailures.quota'), action });
+    } else if (failure === 'wifi') {
+      const action = {
+        label: t('backupFailures.changeSetting'),
+        onPress: () => navigation.navigate('Backup'),
+      };
+      showToast({ tone: 'danger', message: t('backupFailures.wifi'), action });
+    } else {
+      showToast({ tone: 'danger', message: t('backupFailures.other') });
+    }
   }
 
   return async (items) => {

@@ -7,7 +7,13 @@ import type { Uploader } from '../uploads/uploader';
 export interface CleanupDependencies {
   adapters: Pick<
     Adapters,
-    'crypto' | 'device' | 'fileSystem' | 'mediaLibrary' | 'phoneDeleter' | 'phoneStorage'
+    | 'crypto'
+    | 'device'
+    | 'fileSystem'
+    | 'mediaLibrary'
+    | 'networkMonitor'
+    | 'phoneDeleter'
+    | 'phoneStorage'
   >;
   api: ApiClient;
   database: Database;

@@ -1,4 +1,5 @@
 import { createCleanupFixture, listSkipReasons } from '../../../test/cleanup-fixture';
+import { runBeforeResponse } from '../../../test/request-spies';
 
 async function createPhoneWithDownload() {
   const phone = await createCleanupFixture({ platform: 'android' });
@@ -46,6 +47,38 @@ it('keeps a download that was replaced after its backup', async () => {
   const result = await phone.removeItems([download.id]);
 
   expect(listSkipReasons(result)).toEqual(['edited']);
+});
+
+it('does not upload a download that the cloud already has', async () => {
+  const { phone, download } = await createPhoneWithDownload();
+  await phone.cleanup.backUpItems([download]);
+
+  await phone.cleanup.backUpItems([download]);
+
+  expect(phone.listCloudNames()).toEqual(['Manual.pdf']);
+});
+
+it.each([
+  { wifiOnly: true, failure: 'wifi', cloudNames: [] },
+  { wifiOnly: false, failure: null, cloudNames: ['Manual.pdf'] },
+])('follows wifiOnly=$wifiOnly on mobile data', async ({ wifiOnly, failure, cloudNames }) => {
+  const { phone, download } = await createPhoneWithDownload();
+  await phone.backup.updateSettings({ wifiOnly });
+  phone.networkMonitor.setConnectionType('cellular');
+
+  expect(await phone.cleanup.backUpItems([download])).toBe(failure);
+  expect(phone.listCloudNames()).toEqual(cloudNames);
+});
+
+it('stops when the phone leaves Wi-Fi', async () => {
+  const { phone, download } = await createPhoneWithDownload();
+  await phone.backup.updateSettings({ wifiOnly: true });
+  runBeforeResponse(phone.httpClient, /hashes\/lookup/, () =>
+    phone.networkMonitor.setConnectionType('cellular'),
+  );
+
+  expect(await phone.cleanup.backUpItems([download])).toBe('wifi');
+  expect(phone.listCloudNames()).toEqual([]);
 });
 
 it('reports a download that does not fit the quota', async () => {
