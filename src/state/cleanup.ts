@@ -1,16 +1,18 @@
 import {
+  keepPreviousData,
   useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { queryKeys } from './query-keys';
 import { useAccount } from './services-context';
 import {
+  type CandidatePage,
   CLEANUP_CATEGORIES,
   type CleanupCandidate,
   type CleanupCategory,
@@ -22,7 +24,16 @@ import type { CleanupSuggestions } from '../services/cleanup/cleanup-service';
 import type { BackupFailure } from '../services/cleanup/download-backup';
 
 export { CLEANUP_CATEGORIES };
-export type { CleanupCandidate, CleanupCategory, CleanupItem };
+export type { CandidatePage, CleanupCandidate, CleanupCategory, CleanupItem };
+
+const PAGE_SIZE = 900;
+
+/** A category can hold the whole library, so only the part that the user has reached is loaded. */
+export interface CandidateSource {
+  query: UseQueryResult<CandidatePage>;
+  loadMore: () => void;
+  listAllCandidates: () => Promise<CleanupCandidate[]>;
+}
 
 export function useCleanupScan<Selection>(select: (state: ScannerState) => Selection): Selection {
   return useStore(useAccount().cleanup.scanner.store, select);
@@ -47,24 +58,45 @@ export function useSuggestionsQuery(isVisible: boolean): UseQueryResult<CleanupS
   });
 }
 
-export function useCandidatesQuery(
-  category: CleanupCategory,
-  minAgeDays: number,
-): UseQueryResult<CleanupCandidate[]> {
+export function useCandidateSource(category: CleanupCategory, minAgeDays: number): CandidateSource {
   const { cleanup } = useAccount();
-  const { ids } = useStore(cleanup.downloadBackup.queuedIdsStore);
-  return useQuery({
-    queryKey: [...queryKeys.cleanup, 'candidates', category, minAgeDays],
-    queryFn: () => cleanup.listCandidates(category, minAgeDays),
-    select: useCallback((items: CleanupCandidate[]) => markQueued(items, new Set(ids)), [ids]),
-    // A list can hold the whole library, which is too much to compare or to keep.
+  const queuedIds = useQueuedDownloadIds();
+  const [list, setList] = useState({ category, minAgeDays, limit: PAGE_SIZE });
+  if (list.category !== category || list.minAgeDays !== minAgeDays) {
+    setList({ category, minAgeDays, limit: PAGE_SIZE });
+  }
+  const query = useQuery({
+    queryKey: [...queryKeys.cleanup, 'candidates', list],
+    queryFn: () => cleanup.getCandidatePage(list.category, list),
+    select: useCallback((page: CandidatePage) => markQueued(page, new Set(queuedIds)), [queuedIds]),
+    placeholderData: list.limit > PAGE_SIZE ? keepPreviousData : undefined,
+    // A long list is too much to compare or to keep.
     structuralSharing: false,
     gcTime: 0,
   });
+  const { candidates = [], remainder = [] } = query.data ?? {};
+
+  return {
+    query,
+    loadMore() {
+      if (remainder.length > 0) setList({ ...list, limit: candidates.length + PAGE_SIZE });
+    },
+    listAllCandidates: async () =>
+      remainder.length > 0 ? cleanup.listCandidates(category, minAgeDays) : candidates,
+  };
 }
 
-function markQueued(items: CleanupCandidate[], queuedIds: Set<string>): CleanupCandidate[] {
-  return items.map((item) => (queuedIds.has(item.id) ? { ...item, backupState: 'queued' } : item));
+function markQueued(page: CandidatePage, queuedIds: Set<string>): CandidatePage {
+  return {
+    ...page,
+    candidates: page.candidates.map((item) =>
+      queuedIds.has(item.id) ? { ...item, backupState: 'queued' } : item,
+    ),
+  };
+}
+
+export function useQueuedDownloadIds(): readonly string[] {
+  return useStore(useAccount().cleanup.downloadBackup.queuedIdsStore, ({ ids }) => ids);
 }
 
 export function useCleanupRun(): RunState {

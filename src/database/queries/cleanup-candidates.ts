@@ -1,11 +1,18 @@
-import { type CleanupItem, LOCAL_BYTES_SQL, selectItems } from './cleanup-items';
+import {
+  ASSET_BACKUP_STATE_SQL,
+  type CleanupItem,
+  DOWNLOAD_BACKUP_STATE_SQL,
+  LOCAL_BYTES_SQL,
+  selectItems,
+} from './cleanup-items';
 import { splitIntoBatches } from '../../lib/batches';
-import { selectSingleRow, type SqlExecutor } from '../database';
+import { selectJsonRows, selectSingleRow, type SqlExecutor } from '../database';
 
 const LARGE_VIDEO_BYTES = 100_000_000;
 const OLD_DOWNLOAD_DAYS = 90;
 const DAY_MS = 86_400_000;
 const CANDIDATE_BATCH_SIZE = 1_000;
+const NO_LIMIT = -1;
 
 export const CLEANUP_CATEGORIES = [
   'duplicates',
@@ -22,6 +29,20 @@ export interface CleanupCandidate extends CleanupItem {
   referenceId: string | null;
 }
 
+/** Stands for `itemCount` candidates that a selection rule cannot tell apart. Bytes are summed. */
+export interface CandidateBucket extends Pick<
+  CleanupItem,
+  'backupState' | 'isFavorite' | 'localBytes'
+> {
+  itemCount: number;
+}
+
+export interface CandidatePage {
+  candidates: CleanupCandidate[];
+  /** Totals for the candidates after this page, without the ones that their groups keep. */
+  remainder: CandidateBucket[];
+}
+
 export interface CandidateTotals {
   itemCount: number;
   sizeBytes: number;
@@ -30,10 +51,17 @@ export interface CandidateTotals {
 /** Content that is locked in the private area is never offered. */
 const IS_OFFERED = `assets.access != 'none' AND assets.cloud_state != 'excluded'`;
 
-/** Selects id, reference_id, local_bytes and sort_key. `minAgeDays` applies to `backed_up`. */
+const ASSET_COLUMNS = `
+  assets.id, ${LOCAL_BYTES_SQL} AS local_bytes, assets.is_favorite,
+  ${ASSET_BACKUP_STATE_SQL} AS backup_state`;
+
+/** Newest or largest first. The members of a group are adjacent, after their reference. */
+const CANDIDATE_ORDER = 'sort_key DESC, reference_id, id != reference_id, id';
+
+/** Selects `ASSET_COLUMNS`, reference_id and sort_key. `minAgeDays` applies to `backed_up`. */
 function buildCategorySql(category: CleanupCategory, minAgeDays: number): string {
   const buildAssetSql = (sortKey: string, condition: string) => `
-    SELECT id, NULL AS reference_id, ${LOCAL_BYTES_SQL} AS local_bytes, ${sortKey} AS sort_key
+    SELECT ${ASSET_COLUMNS}, NULL AS reference_id, ${sortKey} AS sort_key
     FROM assets WHERE ${IS_OFFERED} AND ${condition}`;
   const isOldDownload = `added_at < ${Date.now() - OLD_DOWNLOAD_DAYS * DAY_MS}`;
 
@@ -41,9 +69,7 @@ function buildCategorySql(category: CleanupCategory, minAgeDays: number): string
     case 'duplicates':
     case 'similar':
       return `
-        SELECT
-          assets.id, reference_id, ${LOCAL_BYTES_SQL} AS local_bytes,
-          reference.captured_at AS sort_key
+        SELECT ${ASSET_COLUMNS}, reference_id, reference.captured_at AS sort_key
         FROM group_members
         CROSS JOIN assets ON assets.id = group_members.asset_id
         CROSS JOIN assets AS reference ON reference.id = reference_id
@@ -60,7 +86,7 @@ function buildCategorySql(category: CleanupCategory, minAgeDays: number): string
       return `
         ${buildAssetSql('size_bytes', `id IN (SELECT asset_id FROM phone_downloads WHERE ${isOldDownload})`)}
         UNION ALL
-        SELECT id, NULL, size_bytes, size_bytes
+        SELECT id, size_bytes, false, ${DOWNLOAD_BACKUP_STATE_SQL}, NULL, size_bytes
         FROM phone_downloads LEFT JOIN hash_states USING (sha256)
         WHERE asset_id IS NULL AND state IS NOT 'excluded' AND ${isOldDownload}`;
     case 'backed_up':
@@ -71,18 +97,20 @@ function buildCategorySql(category: CleanupCategory, minAgeDays: number): string
   }
 }
 
-/** Sorted newest or largest first. The members of a group are adjacent, after their reference. */
+/** Returns all of them unless `limit` is given. */
 export async function selectCandidates(
   database: SqlExecutor,
   category: CleanupCategory,
-  minAgeDays = 0,
+  { minAgeDays = 0, limit = NO_LIMIT }: { minAgeDays?: number; limit?: number } = {},
 ): Promise<CleanupCandidate[]> {
   const { json } = await selectSingleRow<{ json: string }>(
     database,
-    `SELECT json_group_array(
-       json_array(id, reference_id) ORDER BY sort_key DESC, reference_id, id != reference_id, id
-     ) AS json
-     FROM (${buildCategorySql(category, minAgeDays)})`,
+    `SELECT json_group_array(json_array(id, reference_id) ORDER BY ${CANDIDATE_ORDER}) AS json
+     FROM (
+       SELECT id, reference_id, sort_key FROM (${buildCategorySql(category, minAgeDays)})
+       ORDER BY ${CANDIDATE_ORDER} LIMIT ?
+     )`,
+    [limit],
   );
   const entries = JSON.parse(json) as [id: string, referenceId: string | null][];
 
@@ -94,6 +122,28 @@ export async function selectCandidates(
     }
   }
   return candidates;
+}
+
+export async function selectCandidatePage(
+  database: SqlExecutor,
+  category: CleanupCategory,
+  { minAgeDays, limit }: { minAgeDays: number; limit: number },
+): Promise<CandidatePage> {
+  const candidates = await selectCandidates(database, category, { minAgeDays, limit });
+  const remainder = await selectJsonRows<CandidateBucket>(
+    database,
+    `SELECT json_object(
+       'backupState', backup_state, 'isFavorite', json(iif(is_favorite, 'true', 'false')),
+       'localBytes', total(local_bytes), 'itemCount', count(*)
+     ) AS json
+     FROM (
+       SELECT * FROM (${buildCategorySql(category, minAgeDays)})
+       ORDER BY ${CANDIDATE_ORDER} LIMIT ${NO_LIMIT} OFFSET ?
+     )
+     WHERE id IS NOT reference_id GROUP BY backup_state, is_favorite, local_bytes > 0`,
+    [limit],
+  );
+  return { candidates, remainder };
 }
 
 /** Counts an item once, however many of `categories` list it, and omits the ones to keep. */

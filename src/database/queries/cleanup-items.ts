@@ -29,6 +29,22 @@ export const LOCAL_BYTES_SQL = `(
   SELECT total(size_bytes) FROM resources WHERE resources.asset_id = assets.id AND is_local
 )`;
 
+/** A `BackupState`, as an expression over a row of `assets`. */
+export const ASSET_BACKUP_STATE_SQL = `CASE
+  WHEN assets.cloud_state = 'stored' THEN 'backed_up'
+  WHEN assets.id IN (SELECT asset_id FROM backup_failures) THEN 'not_backed_up'
+  WHEN assets.id IN (SELECT asset_id FROM backup_requests) THEN 'queued'
+  WHEN assets.cloud_state = 'unknown' THEN 'unchecked'
+  ELSE 'not_backed_up'
+END`;
+
+/** A `BackupState`, as an expression over a download's optional row of `hash_states`. */
+export const DOWNLOAD_BACKUP_STATE_SQL = `CASE
+  WHEN state = 'stored' THEN 'backed_up'
+  WHEN state IS NULL THEN 'unchecked'
+  ELSE 'not_backed_up'
+END`;
+
 const ITEMS_SQL = `
   SELECT key, json_object(
     'id', assets.id, 'kind', media_type, 'name', file_name, 'createdAt', captured_at,
@@ -37,13 +53,7 @@ const ITEMS_SQL = `
       SELECT iif(max(is_local), 'false', 'true') FROM resources WHERE asset_id = assets.id
     )),
     'isFavorite', json(iif(is_favorite, 'true', 'false')),
-    'backupState', CASE
-      WHEN cloud_state = 'stored' THEN 'backed_up'
-      WHEN assets.id IN (SELECT asset_id FROM backup_failures) THEN 'not_backed_up'
-      WHEN assets.id IN (SELECT asset_id FROM backup_requests) THEN 'queued'
-      WHEN cloud_state = 'unknown' THEN 'unchecked'
-      ELSE 'not_backed_up'
-    END
+    'backupState', ${ASSET_BACKUP_STATE_SQL}
   ) AS json
   FROM json_each(?1) CROSS JOIN assets ON assets.id = value
   UNION ALL
@@ -51,11 +61,7 @@ const ITEMS_SQL = `
     'id', download.id, 'kind', 'download', 'name', name, 'createdAt', added_at,
     'localBytes', size_bytes, 'width', 0, 'height', 0, 'durationMs', NULL,
     'isOnlyInICloud', json('false'), 'isFavorite', json('false'),
-    'backupState', CASE
-      WHEN state = 'stored' THEN 'backed_up'
-      WHEN state IS NULL THEN 'unchecked'
-      ELSE 'not_backed_up'
-    END
+    'backupState', ${DOWNLOAD_BACKUP_STATE_SQL}
   )
   FROM json_each(?1) CROSS JOIN phone_downloads AS download ON download.id = value
   LEFT JOIN hash_states USING (sha256)

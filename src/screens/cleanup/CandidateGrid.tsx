@@ -18,12 +18,14 @@ import { gutters, spacing } from '../../theme/tokens';
 
 export function CandidateGrid({
   category,
-  candidates,
+  page: { candidates, remainder },
   selection,
   onToggle,
+  onEndReached,
   paddingBottom,
 }: CandidateListProps): ReactNode {
   const rows = useMemo(() => buildGridRows(candidates), [candidates]);
+  const partialSection = remainder.length > 0 ? rows.at(-1)?.section : undefined;
   const openAsset = useOpenAsset(candidates);
   // The item outlives `isComparing`, so that the overlay keeps its content while it fades out.
   const [comparedItem, setComparedItem] = useState<CleanupCandidate | null>(null);
@@ -43,7 +45,13 @@ export function CandidateGrid({
         keyExtractor={(row) => row.key}
         renderItem={({ item: row }) => (
           <>
-            {row.isFirstInSection && <SectionHeading category={category} section={row.section} />}
+            {row.isFirstInSection && (
+              <SectionHeading
+                category={category}
+                section={row.section}
+                hasTotals={row.section !== partialSection}
+              />
+            )}
             <View style={styles.row}>
               {row.items.map((item, columnIndex) => (
                 <View key={columnIndex} style={styles.cell}>
@@ -58,6 +66,8 @@ export function CandidateGrid({
             </View>
           </>
         )}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={5}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
       />
@@ -80,9 +90,11 @@ export function CandidateGrid({
 function SectionHeading({
   category,
   section,
+  hasTotals,
 }: {
   category: CleanupCategory;
   section: GridSection;
+  hasTotals: boolean;
 }): ReactNode {
   const { t } = useTranslation('cleanup');
   const { createdAt, referenceId } = section.firstItem;
@@ -91,12 +103,14 @@ function SectionHeading({
       <Text role="heading" variant="subheadStrong">
         {referenceId === null ? formatMonth(createdAt) : formatDateTime(createdAt)}
       </Text>
-      <Text variant="footnote" color="textTertiary" isTabular>
-        {t('summaryLine', {
-          first: t(`categories.${category}.count`, { count: section.items.length }),
-          second: formatBytes(section.sizeBytes),
-        })}
-      </Text>
+      {hasTotals && (
+        <Text variant="footnote" color="textTertiary" isTabular>
+          {t('summaryLine', {
+            first: t(`categories.${category}.count`, { count: section.items.length }),
+            second: formatBytes(section.sizeBytes),
+          })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -14,9 +14,10 @@ import { formatBytes } from '../../lib/format-bytes';
 import { isCandidateSelected } from '../../services/cleanup/selection';
 
 export function CandidateList({
-  candidates,
+  page: { candidates },
   selection,
   onToggle,
+  onEndReached,
   paddingBottom,
 }: CandidateListProps): ReactNode {
   const { t } = useTranslation('cleanup');
@@ -55,6 +56,8 @@ export function CandidateList({
           <BackupBadge item={item} />
         </ListRow>
       )}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={5}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
     />

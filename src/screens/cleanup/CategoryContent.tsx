@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,20 +8,17 @@ import { ErrorState } from '../../components/ErrorState';
 import { ScrollArea } from '../../components/ScrollArea';
 import { GridSkeleton, ListSkeleton } from '../../components/Skeleton';
 import { canReadLibrary } from '../../services/media-permission';
-import { type CleanupCandidate, useCleanupScan } from '../../state/cleanup';
+import { useCleanupScan } from '../../state/cleanup';
 import { getErrorMessage } from '../../state/error-messages';
 import { useMediaPermission } from '../../state/library';
 import { useSourceListingQuery } from '../../state/phone-storage';
 import { PhotoAccessPrompt } from '../phone-storage/PhotoAccessPrompt';
 import { SourceAccessPrompt } from '../phone-storage/SourceAccessPrompt';
 
-interface CategoryContentProps extends Omit<CandidateReviewProps, 'candidates'> {
-  query: UseQueryResult<CleanupCandidate[]>;
-}
-
 /** One tab of Cleanup, with its permission, error, loading and empty states. */
-export function CategoryContent({ query, ...reviewProps }: CategoryContentProps): ReactNode {
+export function CategoryContent(reviewProps: Omit<CandidateReviewProps, 'page'>): ReactNode {
   const { category } = reviewProps;
+  const { query } = reviewProps.source;
   const { t } = useTranslation('cleanup');
   const permission = useMediaPermission();
   const downloadsAccess = useSourceListingQuery('downloads').data?.access;
@@ -36,7 +32,7 @@ export function CategoryContent({ query, ...reviewProps }: CategoryContentProps)
   } else if (permission && !canReadLibrary(permission)) {
     return <PhotoAccessPrompt />;
   }
-  if (query.data?.length) return <CandidateReview {...reviewProps} candidates={query.data} />;
+  if (query.data?.candidates.length) return <CandidateReview {...reviewProps} page={query.data} />;
   if (query.error) {
     return (
       <ScrollArea>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useBackUpItems } from './use-back-up-items';
 import { Button } from '../../components/Button';
 import { FloatingBar } from '../../components/FloatingBar';
 import { Icon } from '../../components/Icon';
@@ -11,26 +10,29 @@ import { Text } from '../../components/Text';
 import { formatBytes } from '../../lib/format-bytes';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import type { SelectionSummary } from '../../services/cleanup/selection';
-import type { CleanupItem } from '../../state/cleanup';
+import { useQueuedDownloadIds } from '../../state/cleanup';
 import { useIsOnline } from '../../state/device';
 import { sizes, spacing } from '../../theme/tokens';
 
 interface CleanupBarProps {
   summary: SelectionSummary;
+  isLoading: boolean;
   onFreeUp: () => void;
+  onBackUp: () => void;
 }
 
-export function CleanupBar({ summary, onFreeUp }: CleanupBarProps): ReactNode {
+export function CleanupBar({ summary, isLoading, onFreeUp, onBackUp }: CleanupBarProps): ReactNode {
   const { t } = useTranslation('cleanup');
   const isOnline = useIsOnline();
-  const { removableItems, removableBytes, blockedItems } = summary;
-  const canRemove = removableItems.length > 0;
-  const disabledLabel = t(blockedItems.length > 0 ? 'states.not_backed_up' : 'bar.selectItems');
+  const { selectedCount, removableCount, removableBytes } = summary;
+  const canRemove = removableCount > 0;
+  const needsBackup = selectedCount > removableCount;
+  const disabledLabel = t(needsBackup ? 'states.not_backed_up' : 'bar.selectItems');
 
   return (
     <FloatingBar>
-      {blockedItems.length > 0 ? (
-        <BackupOffer items={blockedItems} />
+      {needsBackup ? (
+        <BackupOffer summary={summary} onBackUp={onBackUp} />
       ) : (
         <View style={styles.promise}>
           <Icon name="shield-checkmark" size="sm" color="success" />
@@ -42,33 +44,33 @@ export function CleanupBar({ summary, onFreeUp }: CleanupBarProps): ReactNode {
       <Button
         label={canRemove ? t('bar.freeUp', { size: formatBytes(removableBytes) }) : disabledLabel}
         disabled={!canRemove || !isOnline}
+        isLoading={isLoading}
         onPress={onFreeUp}
       />
     </FloatingBar>
   );
 }
 
-function BackupOffer({ items }: { items: readonly CleanupItem[] }): ReactNode {
+function BackupOffer({
+  summary,
+  onBackUp,
+}: Pick<CleanupBarProps, 'summary' | 'onBackUp'>): ReactNode {
   const { t } = useTranslation('cleanup');
   const navigation = useMainNavigation();
-  const backUpItems = useBackUpItems();
-  const unqueuedItems = items.filter(({ backupState }) => backupState !== 'queued');
+  const isUploadingDownloads = useQueuedDownloadIds().length > 0;
+  const { selectedCount, removableCount, queuedCount } = summary;
+  const unqueuedCount = selectedCount - removableCount - queuedCount;
 
-  if (unqueuedItems.length > 0) {
+  if (unqueuedCount > 0) {
     return (
-      <OfferRow message={t('bar.blocked', { count: unqueuedItems.length })}>
-        <Button
-          variant="text"
-          size="small"
-          label={t('bar.backUpNow')}
-          onPress={() => void backUpItems(unqueuedItems)}
-        />
+      <OfferRow message={t('bar.blocked', { count: unqueuedCount })}>
+        <Button variant="text" size="small" label={t('bar.backUpNow')} onPress={onBackUp} />
       </OfferRow>
     );
   }
   return (
-    <OfferRow message={t('bar.queued', { count: items.length })}>
-      {items.some(({ kind }) => kind === 'download') ? (
+    <OfferRow message={t('bar.queued', { count: queuedCount })}>
+      {isUploadingDownloads ? (
         <Spinner />
       ) : (
         <Button

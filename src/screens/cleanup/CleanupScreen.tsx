@@ -14,14 +14,14 @@ import { DEFAULT_MIN_AGE_DAYS } from '../../services/cleanup/cleanup-service';
 import {
   createInitialSelection,
   createSelection,
-  isCandidateSelected,
   type Selection,
+  summarizeSelection,
 } from '../../services/cleanup/selection';
 import {
   CLEANUP_CATEGORIES,
   type CleanupCategory,
   useBackupCheck,
-  useCandidatesQuery,
+  useCandidateSource,
 } from '../../state/cleanup';
 
 export function CleanupScreen({ route }: MainScreenProps<'Cleanup'>): ReactNode {
@@ -30,14 +30,14 @@ export function CleanupScreen({ route }: MainScreenProps<'Cleanup'>): ReactNode 
   const [category, setCategory] = useState(route.params?.category ?? 'duplicates');
   const [minAgeDays, setMinAgeDays] = useState<MinAgeDays>(DEFAULT_MIN_AGE_DAYS);
   const [selections, setSelections] = useState<Partial<Record<CleanupCategory, Selection>>>({});
-  const query = useCandidatesQuery(category, minAgeDays);
+  const source = useCandidateSource(category, minAgeDays);
   useBackupCheck();
 
-  const candidates = query.data ?? [];
+  const page = source.query.data ?? { candidates: [], remainder: [] };
   const selection = selections[category] ?? createInitialSelection(category);
   const setSelection = (value: Selection) => setSelections({ ...selections, [category]: value });
-  const hasSelection = candidates.some((item) => isCandidateSelected(selection, item));
-  const selectAllButton = candidates.length > 0 && (
+  const hasSelection = summarizeSelection(selection, page).selectedCount > 0;
+  const selectAllButton = page.candidates.length > 0 && (
     <Button
       variant="text"
       size="small"
@@ -61,7 +61,7 @@ export function CleanupScreen({ route }: MainScreenProps<'Cleanup'>): ReactNode 
       <CategoryContent
         key={category}
         category={category}
-        query={query}
+        source={source}
         selection={selection}
         onSelectionChange={setSelection}
       />

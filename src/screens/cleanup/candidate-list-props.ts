@@ -1,10 +1,11 @@
 import type { Selection } from '../../services/cleanup/selection';
-import type { CleanupCandidate, CleanupCategory } from '../../state/cleanup';
+import type { CandidatePage, CleanupCandidate, CleanupCategory } from '../../state/cleanup';
 
 export interface CandidateListProps {
   category: CleanupCategory;
-  candidates: CleanupCandidate[];
+  page: CandidatePage;
   selection: Selection;
   onToggle: (item: CleanupCandidate) => void;
+  onEndReached: () => void;
   paddingBottom: number;
 }

@@ -7,10 +7,12 @@ import { ignoreServerFailure } from './ignore-server-failure';
 import { restoreHashes, restoreJournaledCopies } from './restore-cloud-copies';
 import { runCleanup } from './run-cleanup';
 import {
+  type CandidatePage,
   type CandidateTotals,
   CLEANUP_CATEGORIES,
   type CleanupCandidate,
   type CleanupCategory,
+  selectCandidatePage,
   selectCandidates,
   selectCandidateTotals,
 } from '../../database/queries/cleanup-candidates';
@@ -66,7 +68,15 @@ export class CleanupService {
     minAgeDays?: number,
   ): Promise<CleanupCandidate[]> {
     if (!this.listReadableCategories().includes(category)) return [];
-    return selectCandidates(this.dependencies.database, category, minAgeDays);
+    return selectCandidates(this.dependencies.database, category, { minAgeDays });
+  }
+
+  async getCandidatePage(
+    category: CleanupCategory,
+    options: { minAgeDays: number; limit: number },
+  ): Promise<CandidatePage> {
+    if (!this.listReadableCategories().includes(category)) return { candidates: [], remainder: [] };
+    return selectCandidatePage(this.dependencies.database, category, options);
   }
 
   async getSuggestions(): Promise<CleanupSuggestions> {

@@ -1,4 +1,9 @@
-import type { CleanupCandidate, CleanupCategory } from '../../database/queries/cleanup-candidates';
+import type {
+  CandidateBucket,
+  CandidatePage,
+  CleanupCandidate,
+  CleanupCategory,
+} from '../../database/queries/cleanup-candidates';
 
 /** A rule and the user's exceptions to it, so that it also covers candidates found later. */
 export interface Selection {
@@ -7,11 +12,12 @@ export interface Selection {
 }
 
 export interface SelectionSummary {
+  selectedCount: number;
   /** The selected items that are backed up. Only these are offered for deletion. */
-  removableItems: CleanupCandidate[];
+  removableCount: number;
   removableBytes: number;
-  /** The selected items without a known cloud copy. */
-  blockedItems: CleanupCandidate[];
+  /** The selected items that wait for their backup. */
+  queuedCount: number;
 }
 
 export function createSelection(rule: Selection['rule']): Selection {
@@ -28,11 +34,14 @@ export function isCandidateSelected(
   { rule, overrides }: Selection,
   item: CleanupCandidate,
 ): boolean {
-  return overrides.get(item.id) ?? isSelectedByRule(rule, item);
+  return overrides.get(item.id) ?? (item.id !== item.referenceId && isSelectedByRule(rule, item));
 }
 
-function isSelectedByRule(rule: Selection['rule'], item: CleanupCandidate): boolean {
-  if (rule === 'none' || item.id === item.referenceId) return false;
+function isSelectedByRule(
+  rule: Selection['rule'],
+  item: CleanupCandidate | CandidateBucket,
+): boolean {
+  if (rule === 'none') return false;
   if (rule === 'all') return true;
   return item.backupState === 'backed_up' && !item.isFavorite && item.localBytes > 0;
 }
@@ -43,19 +52,24 @@ export function toggleCandidate(selection: Selection, item: CleanupCandidate): S
   return { ...selection, overrides };
 }
 
-export function summarizeSelection(
-  selection: Selection,
-  candidates: readonly CleanupCandidate[],
-): SelectionSummary {
-  const summary: SelectionSummary = { removableItems: [], removableBytes: 0, blockedItems: [] };
-  for (const item of candidates) {
-    if (!isCandidateSelected(selection, item)) continue;
-    if (item.backupState === 'backed_up') {
-      summary.removableItems.push(item);
-      summary.removableBytes += item.localBytes;
-    } else {
-      summary.blockedItems.push(item);
-    }
+export function summarizeSelection(selection: Selection, page: CandidatePage): SelectionSummary {
+  const summary = { selectedCount: 0, removableCount: 0, removableBytes: 0, queuedCount: 0 };
+  function addItems(
+    { backupState, localBytes }: CleanupCandidate | CandidateBucket,
+    itemCount: number,
+  ) {
+    summary.selectedCount += itemCount;
+    if (backupState === 'queued') summary.queuedCount += itemCount;
+    if (backupState !== 'backed_up') return;
+    summary.removableCount += itemCount;
+    summary.removableBytes += localBytes;
+  }
+
+  for (const item of page.candidates) {
+    if (isCandidateSelected(selection, item)) addItems(item, 1);
+  }
+  for (const bucket of page.remainder) {
+    if (isSelectedByRule(selection.rule, bucket)) addItems(bucket, bucket.itemCount);
   }
   return summary;
 }
