@@ -49,3 +49,17 @@ test('deletion', async ({ signedInPhone: phone, page, account, baseURL, captureS
   await page.getByText(/files in all$/).waitFor();
   await captureScreen('delete');
 });
+
+test('uncounted photos', async ({
+  signedInPhone: phone,
+  page,
+  account,
+  baseURL,
+  captureScreen,
+}) => {
+  await phone.stallRequests(/ \/photos/);
+  await seedAccount(account, baseURL);
+  await openAccountDeletion(page);
+  await page.getByText('May be only in your cloud').waitFor();
+  await captureScreen('delete-counting');
+});

@@ -31,3 +31,12 @@ test('restricted access', async ({ phone, page, account, captureScreen }) => {
   await page.getByText('only the photos you selected').waitFor();
   await captureScreen('limited');
 });
+
+test('over quota', async ({ phone, page, account, stack, email, captureScreen }) => {
+  await stack.setUsedBytes(email, 1_990_000_000);
+  await phone.loadCameraRoll();
+  await phone.signIn(account);
+  await page.getByRole('button', { name: 'Allow photo access' }).click();
+  await page.getByText(/^More than the 10 MB free/).waitFor();
+  await captureScreen('over-quota');
+});

@@ -42,3 +42,10 @@ test('code step', async ({ phone: { page }, stack, email, captureScreen }) => {
   await page.getByRole('alert').waitFor();
   await captureScreen('wrong-code');
 });
+
+test('expired session', async ({ signedInPhone: phone, page, captureScreen }) => {
+  await phone.failRequests(/^GET \/files$/, 401, 'unauthorized');
+  await page.getByRole('tab', { name: 'Files' }).click();
+  await page.getByText(/^You were signed out/).waitFor();
+  await captureScreen('expired');
+});

@@ -139,7 +139,7 @@ describe('Delete account', () => {
   it('gives an upper bound while the cloud-only photos are being counted', async () => {
     await openDeletion();
 
-    expect(screen.getByText('Up to 9 photos and videos')).toBeOnTheScreen();
+    expect(screen.getByText('Up to 9 photos')).toBeOnTheScreen();
   });
 
   it('is disabled until the whole word is typed', async () => {

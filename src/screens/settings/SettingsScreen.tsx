@@ -1,22 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AccountRow } from './AccountRow';
 import { AppearanceSheet } from './AppearanceSheet';
 import { Card } from '../../components/Card';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
-import { Logo } from '../../components/Logo';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
-import { Text } from '../../components/Text';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { useColorSchemePreference } from '../../state/appearance';
 import { useBackupSettings } from '../../state/backup';
 import { usePlanQuery } from '../../state/plan';
 import { useServices } from '../../state/services-context';
-import { spacing } from '../../theme/tokens';
 import { useErrorToast } from '../common/use-error-toast';
 import { DownloadsRow } from '../downloads/DownloadsRow';
 import { CloudUsage } from '../home/CloudUsage';
@@ -36,11 +32,6 @@ export function SettingsScreen(): ReactNode {
     <GroupedScreen header={<Header title={t('title')} />}>
       <SettingsGroup>
         <AccountRow />
-      </SettingsGroup>
-      <SettingsGroup>
-        <Card>
-          <CloudUsage onPress={() => navigation.navigate('CloudStorage')} />
-        </Card>
         <SettingsRow
           icon="sparkles-outline"
           label={t('plan')}
@@ -48,6 +39,9 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('Plan')}
         />
       </SettingsGroup>
+      <Card>
+        <CloudUsage onPress={() => navigation.navigate('CloudStorage')} />
+      </Card>
       <SettingsGroup label={t('thisPhone')}>
         <SettingsRow
           icon="cloud-upload-outline"
@@ -80,12 +74,6 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('Privacy')}
         />
       </SettingsGroup>
-      <View style={styles.footer}>
-        <Logo />
-        <Text variant="footnote" color="textTertiary" align="center">
-          {t('tagline')}
-        </Text>
-      </View>
       <AppearanceSheet
         isVisible={isAppearanceVisible}
         onClose={() => setIsAppearanceVisible(false)}
@@ -93,7 +81,3 @@ export function SettingsScreen(): ReactNode {
     </GroupedScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
-});
