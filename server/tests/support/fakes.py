@@ -28,6 +28,10 @@ class FakeJobQueue:
 
     def __init__(self):
         self.published_job_ids = []
+        self.message_count = 0
+
+    def count_messages(self, kind):
+        return self.message_count
 
     def publish_job(self, job_id, kind):
         self.published_job_ids.append(job_id)
