@@ -22,6 +22,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 # connection for each. A thread therefore never waits for a connection whose holder needs a thread.
 MAX_REQUEST_TRANSACTIONS = 10
 MAX_SHORT_TRANSACTIONS = 6
+MAX_AUTHENTICATIONS = 3
 
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -29,7 +30,7 @@ CONNECT_TIMEOUT_SECONDS = 5
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        pool_size=MAX_REQUEST_TRANSACTIONS + MAX_SHORT_TRANSACTIONS,
+        pool_size=MAX_REQUEST_TRANSACTIONS + MAX_SHORT_TRANSACTIONS + MAX_AUTHENTICATIONS,
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,

@@ -10,13 +10,15 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 
 from app.context import Context
-from app.database import MAX_REQUEST_TRANSACTIONS, MAX_SHORT_TRANSACTIONS
+from app.database import MAX_AUTHENTICATIONS, MAX_REQUEST_TRANSACTIONS, MAX_SHORT_TRANSACTIONS
 from app.sessions.service import Caller, authenticate_token
 
 P = ParamSpec("P")
 T = TypeVar("T")
 
 _short_transaction_limiter = CapacityLimiter(MAX_SHORT_TRANSACTIONS)
+# Separate, because uploads that wait for one owner's lock can fill the other limiter.
+_authentication_limiter = CapacityLimiter(MAX_AUTHENTICATIONS)
 
 
 async def run_in_transaction(
@@ -59,8 +61,11 @@ SessionDep = Annotated[
 
 
 async def authenticate_caller(context: Context, token: str) -> Caller:
-    secret_key = context.settings.secret_key
-    return await run_in_transaction(context, authenticate_token, token=token, secret_key=secret_key)
+    def load_caller() -> Caller:
+        with context.open_transaction() as session:
+            return authenticate_token(session, token=token, secret_key=context.settings.secret_key)
+
+    return await to_thread.run_sync(load_caller, limiter=_authentication_limiter)
 
 
 async def _authenticate_request(
