@@ -5,6 +5,7 @@ import path from 'node:path';
 import fc from 'fast-check';
 
 import { createUniqueEmail } from '../../../dev/accounts/sign-in';
+import { runDatabaseCommand } from '../../../dev/stack/database';
 import { startServerStack } from '../../../dev/stack/server-stack';
 import { createBackupFixture } from '../../../test/backup-fixture';
 import { addCleanupService, listSkipReasons } from '../../../test/cleanup-fixture';
@@ -77,9 +78,25 @@ async function flipStoredByte(file) {
   }
 }
 
+function expireVerifications() {
+  return runDatabaseCommand(stack.databaseUrl, ['dev_server.expire_verifications']);
+}
+
 it('skips a photo when one byte of its stored object has changed', async () => {
   const phone = await createPhone();
   await flipStoredByte((await listCloudFiles(phone))[0]);
+
+  const result = await phone.removeItems(phone.listPhoneAssetIds());
+
+  expect(listSkipReasons(result)).toEqual(['corrupt']);
+});
+
+it('skips a photo that was damaged after a re-read of an hour ago', async () => {
+  const phone = await createPhone();
+  phone.phoneDeleter.setDialogResult('declined');
+  await phone.removeItems(phone.listPhoneAssetIds());
+  await flipStoredByte((await listCloudFiles(phone))[0]);
+  await expireVerifications();
 
   const result = await phone.removeItems(phone.listPhoneAssetIds());
 
@@ -124,10 +141,10 @@ describe('under any interleaving of changes', () => {
     trash: async ({ phone, index }) =>
       applyToOne(await listCloudFiles(phone), index, (file) => trashFile(phone, file)),
     purge: ({ phone }) => phone.api.DELETE('/trash'),
-    // A re-read counts for an hour, so only damage before a copy's first re-read is detectable here.
-    async corrupt({ phone, index, rereadHashes }) {
-      const files = (await listCloudFiles(phone)).filter(({ sha256 }) => !rereadHashes.has(sha256));
-      await applyToOne(files, index, flipStoredByte);
+    async corrupt({ phone, index }) {
+      await applyToOne(await listCloudFiles(phone), index, flipStoredByte);
+      // The server trusts a re-read for an hour.
+      await expireVerifications();
     },
   };
 
@@ -136,6 +153,8 @@ describe('under any interleaving of changes', () => {
   const roundArbitrary = fc.record({
     beforeCleanup: createChanges(Object.keys(CHANGES), { minLength: 3, maxLength: 7 }),
     duringDialog: createChanges(['trash', 'purge'], { maxLength: 3 }),
+    // A declined dialog leaves photos on the phone whose copies have been re-read.
+    dialogResult: fc.constantFrom('confirmed', 'confirmed', 'declined'),
   });
 
   it('every deleted resource has an intact, owned, untrashed cloud copy', async () => {
@@ -143,15 +162,14 @@ describe('under any interleaving of changes', () => {
 
     async function checkRounds(rounds) {
       const phone = await createPhone();
-      const rereadHashes = new Set();
       const applyChanges = async (changes) => {
-        for (const [name, index] of changes) await CHANGES[name]({ phone, index, rereadHashes });
+        for (const [name, index] of changes) await CHANGES[name]({ phone, index });
       };
 
-      for (const { beforeCleanup, duringDialog } of rounds) {
+      for (const { beforeCleanup, duringDialog, dialogResult } of rounds) {
         await applyChanges([['addPhoto'], ['addLivePhoto'], ['backUp'], ...beforeCleanup]);
         const hashesBefore = await hashPhoneContents(phone);
-        for (const { sha256 } of await listCloudFiles(phone)) rereadHashes.add(sha256);
+        phone.phoneDeleter.setDialogResult(dialogResult);
         phone.phoneDeleter.onDialogOpen = () => applyChanges(duringDialog);
 
         await phone.removeItems(phone.listPhoneAssetIds());
