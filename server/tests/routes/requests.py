@@ -22,6 +22,7 @@ class Request:
     body: object = None
     query: dict = field(default_factory=dict)
     part_number: object = 1
+    headers: dict = field(default_factory=dict)
 
 
 def send_request(caller, route, request):
@@ -31,14 +32,15 @@ def send_request(caller, route, request):
     is_encoded = request.body is None or isinstance(request.body, bytes)
     content = request.body if is_encoded else json.dumps(request.body)
     if route.startswith("POST /uploads/direct"):
-        return caller.post(url, data={"metadata": content}, files={"file": ("a", b"content")})
+        files = {"file": ("a", b"content")}
+        return caller.post(url, data={"metadata": content}, files=files, headers=request.headers)
 
     headers = {"Content-Type": "application/json"}
     if "X-Private-Token" in list_parameter_names(route, "header") and isinstance(
         caller, UserClient
     ):
         headers["X-Private-Token"] = get_private_area(caller).access_token
-    return caller.request(method, url, content=content, headers=headers)
+    return caller.request(method, url, content=content, headers=headers | request.headers)
 
 
 def list_parameter_names(route, location):

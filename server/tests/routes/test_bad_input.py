@@ -1,11 +1,14 @@
 """Replaces one input of each route's valid request with a value that no app would send."""
 
+from itertools import product
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from app.errors import ErrorCode
-from tests.routes.requests import OPENAPI, OPERATIONS, Request, list_parameter_names, send_request
+from tests.routes.inputs import get_body_schema, list_field_paths, list_input_paths, send_with_input
+from tests.routes.requests import OPERATIONS
 from tests.routes.route_table import ROUTES
 from tests.support.responses import read_error
 
@@ -17,56 +20,12 @@ EDGE_VALUES = [
 ]
 BAD_VALUES = st.sampled_from(EDGE_VALUES) | st.text(st.characters()) | st.integers()
 WRONG_TYPE_VALUE = [{"nested": ["\x00", 2**64]}, [[]]]
-
-
-def list_field_paths(schema, path):
-    """Return `path` and the path of every property and first array element below it."""
-    if "$ref" in schema:
-        schema = OPENAPI["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
-    children = [(child, (*path, name)) for name, child in schema.get("properties", {}).items()]
-    children += [(child, path) for child in schema.get("anyOf", [])]
-    if "items" in schema:
-        children.append((schema["items"], (*path, 0)))
-    paths = [path, *(found for child in children for found in list_field_paths(*child))]
-    return list(dict.fromkeys(paths))
-
-
-def get_body_schema(route):
-    if route == "POST /uploads/direct/batch":
-        return {"properties": {"uploads": {"items": get_body_schema("POST /uploads")}}}
-    # The metadata field of a direct upload holds the body of a resumable one.
-    operation = OPERATIONS["POST /uploads" if route == "POST /uploads/direct" else route]
-    content = operation.get("requestBody", {}).get("content", {})
-    return content.get("application/json", {}).get("schema")
-
-
-def list_input_paths(route):
-    """Each path starts with the name of an attribute of `Request`."""
-    attributes = {"id": "id", "n": "part_number"}
-    paths = [(attributes[name],) for name in list_parameter_names(route, "path")]
-    paths += [("query", name) for name in list_parameter_names(route, "query")]
-    if schema := get_body_schema(route):
-        paths += list_field_paths(schema, ("body",))
-    return paths
-
-
-def replace_value(container, path, value):
-    """Return a copy of `container` with `value` at `path`, creating missing parents."""
-    if not path:
-        return value
-    key, *rest = path
-    if key == 0:
-        return [replace_value(container[0] if container else None, rest, value)]
-    container = container or {}
-    return {**container, key: replace_value(container.get(key), rest, value)}
-
-
-def send_with_input(user, route, request, path, value):
-    return send_request(user, route, Request(**replace_value(vars(request), path, value)))
-
+BAD_HEADER_VALUES = [b"Bearer \xff\xfe", b"bytes=" + b"9" * 5_000 + b"-"]
+HEADER_NAMES = ["Authorization", "Content-Type", "Range", "X-Private-Token"]
 
 ROUTES_WITH_INPUT = [route for route in OPERATIONS if list_input_paths(route)]
 ROUTES_WITH_JSON_BODY = [route for route in OPERATIONS if get_body_schema(route)]
+ROUTES_WITH_BODY = [route for route, operation in OPERATIONS.items() if "requestBody" in operation]
 
 
 @pytest.fixture
@@ -90,6 +49,28 @@ def test_no_input_causes_a_server_error(route, owner, valid_request):
     check_input()
 
 
+@pytest.mark.parametrize("route", ROUTES_WITH_INPUT)
+def test_nul_byte_is_refused_in_every_input(route, owner, valid_request):
+    # An album name is sanitized instead, so that it cannot keep a photo from being backed up.
+    paths = [path for path in list_input_paths(route) if path[-2:] != ("albumNames", 0)]
+    for path in paths:
+        assert send_with_input(owner, route, valid_request, path, "a\x00b").is_client_error, path
+
+
+@pytest.mark.parametrize("route", ROUTES_WITH_INPUT)
+def test_huge_number_is_refused_in_every_input(route, owner, valid_request):
+    for path in list_input_paths(route):
+        assert send_with_input(owner, route, valid_request, path, 10**400).is_client_error, path
+
+
+@pytest.mark.parametrize("route", OPERATIONS)
+def test_no_header_causes_a_server_error(route, owner, valid_request):
+    for name, value in product(HEADER_NAMES, BAD_HEADER_VALUES):
+        response = send_with_input(owner, route, valid_request, ("headers", name), value)
+
+        assert not response.is_server_error, (name, value[:20])
+
+
 @pytest.mark.parametrize("route", ROUTES_WITH_JSON_BODY)
 def test_wrong_type_is_refused_in_every_field(route, owner, valid_request):
     for path in list_field_paths(get_body_schema(route), ("body",)):
@@ -104,7 +85,7 @@ def test_malformed_json_is_refused(route, owner, valid_request):
         assert send_with_input(owner, route, valid_request, ["body"], body).is_client_error
 
 
-@pytest.mark.parametrize("route", ROUTES_WITH_JSON_BODY)
+@pytest.mark.parametrize("route", ROUTES_WITH_BODY)
 def test_body_over_the_limit_is_refused(route, owner, valid_request):
     response = send_with_input(owner, route, valid_request, ["body"], b" " * 10_000_000)
 
