@@ -42,6 +42,14 @@ def test_thumbnail_is_upright(convert_content, image_format):
     assert get_saturated_color(thumbnail, 0.1, 0.9) == BLUE
 
 
+def test_thumbnail_of_phone_photo_is_not_resampled(convert_content):
+    content = encode_image("JPEG", build_picture((4032, 3024)))
+
+    thumbnail = decode_image(convert_content("photo.jpg", content, max_edge_pixels=512))
+
+    assert thumbnail.size == (504, 378)
+
+
 def test_thumbnail_is_converted_to_srgb(convert_content):
     content = encode_image(icc_profile=build_swapped_profile())
 
@@ -109,6 +117,18 @@ def test_conversion_keeps_capture_date(convert_content, source_format, target_fo
 
     tags = result.getexif().get_ifd(ExifTags.IFD.Exif)
     assert tags[ExifTags.Base.DateTimeOriginal] == "2008:10:22 16:28:39"
+
+
+@pytest.mark.parametrize(("source_format", "target_format"), CONVERSIONS)
+def test_conversion_keeps_location(convert_content, source_format, target_format):
+    location = {ExifTags.GPS.GPSLatitude: (43, 28, 3), ExifTags.GPS.GPSLongitude: (11, 53, 6)}
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = location
+    content = encode_image(source_format, exif=exif.tobytes())
+
+    result = decode_image(convert_content("photo.jpg", content, target_format))
+
+    assert result.getexif().get_ifd(ExifTags.IFD.GPSInfo) == location
 
 
 @pytest.mark.parametrize(("source_format", "target_format"), CONVERSIONS)

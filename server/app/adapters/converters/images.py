@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from datetime import datetime
+from functools import lru_cache
 from io import BytesIO
 from pathlib import Path
 
@@ -23,6 +24,9 @@ DECODER_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "HEIF", "TIFF", "BMP")
 QUARTER_TURN_ORIENTATIONS = (5, 6, 7, 8)
 THUMBNAIL_QUALITY = 80
 CONVERSION_QUALITY = 92
+# A 12-megapixel JPEG decodes at 1/8 scale to 500-512 pixels. Accepting a thumbnail this much
+# smaller than requested spares it a larger decode and any resampling.
+MIN_THUMBNAIL_FRACTION = 0.97
 
 register_heif_opener()
 # Replaced by the MAX_PIXELS check; Pillow's own limit would refuse 200-megapixel phone photos.
@@ -32,7 +36,7 @@ Image.MAX_IMAGE_PIXELS = None
 def write_thumbnail(source_path: Path, output_path: Path, max_edge_pixels: int) -> SourceMetadata:
     with _open_image(source_path) as image:
         metadata = _read_metadata(image)
-        scale = max_edge_pixels / max(image.size)
+        scale = MIN_THUMBNAIL_FRACTION * max_edge_pixels / max(image.size)
         # Lets the JPEG decoder skip the detail that the thumbnail cannot show.
         image.draft(None, (int(image.width * scale) or 1, int(image.height * scale) or 1))
         ImageOps.exif_transpose(image, in_place=True)
@@ -125,12 +129,19 @@ def _convert_to_srgb(image: Image.Image) -> Image.Image:
     if icc_profile := image.info.pop("icc_profile", None):
         # Like any viewer, show a picture with an unusable profile as if it had none.
         with suppress(ImageCms.PyCMSError):
-            converted = ImageCms.profileToProfile(
-                image, BytesIO(icc_profile), ImageCms.createProfile("sRGB"), outputMode="RGB"
+            converted = ImageCms.applyTransform(
+                image, _build_srgb_transform(icc_profile, image.mode)
             )
     converted = converted or image.convert("RGB")
     converted.info = image.info
     return converted
+
+
+@lru_cache(maxsize=8)
+def _build_srgb_transform(icc_profile: bytes, mode: str) -> ImageCms.ImageCmsTransform:
+    return ImageCms.buildTransform(
+        BytesIO(icc_profile), ImageCms.createProfile("sRGB"), mode, "RGB"
+    )
 
 
 def _flatten_transparency(image: Image.Image) -> Image.Image:
