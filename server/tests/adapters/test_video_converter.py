@@ -19,9 +19,9 @@ SOURCE_FORMATS = [
 ]
 
 
-def read_video_packets(content):
+def read_packets(content, stream_type):
     with av.open(BytesIO(content)) as container:
-        return [bytes(packet) for packet in container.demux(video=0) if packet.size]
+        return [bytes(packet) for packet in container.demux({stream_type: 0}) if packet.size]
 
 
 def test_thumbnail_is_upright(convert_content):
@@ -65,12 +65,13 @@ def test_mp4_has_every_frame_and_sound(convert_content, container_format, video_
         assert audio.duration * float(audio.time_base) == pytest.approx(2, abs=0.1)
 
 
-def test_h264_is_remuxed_without_reencoding(convert_content):
+@pytest.mark.parametrize("stream_type", ["video", "audio"])
+def test_h264_and_aac_are_remuxed_without_reencoding(convert_content, stream_type):
     content = encode_video()
 
     result = convert_content("video.mov", content, "mp4")
 
-    assert read_video_packets(result) == read_video_packets(content)
+    assert read_packets(result, stream_type) == read_packets(content, stream_type)
 
 
 def test_hevc_is_tagged_for_ios(convert_content):
@@ -93,6 +94,15 @@ def test_conversion_keeps_capture_date(convert_content):
 
     with av.open(BytesIO(result)) as container:
         assert APPLE_DATE_TAG.items() <= container.metadata.items()
+
+
+def test_creation_time_is_read_from_converted_video(converter, build_request, convert_content):
+    content = encode_video("matroska", metadata={"creation_time": "2022-08-20T14:36:17Z"})
+    result = convert_content("video.mkv", content, "mp4")
+
+    metadata = converter.convert_file(build_request("video.mp4", result, max_edge_pixels=10))
+
+    assert metadata.captured_at_utc.isoformat() == "2022-08-20T14:36:17+00:00"
 
 
 @pytest.mark.parametrize("container_format", ["mov", "matroska"])

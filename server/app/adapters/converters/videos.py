@@ -65,8 +65,10 @@ def _render_frame(frame: av.VideoFrame, width: int, height: int) -> Image.Image:
 
 
 def _read_time_tag(container: InputContainer, name: str) -> datetime | None:
+    # FFmpeg joins the values of a tag that a file has twice, as a converted MP4 does.
+    first_value, _, _ = container.metadata.get(name, "").partition(";")
     try:
-        return datetime.fromisoformat(container.metadata.get(name, ""))
+        return datetime.fromisoformat(first_value)
     except ValueError:
         return None
 
