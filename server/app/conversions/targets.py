@@ -19,7 +19,7 @@ def get_target_mime_type(target_format: TargetFormat) -> str:
 
 def list_targets(converter: SandboxedConverter, mime_type: str | None) -> list[TargetFormat]:
     kind = SOURCE_KINDS_BY_MIME_TYPE.get(mime_type or "")
-    if kind is None or (kind is SourceKind.DOCUMENT and not converter.has_libreoffice):
+    if kind is None or (kind is SourceKind.DOCUMENT and not converter.can_convert_documents):
         return []
     targets = _TARGETS_BY_KIND[kind]
     return [target for target in targets if get_target_mime_type(target) != mime_type]

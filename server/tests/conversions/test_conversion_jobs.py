@@ -111,7 +111,7 @@ def test_repeated_request_gives_one_result(owner, photo, run_jobs):
     assert list_names(owner) == ["photo.jpg", "photo.png"]
 
 
-def test_worker_killed_after_writing_ends_with_one_result(
+def test_attempt_interrupted_after_writing_leaves_no_extra_object(
     owner, photo, context, run_jobs, advance_time, storage_directory
 ):
     start_conversion(owner, photo)

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from app.conversions.tasks import delete_old_conversions
-from tests.support.document_files import encode_odt
+from tests.support.document_files import encode_open_document
 from tests.support.factories import replace_content, upload_file
 from tests.support.media_files import decode_image, encode_image
 from tests.support.responses import get_used_bytes, read_error, read_json
@@ -16,7 +16,9 @@ def download_preview(user, file):
 
 
 def test_viewer_gets_a_pdf_of_an_office_document(owner, viewer, shared_folder, run_jobs):
-    file = upload_file(owner, "a.odt", encode_odt("<text:p>Text</text:p>"), parent=shared_folder)
+    file = upload_file(
+        owner, "a.odt", encode_open_document("<text:p>Text</text:p>"), parent=shared_folder
+    )
 
     request_preview(viewer, file)
     run_jobs()

@@ -1,16 +1,13 @@
 """Generates minimal office documents."""
 
+import os
 import zipfile
 from io import BytesIO
 
 OPEN_XML_URL = "http://schemas.openxmlformats.org"
 
 
-def encode_docx(body="<w:p><w:r><w:t>Quarterly report</w:t></w:r></w:p>", *, image_url=None):
-    """`image_url` becomes the external target of the relationship `linkedImage`."""
-    relationships = (
-        f'<Relationships xmlns="{OPEN_XML_URL}/package/2006/relationships">{{}}</Relationships>'
-    )
+def encode_docx(body="<w:p><w:r><w:t>Quarterly report</w:t></w:r></w:p>"):
     type_url = f"{OPEN_XML_URL}/officeDocument/2006/relationships"
     parts = {
         "[Content_Types].xml": (
@@ -20,39 +17,21 @@ def encode_docx(body="<w:p><w:r><w:t>Quarterly report</w:t></w:r></w:p>", *, ima
             '<Override PartName="/word/document.xml" ContentType="application/'
             'vnd.openxmlformats-officedocument.wordprocessingml.document.main+xml"/></Types>'
         ),
-        "_rels/.rels": relationships.format(
+        "_rels/.rels": (
+            f'<Relationships xmlns="{OPEN_XML_URL}/package/2006/relationships">'
             f'<Relationship Id="main" Type="{type_url}/officeDocument" Target="word/document.xml"/>'
+            "</Relationships>"
         ),
         "word/document.xml": (
             f'<w:document xmlns:w="{OPEN_XML_URL}/wordprocessingml/2006/main" xmlns:r="{type_url}">'
             f"<w:body>{body}</w:body></w:document>"
         ),
     }
-    if image_url is not None:
-        parts["word/_rels/document.xml.rels"] = relationships.format(
-            f'<Relationship Id="linkedImage" Type="{type_url}/image" Target="{image_url}"'
-            ' TargetMode="External"/>'
-        )
     return encode_zip(parts)
 
 
-def encode_docx_with_linked_image(image_url):
-    drawing_url = f"{OPEN_XML_URL}/drawingml/2006"
-    size = 'cx="5000000" cy="8000000"'
-    return encode_docx(
-        f'<w:p><w:r><w:drawing><wp:inline xmlns:wp="{drawing_url}/wordprocessingDrawing">'
-        f'<wp:extent {size}/><wp:docPr id="1" name="image"/>'
-        f'<a:graphic xmlns:a="{drawing_url}/main"><a:graphicData uri="{drawing_url}/picture">'
-        f'<pic:pic xmlns:pic="{drawing_url}/picture">'
-        '<pic:blipFill><a:blip r:link="linkedImage"/></pic:blipFill>'
-        f"<pic:spPr><a:xfrm><a:ext {size}/></a:xfrm></pic:spPr></pic:pic>"
-        "</a:graphicData></a:graphic></wp:inline></w:drawing></w:r></w:p>",
-        image_url=image_url,
-    )
-
-
-def encode_odt(body, *, manifest_entry=""):
-    media_type = "application/vnd.oasis.opendocument.text"
+def encode_open_document(body, *, kind="text", styles="", manifest_entry=""):
+    media_type = f"application/vnd.oasis.opendocument.{kind}"
     urn = "urn:oasis:names:tc:opendocument:xmlns"
     return encode_zip(
         {
@@ -67,12 +46,22 @@ def encode_odt(body, *, manifest_entry=""):
             "content.xml": (
                 f'<office:document-content xmlns:office="{urn}:office:1.0"'
                 f' xmlns:text="{urn}:text:1.0" xmlns:draw="{urn}:drawing:1.0"'
+                f' xmlns:style="{urn}:style:1.0" xmlns:table="{urn}:table:1.0"'
                 f' xmlns:svg="{urn}:svg-compatible:1.0" xmlns:xlink="http://www.w3.org/1999/xlink">'
-                f"<office:body><office:text>{body}</office:text></office:body>"
+                f"<office:automatic-styles>{styles}</office:automatic-styles>"
+                f"<office:body><office:{kind}>{body}</office:{kind}></office:body>"
                 "</office:document-content>"
             ),
         }
     )
+
+
+def write_fake_libreoffice(directory, shell_script):
+    """Return a PATH on which `soffice` runs `shell_script`."""
+    executable = directory / "soffice"
+    executable.write_text(f"#!/bin/sh\n{shell_script}\n")
+    executable.chmod(0o755)
+    return f"{directory}{os.pathsep}{os.environ['PATH']}"
 
 
 def encode_zip(entries):

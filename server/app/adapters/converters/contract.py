@@ -5,7 +5,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from pathlib import Path
 
-from pydantic import BaseModel
+from pydantic import BaseModel, PositiveInt
 
 
 class SourceKind(StrEnum):
@@ -66,7 +66,7 @@ class ConverterRequest(BaseModel):
     target_format: TargetFormat
     # When set, the output is a still sRGB JPEG that fits a square of this many pixels.
     max_edge_pixels: int | None = None
-    timeout_seconds: int
+    timeout_seconds: PositiveInt
 
 
 class ConverterResponse(BaseModel):

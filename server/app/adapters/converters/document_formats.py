@@ -18,6 +18,8 @@ class DocumentFormat:
     signature: bytes = b""
 
 
+_RENDERED_HTML = DocumentFormat("HTML (StarWriter)")
+
 DOCUMENT_FORMATS = {
     f"{_OPEN_XML}.wordprocessingml.document": DocumentFormat("MS Word 2007 XML", ZIP_SIGNATURE),
     f"{_OPEN_XML}.spreadsheetml.sheet": DocumentFormat("Calc MS Excel 2007 XML", ZIP_SIGNATURE),
@@ -32,4 +34,7 @@ DOCUMENT_FORMATS = {
     "application/vnd.ms-powerpoint": DocumentFormat("MS PowerPoint 97", OLE_SIGNATURE),
     "application/rtf": DocumentFormat("Rich Text Format", rb"{\rtf"),
     "text/plain": DocumentFormat("Text (encoded):UTF8"),
+    "text/csv": _RENDERED_HTML,
+    "text/markdown": _RENDERED_HTML,
+    "text/tab-separated-values": _RENDERED_HTML,
 }

@@ -4,6 +4,7 @@ import os
 import shutil
 import signal
 import subprocess
+import sys
 import zipfile
 from pathlib import Path
 
@@ -15,50 +16,67 @@ from app.adapters.converters.document_formats import (
     ZIP_SIGNATURE,
     DocumentFormat,
 )
+from app.adapters.converters.text_documents import render_csv, render_markdown
 
 LIBREOFFICE_SETTINGS_PATH = Path(__file__).with_name("registrymodifications.xcu")
+HTML_RENDERERS = {
+    "text/csv": render_csv,
+    "text/markdown": render_markdown,
+    "text/tab-separated-values": render_csv,
+}
 
 
 def convert_to_pdf(request: ConverterRequest) -> None:
-    source_path, output_path = request.source_path, request.output_path
     document_format = DOCUMENT_FORMATS[request.source_mime_type]
-    _validate_document(source_path, document_format)
     # Instances that share a profile hand their work to whichever started first.
-    home_directory = output_path.with_name("libreoffice")
+    home_directory = request.output_path.with_name("libreoffice")
     (home_directory / "user").mkdir(parents=True)
     shutil.copy(LIBREOFFICE_SETTINGS_PATH, home_directory / "user")
-    # source_path may be a link, and LibreOffice puts a lock file beside a link's target.
-    source_copy = shutil.copy(source_path, home_directory)
+    input_path = home_directory / "source"
+    if render_html := HTML_RENDERERS.get(request.source_mime_type):
+        input_path.write_text(render_html(_read_text(request.source_path)), encoding="utf-8-sig")
+    else:
+        _validate_document(request.source_path, document_format)
+        shutil.copy(request.source_path, input_path)
+    exit_code = _run_libreoffice(input_path, document_format.import_filter)
+    # LibreOffice exits with 0 when it cannot load the document.
+    pdf_path = input_path.with_suffix(".pdf")
+    if exit_code != 0 or not pdf_path.exists():
+        raise ConversionError(ConversionFailure.DAMAGED_FILE)
+    pdf_path.replace(request.output_path)
+
+
+def _run_libreoffice(input_path: Path, import_filter: str) -> int:
+    """Write a PDF beside `input_path`, with access to that directory only."""
+    directory = input_path.parent
+    # The sandbox's alarm would end this process and leave LibreOffice running, so its remaining
+    # time becomes the timeout of the wait.
+    remaining_seconds = signal.alarm(0)
     process = subprocess.Popen(
         [
+            *(sys.executable, "-m", f"{__package__}.confinement", directory),
             LIBREOFFICE_COMMAND,
-            f"-env:UserInstallation={home_directory.as_uri()}",
+            f"-env:UserInstallation={directory.as_uri()}",
             "--headless",
-            f"--infilter={document_format.import_filter}",
-            *("--convert-to", "pdf", "--outdir", home_directory, source_copy),
+            f"--infilter={import_filter}",
+            *("--convert-to", "pdf", input_path),
         ],
-        env={**os.environ, "HOME": str(home_directory), "TMPDIR": str(home_directory)},
         stdin=subprocess.DEVNULL,
         process_group=0,
     )
     try:
-        process.wait(request.timeout_seconds)
+        return process.wait(remaining_seconds)
     except subprocess.TimeoutExpired as error:
         # The command is a launcher; the work happens in its children.
         os.killpg(process.pid, signal.SIGKILL)
         process.wait()
         raise ConversionError(ConversionFailure.TIMEOUT) from error
-    # LibreOffice exits with 0 when it cannot load the document.
-    pdf_path = home_directory / f"{source_path.stem}.pdf"
-    if process.returncode != 0 or not pdf_path.exists():
-        raise ConversionError(ConversionFailure.DAMAGED_FILE)
-    pdf_path.replace(output_path)
 
 
 def _validate_document(path: Path, document_format: DocumentFormat) -> None:
     """Name the causes that LibreOffice would report alike, or render as pages of noise."""
     if not document_format.signature:
-        _validate_text(path)
+        _read_text(path)
         return
     with path.open("rb") as file:
         signature = file.read(len(document_format.signature))
@@ -73,11 +91,15 @@ def _validate_document(path: Path, document_format: DocumentFormat) -> None:
         _validate_package(path)
 
 
-def _validate_text(path: Path) -> None:
+def _read_text(path: Path) -> str:
     try:
-        path.read_text(encoding="utf-8")
+        text = path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError as error:
         raise ConversionError(ConversionFailure.UNSUPPORTED_ENCODING) from error
+    # UTF-16 without a byte order mark is valid UTF-8 that is full of NUL characters.
+    if "\0" in text:
+        raise ConversionError(ConversionFailure.UNSUPPORTED_ENCODING)
+    return text
 
 
 def _validate_package(path: Path) -> None:

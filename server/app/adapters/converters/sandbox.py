@@ -10,6 +10,8 @@ from pathlib import Path
 from queue import Empty, LifoQueue
 from socket import socketpair
 
+from landlock import LandlockError, landlock_abi_version
+
 from app.adapters.converters.contract import (
     ConversionError,
     ConversionFailure,
@@ -69,7 +71,7 @@ class SandboxedConverter:
     """Thread-safe. Processes are reused, since starting one costs more than a thumbnail does."""
 
     def __init__(self, memory_limit_bytes: int = MEMORY_LIMIT_BYTES) -> None:
-        self.has_libreoffice = shutil.which(LIBREOFFICE_COMMAND) is not None
+        self.can_convert_documents = bool(shutil.which(LIBREOFFICE_COMMAND)) and _has_landlock()
         self._memory_limit_bytes = memory_limit_bytes
         self._idle_processes: LifoQueue[_SandboxProcess] = LifoQueue()
 
@@ -95,3 +97,11 @@ class SandboxedConverter:
             if process.is_running:
                 return process
             process.close()
+
+
+def _has_landlock() -> bool:
+    """LibreOffice never runs unconfined, and confining it needs Linux 5.13 or later."""
+    try:
+        return sys.platform == "linux" and bool(landlock_abi_version())
+    except LandlockError:
+        return False

@@ -50,7 +50,7 @@ def convert_file(request: ConverterRequest) -> SourceMetadata:
 def handle_request(request: ConverterRequest) -> ConverterResponse:
     # The default action of SIGALRM ends the process even inside native code, and even when the
     # worker that started it has been killed.
-    signal.alarm(request.timeout_seconds + 1)
+    signal.alarm(request.timeout_seconds)
     try:
         return ConverterResponse(metadata=convert_file(request))
     except ConversionError as error:
