@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { getDocument, openFile, pressButton } from './support/viewer-steps';
+import { getDocument, openFile, pinchOpen, pressButton } from './support/viewer-steps';
 import { createDocx, createPdf } from '../test/factories/documents';
 
 test('a long PDF draws only the pages near the viewport', async ({
@@ -17,6 +17,21 @@ test('a long PDF draws only the pages near the viewport', async ({
   await expect(page.getByText('300 of 300')).toBeVisible();
   await expect(getDocument(page).getByText('Page 300')).toBeVisible();
   expect(await getDocument(page).locator('canvas').count()).toBeLessThan(6);
+});
+
+test('a pinch draws a PDF page again at a higher resolution', async ({
+  signedInPhone: { page },
+  account,
+}) => {
+  await account.uploadFile('Manual.pdf', createPdf());
+  await openFile(page, 'Manual.pdf');
+  const canvas = getDocument(page).locator('canvas').first();
+  const getPixelWidth = async () => Number(await canvas.getAttribute('width'));
+  const initialWidth = await getPixelWidth();
+
+  await pinchOpen(page);
+
+  await expect.poll(getPixelWidth).toBeGreaterThan(initialWidth * 1.5);
 });
 
 test('a locked PDF opens only with its password', async ({ signedInPhone: { page }, account }) => {

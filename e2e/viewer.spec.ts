@@ -1,5 +1,13 @@
 import { expect, test } from './support/fixtures';
-import { dragFingers, openFile, pressButton, pressRow, readSample } from './support/viewer-steps';
+import {
+  dragFingers,
+  openFile,
+  pausePlayback,
+  pinchOpen,
+  pressButton,
+  pressRow,
+  readSample,
+} from './support/viewer-steps';
 import { createZip } from '../test/factories/zip-archive';
 
 async function getPictureWidth(page, name) {
@@ -44,17 +52,7 @@ test.describe('a photo', () => {
   });
 
   test('zooms with a pinch', async ({ page }) => {
-    await dragFingers(
-      page,
-      [
-        [170, 420],
-        [40, 420],
-      ],
-      [
-        [220, 420],
-        [350, 420],
-      ],
-    );
+    await pinchOpen(page);
 
     await expect.poll(() => getPictureWidth(page, 'Fjord.jpg')).toBeGreaterThan(600);
   });
@@ -92,7 +90,7 @@ test.describe('a photo', () => {
 test('a video seeks with the scrubber', async ({ signedInPhone: { page }, account }) => {
   await account.uploadFile('Ferry.mp4', readSample('Norway/From the ferry.mp4'));
   await openFile(page, 'Ferry.mp4');
-  await pressButton(page, 'Pause');
+  await pausePlayback(page);
 
   await page.getByRole('slider').click();
 

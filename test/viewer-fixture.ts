@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from './render-app';
-import { TEST_EMAIL, type TestPhone } from './test-phone';
+import { createSignedInPhone, TEST_EMAIL, type TestPhone } from './test-phone';
 
 /** Adds a file to the root folder and serves its content, whole or by range. */
 export function addServedFile(
@@ -35,6 +35,13 @@ export async function openFile(phone: TestPhone, name: string) {
   await renderApp(phone);
   await pressControl('Files', 'tab');
   await pressRow(name);
+}
+
+export async function openNewFile(name: string, content = 'content', fields = {}) {
+  const phone = await createSignedInPhone();
+  const file = addServedFile(phone, name, content, fields);
+  await openFile(phone, name);
+  return { phone, file };
 }
 
 /** Takes the last match, because the Recent strip above the list repeats names. */

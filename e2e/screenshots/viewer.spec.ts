@@ -1,7 +1,14 @@
 import { createDocx, createPdf, createWav } from '../../test/factories/documents';
 import { createZip } from '../../test/factories/zip-archive';
 import { test } from '../support/screenshot-fixtures';
-import { getDocument, openFile, pressButton, pressRow, readSample } from '../support/viewer-steps';
+import {
+  getDocument,
+  openFile,
+  pausePlayback,
+  pressButton,
+  pressRow,
+  readSample,
+} from '../support/viewer-steps';
 
 const CODE =
   '# Splits the bill\ndef split_cost(total, people=2):\n    print("Each pays", total / people)\n';
@@ -13,13 +20,13 @@ test('media', async ({ signedInPhone: phone, page, account, captureScreen }) => 
   await account.uploadFile('Grandma tells the story of the lighthouse.wav', createWav(95));
 
   await openFile(page, 'Grandma');
-  await pressButton(page, 'Pause');
+  await pausePlayback(page);
   await pressButton(page, 'Forward 15 seconds');
   await captureScreen('audio');
   await pressButton(page, 'Close');
 
   await openFile(page, 'From the ferry.mp4');
-  await pressButton(page, 'Pause');
+  await pausePlayback(page);
   await captureScreen('video');
   await pressButton(page, 'Close');
 

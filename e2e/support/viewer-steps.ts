@@ -29,6 +29,12 @@ export async function pressButton(page: Page, name: string) {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** Waits for the first second, because a browser rejects a `play()` that a pause interrupts. */
+export async function pausePlayback(page: Page) {
+  await page.getByRole('slider').filter({ hasNotText: '0:00' }).waitFor();
+  await pressButton(page, 'Pause');
+}
+
 export function getDocument(page: Page) {
   return page.frameLocator('iframe[title="Document"]');
 }
@@ -48,4 +54,18 @@ export async function dragFingers(page: Page, ...paths: [from: Point, to: Point]
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export async function pinchOpen(page: Page) {
+  await dragFingers(
+    page,
+    [
+      [170, 420],
+      [40, 420],
+    ],
+    [
+      [220, 420],
+      [350, 420],
+    ],
+  );
 }

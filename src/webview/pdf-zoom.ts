@@ -43,7 +43,7 @@ export function enableZoom(
     pinchDistance = distance;
   }
 
-  function handleTouchEnd() {
+  function endPinch() {
     if (pinchDistance !== null) onZoomEnd();
     pinchDistance = null;
   }
@@ -63,7 +63,9 @@ export function enableZoom(
   }
 
   scroller.addEventListener('touchmove', handleTouchMove, { passive: false });
-  scroller.addEventListener('touchend', handleTouchEnd);
-  scroller.addEventListener('touchcancel', handleTouchEnd);
+  scroller.addEventListener('touchend', endPinch);
+  scroller.addEventListener('touchcancel', endPinch);
+  // No touchend arrives if the page under the fingers was redrawn during the last pinch.
+  scroller.addEventListener('touchstart', endPinch, { passive: true });
   scroller.addEventListener('click', handleTap);
 }

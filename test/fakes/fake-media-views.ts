@@ -1,10 +1,11 @@
-import { createElement, useState } from 'react';
+import { createElement, useImperativeHandle, useState } from 'react';
 
 import type {
   MediaViews,
   Playback,
   PlayerProps,
   VideoPlayerProps,
+  WebViewProps,
 } from '../../src/interfaces/media-views';
 
 const DURATION_MS = 60_000;
@@ -16,8 +17,7 @@ export function createFakeMediaViews(): MediaViews {
     AudioPlayer: FakeAudioPlayer,
     ImageView: (props) => createElement('ImageView', { ...props, testID: 'image-view' }),
     VideoPlayer: FakeVideoPlayer,
-    WebView: ({ onMessage, onCrash }) =>
-      createElement('WebView', { onMessage, onCrash, testID: 'web-view' }),
+    WebView: FakeWebView,
   };
 }
 
@@ -40,6 +40,14 @@ function FakeVideoPlayer({ Controls, ...props }: VideoPlayerProps) {
   };
   const controls = createElement(Controls, { playback });
   return createElement('VideoPlayer', { ...props, presentation, testID: 'video-player' }, controls);
+}
+
+function FakeWebView({ ref, ...props }: WebViewProps) {
+  const [receivedMessages, setReceivedMessages] = useState<string[]>([]);
+  useImperativeHandle(ref, () => ({
+    postMessage: (message) => setReceivedMessages((messages) => [...messages, message]),
+  }));
+  return createElement('WebView', { ...props, receivedMessages, testID: 'web-view' });
 }
 
 function useFakePlayback(): Playback {

@@ -13,15 +13,15 @@ const RUNNING_JOB = {
 };
 
 /** The server reports the current content of `jobs` at each poll. */
-async function openConvertScreen(jobs) {
+async function openConvertScreen(jobs, name = 'Logo.png') {
   const phone = await createSignedInPhone();
   const { httpClient } = phone.adapters;
   httpClient.interceptRequests(/^GET \/convert\/targets$/, async () =>
     Response.json({ targetsByMimeType: { 'image/png': ['jpg'] } }),
   );
   httpClient.interceptRequests(/^GET \/convert$/, async () => Response.json({ items: jobs }));
-  addServedFile(phone, 'Logo.png', 'pixels', { mimeType: 'image/png' });
-  await openFile(phone, 'Logo.png');
+  addServedFile(phone, name, 'pixels', { mimeType: 'image/png' });
+  await openFile(phone, name);
   await pressControl('More actions');
   await pressControl('Convert');
   await screen.findByText('Convert to');
@@ -63,4 +63,12 @@ it('names the cause of a failed conversion', async () => {
   await openConvertScreen([{ ...RUNNING_JOB, state: 'failed', failure: 'damaged_file' }]);
 
   expect(await screen.findByText('This file is damaged')).toBeOnTheScreen();
+});
+
+it.each(['Ferry.mp4', 'Memo.m4a'])('pauses %s in the viewer that it covers', async (name) => {
+  await openConvertScreen([], name);
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { clamp } from 'react-native-reanimated';
 import { PageBody } from './PageBody';
 import { PlayerSourceLoader } from './PlayerSourceLoader';
 import { Scrubber } from './Scrubber';
+import { usePauseOnBlur } from './use-pause-on-blur';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Spinner';
@@ -42,6 +43,7 @@ function AudioControls({ title, playback }: { title: string; playback: Playback 
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const command = playback.isPlaying ? 'pause' : 'play';
+  usePauseOnBlur(playback);
 
   function seekBy(offsetMs: number) {
     playback.seekTo(clamp(playback.positionMs + offsetMs, 0, playback.durationMs));

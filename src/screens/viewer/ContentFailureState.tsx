@@ -10,8 +10,10 @@ import { getErrorMessage } from '../../state/error-messages';
 const FAILURE_ICONS: Partial<Record<ContentFailure, IconName>> = {
   empty_file: 'document-outline',
   password_protected: 'lock-closed-outline',
+  preview_needs_connection: 'cloud-offline-outline',
   unsupported_type: 'document-outline',
 };
+const RETRYABLE_FAILURES: readonly ContentFailure[] = ['device_storage_full', 'preview_closed'];
 
 interface ContentFailureStateProps {
   error: unknown;
@@ -32,7 +34,7 @@ export function ContentFailureState({
 
   const { failure } = error;
   const text = { title: t(`failures.${failure}.title`), message: t(`failures.${failure}.message`) };
-  if (failure === 'device_storage_full') return <ErrorState {...text} onRetry={onRetry} />;
+  if (RETRYABLE_FAILURES.includes(failure)) return <ErrorState {...text} onRetry={onRetry} />;
   const action =
     onOpenElsewhere && failure !== 'empty_file'
       ? { label: t('openElsewhere'), onPress: onOpenElsewhere }

@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { FadingControls } from './FadingControls';
 import { PageProgress } from './PageProgress';
 import { Scrubber } from './Scrubber';
+import { usePauseOnBlur } from './use-pause-on-blur';
 import { useViewer } from './viewer-context';
 import { IconButton } from '../../components/IconButton';
 import type { VideoPlayback } from '../../interfaces/media-views';
@@ -18,6 +19,7 @@ export function VideoControls({ playback }: { playback: VideoPlayback }): ReactN
   const { isPlaying, isBuffering, togglePlayback, startPictureInPicture, enterFullscreen } =
     playback;
   const command = isPlaying ? 'pause' : 'play';
+  usePauseOnBlur(playback);
 
   return (
     <>

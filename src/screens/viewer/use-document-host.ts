@@ -78,7 +78,7 @@ export function useDocumentHost(
     state,
     pagePosition,
     handleMessage: (message) => handleMessage(JSON.parse(message)),
-    handleCrash: () => reportError(new ContentError('too_large', 'The web view process ended')),
+    handleCrash: () => reportError(new ContentError('preview_closed')),
     submitPassword: (password) => postMessage({ type: 'password', password }),
   };
 }

@@ -3,17 +3,10 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { stallRequest } from '../../../test/fakes/request-handlers';
 import { pressControl } from '../../../test/render-app';
 import { createSignedInPhone } from '../../../test/test-phone';
-import { addServedFile, openFile } from '../../../test/viewer-fixture';
+import { addServedFile, openFile, openNewFile } from '../../../test/viewer-fixture';
 
 const listImageUris = () =>
   screen.queryAllByTestId('image-view').map((view) => view.props.source.uri);
-
-async function openNewFile(name, content = 'content', fields = {}) {
-  const phone = await createSignedInPhone();
-  const file = addServedFile(phone, name, content, fields);
-  await openFile(phone, name);
-  return { phone, file };
-}
 
 it('shows the thumbnail while the full photo downloads', async () => {
   const phone = await createSignedInPhone();
@@ -99,12 +92,6 @@ it('says that an empty file is empty', async () => {
   await openNewFile('Scan.pdf', '');
 
   expect(await screen.findByText('This file is empty')).toBeOnTheScreen();
-});
-
-it('says when it shows only the start of a long text', async () => {
-  await openNewFile('Server.log', 'x'.repeat(5_000_001));
-
-  expect(await screen.findByText(/^Showing the first 5.MB$/)).toBeOnTheScreen();
 });
 
 it('hands a file without a preview to another app', async () => {

@@ -3,6 +3,8 @@ import type { Schemas } from '../../api/types';
 export type ContentFailure =
   | Schemas['ConversionFailure']
   | 'device_storage_full'
+  | 'preview_closed'
+  | 'preview_needs_connection'
   | 'too_many_entries'
   | 'undecodable_image'
   | 'unplayable_media'

@@ -5,6 +5,7 @@ import { waitForPreview } from './server-preview';
 import { TemporaryFiles } from './temporary-files';
 import type { ContentOptions, ViewerItem } from './viewer-item';
 import type { ApiClient } from '../../api/client';
+import { NetworkError } from '../../api/errors';
 import type { Adapters } from '../../interfaces/adapters';
 import type { MediaSource } from '../../interfaces/media-views';
 import type { DownloadCache } from '../downloads/download-cache';
@@ -93,9 +94,12 @@ export class ContentLoader {
   async loadPreviewUri(item: ViewerItem, { signal }: ContentOptions): Promise<string> {
     if (item.source !== 'cloud') throw new ContentError('unsupported_type');
     const { api } = this.dependencies;
-    const name = `preview.${await waitForPreview(api, item.id, signal)}`;
+    const extension = await waitForPreview(api, item.id, signal).catch(async (error: unknown) => {
+      if (!(error instanceof NetworkError) || (await this.isOnlyInCloud(item))) throw error;
+      throw new ContentError('preview_needs_connection');
+    });
     return this.temporaryFiles.createFile(
-      { name, sizeBytes: item.sizeBytes, signal },
+      { name: `preview.${extension}`, sizeBytes: item.sizeBytes, signal },
       (destinationUri) =>
         api.downloadFile({ path: `/files/${item.id}/preview`, destinationUri, signal }),
     );
