@@ -1,5 +1,6 @@
 """Assembles the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -74,7 +75,7 @@ def create_unconfigured_app() -> FastAPI:
     """Build the routes without a context, which is enough to generate the OpenAPI document."""
     app = FastAPI(
         title="Tuckaway",
-        lifespan=_close_context_on_shutdown,
+        lifespan=_manage_lifespan,
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused"},
             "5XX": {"model": ErrorResponse, "description": "The server failed; retry later"},
@@ -95,6 +96,8 @@ def create_unconfigured_app() -> FastAPI:
 
 
 @asynccontextmanager
-async def _close_context_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise every full collection walks the imported modules' objects, and stalls all requests.
+    gc.freeze()
     yield
     app.state.context.close()

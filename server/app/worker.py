@@ -1,5 +1,6 @@
 """The Celery worker and its scheduler: `python -m app.worker`."""
 
+import gc
 from functools import cache
 from uuid import UUID
 
@@ -58,6 +59,8 @@ def run_worker() -> None:
         }
         for task, interval in PERIODIC_TASKS.items()
     }
+    # Keeps the imported modules' objects out of collections, and shared with the pool processes.
+    gc.freeze()
     celery.worker_main(
         [
             "--quiet",

@@ -1,6 +1,7 @@
 """Read-only queries over the tree."""
 
 from dataclasses import replace
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -19,7 +20,12 @@ from app.files.schemas import (
     SortField,
     SortOrder,
 )
-from app.files.serialization import serialize_item, serialize_page
+from app.files.serialization import (
+    CHILD_COLUMNS,
+    serialize_children,
+    serialize_item,
+    serialize_page,
+)
 from app.files.tree import is_child_of, is_in_subtrees, is_untrashed_file_of
 from app.models.file_item import FileItem, ItemKind
 from app.models.share import Role
@@ -40,28 +46,13 @@ _FILES_CURSOR_PREFIX = "files."
 
 def list_children(session: Session, user_id: UUID, query: ListFilesQuery) -> FileItemPage:
     """Page through the folders and then the files, each in the requested order."""
+    parent = None
     is_child = is_child_of(user_id, None)
     if query.parent:
         parent = require_folder(session, user_id=user_id, folder_id=query.parent, role=Role.VIEWER)
         is_child = is_child_of(parent.owner_id, parent.id)
-
-    folders: list[FileItem] = []
-    if query.cursor and query.cursor.startswith(_FILES_CURSOR_PREFIX):
-        file_cursor = query.cursor.removeprefix(_FILES_CURSOR_PREFIX)
-    else:
-        file_cursor = None
-        folders, next_cursor = _fetch_children(session, is_child, ItemKind.FOLDER, query)
-        if next_cursor or query.folders_only:
-            return serialize_page(session, user_id, folders, next_cursor)
-        if len(folders) == query.limit:
-            return serialize_page(session, user_id, folders, _FILES_CURSOR_PREFIX)
-
-    file_query = query.model_copy(
-        update={"cursor": file_cursor, "limit": query.limit - len(folders)}
-    )
-    files, next_cursor = _fetch_children(session, is_child, ItemKind.FILE, file_query)
-    next_cursor = _FILES_CURSOR_PREFIX + next_cursor if next_cursor else None
-    return serialize_page(session, user_id, folders + files, next_cursor)
+    rows, next_cursor = _fetch_folders_then_files(session, is_child, query)
+    return serialize_children(session, user_id, parent, rows, next_cursor)
 
 
 def list_recent_files(session: Session, user_id: UUID, query: PageQuery) -> FileItemPage:
@@ -98,14 +89,35 @@ def summarize_folder(session: Session, *, user_id: UUID, folder_id: UUID) -> Fol
     return FolderSummary.model_validate(totals)
 
 
+def _fetch_folders_then_files(
+    session: Session, is_child: ColumnElement[bool], query: ListFilesQuery
+) -> tuple[list[Any], str | None]:
+    folders: list[Any] = []
+    if query.cursor and query.cursor.startswith(_FILES_CURSOR_PREFIX):
+        file_cursor = query.cursor.removeprefix(_FILES_CURSOR_PREFIX)
+    else:
+        file_cursor = None
+        folders, next_cursor = _fetch_children(session, is_child, ItemKind.FOLDER, query)
+        if next_cursor or query.folders_only:
+            return folders, next_cursor
+        if len(folders) == query.limit:
+            return folders, _FILES_CURSOR_PREFIX
+
+    file_query = query.model_copy(
+        update={"cursor": file_cursor, "limit": query.limit - len(folders)}
+    )
+    files, next_cursor = _fetch_children(session, is_child, ItemKind.FILE, file_query)
+    return folders + files, _FILES_CURSOR_PREFIX + next_cursor if next_cursor else None
+
+
 def _fetch_children(
     session: Session, is_child: ColumnElement[bool], kind: ItemKind, query: ListFilesQuery
-) -> tuple[list[FileItem], str | None]:
+) -> tuple[list[Any], str | None]:
     keyset = replace(_KEYSETS[query.sort], is_descending=query.order == SortOrder.DESCENDING)
     if kind == ItemKind.FOLDER and query.sort == SortField.SIZE:
         keyset = BY_NAME
     # PostgreSQL does not treat `parent_id IS NULL` as an equality, so it reads the root in index
     # order only if ORDER BY repeats the column.
     parent_order = FileItem.parent_id.desc() if keyset.is_descending else FileItem.parent_id.asc()
-    statement = select(FileItem).where(is_child, FileItem.kind == kind).order_by(parent_order)
+    statement = select(CHILD_COLUMNS).where(is_child, FileItem.kind == kind).order_by(parent_order)
     return fetch_page(session, statement, keyset, query)

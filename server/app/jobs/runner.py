@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from uuid import UUID
 
 import structlog
-from sqlalchemy import Engine, delete, func, select
+from sqlalchemy import Engine, bindparam, delete, func, select
 
 from app.context import Context
 from app.jobs.service import start_attempt
@@ -14,6 +14,11 @@ from app.models.job import Job, JobKind
 # Takes the job's subject id, opens its own transactions and is idempotent. An exception causes a
 # retry with backoff, so a handler records a permanent failure and returns.
 JobHandler = Callable[[Context, UUID], None]
+
+_LOCK_KEY = func.hashtextextended(bindparam("job_id"), 0)
+_TRY_LOCK = select(func.pg_try_advisory_lock(_LOCK_KEY))
+_UNLOCK = select(func.pg_advisory_unlock(_LOCK_KEY))
+_DELETE_JOB = delete(Job).where(Job.id == bindparam("job_id"))
 
 logger = structlog.get_logger(__name__)
 
@@ -34,18 +39,18 @@ def run_job(context: Context, handlers: Mapping[JobKind, JobHandler], job_id: UU
             log.exception("job_failed")
             return
         with context.open_transaction() as session:
-            session.execute(delete(Job).where(Job.id == job_id))
+            session.connection().execute(_DELETE_JOB, {"job_id": job_id})
         log.info("job_finished")
 
 
 @contextmanager
 def _try_job_lock(engine: Engine, job_id: UUID) -> Iterator[bool]:
     """Hold an advisory lock. PostgreSQL releases it if the worker dies, so it needs no timeout."""
-    key = func.hashtextextended(str(job_id), 0)
+    parameters = {"job_id": str(job_id)}
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        is_locked = bool(connection.scalar(select(func.pg_try_advisory_lock(key))))
+        is_locked = bool(connection.scalar(_TRY_LOCK, parameters))
         try:
             yield is_locked
         finally:
             if is_locked:
-                connection.execute(select(func.pg_advisory_unlock(key)))
+                connection.execute(_UNLOCK, parameters)

@@ -1,9 +1,10 @@
 """Durable background jobs. PostgreSQL holds their state; the queue only carries their ids."""
 
+from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.clock import get_current_time
@@ -14,6 +15,8 @@ FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(hours=1)
 STALL_TIMEOUT = timedelta(seconds=10)
 SWEEP_BATCH_SIZE = 500
+
+_SELECT_DUE_JOB = select(Job).where(Job.id == bindparam("job_id"), Job.run_at <= bindparam("now"))
 
 
 def enqueue_job(session: Session, kind: JobKind, subject_id: UUID) -> None:
@@ -26,18 +29,18 @@ def enqueue_job(session: Session, kind: JobKind, subject_id: UUID) -> None:
 def start_attempt(session: Session, job_id: UUID) -> Job | None:
     """Return the job if it is due, with its retry already scheduled in case the worker dies."""
     now = get_current_time()
-    job = session.scalar(select(Job).where(Job.id == job_id, Job.run_at <= now))
+    job = session.scalar(_SELECT_DUE_JOB, {"job_id": job_id, "now": now})
     if job is not None:
         job.attempt_count += 1
         job.run_at = now + min(FIRST_RETRY_DELAY * job.attempt_count**2, MAX_RETRY_DELAY)
     return job
 
 
-def republish_stalled_jobs(session: Session) -> None:
+def republish_stalled_jobs(session: Session, kinds: Collection[JobKind]) -> None:
     """Publish overdue jobs again: their message was lost, or their last attempt failed."""
     jobs = session.scalars(
         select(Job)
-        .where(Job.run_at <= get_current_time() - STALL_TIMEOUT)
+        .where(Job.run_at <= get_current_time() - STALL_TIMEOUT, Job.kind.in_(kinds))
         .order_by(Job.run_at)
         .limit(SWEEP_BATCH_SIZE)
     )

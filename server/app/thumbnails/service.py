@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from app.activity.recording import list_shares_of
@@ -18,6 +18,8 @@ from app.users.owner_lock import LockedOwner
 
 THUMBNAIL_SOURCE_KINDS = (SourceKind.IMAGE, SourceKind.VIDEO, SourceKind.PDF)
 
+_SELECT_FILE = select(FileItem).where(FileItem.object_key == bindparam("object_key"))
+
 
 def request_thumbnail(session: Session, object_key: UUID, mime_type: str | None) -> ThumbnailState:
     """Enqueue the thumbnail job if the type can have one. Returns the file's initial state."""
@@ -29,7 +31,7 @@ def request_thumbnail(session: Session, object_key: UUID, mime_type: str | None)
 
 def find_file_of_object(session: Session, object_key: UUID) -> FileItem | None:
     """Return the file that has the object as its content or as one of its old versions."""
-    file = session.scalar(select(FileItem).where(FileItem.object_key == object_key))
+    file = session.scalar(_SELECT_FILE, {"object_key": object_key})
     return file or session.scalar(
         select(FileItem).join(FileVersion).where(FileVersion.object_key == object_key)
     )

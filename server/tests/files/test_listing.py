@@ -1,7 +1,7 @@
 import pytest
 
 from app.pagination import encode_cursor
-from tests.support.factories import create_folder, trash_item, upload_file
+from tests.support.factories import create_folder, share_item, trash_item, upload_file
 from tests.support.responses import list_names, read_error, read_json
 
 
@@ -83,3 +83,14 @@ def test_recent_lists_untrashed_files_of_all_folders_newest_first(owner):
     trash_item(owner, upload_file(owner, "trashed.txt"))
 
     assert list_names(owner, "/files/recent") == ["second.txt", "first.txt"]
+
+
+def test_listed_items_match_their_details_for_a_member(owner, viewer, shared_folder):
+    upload_file(owner, "inherits its role.txt", parent=shared_folder)
+    share_item(owner, upload_file(owner, "editable.txt", parent=shared_folder), viewer, "editor")
+
+    items = read_json(viewer.get("/files", params={"parent": shared_folder["id"]}))["items"]
+
+    assert [item["role"] for item in items] == ["editor", "viewer"]
+    for item in items:
+        assert item.items() <= read_json(viewer.get(f"/files/{item['id']}")).items()

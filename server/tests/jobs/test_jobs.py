@@ -83,6 +83,15 @@ def test_sweep_republishes_a_job_whose_message_was_lost(context, job_id, advance
     assert list_published_job_ids(context) == [job_id, job_id]
 
 
+def test_sweep_adds_no_duplicate_to_a_backlog(context, job_id, advance_time):
+    context.adapters.job_queue.message_count = 1
+    advance_time(timedelta(seconds=10))
+
+    sweep_jobs(context)
+
+    assert list_published_job_ids(context) == [job_id]
+
+
 def test_unreachable_queue_fails_no_request_and_loses_no_job(
     context, owner, stranger, shared_folder, mailer, run_jobs
 ):
