@@ -100,12 +100,16 @@ export class UploadBatcher {
   }
 
   private async concatenateFiles(files: StagedFile[], destinationUri: string): Promise<void> {
-    const bytes = new Uint8Array(files.reduce((total, file) => total + file.metadata.sizeBytes, 0));
+    const contents = await Promise.all(
+      files.map(({ fileUri, metadata }) =>
+        this.fileSystem.readBytes(fileUri, { offset: 0, length: metadata.sizeBytes }),
+      ),
+    );
+    const bytes = new Uint8Array(contents.reduce((total, content) => total + content.length, 0));
     let offset = 0;
-    for (const { fileUri, metadata } of files) {
-      const range = { offset: 0, length: metadata.sizeBytes };
-      bytes.set(await this.fileSystem.readBytes(fileUri, range), offset);
-      offset += metadata.sizeBytes;
+    for (const content of contents) {
+      bytes.set(content, offset);
+      offset += content.length;
     }
     await this.fileSystem.appendBytes(destinationUri, bytes);
   }
