@@ -13,7 +13,10 @@ import {
 import type { Session } from '../../src/services/session/session-storage';
 import { createSession } from '../accounts/sign-in';
 
-interface ServerStackOptions extends Pick<ServerOptions, 'environment' | 'uvicornArgs'> {
+interface ServerStackOptions extends Pick<
+  ServerOptions,
+  'environment' | 'launcherModule' | 'uvicornArgs'
+> {
   /** The PostgreSQL server on which the temporary database is created. */
   postgresUrl?: string;
 }

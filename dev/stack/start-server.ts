@@ -11,7 +11,7 @@ import { ManagedProcess, runCommand } from './processes';
 import type { Mailbox } from '../accounts/mailbox';
 
 export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql:///tuckaway_dev';
-const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
+export const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
 const SECRET_KEY = 'development-only-5f0c9a7e3b1d48c6a2e49b7d0f83c615';
 
 export interface ServerOptions {
@@ -24,6 +24,8 @@ export interface ServerOptions {
   /** Overrides settings of the API and the worker, such as `REDIS_URL`. */
   environment?: Environment;
   uvicornArgs?: string[];
+  /** A Python module that receives the module and arguments of the API or the worker, and runs it. */
+  launcherModule?: string;
 }
 
 export interface RunningServer {
@@ -48,7 +50,7 @@ export async function requirePrerequisites(databaseUrl: string): Promise<void> {
 
 /** Creates and migrates the database, then starts the mail catcher, the API and the worker. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { databaseUrl, storageDirectory, logPath, uvicornArgs = [] } = options;
+  const { databaseUrl, storageDirectory, logPath, launcherModule, uvicornArgs = [] } = options;
   await migrateDatabase(databaseUrl);
   mkdirSync(storageDirectory, { recursive: true });
 
@@ -65,8 +67,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const apiPort = options.apiPort ?? (await findFreePort());
   const apiUrl = `http://${LOOPBACK_HOST}:${apiPort}`;
   const apiArgs = ['uvicorn', 'dev_server.api:app', `--port=${apiPort}`, ...uvicornArgs];
-  const api = new ManagedProcess(createPythonCommand(apiArgs, environment), logPath);
-  const worker = new ManagedProcess(createPythonCommand(['app.worker'], environment), logPath);
+  const launcherArgs = launcherModule ? [launcherModule] : [];
+  const startProcess = (args: string[]) =>
+    new ManagedProcess(createPythonCommand([...launcherArgs, ...args], environment), logPath);
+  const api = startProcess(apiArgs);
+  const worker = startProcess(['app.worker']);
 
   const server: RunningServer = {
     apiUrl,

@@ -1,0 +1,57 @@
+import sharp from 'sharp';
+
+import type { SeededRandom } from './seeded-random';
+import type { SimulatedPhone } from './simulated-phone';
+import { PART_SIZE_BYTES } from '../../src/services/uploads/parts';
+import {
+  concatenateSources,
+  createByteSource,
+  createPatternSource,
+} from '../../test/fakes/byte-source';
+
+/** The newest assets are the ones that may still be uploading. */
+const RECENT_ASSET_COUNT = 4;
+
+/** The content starts with a real JPEG, so the worker writes a thumbnail for it. */
+export async function takePhoto(phone: SimulatedPhone, random: SeededRandom): Promise<void> {
+  const id = phone.generateName('photo');
+  const image = sharp({ create: { width: 32, height: 24, channels: 3, background: 'teal' } });
+  const content = concatenateSources([
+    createByteSource(await image.jpeg().toBuffer()),
+    createPatternSource(id, random.drawInteger(100, 500_000)),
+  ]);
+  phone.adapters.mediaLibrary.addAsset({ id, content });
+}
+
+/** Several small files at once, which the uploader sends in one request. */
+export async function takeLivePhotos(phone: SimulatedPhone, random: SeededRandom): Promise<void> {
+  for (let count = random.drawInteger(1, 4); count > 0; count--) {
+    phone.adapters.mediaLibrary.addLivePhoto({ id: phone.generateName('live') });
+  }
+}
+
+export async function recordVideo(phone: SimulatedPhone, random: SeededRandom): Promise<void> {
+  phone.adapters.mediaLibrary.addAsset({
+    id: phone.generateName('video'),
+    mediaType: 'video',
+    sizeBytes: random.drawInteger(PART_SIZE_BYTES + 1, 2.25 * PART_SIZE_BYTES),
+  });
+}
+
+export async function editAsset(phone: SimulatedPhone, random: SeededRandom): Promise<void> {
+  const { mediaLibrary } = phone.adapters;
+  const asset = random.drawItem(mediaLibrary.listAllAssets().slice(-RECENT_ASSET_COUNT));
+  if (!asset) return;
+  mediaLibrary.editAsset(asset.id);
+  // Until the scan ends, the state that the app reports is that of the previous version.
+  await phone.account.library.scan();
+}
+
+/** Selects assets whether or not they are backed up: the app has to skip those that are not. */
+export async function startCleanup(phone: SimulatedPhone, random: SeededRandom): Promise<void> {
+  const { runner } = phone.account.cleanup;
+  if (runner.store.getState().status === 'running') return;
+  const assets = phone.adapters.mediaLibrary.listAllAssets();
+  const assetIds = assets.filter(() => random.drawInteger(0, 1) === 1).map(({ id }) => id);
+  void runner.startRun(assetIds);
+}

@@ -1,0 +1,52 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import * as files from './file-actions';
+import * as photos from './photo-actions';
+import type { SeededRandom } from './seeded-random';
+import type { SimulatedPhone } from './simulated-phone';
+import { isTransientError } from '../../src/api/errors';
+
+const MAX_ACTION_COUNT = 2_000;
+/** Keeps the backlog, and so the time to drain it, bounded on a slow machine. */
+const MAX_BACKLOG_SIZE = 20;
+
+type Action = (phone: SimulatedPhone, random: SeededRandom) => Promise<void>;
+
+const WEIGHTED_ACTIONS: [Action, number][] = [
+  [photos.takePhoto, 6],
+  [photos.takeLivePhotos, 2],
+  [photos.recordVideo, 1],
+  [photos.editAsset, 3],
+  [photos.startCleanup, 3],
+  [files.createFolder, 1],
+  [files.shareFolder, 1],
+  [files.uploadDocument, 3],
+  [files.editDocument, 3],
+  [files.renameDocument, 2],
+  [files.uploadDraft, 1],
+  [files.purgeDraft, 1],
+  [(phone) => phone.restartApp(), 1],
+];
+
+/** Acts as the phone's user until `signal` aborts. The user never presses Retry. */
+export async function runWorkload(
+  phone: SimulatedPhone,
+  random: SeededRandom,
+  signal: AbortSignal,
+): Promise<void> {
+  let actionCount = 0;
+  for (const runAction of random.cycleWeighted(WEIGHTED_ACTIONS)) {
+    await sleep(random.drawInteger(200, 1_800));
+    while (!signal.aborted && (await phone.listBacklog()).length > MAX_BACKLOG_SIZE) {
+      await sleep(1_000);
+    }
+    if (signal.aborted || ++actionCount > MAX_ACTION_COUNT) return;
+    try {
+      await runAction(phone, random.forkGenerator());
+    } catch (error) {
+      // A screen shows this error, and the app has promised nothing.
+      if (!isTransientError(error)) throw error;
+    }
+    await phone.recordVerifiedAssets();
+  }
+}
