@@ -25,11 +25,15 @@ export interface CloudPhotoKey {
   displayHash: string;
 }
 
-/** Takes a `TileFilter` as JSON in parameter 1. */
+const IS_NOT_BACKED_UP = 'asset_id IS NOT NULL AND NOT is_backed_up';
+const IS_IN_MONTHS = `month IN (SELECT value FROM json_each(?1, '$.months'))`;
+const IS_TOGGLED = `id IN (SELECT value FROM json_each(?1, '$.toggledIds'))`;
+
+/** Takes a `TileFilter` as JSON in parameter 1. Each half of the union uses an index. */
 export const SELECTED_TILES = `(
-  SELECT * FROM timeline
-  WHERE (month IN (SELECT value FROM json_each(?1, '$.months')))
-    != (id IN (SELECT value FROM json_each(?1, '$.toggledIds')))
+  SELECT * FROM timeline WHERE ${IS_IN_MONTHS} AND NOT ${IS_TOGGLED}
+  UNION ALL
+  SELECT * FROM timeline WHERE ${IS_TOGGLED} AND NOT ${IS_IN_MONTHS}
 )`;
 
 /** Runs after every tap, so each flag stops at its first match. */
@@ -39,12 +43,10 @@ export function selectSelectionFlags(
 ): Promise<SelectionFlags> {
   return selectSingleRow(
     database,
-    `WITH tiles AS MATERIALIZED (SELECT asset_id, content_key FROM ${SELECTED_TILES})
+    `WITH tiles AS NOT MATERIALIZED ${SELECTED_TILES}
      SELECT
        EXISTS (SELECT 1 FROM tiles) AS hasTiles,
-       EXISTS (
-         SELECT 1 FROM tiles WHERE asset_id IN (SELECT id FROM assets WHERE cloud_state != 'stored')
-       ) AS hasNotBackedUp,
+       EXISTS (SELECT 1 FROM tiles WHERE ${IS_NOT_BACKED_UP}) AS hasNotBackedUp,
        EXISTS (SELECT 1 FROM tiles WHERE asset_id IS NULL) AS hasCloudOnly,
        EXISTS (SELECT 1 FROM tiles CROSS JOIN cloud_photos ON display_hash = content_key) AS hasCloud`,
     [JSON.stringify(filter)],
@@ -79,8 +81,7 @@ export function selectUnstoredAssetIds(
 ): Promise<string[]> {
   return selectValues(
     database,
-    `SELECT asset_id AS value FROM ${SELECTED_TILES} CROSS JOIN assets ON assets.id = asset_id
-     WHERE cloud_state != 'stored'`,
+    `SELECT asset_id AS value FROM ${SELECTED_TILES} WHERE ${IS_NOT_BACKED_UP}`,
     [JSON.stringify(filter)],
   );
 }

@@ -67,7 +67,8 @@ const CLOUD_TILE_JSON = `json_object(
 
 export function selectTimelineMonths(database: SqlExecutor): Promise<TimelineMonth[]> {
   return database.selectRows(
-    'SELECT month, count(*) AS tileCount FROM timeline GROUP BY month ORDER BY month DESC',
+    `SELECT month, tile_count AS tileCount FROM timeline_months
+     WHERE tile_count > 0 ORDER BY month DESC`,
   );
 }
 
@@ -75,15 +76,11 @@ export function selectTimelineTotals(database: SqlExecutor): Promise<TimelineTot
   return selectSingleRow(
     database,
     `SELECT
-       phone_count - unstored_count AS backedUpCount, unstored_count AS notBackedUpCount,
-       tile_count - phone_count AS cloudOnlyCount,
-       (SELECT count(DISTINCT display_hash) FROM cloud_photos) AS cloudCount
-     FROM (
-       SELECT count(*) AS tile_count, count(asset_id) AS phone_count, count(*) FILTER (
-         WHERE asset_id IN (SELECT id FROM assets WHERE cloud_state != 'stored')
-       ) AS unstored_count
-       FROM timeline
-     )`,
+       total(backed_up_count) AS backedUpCount,
+       total(tile_count - cloud_only_count - backed_up_count) AS notBackedUpCount,
+       total(cloud_only_count) AS cloudOnlyCount,
+       total(cloud_count) AS cloudCount
+     FROM timeline_months`,
   );
 }
 

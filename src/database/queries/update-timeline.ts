@@ -37,12 +37,18 @@ const CLEAR_CONTENT_KEYS = `
 `;
 
 const INSERT_PHONE_TILES = `
-  INSERT INTO timeline (content_key, asset_id, local_time)
-  SELECT content_key, min(assets.id), coalesce(
-    -- The server reads the time zone from the file, while the phone knows only its own.
-    (SELECT local_time FROM cloud_photos WHERE display_hash = content_key),
-    captured_at + capture_offset_minutes * 60000
-  )
+  INSERT INTO timeline (content_key, asset_id, is_backed_up, is_in_cloud, local_time)
+  SELECT
+    content_key,
+    min(assets.id),
+    cloud_state = 'stored',
+    row_number() OVER (PARTITION BY content_key) = 1
+      AND EXISTS (SELECT 1 FROM cloud_photos WHERE display_hash = content_key),
+    coalesce(
+      -- The server reads the time zone from the file, while the phone knows only its own.
+      (SELECT local_time FROM cloud_photos WHERE display_hash = content_key),
+      captured_at + capture_offset_minutes * 60000
+    )
   FROM changed_content_keys
   CROSS JOIN asset_content_keys USING (content_key)
   CROSS JOIN assets ON assets.id = asset_id
@@ -51,8 +57,8 @@ const INSERT_PHONE_TILES = `
 `;
 
 const INSERT_CLOUD_TILES = `
-  INSERT INTO timeline (content_key, local_time)
-  SELECT content_key, min(local_time)
+  INSERT INTO timeline (content_key, is_backed_up, is_in_cloud, local_time)
+  SELECT content_key, FALSE, TRUE, min(local_time)
   FROM changed_content_keys AS changed CROSS JOIN cloud_photos ON display_hash = content_key
   WHERE NOT EXISTS (SELECT 1 FROM timeline WHERE timeline.content_key = changed.content_key)
   GROUP BY content_key;

@@ -50,20 +50,43 @@ export const PHOTOS_SCHEMA = `
     id TEXT AS (coalesce(asset_id, content_key)) STORED,
     content_key TEXT NOT NULL,
     asset_id TEXT,
+    is_backed_up INTEGER NOT NULL,
+    -- Set on one tile of each cloud photo, even if several assets share its content_key.
+    is_in_cloud INTEGER NOT NULL,
     local_time INTEGER NOT NULL,
     month TEXT AS (coalesce(strftime('%Y-%m', local_time / 1000, 'unixepoch'), '1970-01')) STORED
   );
   CREATE INDEX timeline_by_time ON timeline (month, local_time, id);
   CREATE INDEX timeline_by_content_key ON timeline (content_key);
+  CREATE INDEX timeline_by_id ON timeline (id);
+
+  -- Tiles are inserted and deleted but never updated, so two triggers keep these counts.
+  CREATE TABLE timeline_months (
+    month TEXT PRIMARY KEY,
+    tile_count INTEGER NOT NULL DEFAULT 0,
+    backed_up_count INTEGER NOT NULL DEFAULT 0,
+    cloud_count INTEGER NOT NULL DEFAULT 0,
+    cloud_only_count INTEGER NOT NULL DEFAULT 0
+  ) WITHOUT ROWID;
 
   CREATE INDEX unhashed_resources ON resources (size_bytes) WHERE sha256 IS NULL;
 
   CREATE TABLE save_queue (
     display_hash TEXT NOT NULL UNIQUE,
     state TEXT NOT NULL DEFAULT 'queued',
-    photo_json TEXT NOT NULL
+    -- NULL once the photo is on the phone, so that its name is not kept if it is locked later.
+    photo_json TEXT
   );
   CREATE INDEX save_queue_by_state ON save_queue (state);
+
+  CREATE TRIGGER count_inserted_tile AFTER INSERT ON timeline
+  BEGIN
+    INSERT INTO timeline_months (month) VALUES (NEW.month) ON CONFLICT DO NOTHING;
+    ${buildCountUpdate('+', 'NEW')}
+  END;
+
+  CREATE TRIGGER count_deleted_tile AFTER DELETE ON timeline
+  BEGIN ${buildCountUpdate('-', 'OLD')} END;
 
   CREATE TRIGGER add_content_key AFTER INSERT ON assets
   BEGIN INSERT INTO asset_content_keys (asset_id) VALUES (NEW.id); END;
@@ -101,5 +124,16 @@ function buildChangeInsert(contentKeySql: string): string {
   return `
     INSERT INTO changed_content_keys SELECT ${contentKeySql} WHERE ${contentKeySql} IS NOT NULL
     ON CONFLICT DO NOTHING;
+  `;
+}
+
+function buildCountUpdate(operator: '+' | '-', tile: 'NEW' | 'OLD'): string {
+  return `
+    UPDATE timeline_months SET
+      tile_count = tile_count ${operator} 1,
+      backed_up_count = backed_up_count ${operator} ${tile}.is_backed_up,
+      cloud_count = cloud_count ${operator} ${tile}.is_in_cloud,
+      cloud_only_count = cloud_only_count ${operator} (${tile}.asset_id IS NULL)
+    WHERE month = ${tile}.month;
   `;
 }

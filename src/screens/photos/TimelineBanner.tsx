@@ -26,8 +26,9 @@ export function TimelineBanner({ hasSyncFailed, onRetry }: TimelineBannerProps):
       <Banner icon="cloud-offline-outline" message={t('stale.syncFailed')} action={retryAction} />
     );
   }
-  if (scanState === 'failed')
+  if (scanState === 'failed') {
     return <Banner message={t('stale.scanFailed')} action={retryAction} />;
+  }
   if (access === 'full') return null;
   const message = t(access === 'limited' ? 'access.limited' : 'access.denied');
   return (

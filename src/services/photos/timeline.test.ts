@@ -1,5 +1,6 @@
 import { createByteSource } from '../../../test/fakes/byte-source';
-import { createPhotosFixture, hashText } from '../../../test/photos-fixture';
+import { hashText } from '../../../test/fakes/fake-photo-cloud';
+import { createPhotosFixture } from '../../../test/photos-fixture';
 import { TEST_EMAIL } from '../../../test/test-phone';
 
 describe('merging', () => {
@@ -194,5 +195,36 @@ describe('deletion', () => {
     await synchronize();
 
     expect(await describeTiles()).toEqual(['beach.jpg: not_backed_up']);
+  });
+});
+
+describe('overview', () => {
+  it('counts each photo by where it is', async () => {
+    const { phone, cloud, addPhonePhoto, synchronize, checkCopies } = await createPhotosFixture();
+    for (const content of ['both', 'cloud only', 'cloud only too']) cloud.addPhoto(content);
+    for (const content of ['both', 'phone']) addPhonePhoto(content);
+    await synchronize();
+    await phone.account.timeline.getOverview();
+
+    await checkCopies();
+
+    expect((await phone.account.timeline.getOverview()).totals).toEqual({
+      backedUpCount: 1,
+      notBackedUpCount: 1,
+      cloudOnlyCount: 2,
+      cloudCount: 3,
+    });
+  });
+
+  it('drops a month with its last photo', async () => {
+    const { phone, mediaLibrary, addPhonePhoto, synchronize } = await createPhotosFixture();
+    const asset = addPhonePhoto('beach');
+    await synchronize();
+    await phone.account.timeline.getOverview();
+
+    mediaLibrary.removeAsset(asset.id);
+    await synchronize();
+
+    expect((await phone.account.timeline.getOverview()).months).toEqual([]);
   });
 });
