@@ -169,6 +169,7 @@ export async function openAccountServices({
       await cleanup.dispose();
       await backup.dispose();
       await library.dispose();
+      await privateArea.dispose();
       await database.close();
       storage.close();
     },
