@@ -3,12 +3,10 @@ import { retryRequest } from '../../api/retry';
 import type { ByteRange, FileSystem } from '../../interfaces/file-system';
 import { forEachConcurrently } from '../../lib/concurrency';
 import { Semaphore } from '../../lib/semaphore';
-import { sleep } from '../../lib/sleep';
 
 /** iOS discards the bytes of a failed request, so an interruption loses the segments in flight. */
 export const SEGMENT_SIZE_BYTES = 16 * 1024 * 1024;
 const SEGMENT_CONCURRENCY = 3;
-const APPEND_CHUNK_BYTES = 4 * 1024 * 1024;
 /** Short, because a user who is offline waits for the error. */
 const RETRY_DELAYS_MS = [100, 500];
 
@@ -112,12 +110,6 @@ async function appendSegment(
   segmentUri: string,
   destinationUri: string,
 ): Promise<void> {
-  const segmentBytes = (await fileSystem.getEntry(segmentUri))?.sizeBytes ?? 0;
-  for (let offset = 0; offset < segmentBytes; offset += APPEND_CHUNK_BYTES) {
-    const chunk = await fileSystem.readBytes(segmentUri, { offset, length: APPEND_CHUNK_BYTES });
-    await fileSystem.appendBytes(destinationUri, chunk);
-    // Both calls block the JavaScript thread, so this yields to touches and rendering.
-    await sleep(0);
-  }
+  await fileSystem.appendFile(segmentUri, destinationUri);
   await fileSystem.deleteEntry(segmentUri);
 }
