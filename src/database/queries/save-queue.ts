@@ -49,10 +49,11 @@ export async function updateSaveState(
   displayHash: string,
   state: SaveState,
 ): Promise<void> {
-  await database.runStatement('UPDATE save_queue SET state = ? WHERE display_hash = ?', [
-    state,
-    displayHash,
-  ]);
+  await database.runStatement(
+    `UPDATE save_queue SET state = ?1, photo_json = iif(?1 = 'failed', photo_json, NULL)
+     WHERE display_hash = ?2`,
+    [state, displayHash],
+  );
 }
 
 export async function selectSaveCounts(database: SqlExecutor): Promise<SaveCounts> {

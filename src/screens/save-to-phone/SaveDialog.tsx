@@ -51,12 +51,7 @@ export function SaveDialog({ isVisible, onClose }: SaveDialogProps): ReactNode {
       };
 
   return (
-    <Dialog
-      isVisible={isVisible}
-
-      {...describeSave(status, t)}
-      {...buttonProps}
-    >
+    <Dialog isVisible={isVisible} {...describeSave(status, t)} {...buttonProps}>
       {isRunning && <ProgressBar progress={getSaveProgress(status)} label={t('saving')} />}
       {phase === 'saving' && (
         <Text variant="footnote" color="textTertiary">

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { isInterruption, PhotoAccessError } from '../../services/save-to-phone/save-errors';
 import { getTotalCount, type SaveStatus } from '../../services/save-to-phone/save-status';
 import { getErrorMessage } from '../../state/error-messages';
 
@@ -9,7 +10,7 @@ export function describeSave(
 ): { title: string; message: string } {
   const { counts, pauseError, lastFailure } = status;
   if (counts.queued > 0) {
-    if (pauseError) return { title: t('paused'), message: getErrorMessage(pauseError) };
+    if (pauseError) return { title: t('paused'), message: describePause(pauseError, t) };
     const totalCount = getTotalCount(status);
     const settledCount = totalCount - counts.queued;
     return { title: t('saving'), message: t('progress', { settledCount, totalCount }) };
@@ -35,4 +36,9 @@ export function describeSave(
     title: t('saved', { count: savedCount }),
     message: buildMessage(t('details.location', { count: savedCount })),
   };
+}
+
+function describePause(error: unknown, t: TFunction<'saveToPhone'>): string {
+  if (error instanceof PhotoAccessError) return t('access.withdrawn');
+  return isInterruption(error) ? t('interrupted') : getErrorMessage(error);
 }

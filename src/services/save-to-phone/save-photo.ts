@@ -11,7 +11,7 @@ import { downloadVerifiedFile } from '../downloads/verified-download';
 const SYSTEM_ALBUM_NAMES = ['', 'Camera', 'Favorites', 'Recents', 'Selfies', 'Videos'];
 
 export interface SaveDependencies {
-  adapters: Pick<Adapters, 'device' | 'fileSystem' | 'mediaWriter'>;
+  adapters: Pick<Adapters, 'device' | 'fileSystem' | 'mediaWriter' | 'wakeLock'>;
   api: ApiClient;
 }
 

@@ -1,7 +1,10 @@
 import { getSavePhase } from './save-status';
 import { readSource } from '../../../test/fakes/byte-source';
 import { CAMERA_ROLL_ALBUM_ID } from '../../../test/fakes/fake-asset';
-import { createPhotosFixture, hashText } from '../../../test/photos-fixture';
+import { hashText } from '../../../test/fakes/fake-photo-cloud';
+import { respondWithError } from '../../../test/fakes/request-handlers';
+import { createPhotosFixture } from '../../../test/photos-fixture';
+import { holdRequests } from '../../../test/request-spies';
 import { TEST_EMAIL, type TestPhone } from '../../../test/test-phone';
 import { waitForState } from '../../../test/wait-for-state';
 import type { FileItem } from '../files/file-item';
@@ -190,6 +193,27 @@ describe('failures', () => {
     expect((await waitForPhase(phone, 'finished')).counts.saved).toBe(1);
   });
 
+  it('keeps the photos queued while the server is unavailable', async () => {
+    const { phone, cloud, httpClient } = await createPhotosFixture();
+    const { file } = cloud.addPhoto('beach');
+    httpClient.interceptRequests(/\/content$/, respondWithError(503, 'service_unavailable'));
+    cloud.answerRequests(httpClient);
+
+    await phone.account.saveQueue.enqueue({ files: [file] });
+
+    expect((await waitForPhase(phone, 'paused')).counts).toMatchObject({ queued: 1, failed: 0 });
+  });
+
+  it('downloads nothing after photo access is withdrawn', async () => {
+    const { phone, cloud, httpClient, mediaLibrary } = await createPhotosFixture();
+    mediaLibrary.setAccess('denied');
+
+    await phone.account.saveQueue.enqueue({ files: [cloud.addPhoto('beach').file] });
+    await waitForPhase(phone, 'paused');
+
+    expect(httpClient.countRequests(/\/content$/)).toBe(0);
+  });
+
   it('continues after a restart', async () => {
     const { phone, cloud, networkMonitor, synchronize, selectAllTiles, relaunch } =
       await createPhotosFixture();
@@ -219,5 +243,30 @@ describe('failures', () => {
 
     expect(getSavePhase(saveQueue.store.getState())).toBe('idle');
     expect(mediaLibrary.listAllAssets().length).toBeLessThan(20);
+  });
+});
+
+describe('wake lock', () => {
+  it('is held while a photo is downloaded', async () => {
+    const { phone, cloud, httpClient, wakeLock } = await createPhotosFixture();
+    const { firstRequest } = holdRequests(httpClient, /\/content$/);
+    cloud.answerRequests(httpClient);
+
+    await phone.account.saveQueue.enqueue({ files: [cloud.addPhoto('beach').file] });
+    await firstRequest;
+
+    expect(wakeLock.isHeld).toBe(true);
+  });
+
+  it('is released when the save is stopped', async () => {
+    const { phone, cloud, httpClient, wakeLock } = await createPhotosFixture();
+    const { firstRequest } = holdRequests(httpClient, /\/content$/);
+    cloud.answerRequests(httpClient);
+    await phone.account.saveQueue.enqueue({ files: [cloud.addPhoto('beach').file] });
+    await firstRequest;
+
+    await phone.account.saveQueue.clear();
+
+    expect(wakeLock.isHeld).toBe(false);
   });
 });

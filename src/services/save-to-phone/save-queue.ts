@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { resolveSavablePhotos } from './savable-photo';
-import { isStorageFullError, saveQueuedPhotos, type SaveRunDependencies } from './save-run';
+import { isStorageFullError, PhotoAccessError } from './save-errors';
+import { saveQueuedPhotos, type SaveRunDependencies } from './save-run';
 import { IDLE_SAVE_STATUS } from './save-status';
 import * as queries from '../../database/queries/save-queue';
 import type { TileFilter } from '../../database/queries/timeline-selection';
@@ -76,7 +77,10 @@ export class SaveQueue {
 
   private createSaveTask(): RetryingTask {
     return new RetryingTask('Save to phone', async (signal) => {
+      // A locked screen suspends the app, and thousands of photos take hours.
+      const { wakeLock } = this.dependencies.adapters;
       try {
+        await wakeLock.acquire();
         await saveQueuedPhotos(this.dependencies, {
           signal,
           onProgress: (displayHash, fraction) => this.publishProgress(displayHash, fraction),
@@ -84,8 +88,10 @@ export class SaveQueue {
         });
       } catch (error) {
         this.store.setState({ fractionsByHash: {}, pauseError: signal.aborted ? null : error });
-        // Rethrowing schedules a retry, which cannot help until the user has freed space.
-        if (!isStorageFullError(error)) throw error;
+        // Rethrowing schedules a retry, which cannot help until the user has acted.
+        if (!isStorageFullError(error) && !(error instanceof PhotoAccessError)) throw error;
+      } finally {
+        await wakeLock.release();
       }
     });
   }

@@ -1,14 +1,13 @@
 import type { SavablePhoto } from './savable-photo';
+import { isInterruption, isStorageFullError, PhotoAccessError } from './save-errors';
 import { type SaveDependencies, savePhoto } from './save-photo';
-import { isSessionError, NetworkError } from '../../api/errors';
 import type { Database } from '../../database/database';
 import { selectHashesOnPhone } from '../../database/queries/hashes-on-phone';
 import { selectUnhashedAssetsBySize } from '../../database/queries/match-candidates';
 import { type SaveState, selectQueuedPhotos } from '../../database/queries/save-queue';
-import { AbortError } from '../../lib/abort';
 import { forEachConcurrently } from '../../lib/concurrency';
-import { TransferError } from '../downloads/transfer-error';
 import type { LibraryService } from '../library/library-service';
+import { canReadLibrary } from '../media-permission';
 import { canHashAssets, checkAssets } from '../photos/check-assets';
 import { getDisplayHash } from '../photos/cloud-photo';
 
@@ -28,10 +27,6 @@ interface SaveRunOptions {
   onSettled(displayHash: string, state: SaveState, error?: unknown): Promise<void>;
 }
 
-export function isStorageFullError(error: unknown): boolean {
-  return error instanceof TransferError && error.reason === 'device_storage_full';
-}
-
 /** Saves the queued photos. An error that would fail them all rejects, and leaves them queued. */
 export async function saveQueuedPhotos(
   dependencies: SaveRunDependencies,
@@ -45,6 +40,9 @@ export async function saveQueuedPhotos(
   while (true) {
     const photos = await selectQueuedPhotos<SavablePhoto>(database, PHOTOS_PER_BATCH);
     if (photos.length === 0) return;
+    if (!canReadLibrary(library.store.getState().permission)) {
+      throw new PhotoAccessError('Saving requires full or limited media library access');
+    }
     const hashesOnPhone = await findHashesOnPhone(dependencies, photos, signal);
     const assetIds: string[] = [];
 
@@ -53,8 +51,9 @@ export async function saveQueuedPhotos(
       { concurrency: SAVE_CONCURRENCY, signal },
       async (photo, photoSignal) => {
         const displayHash = getDisplayHash(photo);
-        if (hashesOnPhone.includes(displayHash))
+        if (hashesOnPhone.includes(displayHash)) {
           return options.onSettled(displayHash, 'already_on_phone');
+        }
         const assetId = await saveQueuedPhoto(dependencies, photo, {
           ...options,
           signal: photoSignal,
@@ -88,10 +87,8 @@ async function saveQueuedPhoto(
     await onSettled(displayHash, isFlattened ? 'flattened' : 'saved');
     return assetId;
   } catch (error) {
-    const isInterruption =
-      error instanceof AbortError || error instanceof NetworkError || isSessionError(error);
     // The partial download stays, and the next run resumes it.
-    if (isInterruption) throw error;
+    if (isInterruption(error)) throw error;
     await fileSystem.deleteEntry(directoryUri);
     if (isStorageFullError(error)) throw error;
     await onSettled(displayHash, 'failed', error);
