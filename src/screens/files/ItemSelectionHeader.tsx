@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import type { ItemSelection } from './use-item-selection';
 import { SelectionHeader } from '../../components/SelectionHeader';
 
-export function ItemSelectionHeader({ selection }: { selection: ItemSelection }): ReactNode {
+export function ItemSelectionHeader<Item>({
+  selection,
+}: {
+  selection: ItemSelection<Item>;
+}): ReactNode {
   return (
     <SelectionHeader
       count={selection.items.length}

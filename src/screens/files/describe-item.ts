@@ -11,6 +11,9 @@ export function describeItem(item: FileItem, age = formatAge(item.updatedAt)): s
 }
 
 /** The values of a message that names a single item and counts several. */
-export function getNameAndCount(items: readonly FileItem[]): { name: string; count: number } {
+export function getNameAndCount(items: readonly { name: string }[]): {
+  name: string;
+  count: number;
+} {
   return { name: items[0]?.name ?? '', count: items.length };
 }

@@ -3,25 +3,34 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/ToastProvider';
 import type { FileItem } from '../../services/files/file-item';
-import type { ListingQuery } from '../../state/files';
 import { useHardwareBack } from '../common/use-hardware-back';
 
 const MAX_SELECT_ALL_COUNT = 1_000;
 
-export interface ItemSelection {
+/** A query that loads all its items at once has no page fields. */
+interface SelectableQuery<Item> {
+  data: Item[] | undefined;
+  isError: boolean;
+  hasNextPage?: boolean;
+  fetchNextPage?: () => Promise<SelectableQuery<Item>>;
+}
+
+export interface ItemSelection<Item = FileItem> {
   isActive: boolean;
   /** The selected items that the listing still holds. */
-  items: FileItem[];
+  items: Item[];
   isAllSelected: boolean;
   /** Undefined outside selection mode. */
-  isSelected: (item: FileItem) => boolean | undefined;
+  isSelected: (item: Item) => boolean | undefined;
   start: () => void;
   stop: () => void;
-  toggleItem: (item: FileItem) => void;
+  toggleItem: (item: Item) => void;
   toggleAll: () => void;
 }
 
-export function useItemSelection(query: ListingQuery): ItemSelection {
+export function useItemSelection<Item extends { id: string }>(
+  query: SelectableQuery<Item>,
+): ItemSelection<Item> {
   const { t } = useTranslation('files');
   const showToast = useToast();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
@@ -32,7 +41,7 @@ export function useItemSelection(query: ListingQuery): ItemSelection {
   const stop = () => setSelectedIds(null);
   useHardwareBack(selectedIds !== null, stop);
 
-  function toggleItem({ id }: FileItem) {
+  function toggleItem({ id }: Item) {
     setSelectedIds((previousIds) => {
       const ids = new Set(previousIds);
       if (!ids.delete(id)) ids.add(id);
@@ -62,9 +71,9 @@ export function useItemSelection(query: ListingQuery): ItemSelection {
   };
 }
 
-async function loadPages(query: ListingQuery, minItemCount: number): Promise<ListingQuery> {
+async function loadPages<Item>(query: SelectableQuery<Item>, minItemCount: number) {
   let result = query;
-  while (result.hasNextPage && (result.data?.length ?? 0) < minItemCount) {
+  while (result.hasNextPage && result.fetchNextPage && (result.data?.length ?? 0) < minItemCount) {
     result = await query.fetchNextPage();
     if (result.isError) break;
   }
