@@ -74,7 +74,7 @@ export function useItemSelection<Item extends { id: string }>(
 async function loadPages<Item>(query: SelectableQuery<Item>, minItemCount: number) {
   let result = query;
   while (result.hasNextPage && result.fetchNextPage && (result.data?.length ?? 0) < minItemCount) {
-    result = await query.fetchNextPage();
+    result = await result.fetchNextPage();
     if (result.isError) break;
   }
   return result;
