@@ -90,7 +90,6 @@ ROUTES = {
     # Photos
     "POST /assets": (OWN_ACCOUNT, lambda s: Request(body=ASSETS)),
     "GET /photos": (OWN_ACCOUNT, lambda s: Request()),
-    "GET /photos/months": (OWN_ACCOUNT, lambda s: Request()),
     "POST /photos/lookup": (OWN_ACCOUNT, lambda s: Request(body=HASHES)),
     "POST /photos/trash": (OWN_ACCOUNT, lambda s: Request(body={"assetKeys": ["a"]})),
     "POST /photos/restore": (OWN_ACCOUNT, lambda s: Request(body={"assetKeys": ["a"]})),
