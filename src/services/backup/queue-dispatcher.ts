@@ -18,6 +18,7 @@ export class QueueDispatcher {
   private uploadableAssets: QueuedAsset[] = [];
   private isChecking = false;
   private mayHaveUncheckedAssets = true;
+  private mayHaveNextPage = true;
   private hasPendingEvent = false;
   private resumeLoop: (() => void) | undefined;
 
@@ -46,6 +47,7 @@ export class QueueDispatcher {
 
   invalidateQueue(): void {
     this.uploadableAssets = [];
+    this.mayHaveNextPage = true;
     this.mayHaveUncheckedAssets = true;
     this.emitEvent();
   }
@@ -62,14 +64,20 @@ export class QueueDispatcher {
 
   private async startUploads(): Promise<void> {
     while (this.usedSlotCount < SLOT_COUNT) {
-      if (this.uploadableAssets.length === 0) {
-        const queuedAssets = await selectQueuedAssets(this.database, 'uploadable', QUEUE_PAGE_SIZE);
-        this.uploadableAssets = queuedAssets.filter(({ id }) => !this.uploadingIds.has(id));
-      }
+      if (this.uploadableAssets.length === 0) await this.readQueuePage();
       const asset = this.uploadableAssets.shift();
       if (asset === undefined || this.errors.length > 0) return;
       this.startUpload(asset);
     }
+  }
+
+  /** After the last page, a read scans the whole library, so it waits for the uploads to end. */
+  private async readQueuePage(): Promise<void> {
+    if (!this.mayHaveNextPage && this.uploadingIds.size > 0) return;
+    this.mayHaveNextPage = false;
+    const queuedAssets = await selectQueuedAssets(this.database, 'uploadable', QUEUE_PAGE_SIZE);
+    if (queuedAssets.length >= QUEUE_PAGE_SIZE) this.mayHaveNextPage = true;
+    this.uploadableAssets = queuedAssets.filter(({ id }) => !this.uploadingIds.has(id));
   }
 
   private startUpload({ id, sizeBytes }: QueuedAsset): void {
