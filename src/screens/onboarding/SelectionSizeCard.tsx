@@ -8,7 +8,7 @@ import { CardSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { formatBytes } from '../../lib/format-bytes';
 import { getQuotaUsage } from '../../services/quota-usage';
-import { useSelectionTotalsQuery } from '../../state/library';
+import { useScanState, useSelectionTotalsQuery } from '../../state/library';
 import { usePlanQuery } from '../../state/plan';
 import { spacing } from '../../theme/tokens';
 
@@ -48,6 +48,8 @@ function QuotaComparison({
 }): ReactNode {
   const { t } = useTranslation('onboarding');
   const isOverQuota = sizeBytes > freeBytes;
+  const isCounting = ['pending', 'scanning'].includes(useScanState());
+  const withinQuotaKey = isCounting ? 'albums.counting' : 'albums.withinQuota';
   return (
     <>
       <ProgressBar
@@ -56,7 +58,7 @@ function QuotaComparison({
         label={t('albums.spaceNeeded')}
       />
       <Text variant="footnote" color={isOverQuota ? 'danger' : 'textSecondary'}>
-        {t(isOverQuota ? 'albums.overQuota' : 'albums.withinQuota', {
+        {t(isOverQuota ? 'albums.overQuota' : withinQuotaKey, {
           size: formatBytes(freeBytes),
         })}
       </Text>
