@@ -14,6 +14,10 @@ RUN_UNTIL_MARKER_IS_DELETED = "touch marker; while [ -e marker ]; do sleep 0.1; 
 def test_worker_killed_mid_conversion_ends_with_one_result(
     owner, context, storage_directory, tmp_path, run_jobs, advance_time
 ):
+    def retry_conversion():
+        run_jobs()
+        return "report.pdf" in list_names(owner)
+
     source = upload_file(owner, "report.docx", encode_docx())
     search_path = write_fake_libreoffice(tmp_path, RUN_UNTIL_MARKER_IS_DELETED)
     with run_worker(context, storage_directory, PATH=search_path, TMPDIR=str(tmp_path)) as worker:
@@ -25,6 +29,6 @@ def test_worker_killed_mid_conversion_ends_with_one_result(
         next(tmp_path.rglob("marker")).unlink()
         advance_time(timedelta(minutes=1))
         # PostgreSQL releases the job's lock only once it notices the closed connection.
-        wait_until(lambda: run_jobs() or len(list_names(owner)) > 1)
+        wait_until(retry_conversion)
 
     assert list_names(owner) == ["report.docx", "report.pdf"]

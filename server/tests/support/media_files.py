@@ -65,7 +65,7 @@ def encode_video(
 ):
     """Two seconds of `build_picture()` with silence."""
     buffer = BytesIO()
-    options = {"movflags": "use_metadata_tags"} if metadata else {}
+    options = {"movflags": "use_metadata_tags"} if metadata and container_format == "mov" else {}
     with av.open(buffer, "w", container_format, container_options=options) as container:
         container.metadata.update(metadata or {})
         video = container.add_stream(
