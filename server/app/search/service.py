@@ -1,10 +1,11 @@
+import re
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select, text, union_all
 from sqlalchemy.orm import Session
 
 from app.files.listing import NEWEST_FIRST
-from app.files.names import build_search_key
+from app.files.names import build_search_key, build_search_ngrams
 from app.files.schemas import FileItemPage
 from app.files.serialization import serialize_page
 from app.files.tree import is_in_subtrees
@@ -13,15 +14,12 @@ from app.models.share import Share
 from app.pagination import fetch_page
 from app.search.schemas import SearchQuery
 
+# pg_trgm ignores punctuation, and whether it ignores other scripts depends on the locale.
+_TRIGRAM = re.compile("[a-z0-9]{3}")
+
 
 def search_items(session: Session, user_id: UUID, query: SearchQuery) -> FileItemPage:
-    filters = [
-        FileItem.trashed_at.is_(None),
-        *(
-            FileItem.search_key.contains(word, autoescape=True)
-            for word in build_search_key(query.q).split()
-        ),
-    ]
+    filters = [FileItem.trashed_at.is_(None), *_build_name_filters(query.q)]
     if query.category:
         filters.append(FileItem.category.in_(query.category))
 
@@ -36,6 +34,16 @@ def search_items(session: Session, user_id: UUID, query: SearchQuery) -> FileIte
     statement = select(FileItem).where(FileItem.id.in_(union_all(*pages)))
     items, next_cursor = fetch_page(session, statement, NEWEST_FIRST, query)
     return serialize_page(session, user_id, items, next_cursor)
+
+
+def _build_name_filters(query_text: str) -> list[ColumnElement[bool]]:
+    search_key = build_search_key(query_text)
+    words = search_key.split()
+    filters = [FileItem.search_key.contains(word, autoescape=True) for word in words]
+    if words and not _TRIGRAM.search(search_key):
+        ngrams = [ngram for word in words for ngram in build_search_ngrams(word)]
+        filters.append(FileItem.search_ngrams.contains(ngrams))
+    return filters
 
 
 def _list_scopes(session: Session, user_id: UUID) -> list[ColumnElement[bool]]:

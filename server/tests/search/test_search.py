@@ -18,6 +18,10 @@ def search_names(user, query, **params):
         ("Tax return 2025.pdf", " 2025  tax "),
         ("Mom's recipes.txt", "mom\N{RIGHT SINGLE QUOTATION MARK}s"),
         ("東京の写真.jpg", "写真"),
+        ("東京の写真.jpg", "京の写"),
+        ("Plan B.pdf", "b"),
+        ("CV 2025.pdf", "cv 25"),
+        ("Sunset \N{SUNRISE}.jpg", "\N{SUNRISE}"),
     ],
 )
 def test_query_matches_as_people_type_it(owner, name, query):
@@ -69,3 +73,9 @@ def test_pages_merge_own_and_shared_items_newest_first(owner, viewer, shared_fol
     upload_file(viewer, "report 3")
 
     assert search_names(viewer, "report", limit=1) == ["report 3", "report 2", "report 1"]
+
+
+def test_short_word_must_occur_in_order(owner):
+    upload_file(owner, "cv.pdf")
+
+    assert search_names(owner, "vc") == []
