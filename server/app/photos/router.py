@@ -3,14 +3,9 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from app.hashes.schemas import HashBatchRequest
+from app.pagination import PageQuery
 from app.photos import service, timeline
-from app.photos.schemas import (
-    ListPhotosQuery,
-    PhotoBatchRequest,
-    PhotoList,
-    PhotoMonthList,
-    PhotoPage,
-)
+from app.photos.schemas import PhotoBatchRequest, PhotoList, PhotoPage
 from app.web.dependencies import CallerDep, SessionDep
 
 router = APIRouter(prefix="/photos", tags=["photos"])
@@ -18,16 +13,10 @@ router = APIRouter(prefix="/photos", tags=["photos"])
 
 @router.get("")
 def list_photos(
-    query: Annotated[ListPhotosQuery, Query()], caller: CallerDep, session: SessionDep
+    query: Annotated[PageQuery, Query()], caller: CallerDep, session: SessionDep
 ) -> PhotoPage:
     """List the caller's photos and videos by local capture time, newest first."""
     return timeline.list_photos(session, caller.user_id, query)
-
-
-@router.get("/months")
-def list_photo_months(caller: CallerDep, session: SessionDep) -> PhotoMonthList:
-    """Count the timeline's entries in each month, newest first."""
-    return PhotoMonthList(items=timeline.list_months(session, caller.user_id))
 
 
 @router.post("/lookup")

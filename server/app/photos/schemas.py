@@ -2,15 +2,13 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from app.assets.schemas import AssetKey
 from app.files.schemas import FileItemResponse
 from app.models.asset_resource import ResourceRole
-from app.pagination import Page, PageQuery
+from app.pagination import Page
 from app.schemas import MAX_BATCH_SIZE, ApiModel
-
-Month = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}-(0[1-9]|1[0-2])$")]
 
 
 class PhotoResource(ApiModel):
@@ -50,20 +48,6 @@ class PhotoPage(Page[PhotoResponse]):
 
 class PhotoList(ApiModel):
     items: list[PhotoResponse]
-
-
-class ListPhotosQuery(PageQuery):
-    month: Month | None = None
-    """Restricts the timeline to one month, as YYYY-MM."""
-
-
-class PhotoMonth(ApiModel):
-    month: str
-    photo_count: int
-
-
-class PhotoMonthList(ApiModel):
-    items: list[PhotoMonth]
 
 
 class PhotoBatchRequest(ApiModel):

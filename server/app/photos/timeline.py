@@ -2,25 +2,23 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
 from pydantic import NaiveDatetime, TypeAdapter
-from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy import ColumnElement, and_, exists, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from app.assets.lifecycle import IS_FILE_OF_RESOURCE, IS_RESOURCE_OF_ASSET
 from app.database import is_any_of
-from app.errors import ApiError, ErrorCode
 from app.files.content import require_content
 from app.files.schemas import FileItemResponse
 from app.files.serialization import serialize_items
 from app.models.asset import Asset
 from app.models.asset_resource import AssetResource, ResourceRole
 from app.models.file_item import FileItem
-from app.pagination import Keyset, fetch_page
-from app.photos.schemas import ListPhotosQuery, PhotoMonth, PhotoPage, PhotoResource, PhotoResponse
+from app.pagination import Keyset, PageQuery, fetch_page
+from app.photos.schemas import PhotoPage, PhotoResource, PhotoResponse
 from app.schemas import SafeText
 
 ResourceFile = tuple[ResourceRole, FileItem]
@@ -44,21 +42,8 @@ def is_in_timeline_of(owner_id: UUID) -> ColumnElement[bool]:
     return and_(Asset.owner_id == owner_id, ~Asset.is_trashed, has_display_file)
 
 
-def list_months(session: Session, owner_id: UUID) -> list[PhotoMonth]:
-    month = func.to_char(Asset.local_captured_at, "YYYY-MM").label("month")
-    rows = session.execute(
-        select(month, func.count().label("photo_count"))
-        .where(is_in_timeline_of(owner_id))
-        .group_by(month)
-        .order_by(month.desc())
-    )
-    return [PhotoMonth.model_validate(row) for row in rows]
-
-
-def list_photos(session: Session, owner_id: UUID, query: ListPhotosQuery) -> PhotoPage:
+def list_photos(session: Session, owner_id: UUID, query: PageQuery) -> PhotoPage:
     statement = select(Asset).where(is_in_timeline_of(owner_id))
-    if query.month:
-        statement = statement.where(_is_in_month(query.month))
     assets, next_cursor = fetch_page(session, statement, _NEWEST_FIRST, query)
     return PhotoPage(items=_serialize_assets(session, owner_id, assets), next_cursor=next_cursor)
 
@@ -86,15 +71,6 @@ def _serialize_assets(
         _build_photo(asset, file, resources_by_key[asset.asset_key])
         for asset, file in zip(display_files, file_responses, strict=True)
     ]
-
-
-def _is_in_month(month: str) -> ColumnElement[bool]:
-    try:
-        start = datetime.fromisoformat(f"{month}-01")
-    except ValueError as error:
-        raise ApiError(ErrorCode.VALIDATION_FAILED, f"query.month: {error}") from None
-    end = start + func.make_interval(0, 1)
-    return and_(Asset.local_captured_at >= start, Asset.local_captured_at < end)
 
 
 def _load_resources(

@@ -34,4 +34,5 @@ def test_video_does_not_change_the_date_of_the_still(owner):
 
     upload_video(owner)
 
-    assert list_items(owner, "/photos/months") == [{"month": "2009-07", "photoCount": 1}]
+    (photo,) = list_items(owner, "/photos")
+    assert photo["localCapturedAt"].startswith("2009-07")
