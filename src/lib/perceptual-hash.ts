@@ -3,19 +3,21 @@ import { splitIntoBatches } from './batches';
 /** The side, in pixels, of the grayscale square that `computePerceptualHash` takes. */
 export const THUMBNAIL_SIDE_LENGTH = 24;
 
-const FREQUENCY_COUNT = 48;
-const STRONG_FREQUENCY_COUNT = 17;
-const MAX_FREQUENCY = 6;
-const BLOCKS_PER_SIDE = 4;
+const FREQUENCY_COUNT = 64;
+const STRONG_FREQUENCY_COUNT = 20;
+const MAX_FREQUENCY = 7;
+const BLOCKS_PER_SIDE = 8;
 /** A frame with no brighter pixel shows only sensor noise. */
 const MAX_BLACK_LEVEL = 24;
 /** In a blank frame, noise and vignetting reach about 80. A hazy landscape has about 200. */
 const MIN_STRONG_MAGNITUDE = 110;
 
-/** 64 bits as two signed 32-bit integers, because BigInt is slow without a JIT. */
+/** Two 64-bit values, each as two signed 32-bit integers, because BigInt is slow without a JIT. */
 export interface PerceptualHash {
   highBits: number;
   lowBits: number;
+  layoutHighBits: number;
+  layoutLowBits: number;
 }
 
 /** One complex value for each pixel of a row or column. */
@@ -28,10 +30,10 @@ const POSITIONS = Array.from({ length: THUMBNAIL_SIDE_LENGTH }, (_, position) =>
 const BASIS_VECTORS = createBasisVectors();
 
 /**
- * 48 bits mark the strongest of the picture's lowest spatial frequencies. They use Fourier
- * magnitudes, which do not change when the camera moves. The signs of the usual DCT hash do: a
- * shift of 2% of the frame already puts most photos more than 6 bits apart. The other 16 bits mark
- * the brighter blocks of the frame, which separates different scenes with the same texture.
+ * Marks the strongest of the picture's 64 lowest spatial frequencies. It uses Fourier magnitudes,
+ * which do not change when the camera moves. The signs of the usual DCT hash do: a shift of 2% of
+ * the frame already puts most photos more than 6 bits apart. The layout bits mark the brighter
+ * blocks of the frame, which separates different scenes with the same texture.
  *
  * Returns null for a picture that is too dark or has too little detail to compare.
  */
@@ -43,15 +45,25 @@ export function computePerceptualHash(pixels: Uint8Array): PerceptualHash | null
   if (detailCount <= STRONG_FREQUENCY_COUNT) return null;
 
   const blockMeans = computeBlockMeans(rows);
-  const bits = [
-    ...markLargestValues(magnitudes, STRONG_FREQUENCY_COUNT),
-    ...markLargestValues(blockMeans, blockMeans.length / 2),
-  ];
-  return { highBits: packBits(bits.slice(0, 32)), lowBits: packBits(bits.slice(32)) };
+  const bits = markLargestValues(magnitudes, STRONG_FREQUENCY_COUNT);
+  const layoutBits = markLargestValues(blockMeans, blockMeans.length / 2);
+  return {
+    highBits: packBits(bits.slice(0, 32)),
+    lowBits: packBits(bits.slice(32)),
+    layoutHighBits: packBits(layoutBits.slice(0, 32)),
+    layoutLowBits: packBits(layoutBits.slice(32)),
+  };
 }
 
 export function getHammingDistance(first: PerceptualHash, second: PerceptualHash): number {
   return countBits(first.highBits ^ second.highBits) + countBits(first.lowBits ^ second.lowBits);
+}
+
+export function getLayoutDistance(first: PerceptualHash, second: PerceptualHash): number {
+  return (
+    countBits(first.layoutHighBits ^ second.layoutHighBits) +
+    countBits(first.layoutLowBits ^ second.layoutLowBits)
+  );
 }
 
 function countBits(value: number): number {

@@ -47,7 +47,8 @@ export function selectHashedPhotos(
   return database.selectRows(
     `SELECT
        id, captured_at AS capturedAt, width * height AS pixelCount, is_favorite AS isFavorite,
-       size_bytes AS sizeBytes, high_bits AS highBits, low_bits AS lowBits
+       size_bytes AS sizeBytes, high_bits AS highBits, low_bits AS lowBits,
+       layout_high_bits AS layoutHighBits, layout_low_bits AS layoutLowBits
      FROM assets
      CROSS JOIN perceptual_hashes AS hash ON asset_id = id AND hash.modified_at = assets.modified_at
      WHERE captured_at <= ?1 AND (captured_at < ?1 OR id > ?2)

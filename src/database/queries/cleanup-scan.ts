@@ -71,9 +71,12 @@ export async function upsertPerceptualHashes(
   entries: readonly PerceptualHashEntry[],
 ): Promise<void> {
   await database.runStatement(
-    `REPLACE INTO perceptual_hashes (asset_id, modified_at, high_bits, low_bits)
+    `REPLACE INTO perceptual_hashes (
+       asset_id, modified_at, high_bits, low_bits, layout_high_bits, layout_low_bits
+     )
      SELECT
-       assets.id, value ->> 'modifiedAt', value ->> '$.hash.highBits', value ->> '$.hash.lowBits'
+       assets.id, value ->> 'modifiedAt', value ->> '$.hash.highBits', value ->> '$.hash.lowBits',
+       value ->> '$.hash.layoutHighBits', value ->> '$.hash.layoutLowBits'
      FROM json_each(?) CROSS JOIN assets ON assets.id = value ->> 'id'`,
     [JSON.stringify(entries)],
   );

@@ -17,7 +17,9 @@ export const CLEANUP_SCHEMA = `
     asset_id TEXT PRIMARY KEY REFERENCES assets ON DELETE CASCADE,
     modified_at INTEGER NOT NULL,
     high_bits INTEGER,
-    low_bits INTEGER
+    low_bits INTEGER,
+    layout_high_bits INTEGER,
+    layout_low_bits INTEGER
   ) WITHOUT ROWID;
 
   -- The reference is the asset to keep. It is a member of its own group.

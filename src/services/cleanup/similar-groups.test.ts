@@ -9,9 +9,17 @@ function createPhoto(id, fields = {}) {
     sizeBytes: 100,
     highBits: 0,
     lowBits: 0,
+    layoutHighBits: 0,
+    layoutLowBits: 0,
     ...fields,
   };
 }
+
+it('does not group equal textures in different layouts', () => {
+  const photos = [createPhoto('a'), createPhoto('b', { layoutLowBits: -1 })];
+
+  expect(groupSimilarPhotos(photos)).toEqual([]);
+});
 
 it.each([
   { distance: 6, expectedCount: 2 },

@@ -6,10 +6,16 @@ import {
   selectHashedPhotos,
 } from '../../database/queries/cleanup-groups';
 import { throwIfAborted } from '../../lib/abort';
-import { getHammingDistance } from '../../lib/perceptual-hash';
+import {
+  getHammingDistance,
+  getLayoutDistance,
+  type PerceptualHash,
+} from '../../lib/perceptual-hash';
 
 export const SIMILAR_WINDOW_MS = 60_000;
-export const MAX_SIMILAR_DISTANCE = 6;
+const MAX_SIMILAR_DISTANCE = 6;
+/** Loose, because moving the camera changes the layout. Unrelated scenes are about 32 apart. */
+const MAX_LAYOUT_DISTANCE = 14;
 
 /** Comparing a series takes quadratic time, so a longer one, such as a time lapse, is split. */
 const MAX_SERIES_LENGTH = 250;
@@ -58,7 +64,14 @@ export function groupSimilarPhotos(photos: readonly HashedPhoto[]): GroupMember[
 function isSimilar(photo: HashedPhoto, reference: HashedPhoto): boolean {
   return (
     Math.abs(photo.capturedAt - reference.capturedAt) <= SIMILAR_WINDOW_MS &&
-    getHammingDistance(photo, reference) <= MAX_SIMILAR_DISTANCE
+    haveSimilarHashes(photo, reference)
+  );
+}
+
+export function haveSimilarHashes(first: PerceptualHash, second: PerceptualHash): boolean {
+  return (
+    getHammingDistance(first, second) <= MAX_SIMILAR_DISTANCE &&
+    getLayoutDistance(first, second) <= MAX_LAYOUT_DISTANCE
   );
 }
 
