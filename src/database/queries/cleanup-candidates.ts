@@ -90,9 +90,10 @@ function buildCategorySql(category: CleanupCategory, minAgeDays: number): string
         FROM phone_downloads LEFT JOIN hash_states USING (sha256)
         WHERE asset_id IS NULL AND state IS NOT 'excluded' AND ${isOldDownload}`;
     case 'backed_up':
+      // The `+` keeps totals off the capture time index: reading in id order is much faster.
       return buildAssetSql(
         'captured_at',
-        `cloud_state = 'stored' AND captured_at <= ${Date.now() - minAgeDays * DAY_MS}`,
+        `cloud_state = 'stored' AND +captured_at <= ${Date.now() - minAgeDays * DAY_MS}`,
       );
   }
 }
@@ -130,18 +131,18 @@ export async function selectCandidatePage(
   { minAgeDays, limit }: { minAgeDays: number; limit: number },
 ): Promise<CandidatePage> {
   const candidates = await selectCandidates(database, category, { minAgeDays, limit });
+  if (candidates.length < limit) return { candidates, remainder: [] };
+
   const remainder = await selectJsonRows<CandidateBucket>(
     database,
     `SELECT json_object(
        'backupState', backup_state, 'isFavorite', json(iif(is_favorite, 'true', 'false')),
        'localBytes', total(local_bytes), 'itemCount', count(*)
      ) AS json
-     FROM (
-       SELECT * FROM (${buildCategorySql(category, minAgeDays)})
-       ORDER BY ${CANDIDATE_ORDER} LIMIT ${NO_LIMIT} OFFSET ?
-     )
-     WHERE id IS NOT reference_id GROUP BY backup_state, is_favorite, local_bytes > 0`,
-    [limit],
+     FROM (${buildCategorySql(category, minAgeDays)})
+     WHERE id IS NOT reference_id AND id NOT IN (SELECT value FROM json_each(?))
+     GROUP BY backup_state, is_favorite, local_bytes > 0`,
+    [JSON.stringify(candidates.map(({ id }) => id))],
   );
   return { candidates, remainder };
 }
