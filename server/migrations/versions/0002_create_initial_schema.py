@@ -406,6 +406,61 @@ def upgrade() -> None:
     op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
     op.create_index(op.f("ix_uploads_uploader_id"), "uploads", ["uploader_id"], unique=False)
     op.create_table(
+        "activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("path_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
+        sa.Column("item_name", sa.Text(), nullable=False),
+        sa.Column("previous_name", sa.Text(), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "upload",
+                "create_folder",
+                "rename",
+                "move",
+                "delete",
+                "restore",
+                "edit",
+                "share",
+                "allow_edit",
+                "revoke_edit",
+                "unshare",
+                "leave",
+                "view",
+                name="activityaction",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_email", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_activities_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["file_items.id"], name=op.f("fk_activities_item_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+    )
+    op.create_index(op.f("ix_activities_actor_id"), "activities", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_activities_created_at_id"), "activities", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_activities_item_id"), "activities", ["item_id"], unique=False)
+    op.create_index(
+        op.f("ix_activities_member_email"), "activities", ["member_email"], unique=False
+    )
+    op.create_index(
+        op.f("ix_activities_path_ids"),
+        "activities",
+        ["path_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
         "asset_resources",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("asset_key", sa.Text(), nullable=False),
@@ -758,59 +813,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("upload_id", "part_number", name=op.f("pk_upload_parts")),
     )
     op.create_table(
-        "activities",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("item_id", sa.Uuid(), nullable=False),
-        sa.Column("path_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
-        sa.Column("item_name", sa.Text(), nullable=False),
-        sa.Column("previous_name", sa.Text(), nullable=True),
-        sa.Column("actor_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "action",
-            sa.Enum(
-                "upload",
-                "create_folder",
-                "rename",
-                "move",
-                "delete",
-                "restore",
-                "edit",
-                "share",
-                "allow_edit",
-                "view",
-                name="activityaction",
-                native_enum=False,
-                length=64,
-            ),
-            nullable=False,
-        ),
-        sa.Column("share_id", sa.Uuid(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["actor_id"], ["users.id"], name=op.f("fk_activities_actor_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["item_id"], ["file_items.id"], name=op.f("fk_activities_item_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["share_id"], ["shares.id"], name=op.f("fk_activities_share_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
-    )
-    op.create_index(op.f("ix_activities_actor_id"), "activities", ["actor_id"], unique=False)
-    op.create_index(
-        op.f("ix_activities_created_at_id"), "activities", ["created_at", "id"], unique=False
-    )
-    op.create_index(op.f("ix_activities_item_id"), "activities", ["item_id"], unique=False)
-    op.create_index(
-        op.f("ix_activities_path_ids"),
-        "activities",
-        ["path_ids"],
-        unique=False,
-        postgresql_using="gin",
-    )
-    op.create_index(op.f("ix_activities_share_id"), "activities", ["share_id"], unique=False)
-    op.create_table(
         "edit_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("share_id", sa.Uuid(), nullable=False),
@@ -839,12 +841,6 @@ def upgrade() -> None:
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
     op.drop_table("edit_requests")
-    op.drop_index(op.f("ix_activities_share_id"), table_name="activities")
-    op.drop_index(op.f("ix_activities_path_ids"), table_name="activities", postgresql_using="gin")
-    op.drop_index(op.f("ix_activities_item_id"), table_name="activities")
-    op.drop_index(op.f("ix_activities_created_at_id"), table_name="activities")
-    op.drop_index(op.f("ix_activities_actor_id"), table_name="activities")
-    op.drop_table("activities")
     op.drop_table("upload_parts")
     op.drop_index(op.f("ix_upload_aliases_file_id"), table_name="upload_aliases")
     op.drop_table("upload_aliases")
@@ -873,6 +869,12 @@ def downgrade() -> None:
     op.drop_table("conversion_jobs")
     op.drop_index(op.f("ix_asset_resources_sha256_owner_id"), table_name="asset_resources")
     op.drop_table("asset_resources")
+    op.drop_index(op.f("ix_activities_path_ids"), table_name="activities", postgresql_using="gin")
+    op.drop_index(op.f("ix_activities_member_email"), table_name="activities")
+    op.drop_index(op.f("ix_activities_item_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_created_at_id"), table_name="activities")
+    op.drop_index(op.f("ix_activities_actor_id"), table_name="activities")
+    op.drop_table("activities")
     op.drop_index(op.f("ix_uploads_uploader_id"), table_name="uploads")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_index(op.f("ix_uploads_expires_at"), table_name="uploads")
