@@ -4,6 +4,7 @@ from sqlalchemy import delete, func, or_, select
 from sqlalchemy.orm import Session
 
 from app.account.schemas import AccountSummary
+from app.activity.recording import erase_member_email
 from app.clock import get_current_time
 from app.events.schemas import EventType
 from app.events.service import queue_event
@@ -49,6 +50,7 @@ def delete_account(session: Session, *, user_id: UUID, email: str) -> None:
     session.add(AccountTombstone(user_id_hash=hash_user_id(user_id)))
     session.execute(delete(DeviceSession).where(DeviceSession.user_id == user_id))
     session.execute(delete(SignInCode).where(SignInCode.email == email))
+    erase_member_email(session, email)
     session.execute(
         delete(OutgoingMail).where(
             or_(OutgoingMail.user_id == user_id, OutgoingMail.recipient == email)
