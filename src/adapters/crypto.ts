@@ -1,5 +1,11 @@
 import { getRandomValues } from 'expo-crypto';
-import { argon2, Buffer, createCipheriv, createDecipheriv } from 'react-native-quick-crypto';
+import {
+  argon2,
+  Buffer,
+  createCipheriv,
+  createDecipheriv,
+  createHash,
+} from 'react-native-quick-crypto';
 
 import {
   type AesGcmParameters,
@@ -13,6 +19,7 @@ export function createCrypto(): Crypto {
     // expo-crypto's own `getRandomBytes` can fall back to `Math.random` in development.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     deriveArgon2id,
+    createSha256Hasher: async () => createHash('sha256'),
     encryptAesGcm,
     decryptAesGcm,
   };

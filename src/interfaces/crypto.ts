@@ -15,6 +15,11 @@ export interface AesGcmParameters {
   associatedData: Uint8Array;
 }
 
+export interface Sha256Hasher {
+  update(bytes: Uint8Array): unknown;
+  digest(encoding: 'hex'): string;
+}
+
 export const GCM_TAG_BYTES = 16;
 
 export interface Crypto {
@@ -22,6 +27,8 @@ export interface Crypto {
   getRandomBytes(byteCount: number): Uint8Array;
   /** Argon2id version 1.3, off the JavaScript thread. */
   deriveArgon2id(request: Argon2Request): Promise<Uint8Array>;
+  /** For data that is not in a file. `FileSystem.hashFile` runs off the JavaScript thread. */
+  createSha256Hasher(): Promise<Sha256Hasher>;
   /** Returns the ciphertext followed by its tag. */
   encryptAesGcm(plaintext: Uint8Array, parameters: AesGcmParameters): Promise<Uint8Array>;
   /** Returns null if the tag does not match. */

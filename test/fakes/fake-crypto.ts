@@ -1,6 +1,11 @@
-import { argon2id } from 'hash-wasm';
+import { argon2id, createSHA256 } from 'hash-wasm';
 
-import type { AesGcmParameters, Argon2Request, Crypto } from '../../src/interfaces/crypto';
+import type {
+  AesGcmParameters,
+  Argon2Request,
+  Crypto,
+  Sha256Hasher,
+} from '../../src/interfaces/crypto';
 
 /** The real algorithms, from Web Crypto and WebAssembly, which both Node and browsers provide. */
 export class FakeCrypto implements Crypto {
@@ -18,6 +23,10 @@ export class FakeCrypto implements Crypto {
       hashLength: request.byteCount,
       outputType: 'binary',
     });
+  }
+
+  createSha256Hasher(): Promise<Sha256Hasher> {
+    return createSHA256();
   }
 
   encryptAesGcm(plaintext: Uint8Array, parameters: AesGcmParameters): Promise<Uint8Array> {

@@ -1,5 +1,5 @@
 import { HEADER_BYTES } from './content-header';
-import { CHUNK_BYTES, decryptFile, encryptFile } from './file-cipher';
+import { CHUNK_BYTES, decryptFile, encryptFile, hashDecryptedFile } from './file-cipher';
 import {
   createByteSource,
   createPatternSource,
@@ -56,6 +56,15 @@ it.each([0, 1, CHUNK_BYTES - 1, CHUNK_BYTES, CHUNK_BYTES + 1, 2 * CHUNK_BYTES])(
     expect(await adapters.fileSystem.hashFile(OUTPUT_URI)).toEqual(await hashSource(plaintext));
   },
 );
+
+it('hashes the plaintext of every chunk', async () => {
+  const plaintext = createPatternSource('seed', 3 * SMALL_CHUNK_BYTES);
+  const { adapters, request } = prepareCipher(await encryptSource(plaintext, SMALL_CHUNK_BYTES));
+
+  const sha256 = await hashDecryptedFile(adapters, request);
+
+  expect(sha256).toBe((await hashSource(plaintext)).sha256);
+});
 
 describe('fails and leaves no partial content', () => {
   it('for a flipped bit in any byte', async () => {

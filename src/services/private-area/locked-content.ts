@@ -1,5 +1,5 @@
 import { encryptEnvelope } from './envelope';
-import { decryptFile, encryptFile } from './file-cipher';
+import { decryptFile, encryptFile, hashDecryptedFile } from './file-cipher';
 import { encryptMetadata, type ItemMetadata, type LockedItem } from './locked-item';
 import { PrivateAreaError } from './private-area-error';
 import type { PrivateContext } from './private-context';
@@ -14,7 +14,7 @@ const THUMBNAIL_SIDE_LENGTH = 256;
 export type ThumbnailSource = Omit<ThumbnailRequest, 'maxSideLength'>;
 
 interface NewLockedFile {
-  /** A temporary copy. It is deleted to make room for the test decryption. */
+  /** A temporary copy. It is deleted as soon as it is encrypted. */
   plaintextUri: string;
   parentId: string | null;
   metadata: ItemMetadata & FileDigest;
@@ -40,18 +40,15 @@ export async function storeLockedFile(
     destinationUri: ciphertextUri,
   });
   await fileSystem.deleteEntry(plaintextUri);
-  await decryptFile(adapters, {
-    ...scaleProgress(options, 0.1, 0.2),
-    key,
-    sourceUri: ciphertextUri,
-    destinationUri: plaintextUri,
-  });
-  const [plaintextDigest, ciphertextDigest] = await Promise.all([
-    fileSystem.hashFile(plaintextUri),
+  const [ciphertextDigest, decryptedSha256] = await Promise.all([
     fileSystem.hashFile(ciphertextUri),
+    hashDecryptedFile(adapters, {
+      ...scaleProgress(options, 0.1, 0.2),
+      key,
+      sourceUri: ciphertextUri,
+    }),
   ]);
-  await fileSystem.deleteEntry(plaintextUri);
-  if (plaintextDigest.sha256 !== metadata.sha256) {
+  if (decryptedSha256 !== metadata.sha256) {
     throw new PrivateAreaError('damaged', `The test decryption of ${id} differs from its source`);
   }
 
