@@ -27,6 +27,23 @@ async function openAreaWithFile(page, account) {
   await getItem(page, 'Diary.txt').waitFor();
 }
 
+async function openFolderWithTwoFiles(page, account) {
+  const folder = await account.createFolder('Taxes');
+  await account.uploadFile('First.txt', 'first', folder.id);
+  await account.uploadFile('Second.txt', 'second', folder.id);
+  await openFiles(page);
+  await lockFirstItem(page, 'Taxes');
+  await getButton(page, 'Open private area').click();
+  await getItem(page, 'Taxes').click();
+  await getItem(page, 'First.txt').waitFor();
+}
+
+async function chooseActionForAll(page, actionLabel) {
+  await getButton(page, 'Select').click();
+  await getButton(page, 'Select all').click();
+  await getButton(page, actionLabel).click();
+}
+
 test('acceptance 9: a locked file leaves Files, and only the right passphrase shows it', async ({
   signedInPhone: { page },
   account,
@@ -117,6 +134,41 @@ test('a deleted file is restored from the private trash', async ({
   await goBack(page);
 
   await expect(getItem(page, 'Diary.txt')).toBeVisible();
+});
+
+test('selected files move to Files together', async ({ signedInPhone: { page }, account }) => {
+  await openFolderWithTwoFiles(page, account);
+
+  await chooseActionForAll(page, 'Move to Files');
+  await getButton(page, 'Move here').click();
+
+  await expect(page.getByText('This folder is empty')).toBeVisible();
+  expect(await account.listFiles()).toMatchObject([{ name: 'First.txt' }, { name: 'Second.txt' }]);
+});
+
+test('selected files are deleted forever from the private trash', async ({
+  signedInPhone: { page },
+  account,
+}) => {
+  await openFolderWithTwoFiles(page, account);
+  await chooseActionForAll(page, 'Delete');
+  await page.getByText('This folder is empty').waitFor();
+  await goBack(page);
+  await chooseAreaAction(page, 'Private trash');
+
+  await chooseActionForAll(page, 'Delete forever');
+  await getButton(page.getByRole('dialog'), 'Delete forever').click();
+
+  await expect(page.getByText('Trash is empty')).toBeVisible();
+});
+
+test('the area is covered in the app switcher', async ({ signedInPhone: phone, page }) => {
+  await openPrivateArea(page);
+  await setPassphrase(page);
+
+  await phone.setAppState('inactive');
+
+  await expect(page.getByTestId('app-switcher-cover')).toBeAttached();
 });
 
 test('an open file closes after 5 minutes in the background', async ({

@@ -95,6 +95,11 @@ test('locked items', async ({ signedInPhone: phone, page, account, baseURL, capt
   await getItem(page, 'Summit.jpg').locator('img').waitFor();
   await captureScreen('folder');
 
+  await getButton(page, 'Select').click();
+  await page.getByRole('checkbox', { name: /Summit/ }).click();
+  await captureScreen('selection');
+
+  await getButton(page, 'Cancel').click();
   await getItem(page, 'Summit.jpg').click();
   await getButton(page, 'Move out').waitFor();
   await captureScreen('viewer');
@@ -117,6 +122,46 @@ test('locked items', async ({ signedInPhone: phone, page, account, baseURL, capt
   await chooseAreaAction(page, 'Private trash');
   await getItem(page, 'Fjord.jpg').waitFor();
   await captureScreen('trash');
+});
+
+test('loading', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  await account.uploadFile('Diary.txt', 'Dear diary');
+  await phone.stallRequests(/^(GET \/private\/items|POST \/photos\/lookup)/);
+  await openPrivateArea(page);
+  await setPassphrase(page);
+  await getButton(page, 'Lock now').waitFor();
+  await captureScreen('loading');
+
+  await goBack(page);
+  await chooseItemAction(page, 'Diary.txt', 'Lock');
+  await enterPassphrase(page);
+  await getPassphraseField(page).waitFor({ state: 'hidden' });
+  await captureScreen('review-loading');
+});
+
+test('over quota', async ({ signedInPhone: phone, page, account, stack, captureScreen }) => {
+  const name = 'Scanned letters from Grandmother Müller, 1952 to 1961 (complete).txt';
+  await account.uploadFile(name, 'Dear Anna');
+  await account.uploadFile('Diary.txt', 'Dear diary');
+  await openFiles(page);
+  await lockFirstItem(page, name);
+  await stack.setUsedBytes(account.email, 2_100_000_000);
+  await getButton(page, 'Done').click();
+  await chooseItemAction(page, 'Diary.txt', 'Lock');
+  await enterPassphrase(page);
+  await getButton(page, 'Lock').click();
+  await getButton(page, 'Get more space').waitFor();
+  await captureScreen('locking-over-quota');
+
+  await goBack(page);
+  await openPrivateArea(page);
+  await enterPassphrase(page);
+  await getButton(page, `More for ${name}`).waitFor();
+  await captureScreen('over-quota');
+
+  await getButton(page, 'Add').click();
+  await getButton(page, 'Upload files').waitFor();
+  await captureScreen('add');
 });
 
 test('phone copy', async ({ signedInPhone: phone, page, account, captureScreen }) => {

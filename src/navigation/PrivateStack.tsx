@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { PrivateStackParams } from './private-routes';
 import type { MainScreenProps } from './routes';
+import { AppSwitcherCover } from '../screens/private-area/AppSwitcherCover';
 import { ChangePassphraseScreen } from '../screens/private-area/ChangePassphraseScreen';
 import { LockedFolderScreen } from '../screens/private-area/LockedFolderScreen';
 import { LockedTrashScreen } from '../screens/private-area/LockedTrashScreen';
@@ -41,6 +42,7 @@ export function PrivateStack({ navigation, route }: MainScreenProps<'PrivateArea
         <Stack.Screen name="Locking" component={LockingScreen} initialParams={{ itemIds }} />
         <Stack.Screen name="ChangePassphrase" component={ChangePassphraseScreen} />
       </Stack.Navigator>
+      <AppSwitcherCover />
     </UnlockedContext>
   );
 }

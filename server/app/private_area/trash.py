@@ -1,19 +1,18 @@
 """The trash inside the private area."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, delete, exists, select, true
 from sqlalchemy.orm import Session, aliased
 
 from app.clock import get_current_time
+from app.models.file_item import TRASH_RETENTION
 from app.models.locked_item import LockedItem
 from app.objects.service import queue_object_deletions
 from app.private_area.items import find_folder_depth, list_items, require_locked_item
 from app.private_area.schemas import LockedItemPage
 from app.users.owner_lock import LockedOwner, lock_owner
 
-TRASH_RETENTION = timedelta(days=30)
 IS_TRASH_ROOT = LockedItem.trashed_at.is_not(None)
 
 

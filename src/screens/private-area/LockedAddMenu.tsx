@@ -74,6 +74,7 @@ export function LockedAddMenu({
         isVisible={isVisible}
         onClose={onClose}
         title={t('folder.addTitle')}
+        subtitle={t('folder.addNote')}
         actions={actions}
       />
       <NameDialog

@@ -3,32 +3,33 @@ import { useTranslation } from 'react-i18next';
 
 import { InterruptedBanner } from './InterruptedBanner';
 import { LockedAddMenu } from './LockedAddMenu';
+import { LockedFolderHeader } from './LockedFolderHeader';
 import { LockedItemList } from './LockedItemList';
 import { useLockedItemActions } from './use-locked-item-actions';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
+import { FloatingBar } from '../../components/FloatingBar';
 import { Screen } from '../../components/Screen';
 import type { PrivateScreenProps } from '../../navigation/private-routes';
 import type { LockedItem } from '../../services/private-area/locked-item';
 import { useLockedFolderQuery } from '../../state/locked-items';
-import { useAccount } from '../../state/services-context';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { BANNER_STYLE } from '../files/banner-style';
+import { ItemSelectionHeader } from '../files/ItemSelectionHeader';
+import { useItemSelection } from '../files/use-item-selection';
 
 export function LockedFolderScreen({
   navigation,
   route: { params },
 }: PrivateScreenProps<'LockedFolder'>): ReactNode {
   const { t } = useTranslation(['privateArea', 'files']);
-  const { privateArea } = useAccount();
   const folderId = params?.folderId ?? null;
   const title = params?.name ?? t('title');
   const query = useLockedFolderQuery(folderId);
   const items = query.data ?? [];
-  const itemActions = useLockedItemActions(items);
+  const selection = useItemSelection(query);
+  const itemActions = useLockedItemActions(items, selection.stop);
   const [visibleMenu, setVisibleMenu] = useState<'add' | 'area' | null>(null);
   const closeMenu = () => setVisibleMenu(null);
 
@@ -50,27 +51,15 @@ export function LockedFolderScreen({
       onPress: () => navigation.navigate('ChangePassphrase'),
     },
   ];
-  const header = (
-    <Header
-      back={{ label: params?.parentName, onPress: () => navigation.goBack() }}
+  const header = selection.isActive ? (
+    <ItemSelectionHeader selection={selection} />
+  ) : (
+    <LockedFolderHeader
       title={title}
-      subtitle={t('folder.subtitle')}
-      actions={
-        <>
-          <IconButton
-            icon="lock-closed-outline"
-            label={t('folder.lockNow')}
-            onPress={() => void privateArea.lock()}
-          />
-          {!params && (
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('folder.menu')}
-              onPress={() => setVisibleMenu('area')}
-            />
-          )}
-        </>
-      }
+      parentName={params?.parentName}
+      onBack={() => navigation.goBack()}
+      onSelect={items.length > 0 ? selection.start : undefined}
+      onOpenMenu={params ? undefined : () => setVisibleMenu('area')}
     />
   );
   const emptyState = (
@@ -90,12 +79,21 @@ export function LockedFolderScreen({
       )}
       <LockedItemList
         query={query}
+        selection={selection}
         emptyState={emptyState}
         onPress={openItem}
         onOpenMenu={itemActions.showMenu}
         bottomClearance={ADD_BUTTON_CLEARANCE}
       />
-      {items.length > 0 && (
+      {selection.isActive && (
+        <FloatingBar
+          actions={[
+            itemActions.getMoveOutAction(selection.items),
+            itemActions.getDeleteAction(selection.items),
+          ]}
+        />
+      )}
+      {!selection.isActive && items.length > 0 && (
         <AddButton label={t('folder.add')} onPress={() => setVisibleMenu('add')} />
       )}
       <LockedAddMenu

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeLockedItem } from './describe-locked-item';
 import { LockedThumbnail } from './LockedThumbnail';
+import { FLOATING_BAR_CLEARANCE } from '../../components/FloatingBar';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useBottomInset } from '../../components/use-bottom-inset';
@@ -13,9 +14,11 @@ import { ListPlaceholder } from '../common/ListPlaceholder';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { useRefreshControl } from '../common/use-refresh-control';
 import { BANNER_STYLE } from '../files/banner-style';
+import type { ItemSelection } from '../files/use-item-selection';
 
 interface LockedItemListProps {
   query: UseQueryResult<LockedItem[]>;
+  selection: ItemSelection<LockedItem>;
   emptyState: ReactNode;
   onPress: (item: LockedItem) => void;
   onOpenMenu: (item: LockedItem) => void;
@@ -25,32 +28,38 @@ interface LockedItemListProps {
 
 export function LockedItemList({
   query,
+  selection,
   emptyState,
   onPress,
   onOpenMenu,
   bottomClearance = 0,
 }: LockedItemListProps): ReactNode {
   const { t } = useTranslation('files');
-  const paddingBottom = useBottomInset() + bottomClearance;
+  const paddingBottom =
+    useBottomInset() + (selection.isActive ? FLOATING_BAR_CLEARANCE : bottomClearance);
   const refreshControl = useRefreshControl(query.refetch);
 
   function renderItem({ item }: { item: LockedItem }) {
     const { name } = item.metadata;
+    const openMenu = selection.isActive ? undefined : () => onOpenMenu(item);
     return (
       <ListRow
         leading={<LockedThumbnail item={item} />}
         title={name}
         subtitle={describeLockedItem(item)}
         subtitleColor={item.isCorrupt ? 'danger' : undefined}
-        onPress={() => onPress(item)}
-        onLongPress={() => onOpenMenu(item)}
+        isSelected={selection.isSelected(item)}
+        onPress={() => (selection.isActive ? selection.toggleItem(item) : onPress(item))}
+        onLongPress={openMenu}
         trailing={
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('menuFor', { name })}
-            color="textTertiary"
-            onPress={() => onOpenMenu(item)}
-          />
+          openMenu && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('menuFor', { name })}
+              color="textTertiary"
+              onPress={openMenu}
+            />
+          )
         }
       />
     );

@@ -1,24 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { Thumbnail } from '../../components/Thumbnail';
-import { type FileType, TypeTile } from '../../components/TypeTile';
+import { TypeTile } from '../../components/TypeTile';
 import type { LockedItem } from '../../services/private-area/locked-item';
-import { type FileFormat, getFileFormat } from '../../services/viewer/file-format';
 import { useLockedThumbnailUri } from '../../state/locked-items';
 import { sizes } from '../../theme/tokens';
-
-const TYPES_BY_FORMAT: Partial<Record<FileFormat, FileType>> = {
-  image: 'image',
-  video: 'video',
-  audio: 'audio',
-  pdf: 'pdf',
-  zip: 'archive',
-  other: 'other',
-};
+import { getTileType } from '../common/tile-type';
 
 export function LockedThumbnail({ item }: { item: LockedItem }): ReactNode {
   const uri = useLockedThumbnailUri(item);
-  const type = getFileType(item);
+  const type = item.kind === 'folder' ? 'folder' : getTileType(item.metadata.name);
   if (!uri) return <TypeTile type={type} />;
   return (
     <Thumbnail
@@ -29,9 +20,4 @@ export function LockedThumbnail({ item }: { item: LockedItem }): ReactNode {
       cachePolicy="none"
     />
   );
-}
-
-function getFileType({ kind, metadata }: LockedItem): FileType {
-  if (kind === 'folder') return 'folder';
-  return TYPES_BY_FORMAT[getFileFormat(metadata.name)] ?? 'document';
 }

@@ -3,19 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { LockedItemList } from './LockedItemList';
 import { LockedItemSheet } from './LockedItemSheet';
-import type { SheetAction } from '../../components/ActionSheet';
+import { LockedPurgeDialog } from './LockedPurgeDialog';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
+import { FloatingBar } from '../../components/FloatingBar';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastProvider';
 import type { PrivateScreenProps } from '../../navigation/private-routes';
-import { purgeLockedTrash, restoreLockedItem } from '../../services/private-area/item-operations';
+import {
+  type LockedPurgeTarget,
+  restoreLockedItems,
+} from '../../services/private-area/item-operations';
 import type { LockedItem } from '../../services/private-area/locked-item';
 import { useLockedTrashQuery, usePrivateMutation } from '../../state/locked-items';
 import { useErrorToast } from '../common/use-error-toast';
 import { useOverlayTarget } from '../common/use-overlay-target';
+import type { FileAction } from '../files/actions/file-action';
+import { ItemSelectionHeader } from '../files/ItemSelectionHeader';
+import { useItemSelection } from '../files/use-item-selection';
 
 export function LockedTrashScreen({ navigation }: PrivateScreenProps<'LockedTrash'>): ReactNode {
   const { t } = useTranslation(['privateArea', 'files']);
@@ -23,43 +30,59 @@ export function LockedTrashScreen({ navigation }: PrivateScreenProps<'LockedTras
   const showToast = useToast();
   const onError = useErrorToast();
   const menu = useOverlayTarget<LockedItem>();
-  const purgeDialog = useOverlayTarget<LockedItem | 'all'>();
-  const restoreItem = usePrivateMutation(restoreLockedItem);
-  const purgeTrash = usePrivateMutation(purgeLockedTrash);
+  const purgeDialog = useOverlayTarget<LockedPurgeTarget>();
+  const selection = useItemSelection(query);
+  const restoreMutation = usePrivateMutation(restoreLockedItems);
   const hasItems = Boolean(query.data?.length);
-  const purgeTarget = purgeDialog.target;
 
-  function getActions(item: LockedItem): SheetAction[] {
+  function restoreItems(items: readonly LockedItem[]) {
     // A toast can outlast a lock, so it names no file.
     const onSuccess = () => showToast({ message: t('trash.restored') });
+    selection.stop();
+    restoreMutation.mutate(items, { onSuccess, onError });
+  }
+
+  function getActions(items: readonly LockedItem[]): FileAction[] {
+    const disabled = items.length === 0;
     return [
       {
         icon: 'arrow-undo-outline',
         label: t('files:trash.restore'),
-        onPress: () => restoreItem.mutate(item, { onSuccess, onError }),
+        disabled,
+        onPress: () => restoreItems(items),
       },
       {
         icon: 'trash-outline',
         label: t('files:trash.purge.action'),
         isDestructive: true,
-        onPress: () => purgeDialog.open(item),
+        disabled,
+        onPress: () => purgeDialog.open(items),
       },
     ];
   }
 
-  const header = (
+  const header = selection.isActive ? (
+    <ItemSelectionHeader selection={selection} />
+  ) : (
     <Header
       back={{ label: t('title'), onPress: () => navigation.goBack() }}
       title={t('trash.title')}
       subtitle={hasItems ? t('files:trash.note') : undefined}
       actions={
         hasItems && (
-          <Button
-            label={t('files:trash.purge.allAction')}
-            variant="dangerText"
-            size="small"
-            onPress={() => purgeDialog.open('all')}
-          />
+          <>
+            <Button
+              label={t('files:trash.purge.allAction')}
+              variant="dangerText"
+              size="small"
+              onPress={() => purgeDialog.open('all')}
+            />
+            <IconButton
+              icon="checkmark-circle-outline"
+              label={t('files:select')}
+              onPress={selection.start}
+            />
+          </>
         )
       }
     />
@@ -69,6 +92,7 @@ export function LockedTrashScreen({ navigation }: PrivateScreenProps<'LockedTras
     <Screen header={header}>
       <LockedItemList
         query={query}
+        selection={selection}
         onPress={menu.open}
         onOpenMenu={menu.open}
         emptyState={
@@ -79,26 +103,9 @@ export function LockedTrashScreen({ navigation }: PrivateScreenProps<'LockedTras
           />
         }
       />
-      <LockedItemSheet menu={menu} getActions={getActions} />
-      {purgeTarget && (
-        <Dialog
-          isVisible={purgeDialog.isVisible}
-          onClose={purgeDialog.close}
-          title={
-            purgeTarget === 'all'
-              ? t('files:trash.purge.allTitle')
-              : t('files:trash.purge.title', { count: 1, name: purgeTarget.metadata.name })
-          }
-          message={t('trash.purgeMessage')}
-          confirm={{
-            label: t('files:trash.purge.action'),
-            isDestructive: true,
-            isLoading: purgeTrash.isPending,
-            onPress: () =>
-              purgeTrash.mutate(purgeTarget, { onSuccess: purgeDialog.close, onError }),
-          }}
-        />
-      )}
+      {selection.isActive && <FloatingBar actions={getActions(selection.items)} />}
+      <LockedItemSheet menu={menu} getActions={(item) => getActions([item])} />
+      <LockedPurgeDialog dialog={purgeDialog} onPurged={selection.stop} />
     </Screen>
   );
 }

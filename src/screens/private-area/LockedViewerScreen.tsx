@@ -40,7 +40,7 @@ export function LockedViewerScreen({
           item={viewerItem}
           onItemChange={({ id }) => setItemId(id)}
           onClose={() => navigation.goBack()}
-          actions={[{ ...getMoveOutAction(lockedItem), label: t('item.moveOutShort') }]}
+          actions={[{ ...getMoveOutAction([lockedItem]), label: t('item.moveOutShort') }]}
           onOpenMenu={() => showMenu(lockedItem)}
         />
       )}

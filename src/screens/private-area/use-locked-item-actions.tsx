@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { LockedItemSheet } from './LockedItemSheet';
 import { useMoveOut } from './use-move-out';
 import { useToast } from '../../components/ToastProvider';
+import { AbortError } from '../../lib/abort';
 import {
   renameLockedItem,
-  restoreLockedItem,
-  trashLockedItem,
+  restoreLockedItems,
+  trashLockedItems,
 } from '../../services/private-area/item-operations';
 import type { LockedItem } from '../../services/private-area/locked-item';
 import { usePrivateMutation } from '../../state/locked-items';
@@ -18,47 +19,69 @@ import { NameDialog } from '../files/actions/NameDialog';
 
 interface LockedItemActions {
   showMenu: (item: LockedItem) => void;
-  getMoveOutAction: (item: LockedItem) => FileAction;
+  getMoveOutAction: (items: readonly LockedItem[]) => FileAction;
+  getDeleteAction: (items: readonly LockedItem[]) => FileAction;
   /** Render once in the screen. */
   overlays: ReactNode;
 }
 
-export function useLockedItemActions(siblings: readonly LockedItem[]): LockedItemActions {
+export function useLockedItemActions(
+  siblings: readonly LockedItem[],
+  onActionStart?: () => void,
+): LockedItemActions {
   const { t } = useTranslation(['privateArea', 'files', 'common']);
   const showToast = useToast();
   const onError = useErrorToast();
   const menu = useOverlayTarget<LockedItem>();
   const renameDialog = useOverlayTarget<LockedItem>();
-  const moveOut = useMoveOut(siblings);
-  const trashItem = usePrivateMutation(trashLockedItem);
-  const restoreItem = usePrivateMutation(restoreLockedItem);
+  const moveOut = useMoveOut(siblings, onActionStart);
+  const trashItems = usePrivateMutation(trashLockedItems);
+  const restoreItems = usePrivateMutation(restoreLockedItems);
   const renameItem = usePrivateMutation(
     (context, { item, name }: { item: LockedItem; name: string }) =>
       renameLockedItem(context, item, name),
   );
 
-  function deleteItem(item: LockedItem) {
+  /** The toast can outlast the keys. */
+  function showUndoError(error: unknown) {
+    if (error instanceof AbortError) showToast({ message: t('item.undoLocked'), tone: 'danger' });
+    else onError(error);
+  }
+
+  function deleteItems(items: readonly LockedItem[]) {
     const action = {
       label: t('common:undo'),
-      onPress: () => void restoreItem.mutateAsync(item).catch(onError),
+      onPress: () => void restoreItems.mutateAsync(items).catch(showUndoError),
     };
-    trashItem.mutate(item, {
-      onSuccess: () => showToast({ message: t('item.trashed'), action }),
+    onActionStart?.();
+    trashItems.mutate(items, {
+      onSuccess: () => showToast({ message: t('item.trashed', { count: items.length }), action }),
       onError,
     });
   }
 
-  function getMoveOutAction(item: LockedItem): FileAction {
+  function getMoveOutAction(items: readonly LockedItem[]): FileAction {
     return {
       icon: 'lock-open-outline',
       label: t('item.moveOut'),
-      onPress: () => moveOut.pickDestination(item),
+      disabled: items.length === 0,
+      onPress: () => moveOut.pickDestination(items),
+    };
+  }
+
+  function getDeleteAction(items: readonly LockedItem[]): FileAction {
+    return {
+      icon: 'trash-outline',
+      label: t('files:actions.delete'),
+      isDestructive: true,
+      disabled: items.length === 0,
+      onPress: () => deleteItems(items),
     };
   }
 
   function getActions(item: LockedItem): FileAction[] {
     return [
-      getMoveOutAction(item),
+      getMoveOutAction([item]),
       // Renaming would overwrite metadata that this version cannot read.
       {
         icon: 'create-outline',
@@ -66,12 +89,7 @@ export function useLockedItemActions(siblings: readonly LockedItem[]): LockedIte
         disabled: item.isCorrupt,
         onPress: () => renameDialog.open(item),
       },
-      {
-        icon: 'trash-outline',
-        label: t('files:actions.delete'),
-        isDestructive: true,
-        onPress: () => deleteItem(item),
-      },
+      getDeleteAction([item]),
     ];
   }
 
@@ -100,5 +118,5 @@ export function useLockedItemActions(siblings: readonly LockedItem[]): LockedIte
       {moveOut.overlays}
     </>
   );
-  return { showMenu: menu.open, getMoveOutAction, overlays };
+  return { showMenu: menu.open, getMoveOutAction, getDeleteAction, overlays };
 }

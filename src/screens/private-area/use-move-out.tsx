@@ -5,21 +5,26 @@ import { useTransferDialog } from './use-transfer-dialog';
 import { type LockedItem, selectPhotoResources } from '../../services/private-area/locked-item';
 import { moveItemsOut } from '../../services/private-area/move-out';
 import { useOverlayTarget } from '../common/use-overlay-target';
+import { getNameAndCount } from '../files/describe-item';
 import { FolderPicker, type PickedFolder } from '../files/FolderPicker';
 
-export function useMoveOut(siblings: readonly LockedItem[]): {
-  pickDestination: (item: LockedItem) => void;
+export function useMoveOut(
+  siblings: readonly LockedItem[],
+  onStart?: () => void,
+): {
+  pickDestination: (items: readonly LockedItem[]) => void;
   overlays: ReactNode;
 } {
   const { t } = useTranslation(['privateArea', 'files']);
-  const picker = useOverlayTarget<LockedItem>();
+  const picker = useOverlayTarget<readonly LockedItem[]>();
   const { startTransfer, dialogs } = useTransferDialog(t('transfer.movingOut'));
 
-  function moveItem(item: LockedItem, folder: PickedFolder) {
+  function moveItems(items: readonly LockedItem[], folder: PickedFolder) {
     picker.close();
+    onStart?.();
     startTransfer({
       run: (context, options) =>
-        moveItemsOut(context, selectPhotoResources(item, siblings), folder.id, options),
+        moveItemsOut(context, selectPhotoResources(items, siblings), folder.id, options),
       successMessage: t('files:move.done', { folder: folder.name }),
     });
   }
@@ -30,9 +35,9 @@ export function useMoveOut(siblings: readonly LockedItem[]): {
       {target && (
         <FolderPicker
           isVisible={picker.isVisible}
-          title={t('item.moveOutTitle', { name: target.metadata.name })}
+          title={t('item.moveOutTitle', getNameAndCount(target.map(({ metadata }) => metadata)))}
           confirmLabel={t('files:move.confirm')}
-          onPick={(folder) => moveItem(target, folder)}
+          onPick={(folder) => moveItems(target, folder)}
           onClose={picker.close}
         />
       )}

@@ -1,4 +1,5 @@
 import { storeLockedFile } from './locked-content';
+import type { ItemMetadata } from './locked-item';
 import { PrivateAreaError } from './private-area-error';
 import type { PrivateContext } from './private-context';
 import {
@@ -11,6 +12,8 @@ import type { PickedFile } from '../../interfaces/file-picker';
 import { sanitizeFileName } from '../downloads/local-file-name';
 import { getExtension, getFileFormat } from '../viewer/file-format';
 
+type PreparedFile = PickedFile & Pick<ItemMetadata, 'media'>;
+
 /** Uploads files of the phone straight into the private area. No plaintext reaches the server. */
 export async function addPickedFiles(
   context: PrivateContext,
@@ -20,16 +23,21 @@ export async function addPickedFiles(
 ): Promise<TransferFailure[]> {
   const { fileSystem } = context.adapters;
   const directoryUri = `${context.temporaryFiles.createUri()}/`;
+  const adoptedUris = new Map<string, string>();
+  const resolveUri = (uri: string) => adoptedUris.get(uri) ?? uri;
 
-  /** The picker's own copies move to where a lock or the next launch deletes them. */
-  async function adoptPickerCopy(file: PickedFile, index: number): Promise<PickedFile> {
-    if (!file.isTemporary) return file;
-    await fileSystem.moveFile(file.uri, directoryUri + index);
-    return { ...file, uri: directoryUri + index };
+  async function prepareFile({ stillUri, ...file }: PickedFile): Promise<PreparedFile> {
+    const still = stillUri ? await fileSystem.hashFile(resolveUri(stillUri)) : undefined;
+    return { ...file, uri: resolveUri(file.uri), media: still && { stillSha256: still.sha256 } };
   }
 
   try {
-    const files = await Promise.all(pickedFiles.map(adoptPickerCopy));
+    // The picker's own copies move to where a lock or the next launch deletes them.
+    for (const { uri } of pickedFiles.filter(({ isTemporary }) => isTemporary)) {
+      adoptedUris.set(uri, directoryUri + adoptedUris.size);
+      await fileSystem.moveFile(uri, resolveUri(uri));
+    }
+    const files = await Promise.all(pickedFiles.map(prepareFile));
     const transfers = files.map((file) => ({
       ...file,
       transferFile: (fileOptions: FileOptions) =>
@@ -43,7 +51,7 @@ export async function addPickedFiles(
 
 async function addPickedFile(
   context: PrivateContext,
-  file: PickedFile,
+  file: PreparedFile,
   parentId: string | null,
   options: FileOptions,
 ): Promise<void> {
@@ -64,6 +72,7 @@ async function addPickedFile(
   const thumbnailSource =
     format === 'image' || format === 'video' ? { fileUri: plaintextUri, format } : null;
   const digest = await fileSystem.hashFile(plaintextUri);
-  const metadata = { ...digest, name: sanitizeFileName(file.name), mimeType: file.mimeType };
+  const { mimeType, media } = file;
+  const metadata = { ...digest, name: sanitizeFileName(file.name), mimeType, media };
   await storeLockedFile(context, { plaintextUri, parentId, metadata, thumbnailSource }, options);
 }

@@ -128,7 +128,7 @@ async function copyFile(
       sizeBytes,
       destinationUri: plaintextUri,
       signal,
-      onProgress: (receivedBytes) => onProgress(receivedBytes / sizeBytes),
+      onProgress: (receivedBytes) => onProgress(receivedBytes / Math.max(sizeBytes, 1)),
     },
   );
   const thumbnailSource = await findThumbnailSource(context, file, plaintextUri, options);

@@ -34,10 +34,8 @@ export async function finishLocking(
   const purgedFolderIds = copies.folderIds.filter((id) => !remainingIds.has(id));
 
   await context.downloads.evictItems([...purgedFiles.map(({ id }) => id), ...purgedFolderIds]);
-  // The list of finished uploads keeps names and hashes.
-  await context.uploadQueue.clearCompleted();
   await context.library.refreshCloudStates(purgedFiles.map(({ sha256 }) => sha256));
-  // Its listeners drop the cached listings and images, and update the system file provider.
+  // Its listeners drop the cached listings, images and uploads, and update the file provider.
   await context.changeFeed.pullChanges();
 
   return {

@@ -4,6 +4,11 @@ import { decryptEnvelope } from './envelope';
 import { encryptMetadata, type ItemMetadata, type LockedItem } from './locked-item';
 import type { PrivateContext } from './private-context';
 import { unwrapResponse } from '../../api/client';
+import { forEachConcurrently } from '../../lib/concurrency';
+
+const BULK_OPTIONS = { concurrency: 4 };
+
+export type LockedPurgeTarget = readonly LockedItem[] | 'all';
 
 export async function createLockedFolder(
   { adapters, api, session }: PrivateContext,
@@ -35,33 +40,40 @@ export async function renameLockedItem(
   );
 }
 
-export async function trashLockedItem(
+export function trashLockedItems(
   { api, session }: PrivateContext,
-  item: LockedItem,
+  items: readonly LockedItem[],
 ): Promise<void> {
-  await session.sendRequest((options) =>
-    api.DELETE('/private/items/{id}', { ...options, params: buildParams(item) }),
+  return forEachConcurrently(items, BULK_OPTIONS, (item) =>
+    session.sendRequest((options) =>
+      api.DELETE('/private/items/{id}', { ...options, params: buildParams(item) }),
+    ),
   );
 }
 
-export async function restoreLockedItem(
+export function restoreLockedItems(
   { api, session }: PrivateContext,
-  item: LockedItem,
+  items: readonly LockedItem[],
 ): Promise<void> {
-  await session.sendRequest((options) =>
-    api.POST('/private/items/{id}/restore', { ...options, params: buildParams(item) }),
+  // In the trash's order, newest first, a folder is back before the items that were deleted from it.
+  return forEachConcurrently(items, { concurrency: 1 }, (item) =>
+    session.sendRequest((options) =>
+      api.POST('/private/items/{id}/restore', { ...options, params: buildParams(item) }),
+    ),
   );
 }
 
 export async function purgeLockedTrash(
   { api, session }: PrivateContext,
-  target: LockedItem | 'all',
+  target: LockedPurgeTarget,
 ): Promise<void> {
   if (target === 'all') {
     await session.sendRequest((options) => api.DELETE('/private/trash', { ...options }));
   } else {
-    await session.sendRequest((options) =>
-      api.DELETE('/private/trash/{id}', { ...options, params: buildParams(target) }),
+    await forEachConcurrently(target, BULK_OPTIONS, (item) =>
+      session.sendRequest((options) =>
+        api.DELETE('/private/trash/{id}', { ...options, params: buildParams(item) }),
+      ),
     );
   }
 }

@@ -51,15 +51,20 @@ export async function decryptItem(
   }
 }
 
-/** Returns `item` and the other resources of its photo, such as the video of a Live Photo. */
+/** Returns `items` and the other resources of their photos, such as the video of a Live Photo. */
 export function selectPhotoResources(
-  item: LockedItem,
+  items: readonly LockedItem[],
   siblings: readonly LockedItem[],
 ): LockedItem[] {
-  const { media, sha256 } = item.metadata;
+  const photoKeys = new Set(items.map(getPhotoKey));
+  const hashes = new Set(items.map(({ metadata }) => metadata.sha256));
   const otherResources = siblings.filter(
-    ({ metadata }) =>
-      media?.assetKey && metadata.media?.assetKey === media.assetKey && metadata.sha256 !== sha256,
+    (sibling) => photoKeys.has(getPhotoKey(sibling)) && !hashes.has(sibling.metadata.sha256),
   );
-  return [item, ...otherResources];
+  return [...items, ...otherResources];
+}
+
+/** A picked Live Photo has no asset key, so the hash of its still image identifies it. */
+function getPhotoKey({ metadata: { media, sha256 } }: LockedItem): string | undefined {
+  return media?.assetKey ?? media?.stillSha256 ?? sha256;
 }

@@ -1,5 +1,11 @@
 import { addPickedFiles } from './add-picked-files';
-import { createLockedFolder, fetchThumbnailUri } from './item-operations';
+import {
+  createLockedFolder,
+  fetchThumbnailUri,
+  restoreLockedItems,
+  trashLockedItems,
+} from './item-operations';
+import { listLockedTrash } from './locked-listings';
 import { moveItemsOut } from './move-out';
 import { dropRequest, dropResponse } from '../../../test/fakes/request-handlers';
 import { createUnlockedPhone, PASSPHRASE, signal } from '../../../test/private-area-fixture';
@@ -83,6 +89,17 @@ it('lists the siblings of an item whose metadata is damaged', async () => {
   expect(await phone.listLockedNames()).toEqual([NOTE.name, 'Unreadable item']);
 });
 
+it('restores a file into the folder that is restored with it', async () => {
+  const phone = await createUnlockedPhone();
+  const folder = await createLockedFolder(phone.context, null, { name: 'Taxes' });
+  await trashLockedItems(phone.context, [await phone.addFile(NOTE, folder.id)]);
+  await trashLockedItems(phone.context, [folder]);
+
+  await restoreLockedItems(phone.context, await listLockedTrash(phone.context));
+
+  expect(await phone.listLockedNames(folder.id)).toEqual([NOTE.name]);
+});
+
 describe('moving out', () => {
   it('returns a folder to Files with identical content', async () => {
     const phone = await createUnlockedPhone();
@@ -96,6 +113,17 @@ describe('moving out', () => {
       { name: NOTE.name, sha256: item.metadata.sha256 },
     ]);
     expect(await phone.listLockedNames()).toEqual([]);
+  });
+
+  it('moves several files out of a full account', async () => {
+    const phone = await createUnlockedPhone();
+    const names = ['First.txt', 'Second.txt', 'Third.txt'];
+    const items = await Promise.all(names.map((name) => phone.addFile({ name, sizeBytes: 1_000 })));
+    await phone.stack.setUsedBytes(phone.cloud.email, 2_000_000_000);
+
+    await moveItemsOut(phone.context, items, null, { signal });
+
+    expect(await phone.listCloudNames()).toEqual(names);
   });
 
   it('keeps a file of the same name', async () => {

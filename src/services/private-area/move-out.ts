@@ -14,6 +14,7 @@ import {
 import { uploadVerifiedFile } from './verified-upload';
 import { unwrapResponse } from '../../api/client';
 import { throwIfAborted } from '../../lib/abort';
+import { Semaphore } from '../../lib/semaphore';
 import { generateUuid } from '../../lib/uuid';
 
 interface FileMove {
@@ -31,6 +32,8 @@ export async function moveItemsOut(
 ): Promise<TransferFailure[]> {
   const moves: FileMove[] = [];
   const foldersInPostOrder: LockedItem[] = [];
+  // The server credits only an upload's own source, so a full account fits one file in both forms.
+  const uploadLock = new Semaphore(1);
 
   async function visitItem(item: LockedItem, parentId: string | null) {
     throwIfAborted(options.signal);
@@ -50,7 +53,8 @@ export async function moveItemsOut(
     for (const item of items) await visitItem(item, destinationId);
     const transfers = moves.map((move) => ({
       ...move.item.metadata,
-      transferFile: (fileOptions: FileOptions) => moveFileOut(context, move, fileOptions),
+      transferFile: (fileOptions: FileOptions) =>
+        moveFileOut(context, move, uploadLock, fileOptions),
     }));
     const failures = await runTransfers(context, transfers, options);
     for (const folder of foldersInPostOrder) await purgeMovedItem(context, folder);
@@ -63,6 +67,7 @@ export async function moveItemsOut(
 async function moveFileOut(
   context: PrivateContext,
   { item, parentId }: FileMove,
+  uploadLock: Semaphore,
   options: FileOptions,
 ): Promise<void> {
   const { name, sizeBytes, sha256, mimeType, media } = item.metadata;
@@ -73,6 +78,8 @@ async function moveFileOut(
   // The hash is the one from before locking, so the server's check covers the whole round trip.
   const id = generateUuid(context.adapters.crypto);
   const upload = { id, name, sizeBytes, sha256, mimeType, media, parentId, sourceId: item.id };
-  await uploadVerifiedFile(context, plaintextUri, upload, scaleProgress(options, 0.5, 1));
-  await purgeMovedItem(context, item);
+  await uploadLock.runTask(async () => {
+    await uploadVerifiedFile(context, plaintextUri, upload, scaleProgress(options, 0.5, 1));
+    await purgeMovedItem(context, item);
+  }, options);
 }

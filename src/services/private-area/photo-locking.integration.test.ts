@@ -1,8 +1,10 @@
+import { addPickedFiles } from './add-picked-files';
 import { selectPhotoResources } from './locked-item';
 import { listLockedFolder } from './locked-listings';
 import { moveItemsOut } from './move-out';
 import { createByteSource } from '../../../test/fakes/byte-source';
 import { CAMERA_ROLL_ALBUM_ID } from '../../../test/fakes/fake-asset';
+import { dropResponse } from '../../../test/fakes/request-handlers';
 import { createUnlockedPhone, signal } from '../../../test/private-area-fixture';
 import { unwrapResponse } from '../../api/client';
 
@@ -69,14 +71,42 @@ it('hides a phone copy that stays from Photos', async () => {
   expect((await phone.account.timeline.getOverview()).months).toEqual([]);
 });
 
+it('hides a phone copy from Photos when the purge response is lost', async () => {
+  const { phone, photo } = await createPhoneWithLivePhoto();
+  await phone.account.changeFeed.pullChanges();
+  phone.interruptAt(/plaintext\/purge/, dropResponse);
+  await expect(phone.lockItems([photo.file])).rejects.toThrow();
+  const refresh = new Promise((resolve) => phone.account.library.store.subscribe(resolve));
+
+  await phone.account.changeFeed.pullChanges();
+  await refresh;
+
+  expect((await phone.account.timeline.getOverview()).months).toEqual([]);
+});
+
 it('restores one photo with its date and albums when it is moved out', async () => {
   const { phone, photo } = await createPhoneWithLivePhoto();
   await phone.lockItems([photo.file]);
   const items = await listLockedFolder(phone.context, null);
 
-  await moveItemsOut(phone.context, selectPhotoResources(items[0], items), null, { signal });
+  await moveItemsOut(phone.context, selectPhotoResources([items[0]], items), null, { signal });
 
   const { assetKey, capturedAt, albumNames } = photo;
   const resources = photo.resources.map(({ role, sha256 }) => ({ role, sha256 }));
   expect(await listPhotos(phone)).toMatchObject([{ assetKey, capturedAt, albumNames, resources }]);
+});
+
+it('moves a picked Live Photo out as one photo', async () => {
+  const phone = await createUnlockedPhone();
+  const [still, video] = phone.adapters.filePicker.selectFiles([
+    { name: 'Wave.heic', isTemporary: true },
+    { name: 'Wave.mov', isTemporary: true },
+  ]);
+  await addPickedFiles(phone.context, [still, { ...video, stillUri: still.uri }], null, { signal });
+  const items = await listLockedFolder(phone.context, null);
+
+  await moveItemsOut(phone.context, selectPhotoResources([items[0]], items), null, { signal });
+
+  const photos = await listPhotos(phone);
+  expect(photos.map(({ resources }) => resources.length)).toEqual([2]);
 });

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { watchBackgroundTimeout } from './background-timeout';
 import { decryptEnvelope, KEY_BYTES } from './envelope';
 import { createCredentials, derivePassphraseKeys } from './passphrase-keys';
+import { startPlaintextCacheEvictor } from './plaintext-cache-evictor';
 import type { PrivateAreaDependencies, PrivateContext } from './private-context';
 import { PrivateSession, type SessionSecrets } from './private-session';
 import { unwrapResponse } from '../../api/client';
@@ -20,14 +21,10 @@ export class PrivateArea {
   readonly store = createStore<{ context: PrivateContext | null }>(() => ({ context: null }));
   /** Aborted by `lock`, which also cancels an unlock that is still in progress. */
   private controller = new AbortController();
+  private readonly cacheEvictor: { stop: () => Promise<void> };
 
   constructor(private readonly dependencies: PrivateAreaDependencies) {
-    // A file may be locked on another device, or just before this process is killed.
-    dependencies.changeFeed.addListener(async (changes) => {
-      if (changes === 'all' || changes.some(mayBeLocking)) {
-        await dependencies.adapters.imageCache.clearImages();
-      }
-    });
+    this.cacheEvictor = startPlaintextCacheEvictor(dependencies);
   }
 
   /** Call while any screen of the area is shown. Unsubscribing locks it. */
@@ -98,6 +95,10 @@ export class PrivateArea {
     await this.dependencies.temporaryFiles.deleteAllFiles();
   }
 
+  dispose(): Promise<void> {
+    return this.cacheEvictor.stop();
+  }
+
   private async requireLock(): Promise<PrivateLock> {
     const lock = await this.fetchLock();
     if (!lock) throw new ApiError(404, 'not_found', 'The account has no passphrase');
@@ -114,9 +115,4 @@ export class PrivateArea {
     );
     this.store.setState({ context: { ...this.dependencies, session } });
   }
-}
-
-/** The tombstone of a locked file has no hash. Neither has that of a purged folder. */
-function mayBeLocking({ item, sha256 }: Schemas['Change']): boolean {
-  return item === null && sha256 === null;
 }

@@ -36,7 +36,15 @@ export function LockingReviewStep({
         {error ? (
           <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
         ) : (
-          <CardSkeleton />
+          <>
+            <Headline
+              icon="lock-closed"
+              hue="yellow"
+              title={t('preparing.title')}
+              message={t('preparing.message')}
+            />
+            <CardSkeleton />
+          </>
         )}
       </GroupedScreen>
     );

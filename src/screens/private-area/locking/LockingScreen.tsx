@@ -6,6 +6,7 @@ import { LockingReviewStep } from './LockingReviewStep';
 import { LockingSummary } from './LockingSummary';
 import { PhoneCopyStep } from './PhoneCopyStep';
 import { hasErrorCode } from '../../../api/errors';
+import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { GroupedScreen } from '../../../components/GroupedScreen';
 import { Header } from '../../../components/Header';
@@ -41,11 +42,15 @@ export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking
 
   function renderError(error: Error, onRetry: () => void) {
     const message = t('locking.failedMessage', { reason: getErrorMessage(error) });
+    if (hasErrorCode(error, 'quota_exceeded')) {
+      return (
+        <GroupedScreen header={header} footer={<UpgradeButton />}>
+          <EmptyState icon="cloud-outline" title={t('locking.failed')} message={message} />
+        </GroupedScreen>
+      );
+    }
     return (
-      <GroupedScreen
-        header={header}
-        footer={hasErrorCode(error, 'quota_exceeded') && <UpgradeButton />}
-      >
+      <GroupedScreen header={header}>
         <ErrorState title={t('locking.failed')} message={message} onRetry={onRetry} />
       </GroupedScreen>
     );
