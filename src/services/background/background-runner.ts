@@ -51,12 +51,14 @@ export class BackgroundRunner {
   private async runUntilDeadline(scan: Promise<void>, deadline: number): Promise<TaskResult> {
     const { adapters, backup } = this.dependencies;
     const outcome = await this.runWithDeadline(deadline - HAND_OFF_DURATION_MS, async (signal) => {
+      // The scan of a large library can outlast a short budget, so queued items do not wait for it.
+      if (backup.statusStore.getState().queuedCount > 0) await backup.runBackup({ signal });
       await Promise.race([scan, waitForAbort(signal)]);
       const runOutcome = await backup.runBackup({ signal });
       return signal.aborted ? 'timed_out' : runOutcome;
     });
-    if (outcome !== 'timed_out')
-      return outcome === 'server_unreachable' ? 'unfinished' : 'finished';
+    if (outcome === 'server_unreachable') return 'unfinished';
+    if (outcome !== 'timed_out') return 'finished';
 
     // If the user has opened the app meanwhile, the foreground scheduler continues instead.
     if (adapters.device.getAppState() === 'background' && !this.lifetime.signal.aborted) {
@@ -83,5 +85,6 @@ export class BackgroundRunner {
 }
 
 function waitForAbort(signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return Promise.resolve();
   return new Promise((resolve) => signal.addEventListener('abort', () => resolve()));
 }

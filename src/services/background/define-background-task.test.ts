@@ -15,6 +15,16 @@ it.each(['ios', 'android'])(
   },
 );
 
+it('deletes the files that a killed run had staged', async () => {
+  const fixture = await createBackgroundFixture();
+  const orphanUri = `${fixture.fileSystem.cacheDirectoryUri}upload-staging/1-1/1.part`;
+  await fixture.fileSystem.appendBytes(orphanUri, new Uint8Array(1));
+
+  await fixture.runTaskInNewProcess();
+
+  expect(fixture.fileSystem.listFileUris()).not.toContain(orphanUri);
+});
+
 it('sends nothing over mobile data when backup is Wi-Fi only', async () => {
   const fixture = await createBackgroundFixture({ settings: { wifiOnly: true } });
   fixture.mediaLibrary.addAsset();
@@ -40,6 +50,23 @@ it('asks for another run when its time runs out', async () => {
   fixture.mediaLibrary.addAsset();
 
   expect(await fixture.runTaskOutOfTime()).toBe('unfinished');
+});
+
+it('sends a queued photo while the scan is still in progress', async () => {
+  const { httpClient, mediaLibrary, phone, runTask, listCloudNames } =
+    await createBackgroundFixture();
+  mediaLibrary.addAsset({ fileName: 'Queued.jpg' });
+  await phone.account.library.scan();
+  const { firstRequest, releaseRequests } = holdRequests(httpClient, FILE_REQUESTS);
+  jest.spyOn(mediaLibrary, 'listFavoriteAssetIds').mockImplementation(async () => {
+    await firstRequest;
+    releaseRequests();
+    return [];
+  });
+
+  await runTask();
+
+  expect(listCloudNames()).toEqual(['Queued.jpg']);
 });
 
 it('asks for another run when the server is unreachable', async () => {
