@@ -80,6 +80,17 @@ it('does not call a large backup finished if one item failed', async () => {
   expect(fixture.notifications.shownIds).toEqual(['backup_failed']);
 });
 
+it('does not call a large backup finished under limited access', async () => {
+  const fixture = await createBackgroundFixture();
+  fixture.mediaLibrary.addAssets(MIN_ANNOUNCED_ITEM_COUNT, { isInLimitedSelection: true });
+  fixture.mediaLibrary.setAccess('limited');
+
+  await fixture.runTask();
+
+  expect(fixture.listCloudNames()).toHaveLength(MIN_ANNOUNCED_ITEM_COUNT);
+  expect(fixture.notifications.shownIds).toEqual([]);
+});
+
 it('reports storage that is full again after room was made', async () => {
   const fixture = await createPhoneWithNewPhoto();
   fixture.setQuota(0);
@@ -105,6 +116,19 @@ it('reports a lasting problem once notifications are allowed', async () => {
 
   expect(idsWhileDenied).toEqual([]);
   expect(listDeliveredIds(fixture)).toEqual(['storage_full']);
+});
+
+it('withdraws signed_out after sign-in, even while backup waits for Wi-Fi', async () => {
+  const fixture = await createPhoneWithNewPhoto();
+  fixture.revokeSession();
+  await fixture.runTask();
+  fixture.networkMonitor.setConnectionType('cellular');
+
+  await fixture.phone.signIn();
+  await fixture.runTask();
+
+  expect(fixture.notifications.shownIds).toEqual(['signed_out']);
+  expect(listDeliveredIds(fixture)).toEqual([]);
 });
 
 describe('backup_overdue', () => {

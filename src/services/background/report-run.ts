@@ -21,6 +21,7 @@ export async function reportRun(dependencies: ReportDependencies): Promise<void>
   const status = dependencies.backup.statusStore.getState();
   if (status.state === 'off') return dependencies.notifier.withdrawNotifications(NOTIFICATION_IDS);
 
+  await dependencies.notifier.withdrawNotifications(['signed_out']);
   await recordProgress(dependencies, status);
   if (status.pauseReason === 'quota') await dependencies.notifier.showNotification('storage_full');
   if (hasEmptyQueue(status)) await reportEmptyQueue(dependencies, status);
@@ -34,7 +35,7 @@ async function recordProgress(
   await history.saveChanges({ verifiedCountAfterLastRun: status.verifiedCount });
   if (hasProgress || (hasEmptyQueue(status) && !hasFailedItems(status))) {
     await history.saveChanges({ lastBackupAt: Date.now() });
-    await notifier.withdrawNotifications(['backup_overdue', 'signed_out']);
+    await notifier.withdrawNotifications(['backup_overdue']);
   }
   // The reminder is scheduled in advance, because it matters most when the app never runs.
   if (backup.settingsStore.getState().isEnabled) {
@@ -52,7 +53,8 @@ async function reportEmptyQueue(
   if (hasFailedItems(status)) return notifier.showNotification('backup_failed');
 
   await notifier.withdrawNotifications(['backup_failed']);
-  if (newItemCount >= MIN_ANNOUNCED_ITEM_COUNT) {
+  // Under limited access, the unlisted part of the library is not backed up.
+  if (status.state !== 'limited' && newItemCount >= MIN_ANNOUNCED_ITEM_COUNT) {
     await notifier.withdrawNotifications(['backup_finished']);
     await notifier.showNotification('backup_finished');
   }
