@@ -117,6 +117,8 @@ export async function createTransfers(dependencies: TransferDependencies): Promi
         liveEvents.addListener((type) => {
           if (type === 'shares_changed') syncDownloads();
           if (type === 'shared_files_changed') sharedSyncTask.scheduleRun();
+          // A removal while the connection was down raised no event.
+          if (type === 'ready') void resumeTask.requestRun();
         }),
       ];
       void resumeTask.requestRun();
