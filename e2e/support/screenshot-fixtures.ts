@@ -25,6 +25,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
     const specName = path.basename(testInfo.file, '.spec.ts');
 
     await provide(async (name, page = defaultPage) => {
+      await page.evaluate(preserveMediaChangeEvents);
       for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
         for (const colorScheme of COLOR_SCHEMES) {
@@ -58,4 +59,18 @@ async function waitForTransitions() {
   await Promise.allSettled(transitions.map((transition) => transition.finished));
   await new Promise(requestAnimationFrame);
   await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1_000 }));
+}
+
+/**
+ * Runs in the page. Chromium drops a list's `change` event if `matches` is read before the next
+ * frame, and react-native-web's useColorScheme reads it in every render. Reads go to a new list.
+ */
+function preserveMediaChangeEvents() {
+  const { prototype } = MediaQueryList;
+  const descriptor = Object.getOwnPropertyDescriptor(prototype, 'matches');
+  Object.defineProperty(prototype, 'matches', {
+    get(this: MediaQueryList): unknown {
+      return descriptor?.get?.call(matchMedia(this.media));
+    },
+  });
 }
