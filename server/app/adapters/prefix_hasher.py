@@ -15,6 +15,8 @@ from app.adapters.object_store import CHUNK_SIZE_BYTES, PART_SIZE_BYTES
 from app.adapters.staging_directory import StagingDirectory
 
 MAX_TRACKED_UPLOADS = 1024
+# The app sends this many parts at once, and then completes on any one of their connections.
+MAX_HASHING_PROCESSES = 4
 
 
 class _PrefixHash:
@@ -52,9 +54,9 @@ class PrefixHasher:
         self._executor = ThreadPoolExecutor(os.cpu_count(), thread_name_prefix="prefix-hasher")
 
     def add_part(self, staging: StagingDirectory, part_number: int) -> None:
-        """Schedule hashing. Only the process that wrote part 1 follows an upload."""
+        """Schedule hashing. Only the processes that wrote the first parts follow an upload."""
         with self._lock:
-            if part_number == 1:
+            if part_number <= MAX_HASHING_PROCESSES:
                 self._hashes.setdefault(staging, _PrefixHash())
             if len(self._hashes) > MAX_TRACKED_UPLOADS:
                 self._hashes.popitem(last=False)
