@@ -302,6 +302,62 @@ describe.each([
     });
   });
 
+  describe('shares', () => {
+    let itemId;
+    let share;
+
+    const sendInvitation = (memberEmail) =>
+      sendRequest('POST', '/shares', { itemId, email: memberEmail, role: 'viewer' });
+
+    beforeEach(async () => {
+      itemId = (await createFolder('Trips')).body.id;
+      share = (await sendInvitation(' Sam@Example.com ')).body;
+    });
+
+    it('lists a shared item with the normalized address', async () => {
+      const { body } = await sendRequest('GET', '/shared/by-me');
+
+      expect(body.items).toMatchObject([
+        { item: { isShared: true }, shares: [{ email: 'sam@example.com', ownerEmail: email }] },
+      ]);
+    });
+
+    it('refuses a second share with the same address', async () => {
+      expect(await sendInvitation(share.email)).toEqual(matchError(409, 'already_shared'));
+    });
+
+    it("refuses the owner's address", async () => {
+      expect(await sendInvitation(email)).toEqual(matchError(422, 'share_with_self'));
+    });
+
+    it('changes a role', async () => {
+      await sendRequest('PATCH', `/shares/${share.id}`, { role: 'editor' });
+
+      const { body } = await sendRequest('GET', `/shares/${itemId}`);
+      expect(body.items).toEqual([{ ...share, role: 'editor' }]);
+    });
+
+    it('logs an invitation', async () => {
+      const { body } = await sendRequest('GET', `/activity?item=${itemId}`);
+
+      expect(body.items).toMatchObject([{ action: 'share', memberEmail: share.email }]);
+    });
+
+    it('clears isShared when the last member is removed', async () => {
+      await sendRequest('DELETE', `/shares/${share.id}`);
+
+      expect((await sendRequest('GET', `/files/${itemId}`)).body.isShared).toBe(false);
+    });
+
+    it('reports a removed share as missing', async () => {
+      await sendRequest('DELETE', `/shares/${share.id}`);
+
+      const response = await sendRequest('DELETE', `/shares/${share.id}`);
+
+      expect(response).toEqual(matchError(404, 'not_found'));
+    });
+  });
+
   describe('changes', () => {
     it('reports a purged item without its state', async () => {
       const { id } = (await createFolder('Trips')).body;

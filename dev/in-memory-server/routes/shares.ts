@@ -35,6 +35,7 @@ export const shareRoutes = [
   defineRoute('delete', '/shares/{id}', async ({ account, params }) => {
     const share = requireShare(account, params.id);
     account.shares.delete(share.id);
+    requireItem(account, share.itemId).isShared = listShares(account, [share.itemId]).length > 0;
     if (share.email === account.user.email) account.items.delete(share.itemId);
   }),
 
