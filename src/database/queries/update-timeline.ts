@@ -21,7 +21,8 @@ const ASSIGN_CONTENT_KEYS = `
         (
           SELECT display_hash FROM resources
           CROSS JOIN cloud_photos AS cloud ON original_size_bytes = resources.size_bytes
-          WHERE resources.asset_id = asset.id AND abs(cloud.captured_at - asset.captured_at) < 1000
+          WHERE resources.asset_id = asset.id
+            AND cloud.captured_at BETWEEN asset.captured_at - 999 AND asset.captured_at + 999
         ),
         asset.id
       )
