@@ -1,7 +1,7 @@
 import re
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, text, union_all
+from sqlalchemy import ColumnElement, and_, func, select, text, union_all
 from sqlalchemy.orm import Session
 
 from app.files.listing import NEWEST_FIRST
@@ -39,11 +39,14 @@ def search_items(session: Session, user_id: UUID, query: SearchQuery) -> FileIte
 def _build_name_filters(query_text: str) -> list[ColumnElement[bool]]:
     search_key = build_search_key(query_text)
     words = search_key.split()
-    filters = [FileItem.search_key.contains(word, autoescape=True) for word in words]
-    if words and not _TRIGRAM.search(search_key):
-        ngrams = [ngram for word in words for ngram in build_search_ngrams(word)]
-        filters.append(FileItem.search_ngrams.contains(ngrams))
-    return filters
+    if not words or _TRIGRAM.search(search_key):
+        return [FileItem.search_key.contains(word, autoescape=True) for word in words]
+    # A LIKE pattern without a trigram would scan the whole trigram index.
+    ngrams = [ngram for word in words for ngram in build_search_ngrams(word)]
+    return [
+        FileItem.search_ngrams.contains(ngrams),
+        *(func.strpos(FileItem.search_key, word) > 0 for word in words),
+    ]
 
 
 def _list_scopes(session: Session, user_id: UUID) -> list[ColumnElement[bool]]:
