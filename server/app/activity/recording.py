@@ -33,7 +33,6 @@ def record_activity(
     *,
     actor_id: UUID,
     previous_name: str | None = None,
-    share_id: UUID | None = None,
     destination_path_ids: Sequence[UUID] = (),
 ) -> None:
     """Log a change to those of `items` that are inside a share, and notify the members.
@@ -51,7 +50,6 @@ def record_activity(
             previous_name=previous_name,
             actor_id=actor_id,
             action=action,
-            share_id=share_id,
         )
         for item, path_ids in path_ids_by_item.items()
         if path_ids & shared_item_ids
@@ -62,9 +60,30 @@ def record_activity(
         queue_event(session, EventType.SHARES_CHANGED, member_ids)
 
 
-def record_share_change(session: Session, action: ActivityAction, share: Share) -> None:
+def record_share_change(
+    session: Session, action: ActivityAction, share: Share, *, actor_id: UUID
+) -> None:
+    """Log a change to `share`, even the deletion of the item's last one, and notify the members."""
     item = session.get_one(FileItem, share.item_id)
-    record_activity(session, action, [item], actor_id=share.owner_id, share_id=share.id)
+    member_ids = [current.user_id for current in list_shares_of(session, item.path_ids)]
+    queue_event(session, EventType.SHARED_FILES_CHANGED, member_ids)
+    session.add(
+        Activity(
+            item_id=item.id,
+            path_ids=item.path_ids,
+            item_name=item.name,
+            actor_id=actor_id,
+            action=action,
+            member_email=share.email,
+        )
+    )
+
+
+def erase_member_email(session: Session, email: str) -> None:
+    """Remove a deleted account's `email` from the logs of other owners."""
+    session.execute(
+        update(Activity).where(Activity.member_email == email).values(member_email=None)
+    )
 
 
 def record_view(session: Session, item: FileItem, member_id: UUID) -> None:

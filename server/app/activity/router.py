@@ -13,5 +13,8 @@ router = APIRouter(tags=["activity"])
 def list_activity(
     query: Annotated[ListActivityQuery, Query()], caller: CallerDep, session: SessionDep
 ) -> ActivityPage:
-    """List what happened to an item and everything inside it while shared, newest first."""
+    """List what happened to an item and everything inside it while shared, newest first.
+
+    A member's log starts at their invitation.
+    """
     return service.list_activity(session, caller.user_id, query)

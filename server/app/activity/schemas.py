@@ -18,7 +18,7 @@ class ActivityEntry(ApiModel):
     actor_email: str | None
     """Null if the account has been deleted."""
     member_email: str | None
-    """Who was given access. Only the owner and that member see it, and only while it lasts."""
+    """Whose access changed. Only the owner and that member see it."""
     item_id: UUID
     item_name: str
     """The name at the time of the event."""

@@ -17,6 +17,9 @@ class ActivityAction(StrEnum):
     EDIT = "edit"
     SHARE = "share"
     ALLOW_EDIT = "allow_edit"
+    REVOKE_EDIT = "revoke_edit"
+    UNSHARE = "unshare"
+    LEAVE = "leave"
     VIEW = "view"
 
 
@@ -41,8 +44,6 @@ class Activity(Base):
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     action: Mapped[ActivityAction]
-    # The share that was created or promoted. Null once that member has been removed.
-    share_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("shares.id", ondelete="SET NULL"), index=True
-    )
+    # The address whose access changed. Null once its account is deleted.
+    member_email: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[CreatedAt]

@@ -54,7 +54,7 @@ def resolve_edit_request(
     if request.state == EditRequestState.PENDING:
         if state == EditRequestState.APPROVED:
             share.role = Role.EDITOR
-            record_share_change(session, ActivityAction.ALLOW_EDIT, share)
+            record_share_change(session, ActivityAction.ALLOW_EDIT, share, actor_id=user_id)
         _apply_decision(session, owner, share, request, state)
     elif request.state != state:
         raise ApiError(ErrorCode.EDIT_REQUEST_RESOLVED, f"The request is already {request.state}.")

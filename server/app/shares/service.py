@@ -45,8 +45,9 @@ def create_share(session: Session, user_id: UUID, request: CreateShareRequest) -
         role=request.role,
     )
     session.add(share)
+    session.flush()  # Sets `created_at`, where the member's log starts, before the first entry.
     item.change_sequence = owner.change_sequence
-    record_share_change(session, ActivityAction.SHARE, share)
+    record_share_change(session, ActivityAction.SHARE, share, actor_id=user_id)
     mail = build_invitation_mail(share, owner_email=owner.email, item_name=item.name)
     queue_mail(session, mail, user_id=owner.id, item_id=item.id)
     notify_share_changed(session, share)
@@ -58,8 +59,8 @@ def change_role(session: Session, *, user_id: UUID, share_id: UUID, role: Role) 
     require_share_owner(share, user_id)
     if role != share.role:
         share.role = role
-        if role == Role.EDITOR:
-            record_share_change(session, ActivityAction.ALLOW_EDIT, share)
+        action = ActivityAction.ALLOW_EDIT if role == Role.EDITOR else ActivityAction.REVOKE_EDIT
+        record_share_change(session, action, share, actor_id=user_id)
         settle_edit_request(session, owner, share)
         _cancel_unauthorized_uploads(session, share)
         notify_share_changed(session, share)
@@ -71,6 +72,8 @@ def remove_share(session: Session, *, user_id: UUID, share_id: UUID) -> None:
     owner, share = lock_share(session, user_id=user_id, share_id=share_id)
     session.get_one(FileItem, share.item_id).change_sequence = owner.change_sequence
     session.delete(share)
+    action = ActivityAction.UNSHARE if user_id == owner.id else ActivityAction.LEAVE
+    record_share_change(session, action, share, actor_id=user_id)
     _cancel_unauthorized_uploads(session, share)
     notify_share_changed(session, share)
 

@@ -75,6 +75,48 @@ def test_promotion_is_logged(owner, stranger, shared_folder):
     assert list_actions(owner, shared_folder) == ["allow_edit", "share"]
 
 
+def test_demotion_is_logged(owner, stranger, shared_folder):
+    share = share_item(owner, shared_folder, stranger, "editor")
+
+    owner.patch(f"/shares/{share['id']}", json={"role": "viewer"})
+
+    assert list_actions(owner, shared_folder) == ["revoke_edit", "share"]
+
+
+def test_removal_is_logged_with_the_members_address(owner, stranger, shared_folder):
+    share = share_item(owner, shared_folder, stranger)
+
+    owner.delete(f"/shares/{share['id']}")
+
+    entry = list_entries(owner, shared_folder)[0]
+    assert (entry["action"], entry["memberEmail"]) == ("unshare", stranger.email)
+
+
+def test_leaving_is_logged_as_the_members_action(owner, stranger, shared_folder):
+    share = share_item(owner, shared_folder, stranger)
+
+    stranger.delete(f"/shares/{share['id']}")
+
+    entry = list_entries(owner, shared_folder)[0]
+    assert (entry["action"], entry["actorEmail"]) == ("leave", stranger.email)
+
+
+def test_account_deletion_erases_the_members_address(owner, viewer, shared_folder):
+    viewer.delete("/account").raise_for_status()
+
+    (entry,) = list_entries(owner, shared_folder)
+
+    assert entry["memberEmail"] is None
+
+
+def test_members_log_starts_at_their_invitation(owner, viewer, stranger, shared_folder):
+    trash_item(owner, upload_file(owner, "secret.txt", parent=shared_folder))
+
+    share_item(owner, shared_folder, stranger)
+
+    assert list_actions(stranger, shared_folder) == ["share"]
+
+
 def test_repeated_events_of_one_actor_are_grouped(owner, editor, shared_folder):
     for user in [owner, editor, editor, editor]:
         upload_file(user, parent=shared_folder)

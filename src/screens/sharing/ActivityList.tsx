@@ -26,6 +26,9 @@ const ACTION_TILES: Record<Schemas['ActivityAction'], { icon: IconName; tone: To
   delete: { icon: 'trash-outline', tone: 'danger' },
   share: { icon: 'person-add-outline', tone: 'accent' },
   allow_edit: { icon: 'key-outline', tone: 'accent' },
+  revoke_edit: { icon: 'key-outline', tone: 'neutral' },
+  unshare: { icon: 'person-remove-outline', tone: 'danger' },
+  leave: { icon: 'exit-outline', tone: 'neutral' },
 };
 
 export function ActivityList({ itemId }: { itemId: string }): ReactNode {

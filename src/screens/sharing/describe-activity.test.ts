@@ -36,6 +36,12 @@ it.each([
   [{ action: 'share', memberEmail: OWN_EMAIL }, 'shared “Plan.txt” with you'],
   [{ action: 'allow_edit', memberEmail: 'kim@example.com' }, 'let kim@example.com edit “Plan.txt”'],
   [{ action: 'allow_edit' }, 'let someone edit “Plan.txt”'],
+  [{ action: 'revoke_edit', memberEmail: OWN_EMAIL }, 'made “Plan.txt” view-only for you'],
+  [
+    { action: 'unshare', memberEmail: 'kim@example.com' },
+    'removed kim@example.com from “Plan.txt”',
+  ],
+  [{ action: 'leave', memberEmail: 'sam@example.com' }, 'left “Plan.txt”'],
 ] as const)('words %j as %s', (overrides, expected) => {
   expect(describeEntry(overrides).action).toBe(expected);
 });

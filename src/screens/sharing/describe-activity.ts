@@ -5,6 +5,8 @@ import { formatAge } from '../../lib/format-date';
 
 type ActivityEntry = Schemas['ActivityEntry'];
 
+const ACCESS_ACTIONS = ['share', 'allow_edit', 'revoke_edit', 'unshare'] as const;
+
 /** Splits an entry into who, what and when, as the account of `ownEmail` reads it. */
 export function describeActivity(
   entry: ActivityEntry,
@@ -24,9 +26,10 @@ function describeActor({ actorEmail }: ActivityEntry, ownEmail: string): string 
 
 function describeAction(entry: ActivityEntry, ownEmail: string): string {
   const { action, itemName: name, itemCount: count, memberEmail: email, previousName } = entry;
-  if (email && (action === 'share' || action === 'allow_edit')) {
+  const accessAction = ACCESS_ACTIONS.find((candidate) => candidate === action);
+  if (email && accessAction) {
     const variant = email === ownEmail ? 'withYou' : 'withMember';
-    return t(`sharing:activity.${variant}.${action}`, { name, email });
+    return t(`sharing:activity.${variant}.${accessAction}`, { name, email });
   }
   if (previousName && count === 1) {
     return t('sharing:activity.renamedFrom', { previousName, name });
