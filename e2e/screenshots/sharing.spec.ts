@@ -28,6 +28,9 @@ test('owner', async ({ signedInPhone: phone, page, account, stack, baseURL, capt
   await shareItem(account, ids['Packing list.txt'], maya.email, 'editor');
   const tickets = await maya.createFolder('Tickets', ids.Norway);
   for (const name of ['Ferry.txt', 'Train.txt']) await maya.uploadFile(name, name, tickets.id);
+  const { id } = await shareItem(account, ids.Norway, 'lars@example.com', 'editor');
+  await account.api.PATCH('/shares/{id}', { params: { path: { id } }, body: { role: 'viewer' } });
+  await account.api.DELETE('/shares/{id}', { params: { path: { id } } });
   await jonas.api.POST('/edit-requests', { body: { shareId: share.id } });
 
   await openShared(page);
@@ -122,6 +125,30 @@ test('versions', async ({ signedInPhone: phone, page, account, captureScreen }) 
   await getButton(page, 'Remove version').click();
   await page.getByText('No earlier versions').waitFor();
   await captureScreen('versions-empty');
+});
+
+test('loading', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  const name = 'Summer at the cabin with Grandma and all the cousins, 2026';
+  await account.createFolder(name);
+  await phone.stallRequests(/^GET \/(shared\/|shares\/|activity)/);
+
+  await openShared(page);
+  await page.getByRole('radio', { name: 'Shared by me' }).waitFor();
+  await captureScreen('loading');
+
+  await openFiles(page);
+  await chooseItemAction(page, name, 'Share');
+  await getButton(page, 'Send invitation').waitFor();
+  await captureScreen('people-loading');
+
+  await page.getByRole('radio', { name: 'Activity' }).click();
+  await captureScreen('activity-loading');
+
+  await phone.restoreRequests();
+  await page.getByRole('radio', { name: 'People' }).click();
+  await page.getByRole('radio', { name: 'Activity' }).click();
+  await page.getByText('No activity yet').waitFor();
+  await captureScreen('activity-empty');
 });
 
 test('tab states', async ({ signedInPhone: phone, page, captureScreen }) => {

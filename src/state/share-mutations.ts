@@ -5,6 +5,7 @@ import { useAccount, useServices } from './services-context';
 import { ApiError } from '../api/errors';
 import { generateUuid } from '../lib/uuid';
 import {
+  deleteShare,
   fetchItemShares,
   type MemberRole,
   selectRequestShare,
@@ -35,7 +36,7 @@ export function useChangeRoleMutation(): ShareMutation<{ shareId: string; role: 
 /** Takes the share's id. */
 export function useRemoveShareMutation(): ShareMutation<string> {
   const { api } = useAccount();
-  return useShareMutation((id) => api.DELETE('/shares/{id}', { params: { path: { id } } }));
+  return useShareMutation((id) => deleteShare(api, id));
 }
 
 /** Takes an item's id. It succeeds if the caller has no share of that item itself any more. */
@@ -46,7 +47,7 @@ export function useLeaveShareMutation(): ShareMutation<string, void> {
     await mutationQueue.flush();
     const shares = await fetchItemShares(api, itemId);
     const id = shares.find((share) => share.itemId === itemId)?.id;
-    if (id) await api.DELETE('/shares/{id}', { params: { path: { id } } });
+    if (id) await deleteShare(api, id);
   });
 }
 

@@ -15,7 +15,7 @@ interface LeaveDialogProps {
 }
 
 export function LeaveDialog({
-  item: { id, name },
+  item: { id, name, parentId },
   isVisible,
   onClose,
 }: LeaveDialogProps): ReactNode {
@@ -24,6 +24,8 @@ export function LeaveDialog({
   const showToast = useToast();
   const showError = useErrorToast();
   const leaveShare = useLeaveShareMutation();
+  // The server gives a member `parentId` only if they can see the parent.
+  const isInsideAnotherShare = parentId !== null;
 
   async function leaveItem() {
     await leaveShare.mutateAsync(id);
@@ -36,7 +38,7 @@ export function LeaveDialog({
   return (
     <Dialog
       title={t('leave.title', { name })}
-      message={t('leave.message')}
+      message={t(isInsideAnotherShare ? 'leave.nestedMessage' : 'leave.message')}
       confirm={{
         label: t('actions.leave'),
         isDestructive: true,

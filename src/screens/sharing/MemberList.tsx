@@ -6,7 +6,7 @@ import { MemberRow } from './MemberRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { formatAge } from '../../lib/format-date';
 import type { FileItem } from '../../services/files/file-item';
-import type { Share } from '../../services/sharing/share';
+import { findInheritedShare, type Share } from '../../services/sharing/share';
 import { useIsOnline } from '../../state/device';
 import { useViewerEmails } from '../../state/presence';
 import { useAccount } from '../../state/services-context';
@@ -42,7 +42,14 @@ export function MemberList({ item, shares }: { item: FileItem; shares: Share[] }
         />
       ))}
       {menu.target && (
-        <MemberMenu share={menu.target} isVisible={menu.isVisible} onClose={menu.close} />
+        <MemberMenu
+          share={menu.target}
+          inheritedShare={
+            menu.target.itemId === item.id ? findInheritedShare(shares, menu.target) : undefined
+          }
+          isVisible={menu.isVisible}
+          onClose={menu.close}
+        />
       )}
     </>
   );

@@ -13,12 +13,19 @@ const ROLE_ICONS = { viewer: 'eye-outline', editor: 'create-outline' } as const;
 
 interface MemberMenuProps {
   share: Share;
+  /** The member's share of an ancestor folder, which still applies after `share` has changed. */
+  inheritedShare?: Share;
   isVisible: boolean;
   onClose: () => void;
 }
 
 /** Lets the owner change a member's role or remove the member. */
-export function MemberMenu({ share, isVisible, onClose }: MemberMenuProps): ReactNode {
+export function MemberMenu({
+  share,
+  inheritedShare,
+  isVisible,
+  onClose,
+}: MemberMenuProps): ReactNode {
   const { email, itemName } = share;
   const { t } = useTranslation('sharing');
   const showToast = useToast();
@@ -26,11 +33,19 @@ export function MemberMenu({ share, isVisible, onClose }: MemberMenuProps): Reac
   const changeRole = useChangeRoleMutation();
   const removeShare = useRemoveShareMutation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const inheritedAccessNotice =
+    inheritedShare &&
+    t(`member.keepsAccess.${inheritedShare.role}`, { email, name: inheritedShare.itemName });
 
   async function selectRole(role: MemberRole) {
     if (role === share.role) return;
     await changeRole.mutateAsync({ shareId: share.id, role });
-    showToast({ message: t(`member.roleChanged.${role}`, { email }) });
+    const isOverridden = role === 'viewer' && inheritedShare?.role === 'editor';
+    showToast(
+      isOverridden && inheritedAccessNotice
+        ? { message: inheritedAccessNotice, tone: 'neutral' }
+        : { message: t(`member.roleChanged.${role}`, { email }) },
+    );
   }
 
   async function removeMember() {
@@ -66,7 +81,7 @@ export function MemberMenu({ share, isVisible, onClose }: MemberMenuProps): Reac
       />
       <Dialog
         title={t('member.removeTitle', { email })}
-        message={t('member.removeMessage', { name: itemName })}
+        message={inheritedAccessNotice ?? t('member.removeMessage', { name: itemName })}
         confirm={{
           label: t('member.removeConfirm'),
           isDestructive: true,

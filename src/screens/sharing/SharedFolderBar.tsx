@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,21 +13,41 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { FileItem } from '../../services/files/file-item';
-import { selectRequestShare } from '../../services/sharing/share';
+import { selectRequestShare, type Share } from '../../services/sharing/share';
 import { useItemSharesQuery } from '../../state/shares';
 import { createThemedStyles } from '../../theme/themed-styles';
 import { gutters, radii, spacing } from '../../theme/tokens';
 import { useLargeText } from '../../theme/use-large-text';
+import { useOverlayTarget } from '../common/use-overlay-target';
 
 /** Says who a folder is shared with and who is viewing it. It is absent outside every share. */
 export function SharedFolderBar({ folder }: { folder: FileItem }): ReactNode {
+  const { data: shares = [] } = useItemSharesQuery(folder.id);
+  const sheet = useOverlayTarget<FileItem>();
+  // The sheet is a sibling of the summary, so that it stays open when the last member is removed.
+  return (
+    <>
+      {shares.length > 0 && (
+        <ShareSummary folder={folder} shares={shares} onPress={() => sheet.open(folder)} />
+      )}
+      {sheet.target && (
+        <ShareSheet item={sheet.target} isVisible={sheet.isVisible} onClose={sheet.close} />
+      )}
+    </>
+  );
+}
+
+interface ShareSummaryProps {
+  folder: FileItem;
+  shares: Share[];
+  onPress: () => void;
+}
+
+function ShareSummary({ folder, shares, onPress }: ShareSummaryProps): ReactNode {
   const { t } = useTranslation('sharing');
   const styles = useStyles();
   const isLargeText = useLargeText();
-  const { data: shares = [] } = useItemSharesQuery(folder.id);
   const viewerEmails = usePresence(folder.id);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (shares.length === 0) return null;
 
   const hasViewers = viewerEmails.length > 0;
   const requestState = selectRequestShare(shares, folder.id)?.editRequest?.state;
@@ -38,7 +58,7 @@ export function SharedFolderBar({ folder }: { folder: FileItem }): ReactNode {
 
   return (
     <View style={[styles.bar, !isLargeText && styles.inline]}>
-      <Touchable onPress={() => setIsSheetVisible(true)} style={styles.summary}>
+      <Touchable onPress={onPress} style={styles.summary}>
         {hasViewers ? (
           <ViewerAvatars emails={viewerEmails} />
         ) : (
@@ -64,11 +84,6 @@ export function SharedFolderBar({ folder }: { folder: FileItem }): ReactNode {
         )}
       </Touchable>
       {canRequestEdit && <RequestEditButton itemId={folder.id} size="small" variant="text" />}
-      <ShareSheet
-        item={folder}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
     </View>
   );
 }

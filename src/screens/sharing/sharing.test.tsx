@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { insertShare } from '../../../dev/in-memory-server/routes/shares';
 import { respondWithError } from '../../../test/fakes/request-handlers';
 import { chooseItemAction, openFiles, setConnectionType } from '../../../test/file-steps';
 import { fillField, pressControl } from '../../../test/render-app';
@@ -17,6 +18,12 @@ async function openShareSheet() {
 async function sendInvitation(email: string) {
   await fillField('Share with', email);
   await pressControl('Send invitation');
+}
+
+async function removeMember() {
+  await pressControl(OTHER_EMAIL);
+  await pressControl('Remove access');
+  await pressControl('Remove');
 }
 
 describe('inviting', () => {
@@ -86,12 +93,44 @@ describe('members', () => {
   it('removes a member after confirmation', async () => {
     const { account } = await openShareSheet();
 
-    await pressControl(OTHER_EMAIL);
-    await pressControl('Remove access');
-    await pressControl('Remove');
+    await removeMember();
 
     await waitFor(() => expect(screen.queryByText(OTHER_EMAIL)).not.toBeOnTheScreen());
     expect(account.shares.size).toBe(0);
+  });
+
+  it('confirms the removal of a member who has already left', async () => {
+    const { account } = await openShareSheet();
+    account.shares.clear();
+
+    await removeMember();
+
+    expect(await screen.findAllByText(`Removed ${OTHER_EMAIL}`)).not.toHaveLength(0);
+  });
+
+  it('keeps the sheet of the open folder after its last member is removed', async () => {
+    await openFiles((await createOwnerFixture()).phone);
+    await pressControl('Trip');
+    await fireEventAsync.press(await screen.findByText(`With ${OTHER_EMAIL}`));
+
+    await removeMember();
+
+    await waitFor(() => expect(screen.queryByText(OTHER_EMAIL)).not.toBeOnTheScreen());
+    expect(screen.getByText('Who has access')).toBeOnTheScreen();
+  });
+
+  it('says that access through an ancestor remains before a removal', async () => {
+    const { phone, account, folder } = await createOwnerFixture();
+    const { id } = phone.server.addFolder(TEST_EMAIL, { name: 'Tickets', parentId: folder.id });
+    insertShare(account, { itemId: id, email: OTHER_EMAIL, role: 'editor' });
+    await openFiles(phone);
+    await pressControl('Trip');
+    await chooseItemAction('Tickets', 'Share');
+
+    await fireEventAsync.press(await screen.findByText('Can edit · Not opened yet'));
+    await pressControl('Remove access');
+
+    expect(await screen.findByText(/still view this through the folder “Trip”/)).toBeOnTheScreen();
   });
 
   it.each(['shares_changed', 'ready'])('shows a new view after the %s event', async (type) => {

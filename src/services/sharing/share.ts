@@ -1,4 +1,5 @@
 import { type ApiClient, unwrapResponse } from '../../api/client';
+import { hasErrorCode } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 
 export type Share = Schemas['ShareResponse'];
@@ -14,6 +15,26 @@ export async function fetchItemShares(
 ): Promise<Share[]> {
   const params = { path: { id: itemId } };
   return (await unwrapResponse(api.GET('/shares/{id}', { params, signal }))).items;
+}
+
+/** Returns the highest share that `email` has on an ancestor of `itemId`, among the item's `shares`. */
+export function findInheritedShare(
+  shares: readonly Share[],
+  { email, itemId }: Pick<Share, 'email' | 'itemId'>,
+): Share | undefined {
+  const inheritedShares = shares.filter(
+    (share) => share.email === email && share.itemId !== itemId,
+  );
+  return inheritedShares.find(({ role }) => role === 'editor') ?? inheritedShares[0];
+}
+
+/** Succeeds if the share is already gone, as after a lost response or a removal by the other side. */
+export async function deleteShare(api: ApiClient, shareId: string): Promise<void> {
+  try {
+    await api.DELETE('/shares/{id}', { params: { path: { id: shareId } } });
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
 }
 
 export type ShareWithRequest = Share & { editRequest: Schemas['EditRequestResponse'] };
