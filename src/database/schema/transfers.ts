@@ -26,6 +26,8 @@ CREATE TABLE downloads (
   is_owned INTEGER NOT NULL,
   -- The last segment of the local URI. NULL until the download is verified.
   file_name TEXT,
+  -- The size of the server-made preview. 0 without one; NULL while one is needed but not stored.
+  preview_bytes INTEGER,
   -- Increases with every use. A timestamp would depend on the phone's clock.
   use_sequence INTEGER NOT NULL,
   PRIMARY KEY (item_id, sha256)
