@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { type CloudContent, downloadCloudContents } from './cloud-contents';
 import { queryDatabase } from './fault-environment';
+import type { Ledger } from './ledger';
 import type { SimulatedPhone } from './simulated-phone';
 import { unwrapResponse } from '../../src/api/client';
 import { runDatabaseCommand } from '../stack/database';
@@ -72,6 +73,13 @@ async function checkUsage(phone: SimulatedPhone, contents: CloudContent[]): Prom
     ...(usedBytes === expectedBytes ? [] : [`usedBytes=${usedBytes}, expected ${expectedBytes}`]),
     ...(reservedBytes === 0 ? [] : [`reservedBytes=${reservedBytes}, expected 0`]),
   ];
+}
+
+/** A run in which the app never made one of the claims would pass without testing it. */
+export function checkCoverage(ledger: Ledger): string[] {
+  return Object.entries(ledger.countClaims())
+    .filter(([, fileCount]) => fileCount === 0)
+    .map(([claim]) => `No file was ${claim}; raise --faults`);
 }
 
 /** Call once no upload is unfinished. */

@@ -47,11 +47,11 @@ export async function editAsset(phone: SimulatedPhone, random: SeededRandom): Pr
   await phone.account.library.scan();
 }
 
-/** Selects assets whether or not they are backed up: the app has to skip those that are not. */
+/** Selects the oldest assets, and sometimes the newest, which may not be backed up yet. */
 export async function startCleanup(phone: SimulatedPhone, random: SeededRandom): Promise<void> {
   const { runner } = phone.account.cleanup;
   if (runner.store.getState().status === 'running') return;
-  const assets = phone.adapters.mediaLibrary.listAllAssets();
-  const assetIds = assets.filter(() => random.drawInteger(0, 1) === 1).map(({ id }) => id);
-  void runner.startRun(assetIds);
+  const assetIds = phone.adapters.mediaLibrary.listAllAssets().map(({ id }) => id);
+  const newestIds = random.drawInteger(0, 1) === 1 ? assetIds.slice(-1) : [];
+  void runner.startRun([...assetIds.slice(0, random.drawInteger(1, 3)), ...newestIds]);
 }

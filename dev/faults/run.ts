@@ -8,6 +8,7 @@ import { injectFaults } from './faults';
 import { ACCOUNT_EMAILS } from './file-actions';
 import {
   checkAccount,
+  checkCoverage,
   checkQueuesDrain,
   checkStagedParts,
   checkUnreferencedObjects,
@@ -100,6 +101,7 @@ runScript(async () => {
   const phones = createPhones(environment.proxiedApiUrl, ledger);
   try {
     const violations = await runScenario(environment, phones, options);
+    violations.push(...checkCoverage(ledger));
     console.log('Files:', ledger.countClaims());
     if (violations.length > 0) {
       const logPath = await saveServerLog(environment.stack.logPath, options.seed);

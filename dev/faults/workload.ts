@@ -17,14 +17,14 @@ const WEIGHTED_ACTIONS: [Action, number][] = [
   [photos.takeLivePhotos, 2],
   [photos.recordVideo, 1],
   [photos.editAsset, 3],
-  [photos.startCleanup, 3],
-  [files.createFolder, 1],
-  [files.shareFolder, 1],
+  [photos.startCleanup, 8],
+  [files.createFolder, 2],
+  [files.shareFolder, 3],
   [files.uploadDocument, 3],
   [files.editDocument, 3],
   [files.renameDocument, 2],
-  [files.uploadDraft, 1],
-  [files.purgeDraft, 1],
+  [files.uploadDraft, 2],
+  [files.purgeDraft, 3],
   [(phone) => phone.restartApp(), 1],
 ];
 
@@ -36,13 +36,15 @@ export async function runWorkload(
 ): Promise<void> {
   let actionCount = 0;
   for (const runAction of random.cycleWeighted(WEIGHTED_ACTIONS)) {
-    await sleep(random.drawInteger(200, 1_800));
+    const actionRandom = random.forkGenerator();
+    await sleep(random.drawInteger(200, 1_400));
     while (!signal.aborted && (await phone.listBacklog()).length > MAX_BACKLOG_SIZE) {
+      await photos.startCleanup(phone, actionRandom);
       await sleep(1_000);
     }
     if (signal.aborted || ++actionCount > MAX_ACTION_COUNT) return;
     try {
-      await runAction(phone, random.forkGenerator());
+      await runAction(phone, actionRandom);
     } catch (error) {
       // A screen shows this error, and the app has promised nothing.
       if (!isTransientError(error)) throw error;
