@@ -13,6 +13,11 @@ test('settings', async ({ signedInPhone: { page }, captureScreen }) => {
   await captureScreen('privacy');
 
   await page.getByRole('button', { name: 'Back to Settings' }).click();
+  await page.getByRole('button', { name: 'Use in other apps' }).click();
+  await page.getByText('Attach from any app').waitFor();
+  await captureScreen('other-apps');
+
+  await page.getByRole('button', { name: 'Back to Settings' }).click();
   await page.getByRole('button', { name: /^Appearance/ }).click();
   await page.getByText('Dark').waitFor();
   await captureScreen('appearance');

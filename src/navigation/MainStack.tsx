@@ -21,6 +21,7 @@ import { OfflineFolderScreen } from '../screens/downloads/OfflineFolderScreen';
 import { PhoneStorageCategoryScreen } from '../screens/phone-storage/PhoneStorageCategoryScreen';
 import { PhoneStorageScreen } from '../screens/phone-storage/PhoneStorageScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
+import { OtherAppsScreen } from '../screens/settings/OtherAppsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { UploadsScreen } from '../screens/transfers/UploadsScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
@@ -41,6 +42,7 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="OtherApps" component={OtherAppsScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Cleanup" component={CleanupScreen} />
       <Stack.Screen

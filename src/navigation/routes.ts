@@ -49,6 +49,7 @@ export type MainStackParams = {
   Account: undefined;
   DeleteAccount: undefined;
   Privacy: undefined;
+  OtherApps: undefined;
   Backup: undefined;
   Cleanup: { category?: CleanupCategory } | undefined;
   CleanupRun: undefined;

@@ -55,6 +55,11 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('PhoneStorage')}
         />
         <DownloadsRow />
+        <SettingsRow
+          icon="apps-outline"
+          label={t('otherApps.title')}
+          onPress={() => navigation.navigate('OtherApps')}
+        />
       </SettingsGroup>
       <SettingsGroup label={t('general')}>
         <SettingsRow

@@ -32,6 +32,12 @@ it('keeps the appearance after a relaunch', async () => {
   });
 });
 
+it('explains how to turn on the file provider on iOS', async () => {
+  await pressControl('Use in other apps');
+
+  expect(await screen.findByText(/The first time, turn it on/)).toBeOnTheScreen();
+});
+
 it('discloses what the server can read', async () => {
   await pressControl('Privacy');
 
