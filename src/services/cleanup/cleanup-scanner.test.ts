@@ -20,6 +20,16 @@ async function scanCandidateIds(category) {
   return phone.listCandidateIds(category);
 }
 
+it('is pending again when photo access is granted', async () => {
+  phone.mediaLibrary.setAccess('undetermined');
+  await scanCandidateIds('duplicates');
+  phone.cleanup.start();
+
+  await phone.library.requestPermission();
+
+  expect(phone.cleanup.scanner.store.getState().status).toBe('pending');
+});
+
 describe('duplicates', () => {
   it('groups identical files, and not files that only share a size', async () => {
     phone.mediaLibrary.addAsset({ ...COPY, id: 'a' });

@@ -52,7 +52,12 @@ export class CleanupService {
     const { backup, library } = this.dependencies;
     this.scheduleRecovery(0);
     const subscriptions = [
-      library.store.subscribe(({ scanState, revision }, previous) => {
+      library.store.subscribe(({ permission, scanState, revision }, previous) => {
+        // A scan without photo access says nothing about the library that is being indexed now.
+        const hasGainedAccess = canReadLibrary(permission) && !canReadLibrary(previous.permission);
+        if (hasGainedAccess && scanState === 'scanning') {
+          this.scanner.publishRevision({ status: 'pending' });
+        }
         if (previous.scanState === 'scanning' && scanState !== 'scanning') void this.scanner.scan();
         else if (revision !== previous.revision) this.scanner.publishRevision();
       }),
