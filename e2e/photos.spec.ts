@@ -1,6 +1,8 @@
 import { turnOnBackup } from './support/backup-steps';
+import { getButton } from './support/file-steps';
 import { expect, test } from './support/fixtures';
 import { dragScrubber, openPhotos, spreadFingers } from './support/photo-steps';
+import { setPassphrase } from './support/private-area-steps';
 
 test('a photo that left the phone is saved back and not uploaded again', async ({
   signedInPhone: phone,
@@ -27,6 +29,22 @@ test('a photo that left the phone is saved back and not uploaded again', async (
     await phone.evaluate(({ adapters }) => adapters.mediaLibrary.listAllAssets(), null),
   ).toMatchObject([details]);
   expect(await phone.listRequests(/^POST \/uploads/)).toHaveLength(1);
+});
+
+test('locked photos leave the timeline', async ({ signedInPhone: { page }, account }) => {
+  await account.uploadFile('beach.jpg', 'beach bytes');
+  await account.uploadFile('pool.jpg', 'pool bytes');
+  await openPhotos(page);
+  await getButton(page, 'Select photos').click();
+  await page.getByRole('checkbox', { name: /beach.jpg/ }).click();
+  await page.getByRole('checkbox', { name: /pool.jpg/ }).click();
+
+  await getButton(page, 'Lock').click();
+  await setPassphrase(page);
+  await getButton(page, 'Lock').click();
+  await getButton(page, 'Done').click();
+
+  await expect(page.getByText('No photos yet')).toBeVisible();
 });
 
 test('a photo from another device can be deleted and restored', async ({

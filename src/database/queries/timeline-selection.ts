@@ -97,6 +97,15 @@ export function selectCloudPhotoKeys(
   );
 }
 
+export function selectCloudFileIds(database: SqlExecutor, filter: TileFilter): Promise<string[]> {
+  return selectValues(
+    database,
+    `SELECT DISTINCT file_id AS value FROM cloud_photos
+     WHERE display_hash IN (SELECT content_key FROM ${SELECTED_TILES})`,
+    [JSON.stringify(filter)],
+  );
+}
+
 export function selectSelectedPositions(
   database: SqlExecutor,
   filter: TileFilter,

@@ -10,6 +10,7 @@ const BUTTONS = [
   { name: 'share', icon: 'share-outline', requiredFlag: 'hasTiles' },
   { name: 'backUp', icon: 'cloud-upload-outline', requiredFlag: 'hasNotBackedUp' },
   { name: 'save', icon: 'download-outline', requiredFlag: 'hasCloudOnly' },
+  { name: 'lock', icon: 'lock-closed-outline', requiredFlag: 'hasTiles' },
   { name: 'delete', icon: 'trash-outline', requiredFlag: 'hasCloud' },
 ] as const;
 

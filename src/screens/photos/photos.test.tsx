@@ -114,6 +114,17 @@ it('sends a phone photo to another app under its name', async () => {
   await waitFor(() => expect(shareSheet.sharedFiles).toMatchObject([{ name: 'beach.jpg' }]));
 });
 
+it('asks for a backup before locking a photo that is only on the phone', async () => {
+  const { phone, addPhonePhoto } = await createPhotosFixture();
+  addPhonePhoto('beach');
+  await openPhotos(phone);
+  await selectTile(/beach.jpg/);
+
+  await pressControl('Lock');
+
+  expect(await screen.findByText(/^Back up everything you selected/)).toBeOnTheScreen();
+});
+
 it('saves a whole month to the phone', async () => {
   const { phone, cloud } = await createPhotosFixture();
   cloud.addPhoto('beach');

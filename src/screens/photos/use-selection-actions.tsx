@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DeletePhotosDialog } from './DeletePhotosDialog';
 import { toViewerItem } from './tile-presentation';
 import { useToast } from '../../components/ToastProvider';
+import { useMainNavigation } from '../../navigation/use-main-navigation';
 import type { PhotoDeletion } from '../../services/photos/timeline';
 import type { TileFilter } from '../../state/photos';
 import { useAccount, useServices } from '../../state/services-context';
@@ -12,7 +13,7 @@ import { useOverlayTarget } from '../common/use-overlay-target';
 import { useSendFile } from '../downloads/use-send-file';
 
 export type SelectionActions = Record<
-  'share' | 'backUp' | 'save' | 'delete',
+  'share' | 'backUp' | 'save' | 'lock' | 'delete',
   (filter: TileFilter) => Promise<void>
 >;
 
@@ -30,6 +31,7 @@ export function useSelectionActions({ onSave, onFinished }: SelectionCallbacks):
   const { contentLoader, timeline } = useAccount();
   const { shareSheet } = useServices().adapters;
   const showToast = useToast();
+  const navigation = useMainNavigation();
   const getSignal = useUnmountSignal();
   const { sendFile, dialog: downloadDialog } = useSendFile();
   const deleteDialog = useOverlayTarget<PhotoDeletion>();
@@ -52,6 +54,14 @@ export function useSelectionActions({ onSave, onFinished }: SelectionCallbacks):
 
     async save(filter) {
       onSave(filter);
+      onFinished();
+    },
+
+    async lock(filter) {
+      const itemIdsToLock = await timeline.findCloudFileIds(filter);
+      // Locking only a part would leave photos visible that the user believes to be hidden.
+      if (!itemIdsToLock) return showToast({ message: t('lockNeedsBackup'), tone: 'neutral' });
+      navigation.navigate('PrivateArea', { itemIdsToLock });
       onFinished();
     },
 

@@ -107,6 +107,13 @@ export class Timeline {
     return assetIds.length;
   }
 
+  /** Null unless every selected tile has a cloud copy. */
+  async findCloudFileIds(filter: TileFilter): Promise<string[] | null> {
+    const summary = await selectionQueries.selectSelectionSummary(this.database, filter);
+    if (summary.cloudCount < summary.tileCount) return null;
+    return selectionQueries.selectCloudFileIds(this.database, filter);
+  }
+
   prepareDeletion(filter: TileFilter): Promise<PhotoDeletion> {
     return this.database.runTransaction(async (transaction) => ({
       summary: await selectionQueries.selectSelectionSummary(transaction, filter),
