@@ -11,17 +11,40 @@ export interface DownloadTotals {
 }
 
 const IS_PINNED = 'EXISTS (SELECT 1 FROM offline_items WHERE item_id = downloads.item_id)';
+const STORED_BYTES = 'size_bytes + coalesce(preview_bytes, 0)';
 const NEXT_USE_SEQUENCE = '(SELECT coalesce(max(use_sequence), 0) + 1 FROM downloads)';
 
 export async function upsertPartialDownload(
   database: SqlExecutor,
-  download: DownloadKey & { sizeBytes: number; isOwned: boolean },
+  download: DownloadKey & { sizeBytes: number; isOwned: boolean; needsPreview: boolean },
+): Promise<void> {
+  const { itemId, sha256, sizeBytes, isOwned, needsPreview } = download;
+  await database.runStatement(
+    `INSERT INTO downloads (item_id, sha256, size_bytes, is_owned, preview_bytes, use_sequence)
+     VALUES (?, ?, ?, ?, ?, ${NEXT_USE_SEQUENCE})
+     ON CONFLICT DO UPDATE
+       SET size_bytes = excluded.size_bytes, file_name = NULL, use_sequence = excluded.use_sequence`,
+    [itemId, sha256, sizeBytes, Number(isOwned), needsPreview ? null : 0],
+  );
+}
+
+/** Marks the download as the most recently used. A preview can be stored without its file. */
+export async function upsertPreview(
+  database: SqlExecutor,
+  preview: DownloadKey & { previewBytes: number | null; isOwned: boolean },
 ): Promise<void> {
   await database.runStatement(
-    `REPLACE INTO downloads (item_id, sha256, size_bytes, is_owned, use_sequence)
-     VALUES (?, ?, ?, ?, ${NEXT_USE_SEQUENCE})`,
-    [download.itemId, download.sha256, download.sizeBytes, Number(download.isOwned)],
+    `INSERT INTO downloads (item_id, sha256, size_bytes, is_owned, preview_bytes, use_sequence)
+     VALUES (?, ?, 0, ?, ?, ${NEXT_USE_SEQUENCE})
+     ON CONFLICT DO UPDATE
+       SET preview_bytes = excluded.preview_bytes, use_sequence = excluded.use_sequence`,
+    [preview.itemId, preview.sha256, Number(preview.isOwned), preview.previewBytes],
   );
+}
+
+export async function markPreviewUnavailable(database: SqlExecutor, itemId: string): Promise<void> {
+  const sql = 'UPDATE downloads SET preview_bytes = 0 WHERE item_id = ? AND preview_bytes IS NULL';
+  await database.runStatement(sql, [itemId]);
 }
 
 export async function updateDownloadSize(
@@ -83,7 +106,7 @@ export function selectExcessDownloads(
 ): Promise<DownloadKey[]> {
   return database.selectRows(
     `SELECT item_id AS itemId, sha256 FROM (
-       SELECT item_id, sha256, sum(size_bytes) OVER (ORDER BY use_sequence DESC) AS total_bytes
+       SELECT item_id, sha256, sum(${STORED_BYTES}) OVER (ORDER BY use_sequence DESC) AS total_bytes
        FROM downloads WHERE NOT ${IS_PINNED}
      ) WHERE total_bytes > ?`,
     [maxBytes],
@@ -114,8 +137,8 @@ export async function deleteDownload(
 export function selectDownloadTotals(database: SqlExecutor): Promise<DownloadTotals> {
   return selectSingleRow(
     database,
-    `SELECT total(size_bytes) FILTER (WHERE NOT ${IS_PINNED}) AS cacheBytes,
-       total(size_bytes) FILTER (WHERE ${IS_PINNED} AND file_name IS NOT NULL) AS offlineBytes
+    `SELECT total(${STORED_BYTES}) FILTER (WHERE NOT ${IS_PINNED}) AS cacheBytes,
+       total(${STORED_BYTES}) FILTER (WHERE ${IS_PINNED} AND file_name IS NOT NULL) AS offlineBytes
      FROM downloads`,
   );
 }

@@ -12,14 +12,14 @@ export interface PinTotals<Item> {
   item: Item;
   fileCount: number;
   sizeBytes: number;
-  /** The files whose current content is not on the phone. */
+  /** The files whose current content, or the preview that it needs, is not on the phone. */
   missingCount: number;
   isComplete: boolean;
 }
 
 const IS_MISSING = `sha256 IS NOT NULL AND NOT EXISTS (
   SELECT 1 FROM downloads WHERE item_id = offline_items.item_id
-    AND sha256 = offline_items.sha256 AND file_name IS NOT NULL
+    AND sha256 = offline_items.sha256 AND file_name IS NOT NULL AND preview_bytes IS NOT NULL
 )`;
 
 export async function upsertOfflineItems(

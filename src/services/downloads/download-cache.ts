@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { toLocalFileName } from './local-file-name';
+import { getPreviewPath, needsPreview, storePreview } from './preview-download';
 import { type DownloadOptions, downloadVerifiedFile } from './verified-download';
 import type { ApiClient } from '../../api/client';
 import type { Database } from '../../database/database';
@@ -10,6 +11,7 @@ import type { FileSystem } from '../../interfaces/file-system';
 import { throwIfAborted } from '../../lib/abort';
 import { KeyedMutex } from '../../lib/keyed-mutex';
 import type { FileItem } from '../files/file-item';
+import { waitForPreview } from '../viewer/server-preview';
 
 export const MAX_CACHE_BYTES = 500_000_000;
 
@@ -41,26 +43,31 @@ export class DownloadCache {
   constructor(private readonly dependencies: CacheDependencies) {}
 
   /** Returns the URI of a local copy, which the caller must not move or delete. */
-  async fetchFile(file: CloudFile, { signal, onProgress }: DownloadOptions = {}): Promise<string> {
-    throwIfAborted(signal);
-    const controller = new AbortController();
-    const abortFetch = () => controller.abort();
-    const result = this.itemLocks.runTask(
-      file.id,
-      async () => (await this.findFile(file)) ?? this.downloadFile(file, controller.signal),
+  fetchFile(file: CloudFile, options: DownloadOptions = {}): Promise<string> {
+    return this.runFetch(file.id, options, (signal) =>
+      this.itemLocks.runTask(
+        file.id,
+        async () => (await this.findFile(file)) ?? this.downloadFile(file, signal),
+      ),
     );
-    const activeFetch = { itemId: file.id, controller, onProgress, result };
-    this.activeFetches.add(activeFetch);
-    signal?.addEventListener('abort', abortFetch);
-    try {
-      const fileUri = await result;
-      // Eviction reads every download, and a pinned file adds nothing to the cache.
-      if (!(await hasOfflineItem(this.dependencies.database, [file.id]))) await this.evictExcess();
-      return fileUri;
-    } finally {
-      signal?.removeEventListener('abort', abortFetch);
-      this.activeFetches.delete(activeFetch);
-    }
+  }
+
+  /** Returns the URI of the server's PDF or JPEG of `file`. It is evicted with the file's copy. */
+  fetchPreview(file: CloudFile, { signal, onProgress }: DownloadOptions = {}): Promise<string> {
+    const key = getDownloadKey(file);
+    const destinationUri = this.getDirectoryUri(key) + getPreviewPath(file);
+    return this.runFetch(file.id, { signal }, async (fetchSignal) => {
+      const { api, fileSystem } = this.dependencies;
+      // The conversion is awaited outside the lock, so that it does not delay `fetchFile`.
+      if (!(await fileSystem.getEntry(destinationUri))) {
+        await waitForPreview(api, file.id, fetchSignal);
+      }
+      const download = { ...key, isOwned: file.role === 'owner' };
+      const request = { download, destinationUri, signal: fetchSignal, onProgress };
+      await this.itemLocks.runTask(file.id, () => storePreview(this.dependencies, request));
+      this.publishChange();
+      return destinationUri;
+    });
   }
 
   /** Makes no request. The copy follows a rename, since other apps see its name. */
@@ -111,6 +118,29 @@ export class DownloadCache {
     await Promise.allSettled(fetches.map(({ result }) => result));
   }
 
+  /** While `task` runs, evicting the item aborts it and the LRU eviction skips the item. */
+  private async runFetch(
+    itemId: string,
+    { signal, onProgress }: DownloadOptions,
+    task: (signal: AbortSignal) => Promise<string>,
+  ): Promise<string> {
+    throwIfAborted(signal);
+    const controller = new AbortController();
+    const abortFetch = () => controller.abort();
+    const activeFetch = { itemId, controller, onProgress, result: task(controller.signal) };
+    this.activeFetches.add(activeFetch);
+    signal?.addEventListener('abort', abortFetch);
+    try {
+      const fileUri = await activeFetch.result;
+      // Eviction reads every download, and a pinned file adds nothing to the cache.
+      if (!(await hasOfflineItem(this.dependencies.database, [itemId]))) await this.evictExcess();
+      return fileUri;
+    } finally {
+      signal?.removeEventListener('abort', abortFetch);
+      this.activeFetches.delete(activeFetch);
+    }
+  }
+
   private async downloadFile(file: CloudFile, signal: AbortSignal): Promise<string> {
     const { database } = this.dependencies;
     const { id, name, sizeBytes, role } = file;
@@ -119,7 +149,12 @@ export class DownloadCache {
     const destinationUri = this.getDirectoryUri(key) + fileName;
 
     throwIfAborted(signal);
-    await queries.upsertPartialDownload(database, { ...key, sizeBytes, isOwned: role === 'owner' });
+    await queries.upsertPartialDownload(database, {
+      ...key,
+      sizeBytes,
+      isOwned: role === 'owner',
+      needsPreview: needsPreview(file),
+    });
     try {
       await downloadVerifiedFile(this.dependencies, {
         path: `/files/${id}/content`,

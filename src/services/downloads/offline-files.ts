@@ -3,17 +3,21 @@ import { createStore } from 'zustand/vanilla';
 import type { DownloadCache } from './download-cache';
 import { fetchVisibleItem, listDescendantPages } from './list-tree';
 import { isPinDeferred, type OfflineState } from './offline-state';
+import { needsPreview } from './preview-download';
 import { TransferError } from './transfer-error';
 import type { ApiClient } from '../../api/client';
 import { ApiError } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import type { Database } from '../../database/database';
+import { markPreviewUnavailable } from '../../database/queries/downloads';
 import * as queries from '../../database/queries/offline-items';
 import { AbortError, throwIfAborted } from '../../lib/abort';
 import { forEachConcurrently } from '../../lib/concurrency';
+import { runWithStallTimeout } from '../../lib/stall-timeout';
 import { ThrottledTask } from '../../lib/throttled-task';
 import type { FileItem } from '../files/file-item';
 import { RetryingTask } from '../sync/retrying-task';
+import { ContentError } from '../viewer/content-error';
 
 const DOWNLOAD_CONCURRENCY = 4;
 const REFRESH_DELAY_MS = 300;
@@ -136,7 +140,10 @@ export class OfflineFiles {
     }
     await this.refreshStore();
     this.store.setState(({ revision }) => ({ errorsByPinId: {}, listingRevision: revision }));
-    for (const pinId of pinIds) await this.downloadMissingFiles(pinId, signal);
+    // Previews come last, so that a slow conversion delays no file.
+    for (const part of ['file', 'preview'] as const) {
+      for (const pinId of pinIds) await this.downloadMissingParts(pinId, part, signal);
+    }
     await this.refreshStore();
 
     throwIfAborted(signal);
@@ -161,7 +168,11 @@ export class OfflineFiles {
     await queries.replaceOfflineItems(database, item.id, [[item], ...pages]);
   }
 
-  private async downloadMissingFiles(pinId: string, signal: AbortSignal): Promise<void> {
+  private async downloadMissingParts(
+    pinId: string,
+    part: 'file' | 'preview',
+    signal: AbortSignal,
+  ): Promise<void> {
     const { database, downloads } = this.dependencies;
     const files = await queries.selectMissingFiles<FileItem>(database, pinId);
     const options = { concurrency: DOWNLOAD_CONCURRENCY, signal };
@@ -169,7 +180,8 @@ export class OfflineFiles {
     await forEachConcurrently(files, options, async (file, fileSignal) => {
       if (!(await queries.hasOfflineItem(database, [file.id]))) return;
       try {
-        await downloads.fetchFile(file, { signal: fileSignal });
+        if (part === 'file') await downloads.fetchFile(file, { signal: fileSignal });
+        else await this.downloadPreview(file, fileSignal);
       } catch (error) {
         // Unpinning or evicting a file aborts its download.
         if (error instanceof AbortError) return;
@@ -178,5 +190,18 @@ export class OfflineFiles {
         this.store.setState({ errorsByPinId: { ...errorsByPinId, [pinId]: error } });
       }
     });
+  }
+
+  private async downloadPreview(file: FileItem, signal: AbortSignal): Promise<void> {
+    const { database, downloads } = this.dependencies;
+    // A file can lose its office extension after its download.
+    if (!needsPreview(file)) return markPreviewUnavailable(database, file.id);
+    try {
+      // Without the timeout, a stopped worker on the server would block every later sync.
+      await runWithStallTimeout((options) => downloads.fetchPreview(file, options), { signal });
+    } catch (error) {
+      if (!(error instanceof ContentError)) throw error;
+      await markPreviewUnavailable(database, file.id);
+    }
   }
 }

@@ -1,7 +1,6 @@
 import { type ByteReader, createRemoteReader, openFileReader } from './byte-reader';
 import { ContentError } from './content-error';
 import { exportAsset } from './export-asset';
-import { waitForPreview } from './server-preview';
 import { TemporaryFiles } from './temporary-files';
 import type { ContentOptions, ViewerItem } from './viewer-item';
 import type { ApiClient } from '../../api/client';
@@ -16,7 +15,7 @@ const MAX_DOWNLOAD_BYTES = 5_000_000;
 interface ContentDependencies {
   adapters: Pick<Adapters, 'crypto' | 'fileSystem' | 'mediaLibrary'>;
   api: ApiClient;
-  downloads: Pick<DownloadCache, 'fetchFile' | 'findFile'>;
+  downloads: Pick<DownloadCache, 'fetchFile' | 'fetchPreview' | 'findFile'>;
 }
 
 /** Turns a viewer item into what a view can show. A result is valid until its signal aborts. */
@@ -90,19 +89,15 @@ export class ContentLoader {
     return openFileReader(this.dependencies.adapters.fileSystem, fileUri);
   }
 
-  /** Downloads the server's JPEG of an image, or its PDF of an office document. */
+  /** Returns the server's JPEG of an image, or its PDF of an office document. */
   async loadPreviewUri(item: ViewerItem, { signal }: ContentOptions): Promise<string> {
     if (item.source !== 'cloud') throw new ContentError('unsupported_type');
-    const { api } = this.dependencies;
-    const extension = await waitForPreview(api, item.id, signal).catch(async (error: unknown) => {
+    try {
+      return await this.dependencies.downloads.fetchPreview(item.file, { signal });
+    } catch (error) {
       if (!(error instanceof NetworkError) || (await this.isOnlyInCloud(item))) throw error;
       throw new ContentError('preview_needs_connection');
-    });
-    return this.temporaryFiles.createFile(
-      { name: `preview.${extension}`, sizeBytes: item.sizeBytes, signal },
-      (destinationUri) =>
-        api.downloadFile({ path: `/files/${item.id}/preview`, destinationUri, signal }),
-    );
+    }
   }
 
   async openPreviewReader(item: ViewerItem, options: ContentOptions): Promise<ByteReader> {

@@ -5,21 +5,21 @@ import { sleep } from '../../lib/sleep';
 
 const POLL_INTERVAL_MS = 500;
 
-/** Has the server make a JPEG or PDF of a file, and returns the preview's extension. */
+/** Has the server make a JPEG or PDF of a file. */
 export async function waitForPreview(
   api: ApiClient,
   fileId: string,
   signal: AbortSignal,
-): Promise<string> {
+): Promise<void> {
   for (;;) {
-    const { state, failure, targetFormat } = await unwrapResponse(
+    const { state, failure } = await unwrapResponse(
       api.POST('/files/{id}/preview', { params: { path: { id: fileId } }, signal }),
     ).catch((error: unknown) => {
       throw hasErrorCode(error, 'unsupported_conversion')
         ? new ContentError('unsupported_type')
         : error;
     });
-    if (state === 'ready') return targetFormat;
+    if (state === 'ready') return;
     if (state === 'failed') throw new ContentError(failure ?? 'converter_crashed');
     await sleep(POLL_INTERVAL_MS, signal);
   }
