@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertEditRequest } from '../../../dev/in-memory-server/routes/shares';
+import { insertEditRequest, insertShare } from '../../../dev/in-memory-server/routes/shares';
 import { chooseItemAction, setConnectionType } from '../../../test/file-steps';
 import { pressControl, renderApp } from '../../../test/render-app';
 import {
@@ -8,7 +8,7 @@ import {
   createOwnerFixture,
   OTHER_EMAIL,
 } from '../../../test/sharing-fixture';
-import type { TestPhone } from '../../../test/test-phone';
+import { TEST_EMAIL, type TestPhone } from '../../../test/test-phone';
 import { QUERY_CACHE_KEY } from '../../services/session/account-storage';
 
 async function openShared(phone: TestPhone) {
@@ -138,6 +138,16 @@ describe('as a member', () => {
     await pressControl('Leave');
 
     expect(await screen.findByText('Nothing shared with you')).toBeOnTheScreen();
+  });
+
+  it('says that leaving a nested share keeps the access', async () => {
+    const { phone, account, file } = await createMemberFixture('viewer');
+    insertShare(account, { itemId: file.id, email: TEST_EMAIL, ownerEmail: OTHER_EMAIL });
+    await openShared(phone);
+
+    await chooseItemAction('Plan.txt', 'Leave');
+
+    expect(await screen.findByText(/You can still open it/)).toBeOnTheScreen();
   });
 
   it('keeps thumbnails out of the disk cache', async () => {
