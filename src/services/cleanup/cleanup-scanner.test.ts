@@ -23,9 +23,10 @@ async function scanCandidateIds(category) {
 it('is pending again when photo access is granted', async () => {
   phone.mediaLibrary.setAccess('undetermined');
   await scanCandidateIds('duplicates');
-  phone.cleanup.start();
+  const { stop } = phone.cleanup.start();
 
   await phone.library.requestPermission();
+  stop();
 
   expect(phone.cleanup.scanner.store.getState().status).toBe('pending');
 });
