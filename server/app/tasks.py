@@ -7,7 +7,12 @@ from app.account.tasks import purge_account
 from app.auth.tasks import delete_expired_credentials
 from app.changes.tasks import delete_expired_tombstones
 from app.context import Context
-from app.conversions.tasks import convert_file, create_preview, delete_old_conversions
+from app.conversions.tasks import (
+    convert_file,
+    create_preview,
+    delete_old_conversions,
+    sweep_working_directories,
+)
 from app.hashes.tasks import repair_file, scrub_objects, verify_object
 from app.jobs.runner import JobHandler
 from app.jobs.tasks import sweep_jobs
@@ -39,6 +44,7 @@ PERIODIC_TASKS: dict[Callable[[Context], None], timedelta] = {
     sweep_jobs: timedelta(seconds=10),
     expire_subscriptions: timedelta(minutes=1),
     apply_due_resets: timedelta(minutes=1),
+    sweep_working_directories: timedelta(minutes=1),
     cancel_expired_uploads: timedelta(hours=1),
     expire_pending_objects: timedelta(hours=1),
     expire_purge_holds: timedelta(hours=1),

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from app.adapters.converters.contract import ConversionError, ConversionFailure, TargetFormat
+from app.adapters.converters.working_directories import delete_abandoned_directories
 from app.adapters.object_store import hash_object
 from app.context import Context
 from app.conversions import attempts, previews, service
@@ -50,6 +51,10 @@ def delete_old_conversions(context: Context) -> None:
     with context.open_transaction() as session:
         service.delete_old_jobs(session)
         previews.delete_old_failures(session)
+
+
+def sweep_working_directories(_: Context) -> None:
+    delete_abandoned_directories()
 
 
 def _write_result(context: Context, attempt: attempts.Attempt) -> StoredContent:
