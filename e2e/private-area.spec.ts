@@ -155,6 +155,7 @@ test('selected files are deleted forever from the private trash', async ({
   await page.getByText('This folder is empty').waitFor();
   await goBack(page);
   await chooseAreaAction(page, 'Private trash');
+  await getItem(page, 'First.txt').waitFor();
 
   await chooseActionForAll(page, 'Delete forever');
   await getButton(page.getByRole('dialog'), 'Delete forever').click();

@@ -15,6 +15,10 @@ export interface LockingResult {
   unpurgedNames: string[];
   removedPhoneItemCount: number;
   keptPhoneItemCount: number;
+  /** Removed from the phone while their plaintext was purged by another device. */
+  lostPhoneItemCount: number;
+  /** Edited just before their removal from the phone, so the locked copy lacks the edit. */
+  outdatedPhoneItemNames: string[];
 }
 
 /** The second half of locking: deletes the readable copies of the files in `copies`. */
@@ -44,6 +48,8 @@ export async function finishLocking(
     unpurgedNames: copies.files.filter(({ id }) => remainingIds.has(id)).map(({ name }) => name),
     removedPhoneItemCount: cleanupResult?.removedCount ?? 0,
     keptPhoneItemCount: cleanupResult?.skippedItems.length ?? copies.phoneItemIds.length,
+    lostPhoneItemCount: cleanupResult?.lostCount ?? 0,
+    outdatedPhoneItemNames: cleanupResult?.outdatedItems.map(({ name }) => name) ?? [],
   };
 }
 

@@ -44,6 +44,19 @@ it('removes the phone copy on request', async () => {
   expect(await phone.adapters.mediaLibrary.getAssets([asset.id])).toEqual([]);
 });
 
+it('reports a phone copy that was edited just before its removal', async () => {
+  const { phone, asset, photo } = await createPhoneWithLivePhoto();
+  phone.adapters.phoneDeleter.onDialogOpen = async () => {
+    phone.adapters.mediaLibrary.editAsset(asset.id);
+    // The user's answer is a later event than the edit.
+    await new Promise(setImmediate);
+  };
+
+  const result = await phone.lockItems([photo.file], { shouldRemoveFromPhone: true });
+
+  expect(result.outdatedPhoneItemNames).toEqual([photo.file.name]);
+});
+
 it('finds a phone copy that was never backed up', async () => {
   const phone = await createUnlockedPhone();
   const asset = phone.adapters.mediaLibrary.addAsset({ content: createByteSource('pixels') });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NoteRow } from './NoteRow';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { GroupedScreen } from '../../../components/GroupedScreen';
 import { SettingsGroup } from '../../../components/SettingsGroup';
@@ -21,9 +22,13 @@ interface LockingSummaryProps {
 }
 
 export function LockingSummary({ result, onDone, onOpenArea }: LockingSummaryProps): ReactNode {
-  const { t } = useTranslation(['privateArea', 'common']);
+  const { t } = useTranslation(['privateArea', 'cleanup', 'common']);
   const { device } = useServices().adapters;
   const { lockedCount, removedPhoneItemCount, keptPhoneItemCount } = result;
+  const { lostPhoneItemCount, outdatedPhoneItemNames } = result;
+  const [outdatedName] = outdatedPhoneItemNames;
+  const canEmptyRecentlyDeleted =
+    device.platform === 'ios' && lostPhoneItemCount === 0 && outdatedName === undefined;
   const remainingFiles = [
     ...result.failures.map(({ name, error }) => ({ title: name, note: getErrorMessage(error) })),
     ...result.unpurgedNames.map((name) => ({ title: name, note: t('locking.result.unpurged') })),
@@ -51,6 +56,21 @@ export function LockingSummary({ result, onDone, onOpenArea }: LockingSummaryPro
           }
           message={t('locking.result.message')}
         />
+        {lostPhoneItemCount > 0 && (
+          <Banner
+            tone="danger"
+            message={t('cleanup:summary.lost', { count: lostPhoneItemCount })}
+          />
+        )}
+        {outdatedName !== undefined && (
+          <Banner
+            tone="danger"
+            message={t('cleanup:summary.outdated', {
+              name: outdatedName,
+              count: outdatedPhoneItemNames.length,
+            })}
+          />
+        )}
         {!isComplete && (
           <SettingsGroup label={t('locking.result.stillInFiles', { count: remainingFiles.length })}>
             {remainingFiles.slice(0, MAX_ROW_COUNT).map((text, index) => (
@@ -65,7 +85,7 @@ export function LockingSummary({ result, onDone, onOpenArea }: LockingSummaryPro
                 icon="checkmark"
                 tone="success"
                 title={t('locking.result.removed', { count: removedPhoneItemCount })}
-                note={device.platform === 'ios' ? t('locking.result.recentlyDeleted') : undefined}
+                note={canEmptyRecentlyDeleted ? t('locking.result.recentlyDeleted') : undefined}
               />
             )}
             {keptPhoneItemCount > 0 && (
