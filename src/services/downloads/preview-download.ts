@@ -47,7 +47,7 @@ async function downloadPreview(
   { api, fileSystem }: DownloadDependencies,
   { download: { itemId, sha256 }, destinationUri, signal, onProgress }: PreviewRequest,
 ): Promise<void> {
-  const path = `/files/${itemId}/preview`;
+  const path = `/files/${itemId}/preview` as const;
   const partialUri = `${destinationUri}.partial`;
   try {
     await api.downloadFile({ path, destinationUri: partialUri, signal, onProgress });
