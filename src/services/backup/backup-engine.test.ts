@@ -104,6 +104,25 @@ describe('interruptions', () => {
     },
   );
 
+  it('stays paused while a retry waits for an unreachable server', async () => {
+    const { backup, mediaLibrary, httpClient, scanAndBackUp, getStatus } =
+      await createBackupFixture();
+    mediaLibrary.addAsset();
+    const stopDropping = httpClient.interceptRequests(/./, dropRequest);
+    await scanAndBackUp();
+    stopDropping();
+    const { firstRequest, releaseRequests } = holdRequests(httpClient, /./);
+
+    const retry = backup.runBackup();
+    await firstRequest;
+    await backup.retryFailures();
+    const statusDuringRetry = getStatus();
+    releaseRequests();
+    await retry;
+
+    expect(statusDuringRetry.pauseReason).toBe('server_unreachable');
+  });
+
   it('keeps the queue through a 401 and the next sign-in', async () => {
     const { server, mediaLibrary, httpClient, scanAndBackUp, relaunch } =
       await createBackupFixture();

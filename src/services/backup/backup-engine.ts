@@ -104,7 +104,7 @@ export class BackupEngine {
   }
 
   private async runAndPublish(signal: AbortSignal): Promise<RunOutcome> {
-    this.store.setState({ isRunning: true, interruption: null });
+    this.store.setState({ isRunning: true });
     const outcome = await this.runSteps(signal).then(() => 'finished' as const, classifyRunError);
     this.store.setState({
       isRunning: false,
@@ -115,7 +115,13 @@ export class BackupEngine {
 
   private async runSteps(signal: AbortSignal): Promise<void> {
     const { dependencies } = this;
-    const { database, library } = dependencies;
+    const { api, database, library } = dependencies;
+
+    // A retry during an outage must not report that backup is running.
+    if (this.store.getState().interruption === 'server_unreachable') {
+      await api.GET('/health', { signal });
+    }
+    this.store.setState({ interruption: null });
 
     // An unfinished upload may have completed without its reply reaching the phone.
     await library.hashStates.lookUpHashes(await selectUploadHashes(database), signal);
