@@ -15,7 +15,8 @@ import { darkColors, lightColors } from './src/theme/colors';
 
 const APPLICATION_ID = 'app.tuckaway.mobile';
 const PHOTOS_PURPOSE =
-  'Tuckaway reads your photos and videos to back them up and to find the ones you can safely remove from this phone.';
+  'Tuckaway reads your photos and videos to back them up and to find the ones you can safely remove from this phone. It also saves the ones you bring back from your cloud.';
+const SAVE_PHOTOS_PURPOSE = 'Tuckaway adds the photo or video that you chose to your library.';
 
 // Fails the release build, instead of the released app, on a missing or clear-text URL.
 if (process.env.NODE_ENV === 'production') {
@@ -68,7 +69,8 @@ const config: ExpoConfig = {
       'expo-media-library',
       {
         photosPermission: PHOTOS_PURPOSE,
-        savePhotosPermission: false,
+        // The share sheet's Save Image and Save Video actions ask for add-only access as this app.
+        savePhotosPermission: SAVE_PHOTOS_PURPOSE,
         granularPermissions: ['photo', 'video'],
         // Without it, Android zeroes the GPS tags of every file that the app reads.
         isAccessMediaLocationEnabled: true,

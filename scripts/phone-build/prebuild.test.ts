@@ -82,6 +82,10 @@ describe('the iOS project', () => {
     expect(infoPlist).toMatch(/NSPhotoLibraryUsageDescription<\/key>\s*<string>Tuckaway reads/);
   });
 
+  it('explains why the share sheet saves photos', () => {
+    expect(infoPlist).toMatch(/NSPhotoLibraryAddUsageDescription<\/key>\s*<string>Tuckaway adds/);
+  });
+
   it("has none of the libraries' default purpose strings", () => {
     expect(infoPlist).not.toContain('Allow $(PRODUCT_NAME)');
   });
