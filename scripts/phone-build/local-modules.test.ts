@@ -31,33 +31,34 @@ function findMethodNames(typescriptSource) {
   return methods.map((method) => method.field('name').text()).sort();
 }
 
-describe.each(MODULE_IMPLEMENTATIONS)(
-  '$moduleName on $platform',
-  ({ moduleName, platform, extension }) => {
-    const nativeSource = readNativeSources(moduleName, extension);
-    const typescriptSource = readProjectFile(`modules/${moduleName}/${moduleName}.ts`);
+it.each(PLATFORMS)('autolinks every module on $platform', ({ platform }) => {
+  const args = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
+  const expectedNames = MODULE_IMPLEMENTATIONS.filter((module) => module.platform === platform).map(
+    (module) => module.moduleName,
+  );
 
-    it('is autolinked', () => {
-      const args = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
+  const { modules } = JSON.parse(runCommand('npx', ['--no', '--', ...args]));
 
-      const { modules } = JSON.parse(runCommand('npx', ['--no', '--', ...args]));
+  const linkedNames = modules.map((module) => module.packageName);
+  expect(linkedNames).toEqual(expect.arrayContaining(expectedNames));
+});
 
-      expect(modules.map((module) => module.packageName)).toContain(moduleName);
-    });
+describe.each(MODULE_IMPLEMENTATIONS)('$moduleName on $platform', ({ moduleName, extension }) => {
+  const nativeSource = readNativeSources(moduleName, extension);
+  const typescriptSource = readProjectFile(`modules/${moduleName}/${moduleName}.ts`);
 
-    it('registers the name that TypeScript requires', () => {
-      const [nativeName] = findCaptures(nativeSource, /\bName\("(\w+)"\)/g);
+  it('registers the name that TypeScript requires', () => {
+    const [nativeName] = findCaptures(nativeSource, /\bName\("(\w+)"\)/g);
 
-      expect(findCaptures(typescriptSource, /NativeModule<\w+>\('(\w+)'\)/g)).toEqual([nativeName]);
-    });
+    expect(findCaptures(typescriptSource, /NativeModule<\w+>\('(\w+)'\)/g)).toEqual([nativeName]);
+  });
 
-    it('defines exactly the functions that TypeScript declares', () => {
-      const nativeNames = findCaptures(nativeSource, /Function(?:<\w+>)?\("(\w+)"\)/g);
+  it('defines exactly the functions that TypeScript declares', () => {
+    const nativeNames = findCaptures(nativeSource, /Function(?:<\w+>)?\("(\w+)"\)/g);
 
-      expect(nativeNames).toEqual(findMethodNames(typescriptSource));
-    });
-  },
-);
+    expect(nativeNames).toEqual(findMethodNames(typescriptSource));
+  });
+});
 
 it('device-media has the same record fields in Swift and Kotlin', () => {
   const fieldPattern = /@Field va[lr] (\w+)/g;
