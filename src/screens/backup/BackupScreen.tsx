@@ -11,7 +11,7 @@ import { Header } from '../../components/Header';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useBackLink } from '../../navigation/use-back-link';
-import { useBackupSettings } from '../../state/backup';
+import { useBackupSettings, useBackupStatus } from '../../state/backup';
 import { BackgroundGroup } from '../background/BackgroundGroup';
 import { KeepAwakeLink } from '../background/KeepAwakeLink';
 import { RestrictionBanner } from '../background/RestrictionBanner';
@@ -21,6 +21,7 @@ export function BackupScreen(): ReactNode {
   const backLink = useBackLink();
   const settings = useBackupSettings();
   const updateSettings = useUpdateBackupSettings();
+  const needsPhotoAccess = useBackupStatus((status) => status.pauseReason === 'permission');
 
   return (
     <GroupedScreen header={<Header back={backLink} title={t('title')} />}>
@@ -37,10 +38,12 @@ export function BackupScreen(): ReactNode {
         />
         <ConditionRows />
       </SettingsGroup>
-      <AlbumsGroup
-        selectedIds={settings.albumIds}
-        onChange={(albumIds) => updateSettings({ albumIds })}
-      />
+      {!needsPhotoAccess && (
+        <AlbumsGroup
+          selectedIds={settings.albumIds}
+          onChange={(albumIds) => updateSettings({ albumIds })}
+        />
+      )}
       <BackupItemsGroup listName="queued" />
       <BackupItemsGroup listName="skipped" />
       {settings.isEnabled && <BackgroundGroup />}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
+  getRingProgress,
   getStatusDetail,
   getStatusName,
   getStatusTitle,
@@ -16,6 +17,10 @@ import { type ColorName, type Tone, tones } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import { useLargeText } from '../../theme/use-large-text';
 
+/** In a narrower window, the default ring makes "Waiting for Wi-Fi" wrap at its hyphen. */
+const MIN_REGULAR_WINDOW_WIDTH = 340;
+const COMPACT_RING_SIZE = 48;
+
 const RING_COLORS: Record<Tone, ColorName> = {
   neutral: 'textTertiary',
   accent: 'accent',
@@ -26,13 +31,15 @@ const RING_COLORS: Record<Tone, ColorName> = {
 export function BackupStatusSummary(): ReactNode {
   const { t } = useTranslation('backup');
   const isLargeText = useLargeText();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const status = useBackupStatus((current) => current);
   const { icon, tone } = STATUS_APPEARANCES[getStatusName(status)];
 
   return (
     <View style={[styles.summary, !isLargeText && styles.inline]}>
       <ProgressRing
-        progress={status.state === 'off' ? 0 : status.progress}
+        size={isCompact ? COMPACT_RING_SIZE : undefined}
+        progress={getRingProgress(status)}
         color={RING_COLORS[tone]}
         label={t('progress')}
       >

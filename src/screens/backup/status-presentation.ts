@@ -48,6 +48,11 @@ export function getStatusName(status: BackupStatus): StatusName {
   return status.state === 'incomplete' && !hasFailedItems(status) ? 'removed' : status.state;
 }
 
+/** A complete backup fills the ring even if its albums are empty. */
+export function getRingProgress(status: BackupStatus): number {
+  return status.state === 'complete' ? 1 : status.progress;
+}
+
 export function getStatusTitle(status: BackupStatus, t: TFunction<'backup'>): string {
   const name = getStatusName(status);
   return name === 'incomplete'
