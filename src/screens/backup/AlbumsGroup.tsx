@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { formatBytes } from '../../lib/format-bytes';
-import { useAlbumsQuery } from '../../state/library';
+import { useAlbumsQuery, useScanState } from '../../state/library';
 import { sizes } from '../../theme/tokens';
 import { AssetThumbnail } from '../common/AssetThumbnail';
 
@@ -23,6 +23,8 @@ interface AlbumsGroupProps {
 export function AlbumsGroup({ selectedIds, onChange }: AlbumsGroupProps): ReactNode {
   const { t } = useTranslation('backup');
   const { data: albums = [] } = useAlbumsQuery();
+  // A scan indexes the albums before their assets.
+  const isScanning = useScanState() === 'scanning';
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   function setAlbumSelected(albumId: string, isSelected: boolean) {
@@ -38,10 +40,14 @@ export function AlbumsGroup({ selectedIds, onChange }: AlbumsGroupProps): ReactN
           key={album.id}
           leading={<AssetThumbnail assetId={album.coverAssetId} size={sizes.touchTarget} />}
           label={album.name}
-          description={t('itemTotals', {
-            count: album.assetCount,
-            size: formatBytes(album.sizeBytes),
-          })}
+          description={
+            isScanning && album.coverAssetId === null
+              ? t('counting')
+              : t('itemTotals', {
+                  count: album.assetCount,
+                  size: formatBytes(album.sizeBytes),
+                })
+          }
           value={selectedIds.includes(album.id)}
           onValueChange={(isSelected) => setAlbumSelected(album.id, isSelected)}
         />

@@ -43,6 +43,21 @@ it('uses mobile data once Wi-Fi only is turned off', async () => {
   expect(await screen.findByText('All backed up')).toBeOnTheScreen();
 });
 
+it('does not call an album empty before its assets are indexed', async () => {
+  const phone = await createSignedInPhone();
+  const { mediaLibrary } = phone.adapters;
+  const asset = mediaLibrary.addAsset();
+  let resolveAssets;
+  const pendingAssets = new Promise((resolve) => (resolveAssets = resolve));
+  jest.spyOn(mediaLibrary, 'getAssets').mockReturnValueOnce(pendingAssets);
+  await renderApp(phone);
+
+  await pressControl('Set up backup');
+
+  expect(await screen.findByText('Counting…')).toBeOnTheScreen();
+  await act(async () => resolveAssets([asset]));
+});
+
 it('says that it waits for a charger', async () => {
   const phone = await createBackupPhone({ chargingOnly: true });
   phone.adapters.powerMonitor.setPluggedIn(false);
