@@ -31,6 +31,14 @@ it('is pending again when photo access is granted', async () => {
   expect(phone.cleanup.scanner.store.getState().status).toBe('pending');
 });
 
+it('stays pending when its first scan ends before the library is indexed', async () => {
+  phone.library.store.setState({ scanState: 'scanning' });
+
+  await phone.cleanup.scanner.scan();
+
+  expect(phone.cleanup.scanner.store.getState().status).toBe('pending');
+});
+
 describe('duplicates', () => {
   it('groups identical files, and not files that only share a size', async () => {
     phone.mediaLibrary.addAsset({ ...COPY, id: 'a' });

@@ -83,6 +83,9 @@ export class CleanupScanner {
         status = 'failed';
       }
     }
+    // A first result from a partial index would read as "nothing to clean up". Another scan follows.
+    const isIndexing = this.dependencies.library.store.getState().scanState === 'scanning';
+    if (isIndexing && this.store.getState().status === 'pending') status = 'pending';
     this.publishRevision({ status, progress: null });
   }
 
