@@ -7,6 +7,7 @@ from uuid import UUID
 import structlog
 from celery import signals
 
+from app.adapters.converters.working_directories import delete_abandoned_directories
 from app.adapters.factory import create_adapters
 from app.adapters.job_queue import RUN_JOB_TASK_NAME, create_celery
 from app.context import Context
@@ -50,6 +51,7 @@ def run_periodic_task(name: str) -> None:
 
 
 def run_worker() -> None:
+    delete_abandoned_directories()
     celery.conf.beat_schedule = {
         task.__name__: {
             "task": run_periodic_task.name,

@@ -1,8 +1,6 @@
 """Runs the sandboxed converter from one stored object to another."""
 
 from functools import partial
-from pathlib import Path
-from tempfile import TemporaryDirectory
 from uuid import UUID
 
 from app.adapters.converters.contract import (
@@ -12,6 +10,7 @@ from app.adapters.converters.contract import (
     SourceMetadata,
     TargetFormat,
 )
+from app.adapters.converters.working_directories import create_working_directory
 from app.adapters.factory import Adapters
 from app.adapters.object_store import CHUNK_SIZE_BYTES, ObjectNotFoundError
 
@@ -30,12 +29,12 @@ def convert_object(
 ) -> SourceMetadata:
     """Write the object at `output_key`, or raise `ConversionError`."""
     is_mp4 = target_format is TargetFormat.MP4
-    with TemporaryDirectory(prefix="tuckaway-") as directory:
+    with create_working_directory() as directory:
         # The paths are fixed, so a user's file name never reaches a command line.
         request = ConverterRequest(
             source_mime_type=source_mime_type or "",
-            source_path=Path(directory, "source"),
-            output_path=Path(directory, "output"),
+            source_path=directory / "source",
+            output_path=directory / "output",
             target_format=target_format,
             max_edge_pixels=max_edge_pixels,
             timeout_seconds=MP4_TIMEOUT_SECONDS if is_mp4 else TIMEOUT_SECONDS,
