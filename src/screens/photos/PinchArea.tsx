@@ -30,7 +30,12 @@ export function PinchArea({ onPinchEnd, children }: PinchAreaProps): ReactNode {
 
   return (
     <GestureDetector gesture={pinchGesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.frame}>
+      <View
+        collapsable={false}
+        // A second finger cancels the press on a tile, or a slow pinch would be a long press.
+        onStartShouldSetResponderCapture={({ nativeEvent }) => nativeEvent.touches.length > 1}
+        style={styles.frame}
+      >
         <Animated.View style={[styles.content, previewStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
