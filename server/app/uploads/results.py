@@ -4,23 +4,26 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CompoundSelect, Uuid, any_, bindparam, select, union_all
+from sqlalchemy import ARRAY, CompoundSelect, Uuid, any_, bindparam, func, select, union_all
 from sqlalchemy.orm import Session
 
 from app.access.grants import load_grants
 from app.errors import ApiError, ErrorCode
 from app.files.serialization import serialize_items
 from app.models.file_item import FileItem
+from app.models.file_version import FileVersion
 from app.models.locked_item import LockedItem
 from app.models.upload_alias import UploadAlias
 from app.private_area.schemas import LockedItemResponse
 from app.uploads.schemas import UploadRequest, UploadResultResponse
 
 _UPLOAD_IDS = any_(bindparam("upload_ids", type_=ARRAY(Uuid)))
+# The upload that created a file sent its first version, which may have been replaced since.
+_FIRST_SHA256 = func.coalesce(FileVersion.sha256, FileItem.sha256).label("sha256")
 _SELECT_RESULTS: CompoundSelect[UUID, UUID, str | None] = union_all(
-    select(FileItem.id.label("upload_id"), FileItem.id, FileItem.sha256).where(
-        FileItem.id == _UPLOAD_IDS
-    ),
+    select(FileItem.id.label("upload_id"), FileItem.id, _FIRST_SHA256)
+    .outerjoin(FileVersion, (FileVersion.file_id == FileItem.id) & (FileVersion.version == 1))
+    .where(FileItem.id == _UPLOAD_IDS),
     select(LockedItem.id, LockedItem.id, LockedItem.sha256).where(LockedItem.id == _UPLOAD_IDS),
     select(UploadAlias.upload_id, UploadAlias.file_id, UploadAlias.sha256).where(
         UploadAlias.upload_id == _UPLOAD_IDS

@@ -2,7 +2,7 @@ import pytest
 
 from app.adapters.object_store import PART_SIZE_BYTES
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import compute_sha256, create_folder
+from tests.support.factories import compute_sha256, create_folder, replace_content
 from tests.support.object_stores import list_stored_files
 from tests.support.responses import get_hash_state, list_names, read_error, read_json
 from tests.support.uploads import (
@@ -118,6 +118,17 @@ def test_replaying_every_call_leaves_one_file_charged_once(owner, run_jobs, stor
     assert second_result == first_result
     assert get_usage(owner) == (7, 0)
     assert len(list_stored_files(storage_directory)) == 1
+
+
+def test_repeat_after_an_edit_confirms_the_upload_and_keeps_the_edit(owner):
+    upload = start_upload(owner, b"original")
+    replace_content(owner, read_json(upload.complete())["file"], b"edited")
+
+    upload.create().raise_for_status()
+    result = read_json(upload.complete())
+
+    assert result["sha256"] == compute_sha256(b"original")
+    assert download_content(owner, result["file"]) == b"edited"
 
 
 def test_concurrent_completions_create_one_file(owner):
