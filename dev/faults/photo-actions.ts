@@ -11,6 +11,8 @@ import {
 
 /** The newest assets are the ones that may still be uploading. */
 const RECENT_ASSET_COUNT = 4;
+const INITIAL_ASSET_COUNT = 10;
+const CLEANUP_TIMEOUT_MS = 120_000;
 
 /** The content starts with a real JPEG, so the worker writes a thumbnail for it. */
 export async function takePhoto(phone: SimulatedPhone, random: SeededRandom): Promise<void> {
@@ -54,4 +56,23 @@ export async function startCleanup(phone: SimulatedPhone, random: SeededRandom):
   const assetIds = phone.adapters.mediaLibrary.listAllAssets().map(({ id }) => id);
   const newestIds = random.drawInteger(0, 1) === 1 ? assetIds.slice(-1) : [];
   void runner.startRun([...assetIds.slice(0, random.drawInteger(1, 3)), ...newestIds]);
+}
+
+/** Backs up some photos and has the server re-read them, so a cleanup of them needs no worker. */
+export async function prepareLibrary(phone: SimulatedPhone): Promise<void> {
+  const { mediaLibrary, phoneDeleter } = phone.adapters;
+  for (let count = 0; count < INITIAL_ASSET_COUNT; count++) {
+    mediaLibrary.addAsset({ id: phone.generateName('photo') });
+  }
+  await phone.account.library.scan();
+  await phone.account.backup.runBackup();
+  phoneDeleter.setDialogResult('declined');
+  await cleanUpLibrary(phone);
+  phoneDeleter.setDialogResult('confirmed');
+}
+
+export async function cleanUpLibrary(phone: SimulatedPhone): Promise<void> {
+  const assetIds = phone.adapters.mediaLibrary.listAllAssets().map(({ id }) => id);
+  const signal = AbortSignal.timeout(CLEANUP_TIMEOUT_MS);
+  await phone.account.cleanup.removeFromPhone(assetIds, { signal });
 }

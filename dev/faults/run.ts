@@ -14,6 +14,7 @@ import {
   checkUnreferencedObjects,
 } from './invariants';
 import { Ledger } from './ledger';
+import { cleanUpLibrary, prepareLibrary } from './photo-actions';
 import { SeededRandom } from './seeded-random';
 import { SimulatedPhone } from './simulated-phone';
 import { runWorkload } from './workload';
@@ -47,7 +48,7 @@ function createPhones(apiUrl: string, ledger: Ledger): SimulatedPhone[] {
 /** Returns the violations. */
 async function runScenario(
   environment: FaultEnvironment,
-  phones: SimulatedPhone[],
+  { phones, ledger }: { phones: SimulatedPhone[]; ledger: Ledger },
   { seed, faultCount }: RunOptions,
 ): Promise<string[]> {
   const { stack } = environment;
@@ -55,6 +56,7 @@ async function runScenario(
   const recordError = (error: unknown) => violations.push(`Unhandled error: ${inspect(error)}`);
   process.on('unhandledRejection', recordError);
   for (const phone of phones) await phone.signIn(stack.mailbox);
+  await Promise.all(phones.map(prepareLibrary));
 
   const random = new SeededRandom(seed);
   const controller = new AbortController();
@@ -73,6 +75,11 @@ async function runScenario(
   violations.push(...(await checkQueuesDrain(stack, phones)));
   violations.push(...(await checkStagedParts(stack)));
   for (const phone of phones) await phone.recordVerifiedAssets();
+  console.log('Files before the final cleanup:', ledger.countClaims());
+  await Promise.all(phones.map((phone) => cleanUpLibrary(phone).catch(recordError)));
+  console.log('Files after it:', ledger.countClaims());
+  violations.push(...checkCoverage(ledger));
+
   const phonesByEmail = new Map(phones.map((phone) => [phone.email, phone]));
   const checks = [
     checkUnreferencedObjects(stack),
@@ -100,9 +107,7 @@ runScript(async () => {
   const ledger = new Ledger();
   const phones = createPhones(environment.proxiedApiUrl, ledger);
   try {
-    const violations = await runScenario(environment, phones, options);
-    violations.push(...checkCoverage(ledger));
-    console.log('Files:', ledger.countClaims());
+    const violations = await runScenario(environment, { phones, ledger }, options);
     if (violations.length > 0) {
       const logPath = await saveServerLog(environment.stack.logPath, options.seed);
       throw new Error(

@@ -115,9 +115,9 @@ export class SimulatedPhone {
           deleteDownloadedFiles: (fileUris) => phoneDeleter.deleteDownloadedFiles(fileUris),
           deleteLibraryAssets: async (assetIds) => {
             const assets = assetIds.map((assetId) => mediaLibrary.requireAsset(assetId));
-            const isConfirmed = await phoneDeleter.deleteLibraryAssets(assetIds);
+            if (!(await phoneDeleter.deleteLibraryAssets(assetIds))) return false;
             for (const asset of assets) await this.recordAsset(asset, 'removed from the phone');
-            return isConfirmed;
+            return true;
           },
         },
       },
