@@ -19,7 +19,7 @@ from app.database import is_any_of
 from app.files.schemas import FileItemPage
 from app.files.serialization import serialize_page
 from app.files.tree import is_in_subtrees
-from app.models.activity import ActivityAction
+from app.models.activity import Activity, ActivityAction
 from app.models.file_item import FileItem, ItemKind
 from app.models.share import Role
 from app.pagination import Keyset, PageQuery, fetch_page
@@ -43,6 +43,8 @@ def list_trash(session: Session, owner_id: UUID, query: PageQuery) -> FileItemPa
 def trash_items(session: Session, *, user_id: UUID, item_ids: Collection[UUID]) -> None:
     """Move items to their owner's trash. Those that are there already are left as they are."""
     owners = lock_item_owners(session, item_ids)
+    repeated_ids = _list_ids_trashed_by(session, user_id, item_ids)
+    item_ids = [item_id for item_id in item_ids if item_id not in repeated_ids]
     items = require_access_to_all(
         session, user_id=user_id, item_ids=item_ids, role=Role.EDITOR, include_trashed=True
     )
@@ -62,6 +64,21 @@ def trash_items(session: Session, *, user_id: UUID, item_ids: Collection[UUID]) 
             if owner.id != user_id:
                 queue_editor_deletion_mail(session, owner, owned_roots, editor_id=user_id)
     record_activity(session, ActivityAction.DELETE, roots, actor_id=user_id)
+
+
+def _list_ids_trashed_by(session: Session, user_id: UUID, item_ids: Collection[UUID]) -> set[UUID]:
+    """Recognize the repeated request of an editor, who can no longer see what they trashed."""
+    statement = (
+        select(FileItem.id)
+        .join(Activity, Activity.item_id == FileItem.trash_root_id)
+        .where(
+            is_any_of(FileItem.id, item_ids),
+            Activity.actor_id == user_id,
+            Activity.action == ActivityAction.DELETE,
+            Activity.created_at >= FileItem.trashed_at,
+        )
+    )
+    return set(session.scalars(statement))
 
 
 def _trash_subtrees(session: Session, owner: LockedOwner, roots: Sequence[FileItem]) -> None:
