@@ -5,6 +5,7 @@ import pytest
 
 from app.adapters.converters.contract import ConversionError
 from tests.support.document_files import encode_docx, encode_open_document
+from tests.support.platforms import requires_landlock
 
 SPREADSHEET_BODY = (
     "<table:table><table:table-row><table:table-cell><text:p>Ferry</text:p>"
@@ -21,6 +22,7 @@ def read_pdf_text(content):
         return document[0].get_textpage().get_text_bounded()
 
 
+@requires_landlock
 @pytest.mark.parametrize(
     ("suffix", "content", "expected_text"),
     [

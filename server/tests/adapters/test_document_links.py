@@ -12,6 +12,9 @@ from PIL import Image
 
 from tests.support.document_files import encode_open_document
 from tests.support.media_files import RED, encode_image
+from tests.support.platforms import requires_landlock
+
+pytestmark = requires_landlock
 
 
 @pytest.fixture

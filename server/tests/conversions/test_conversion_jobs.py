@@ -11,6 +11,7 @@ from tests.support.document_files import encode_docx
 from tests.support.factories import create_folder, share_item, trash_item, upload_file
 from tests.support.media_files import decode_image, encode_image
 from tests.support.object_stores import build_failing_method, list_stored_files, override_store
+from tests.support.platforms import requires_landlock
 from tests.support.responses import get_used_bytes, list_items, list_names, read_error, read_json
 from tests.support.uploads import download_content, set_quota
 
@@ -59,6 +60,7 @@ def test_result_name_stays_within_255_bytes(owner, run_jobs):
     assert f"a{'é' * 124}.webp" in list_names(owner)
 
 
+@requires_landlock
 def test_file_name_never_becomes_a_command_option(owner, run_jobs):
     start_conversion(owner, upload_file(owner, "--version.docx", encode_docx()), "pdf")
 
@@ -74,6 +76,12 @@ def test_result_counts_against_quota(owner, photo, run_jobs):
 
     source, result = list_items(owner, "/files")
     assert get_used_bytes(owner) == source["sizeBytes"] + result["sizeBytes"]
+
+
+def test_full_account_cannot_start_a_conversion(owner, photo, context):
+    set_quota(context, owner, photo["sizeBytes"])
+
+    assert read_error(start_conversion(owner, photo)) == (413, "quota_exceeded")
 
 
 def test_result_that_does_not_fit_fails_the_job(owner, photo, context, finish_conversion):

@@ -4,6 +4,7 @@ from app.conversions.tasks import delete_old_conversions
 from tests.support.document_files import encode_open_document
 from tests.support.factories import replace_content, upload_file
 from tests.support.media_files import decode_image, encode_image
+from tests.support.platforms import requires_landlock
 from tests.support.responses import get_used_bytes, read_error, read_json
 
 
@@ -15,6 +16,7 @@ def download_preview(user, file):
     return user.get(f"/files/{file['id']}/preview")
 
 
+@requires_landlock
 def test_viewer_gets_a_pdf_of_an_office_document(owner, viewer, shared_folder, run_jobs):
     file = upload_file(
         owner, "a.odt", encode_open_document("<text:p>Text</text:p>"), parent=shared_folder
@@ -45,7 +47,7 @@ def test_preview_costs_no_quota(owner, run_jobs):
 
 
 def test_failed_preview_names_the_cause(owner, run_jobs):
-    file = upload_file(owner, "slides.pptx", b"")
+    file = upload_file(owner, "photo.heic", b"")
     request_preview(owner, file)
 
     run_jobs()
@@ -54,7 +56,7 @@ def test_failed_preview_names_the_cause(owner, run_jobs):
 
 
 def test_failed_preview_can_be_requested_again_later(owner, context, run_jobs, advance_time):
-    file = upload_file(owner, "slides.pptx", b"")
+    file = upload_file(owner, "photo.heic", b"")
     request_preview(owner, file)
     run_jobs()
 

@@ -1,6 +1,5 @@
 """Generates minimal office documents."""
 
-import os
 import zipfile
 from io import BytesIO
 
@@ -54,14 +53,6 @@ def encode_open_document(body, *, kind="text", styles="", manifest_entry=""):
             ),
         }
     )
-
-
-def write_fake_libreoffice(directory, shell_script):
-    """Return a PATH on which `soffice` runs `shell_script`."""
-    executable = directory / "soffice"
-    executable.write_text(f"#!/bin/sh\n{shell_script}\n")
-    executable.chmod(0o755)
-    return f"{directory}{os.pathsep}{os.environ['PATH']}"
 
 
 def encode_zip(entries):

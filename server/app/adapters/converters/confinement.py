@@ -14,7 +14,7 @@ import sys
 from pathlib import Path
 
 import pyseccomp
-from landlock import FSAccess, Ruleset
+from py_landlock import AccessFs, Landlock
 
 # Glob patterns below the root directory.
 READABLE_PATH_PATTERNS = (
@@ -42,17 +42,20 @@ def restrict_network() -> None:
 
 
 def restrict_file_system(working_directory: str, executable: str) -> None:
-    ruleset = Ruleset()
-    file_access = FSAccess.READ_FILE | FSAccess.EXECUTE
+    # Without `strict`, a right that an older kernel does not restrict is left out of its rule.
+    # A kernel without Landlock still raises an error.
+    ruleset = Landlock(strict=False)
+    file_access = AccessFs.READ_FILE | AccessFs.EXECUTE
     for pattern in READABLE_PATH_PATTERNS:
         for path in Path("/").glob(pattern):
-            access = file_access | FSAccess.READ_DIR if path.is_dir() else file_access
-            ruleset.allow(path, rules=access)
-    ruleset.allow(executable, rules=file_access)
-    ruleset.allow(os.devnull, rules=FSAccess.all_file())
+            access = file_access | AccessFs.READ_DIR if path.is_dir() else file_access
+            ruleset.add_path_rule(path, access=access)
+    ruleset.add_path_rule(executable, access=file_access)
+    ruleset.add_path_rule(os.devnull, access=AccessFs.READ_FILE | AccessFs.WRITE_FILE)
     # LibreOffice puts its single-instance socket here, whatever TMPDIR is.
-    ruleset.allow("/tmp", rules=FSAccess.MAKE_SOCK | FSAccess.REMOVE_FILE)
-    ruleset.allow(working_directory)
+    ruleset.add_path_rule("/tmp", access=AccessFs.MAKE_SOCK | AccessFs.REMOVE_FILE)
+    ruleset.allow_read_write(working_directory)
+    ruleset.add_path_rule(working_directory, access=AccessFs.REFER)
     ruleset.apply()
 
 

@@ -10,7 +10,7 @@ from pathlib import Path
 from queue import Empty, LifoQueue
 from socket import socketpair
 
-from landlock import LandlockError, landlock_abi_version
+from py_landlock import LandlockError, get_abi_version
 
 from app.adapters.converters.contract import (
     ConversionError,
@@ -102,6 +102,6 @@ class SandboxedConverter:
 def _has_landlock() -> bool:
     """LibreOffice never runs unconfined, and confining it needs Linux 5.13 or later."""
     try:
-        return sys.platform == "linux" and bool(landlock_abi_version())
+        return get_abi_version() >= 1
     except LandlockError:
         return False
