@@ -59,3 +59,11 @@ def test_manual_upload_elsewhere_repairs_the_file_through_a_job(owner, corrupt_f
     run_jobs()
 
     assert download_content(owner, corrupt_file) == b"content"
+
+
+def test_corrupt_copy_does_not_repair_the_file(owner, corrupt_file, context, run_jobs):
+    corrupt_object(context, upload_file(owner, "copy.bin", b"content"))
+
+    run_jobs()
+
+    assert read_json(owner.get(f"/files/{corrupt_file['id']}"))["isCorrupt"]

@@ -1,3 +1,6 @@
+from uuid import UUID
+
+from app.hashes.tasks import verify_object
 from tests.support.database import dump_all_rows
 from tests.support.factories import (
     back_up_photo,
@@ -7,7 +10,7 @@ from tests.support.factories import (
     trash_item,
     upload_file,
 )
-from tests.support.object_stores import list_stored_files
+from tests.support.object_stores import corrupt_object, get_object_key, list_stored_files
 from tests.support.private_area import (
     create_locked_folder,
     list_locked_ids,
@@ -56,6 +59,16 @@ def test_file_whose_locked_copy_is_in_the_trash_is_not_purged(owner, area):
     upload_locked_file(area, sourceId=file["id"], parent=locked_folder)
 
     area.delete(f"/private/items/{locked_folder['id']}")
+
+    assert purge_plaintext(area, [file]) == [file["id"]]
+
+
+def test_file_whose_locked_copy_is_corrupt_is_not_purged(owner, area, context):
+    file = upload_file(owner)
+    locked_file = upload_locked_file(area, sourceId=file["id"])
+
+    corrupt_object(context, locked_file)
+    verify_object(context, UUID(get_object_key(context, locked_file)))
 
     assert purge_plaintext(area, [file]) == [file["id"]]
 
