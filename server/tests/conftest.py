@@ -13,8 +13,10 @@ from app.application import create_app
 from app.clock import get_current_time
 from app.jobs.runner import run_job
 from app.models.job import Job
+from app.sessions.service import start_device_session
 from app.settings import Settings
 from app.tasks import JOB_HANDLERS
+from app.users.service import get_or_create_user
 from tests.support.database import create_test_database, delete_all_rows
 from tests.support.factories import create_folder, share_item
 from tests.support.fakes import FakeJobQueue, FakeMailer
@@ -79,19 +81,40 @@ def sign_in(client, mailer):
     def sign_in_as(email, **device):
         client.post("/auth/codes", json={"email": email}).raise_for_status()
         body = {"email": email, "code": mailer.pop_code(email), **device}
-        return UserClient(client, read_json(client.post("/auth/session", json=body)))
+        response = read_json(client.post("/auth/session", json=body))
+        user = response["user"]
+        return UserClient(client, token=response["token"], user_id=user["id"], email=user["email"])
 
     return sign_in_as
 
 
 @pytest.fixture
-def owner(sign_in):
-    return sign_in("owner@example.com")
+def create_user(client, context):
+    """Like `sign_in`, without the two requests that exchange a code."""
+
+    def create_signed_in_user(email):
+        with context.open_transaction() as session:
+            user = get_or_create_user(session, email)
+            token = start_device_session(
+                session,
+                user_id=user.id,
+                device_name=None,
+                platform=None,
+                secret_key=context.settings.secret_key,
+            )
+        return UserClient(client, token=token, user_id=str(user.id), email=email)
+
+    return create_signed_in_user
 
 
 @pytest.fixture
-def stranger(sign_in):
-    return sign_in("stranger@example.com")
+def owner(create_user):
+    return create_user("owner@example.com")
+
+
+@pytest.fixture
+def stranger(create_user):
+    return create_user("stranger@example.com")
 
 
 @pytest.fixture
@@ -101,15 +124,15 @@ def shared_folder(owner):
 
 
 @pytest.fixture
-def editor(sign_in, owner, shared_folder):
-    user = sign_in("editor@example.com")
+def editor(create_user, owner, shared_folder):
+    user = create_user("editor@example.com")
     share_item(owner, shared_folder, user, "editor")
     return user
 
 
 @pytest.fixture
-def viewer(sign_in, owner, shared_folder):
-    user = sign_in("viewer@example.com")
+def viewer(create_user, owner, shared_folder):
+    user = create_user("viewer@example.com")
     share_item(owner, shared_folder, user, "viewer")
     return user
 

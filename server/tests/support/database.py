@@ -40,9 +40,10 @@ def create_test_database():
 
 
 def delete_all_rows(context):
+    """Use one round trip, since this follows every test. TRUNCATE is slower on small tables."""
+    statements = [f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)]
     with context.engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            connection.execute(table.delete())
+        connection.execute(text("; ".join(statements)))
 
 
 def dump_all_rows(context):

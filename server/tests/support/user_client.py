@@ -4,11 +4,11 @@ from functools import partialmethod
 class UserClient:
     """Sends requests as one signed-in device."""
 
-    def __init__(self, client, sign_in_response):
+    def __init__(self, client, *, token, user_id, email):
         self._client = client
-        self.token = sign_in_response["token"]
-        self.id = sign_in_response["user"]["id"]
-        self.email = sign_in_response["user"]["email"]
+        self.token = token
+        self.id = user_id
+        self.email = email
 
     def request(self, method, url, *, headers=None, **options):
         headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
