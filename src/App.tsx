@@ -1,4 +1,4 @@
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { PreferredThemeProvider } from './screens/settings/PreferredThemeProvide
 import type { Services } from './services/create-services';
 import { ServicesProvider } from './state/ServicesProvider';
 
-// RootNavigator hides the splash screen.
+// RootNavigator hides the splash screen, or ErrorBoundary if the first screen fails to render.
 void preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactNode {
@@ -20,7 +20,7 @@ export function App({ services }: { services: Services }): ReactNode {
       <SafeAreaProvider>
         <ServicesProvider services={services}>
           <PreferredThemeProvider>
-            <ErrorBoundary>
+            <ErrorBoundary onError={hideSplashScreen}>
               <ToastProvider>
                 <ThemedNavigationContainer>
                   <RootNavigator />

@@ -11,19 +11,26 @@ async function renderFailingScreen() {
     throw new Error('Render failed');
   });
   const FailingScreen = () => <Text>{getTitle()}</Text>;
+  const onError = jest.fn();
   await renderComponent(
-    <ErrorBoundary>
+    <ErrorBoundary onError={onError}>
       <FailingScreen />
     </ErrorBoundary>,
   );
   consoleError.mockRestore();
-  return { getTitle };
+  return { getTitle, onError };
 }
 
 it('explains a render error', async () => {
   await renderFailingScreen();
 
   expect(screen.getByRole('heading')).toHaveTextContent('Something went wrong');
+});
+
+it('reports a render error', async () => {
+  const { onError } = await renderFailingScreen();
+
+  expect(onError).toHaveBeenCalled();
 });
 
 it('mounts its children again on retry', async () => {
