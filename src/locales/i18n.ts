@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 
 import { englishResources } from './resources';
+import { formatCount } from '../lib/format-number';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -24,3 +25,6 @@ void i18n.init({
   // Strings are rendered as native text, never as HTML.
   interpolation: { escapeValue: false },
 });
+
+// The built-in format follows `lng`, while the sizes and dates beside a count follow the device.
+i18n.services.formatter?.add('number', (count: number) => formatCount(count));
