@@ -13,5 +13,6 @@ interface SpinnerProps {
 export function Spinner({ color = 'textTertiary', size = 'small' }: SpinnerProps): ReactNode {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} size={size} />;
+  // Unlike View, ActivityIndicator does not translate `aria-label` for the native view.
+  return <ActivityIndicator accessibilityLabel={t('loading')} color={colors[color]} size={size} />;
 }

@@ -79,7 +79,8 @@ export function DateScrubber({
         <GestureDetector gesture={dragGesture}>
           <View
             accessible
-            role="slider"
+            // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+            accessibilityRole="adjustable"
             aria-label={t('scrubber')}
             accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
             onAccessibilityAction={({ nativeEvent }) =>

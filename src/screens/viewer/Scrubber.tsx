@@ -41,7 +41,8 @@ export function Scrubber({ playback }: { playback: Playback }): ReactNode {
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
         accessible
-        role="slider"
+        // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={t('player.position')}
         aria-valuetext={t('player.positionOfDuration', times)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
