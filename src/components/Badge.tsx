@@ -9,6 +9,9 @@ import { radii, spacing } from '../theme/tokens';
 
 const badgeTones = { ...tones, media: { foreground: 'onMedia', surface: 'mediaScrim' } } as const;
 
+/** A larger label would hide the picture under it. */
+const MAX_MEDIA_FONT_SCALE = 1.4;
+
 interface BadgeProps {
   label: string;
   /** `media` stays legible over a photo. */
@@ -23,7 +26,13 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: colors[surface] }]}>
         {icon && <Icon name={icon} size="xs" color={foreground} />}
-        <Text variant="micro" color={foreground} isTabular style={styles.label}>
+        <Text
+          variant="micro"
+          color={foreground}
+          isTabular
+          maxFontSizeMultiplier={tone === 'media' ? MAX_MEDIA_FONT_SCALE : undefined}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -57,6 +57,7 @@ export function ListRow({
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
+      haptic={isSelectable ? 'light' : undefined}
       {...rowProps}
     >
       {isSelectable && <Checkbox isChecked={isSelected} />}

@@ -7,3 +7,8 @@ export function useLargeText(): boolean {
   // Android reports the scale as a 32-bit float, so 1.3 arrives as 1.2999999523.
   return useWindowDimensions().fontScale >= Math.fround(LARGE_FONT_SCALE);
 }
+
+/** Grows `size`, the extent of something that holds text, with the system's font scale. */
+export function useScaledSize(size: number): number {
+  return size * Math.max(1, useWindowDimensions().fontScale);
+}

@@ -8,8 +8,6 @@ import { useToast } from '../../components/ToastProvider';
 import { useDeleteAccountMutation, useDeletionSummaryQuery } from '../../state/account';
 import { getErrorMessage } from '../../state/error-messages';
 
-const CONFIRMATION_WORD = 'DELETE';
-
 export function DeletionForm(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'delete' });
   const showToast = useToast();
@@ -18,12 +16,12 @@ export function DeletionForm(): ReactNode {
   const deleteAccount = useDeleteAccountMutation(() =>
     showToast({ message: t('done'), tone: 'success' }),
   );
-  const isConfirmed = confirmation.trim().toUpperCase() === CONFIRMATION_WORD;
+  const isConfirmed = confirmation.trim().toUpperCase() === t('confirmationWord');
 
   return (
     <Card>
       <TextField
-        label={t('fieldLabel', { word: CONFIRMATION_WORD })}
+        label={t('fieldLabel', { word: t('confirmationWord') })}
         error={deleteAccount.isError ? getErrorMessage(deleteAccount.error) : undefined}
         value={confirmation}
         onChangeText={setConfirmation}

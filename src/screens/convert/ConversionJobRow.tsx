@@ -22,7 +22,7 @@ interface ConversionJobRowProps {
 export function ConversionJobRow({ job, isOwner }: ConversionJobRowProps): ReactNode {
   const { t } = useTranslation(['convert', 'viewer']);
   const navigation = useMainNavigation();
-  if (job.state === 'done') return job.resultId && <ResultRow fileId={job.resultId} />;
+  if (job.state === 'done') return job.resultId ? <ResultRow fileId={job.resultId} /> : null;
 
   if (job.state === 'failed') {
     const failure = job.failure ?? 'converter_crashed';

@@ -31,6 +31,7 @@ export function FileCell({ item, onPress, onOpenMenu, isSelected }: FileControlP
       <Touchable
         role={isSelectable ? 'checkbox' : 'button'}
         aria-checked={isSelected}
+        haptic={isSelectable ? 'light' : undefined}
         onPress={onPress}
         onLongPress={isSelectable ? undefined : onOpenMenu}
         style={styles.card}

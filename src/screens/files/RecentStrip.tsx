@@ -12,6 +12,7 @@ import type { FileItem } from '../../services/files/file-item';
 import { useRecentFilesQuery } from '../../state/files';
 import { createThemedStyles } from '../../theme/themed-styles';
 import { gutters, radii, sizes, spacing } from '../../theme/tokens';
+import { useScaledSize } from '../../theme/use-large-text';
 
 const CARD_WIDTH = 120;
 /** With fewer files the strip would only repeat the list below it. */
@@ -20,6 +21,7 @@ const MIN_FILE_COUNT = 4;
 export function RecentStrip({ onOpenMenu }: { onOpenMenu: (item: FileItem) => void }): ReactNode {
   const { t } = useTranslation('files');
   const styles = useStyles();
+  const cardWidth = useScaledSize(CARD_WIDTH);
   const openItem = useOpenItem();
   const { data: files = [] } = useRecentFilesQuery();
   if (files.length < MIN_FILE_COUNT) return null;
@@ -38,7 +40,7 @@ export function RecentStrip({ onOpenMenu }: { onOpenMenu: (item: FileItem) => vo
             aria-label={t('recentFile', { name: file.name })}
             onPress={() => openItem(file, files)}
             onLongPress={() => onOpenMenu(file)}
-            style={styles.card}
+            style={[styles.card, { width: cardWidth }]}
           >
             <FileThumbnail item={file} size={sizes.tile} />
             <View>
@@ -60,7 +62,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   section: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   cards: { gap: spacing.sm, paddingHorizontal: gutters.list, paddingBottom: spacing.md },
   card: {
-    width: CARD_WIDTH,
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.sm,

@@ -15,13 +15,15 @@ import { useAccount } from '../../state/services-context';
 import { useUploadStatus } from '../../state/uploads';
 import { createThemedStyles, getFloatingStyle } from '../../theme/themed-styles';
 import { gutters, radii, spacing } from '../../theme/tokens';
+import { useScaledSize } from '../../theme/use-large-text';
 
 const MIN_HEIGHT = 72;
 const SUCCESS_DISPLAY_MS = 4_000;
 
 /** The padding that a list adds so that its last row clears the card. */
 export function useUploadCardClearance(): number {
-  return useUploadStatus(({ firstUpload }) => (firstUpload ? MIN_HEIGHT + spacing.md : 0));
+  const clearance = useScaledSize(MIN_HEIGHT) + spacing.md;
+  return useUploadStatus(({ firstUpload }) => (firstUpload ? clearance : 0));
 }
 
 /** Floats above the add button while the upload queue has something to report. */

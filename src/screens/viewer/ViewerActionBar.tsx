@@ -30,12 +30,15 @@ export function ViewerActionBar({ actions, onHeightChange }: ViewerActionBarProp
             key={label}
             aria-label={label}
             aria-busy={isLoading}
+            // The label has no room to scale; as in the system's toolbars, a long press enlarges it.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             disabled={isLoading}
             onPress={onPress}
             style={styles.action}
           >
             {isLoading ? <Spinner /> : <Icon name={icon} />}
-            <Text variant="micro" numberOfLines={1}>
+            <Text variant="micro" numberOfLines={1} allowFontScaling={false}>
               {label}
             </Text>
           </Touchable>
