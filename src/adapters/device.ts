@@ -8,6 +8,7 @@ export function createDevice(): Device {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     name: getDeviceName(),
     openSettings: () => Linking.openSettings(),
+    openBatterySaverSettings: () => Linking.sendIntent('android.settings.BATTERY_SAVER_SETTINGS'),
     getAppState: () => toAppState(NativeAppState.currentState),
     addAppStateListener(listener) {
       const subscription = NativeAppState.addEventListener('change', (status) =>

@@ -9,6 +9,8 @@ export interface Device {
   readonly name: string;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Android only. */
+  openBatterySaverSettings(): Promise<void>;
   getAppState(): AppState;
   addAppStateListener(listener: (appState: AppState) => void): Unsubscribe;
 }

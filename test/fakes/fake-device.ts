@@ -33,6 +33,10 @@ export class FakeDevice implements Device {
     this.settingsStore.setState({ openCount: this.openSettingsCount + 1 });
   }
 
+  openBatterySaverSettings(): Promise<void> {
+    return this.openSettings();
+  }
+
   getAppState(): AppState {
     return this.store.getState().appState;
   }
