@@ -19,7 +19,8 @@ import { throwIfAborted } from '../../lib/abort';
 import { splitIntoBatches } from '../../lib/batches';
 import { computePerceptualHash, THUMBNAIL_SIDE_LENGTH } from '../../lib/perceptual-hash';
 
-const BATCH_SIZE = 16;
+/** Without a JIT, one perceptual hash holds the JavaScript thread for about 2 ms. */
+const BATCH_SIZES = { duplicates: 16, similar: 8, backups: 16 };
 const THUMBNAIL_SIZE_BYTES = THUMBNAIL_SIDE_LENGTH ** 2;
 
 export interface ScanProgress {
@@ -107,9 +108,9 @@ async function forEachBatch<Item>(
   items: readonly Item[],
   processBatch: (batch: Item[]) => Promise<unknown>,
 ): Promise<void> {
-  for (const [index, batch] of splitIntoBatches(items, BATCH_SIZE).entries()) {
+  for (const [index, batch] of splitIntoBatches(items, BATCH_SIZES[step]).entries()) {
     throwIfAborted(signal);
-    onProgress({ step, completedCount: index * BATCH_SIZE, totalCount: items.length });
+    onProgress({ step, completedCount: index * BATCH_SIZES[step], totalCount: items.length });
     await processBatch(batch);
   }
 }
