@@ -27,12 +27,13 @@ from app.web.downloads import DOWNLOAD_RESPONSES, create_download_response
 router = APIRouter(prefix="/files", tags=["files"])
 
 
-@router.get("")
+@router.get("", response_model=FileItemPage)
 def list_files(
     query: Annotated[ListFilesQuery, Query()], caller: CallerDep, session: SessionDep
-) -> FileItemPage:
+) -> Response:
     """List a folder's children, folders first."""
-    return listing.list_children(session, caller.user_id, query)
+    page_json = listing.list_children(session, caller.user_id, query)
+    return Response(page_json, media_type="application/json")
 
 
 @router.post("")

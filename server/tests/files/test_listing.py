@@ -94,3 +94,10 @@ def test_listed_items_match_their_details_for_a_member(owner, viewer, shared_fol
     assert [item["role"] for item in items] == ["editor", "viewer"]
     for item in items:
         assert item.items() <= read_json(viewer.get(f"/files/{item['id']}")).items()
+
+
+@pytest.mark.parametrize("captured_at", ["0999-01-02T03:04:05Z", "2024-01-02T03:04:05.120+02:00"])
+def test_listed_item_equals_its_serialized_model(owner, captured_at):
+    upload_file(owner, 'é "a" \\ 🙂.jpg', media={"capturedAt": captured_at, "width": 4})
+
+    assert read_json(owner.get("/files")) == read_json(owner.get("/files/recent"))
