@@ -1,4 +1,4 @@
-import { selectValues, type SqlExecutor } from '../database';
+import type { SqlExecutor } from '../database';
 
 export interface PhoneCopy {
   /** The id of an asset or of a download. */
@@ -18,19 +18,5 @@ export function selectPhoneCopies(
      SELECT id, sha256 FROM phone_downloads
      WHERE sha256 IN (SELECT value FROM json_each(?1)) AND asset_id IS NULL`,
     [JSON.stringify(hashes)],
-  );
-}
-
-/** Only backed-up assets are sure to have hashes, so any other of the same size may be a copy. */
-export function selectUnhashedAssetIdsBySize(
-  database: SqlExecutor,
-  sizes: readonly number[],
-): Promise<string[]> {
-  return selectValues(
-    database,
-    `SELECT DISTINCT asset_id AS value FROM resources JOIN assets ON assets.id = asset_id
-     WHERE sha256 IS NULL AND access != 'none'
-       AND resources.size_bytes IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(sizes)],
   );
 }

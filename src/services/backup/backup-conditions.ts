@@ -1,6 +1,7 @@
 import type { BackupSettings } from '../../database/queries/backup-settings';
 import type { MediaPermission } from '../../interfaces/media-library';
 import type { ConnectionType } from '../../interfaces/network-monitor';
+import { canReadLibrary } from '../media-permission';
 
 /** Everything on the phone that decides whether backup may run. */
 export interface BackupConditions {
@@ -16,7 +17,7 @@ export type BlockReason =
 /** Returns the first unmet condition. Those that only the user can meet come first. */
 export function findBlockReason(conditions: BackupConditions): BlockReason | null {
   const { settings, permission, connectionType, isPluggedIn } = conditions;
-  if (permission.access !== 'full' && permission.access !== 'limited') return 'permission';
+  if (!canReadLibrary(permission)) return 'permission';
   if (!permission.canReadOriginals) return 'location_access';
   if (settings.isPaused) return 'user';
   if (connectionType === 'offline') return 'offline';

@@ -13,7 +13,7 @@ import {
 } from './scan-steps';
 import { AbortError, throwIfAborted } from '../../lib/abort';
 import { CoalescingTask } from '../../lib/coalescing-task';
-import { canReadLibrary } from '../media-permission';
+import { canHashAssets, canReadLibrary } from '../media-permission';
 
 export interface ScannerState {
   status: 'pending' | 'finished' | 'failed';
@@ -92,7 +92,7 @@ export class CleanupScanner {
   private listSteps(): ((context: ScanContext) => Promise<void>)[] {
     const { permission } = this.dependencies.library.store.getState();
     const canRead = canReadLibrary(permission);
-    const canHash = canRead && permission?.canReadOriginals === true;
+    const canHash = canHashAssets(permission);
     return [
       indexDownloads,
       canHash && hashPossibleDuplicates,

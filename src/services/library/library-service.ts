@@ -14,9 +14,11 @@ import {
   selectLibraryTotals,
   selectSelectionTotals,
 } from '../../database/queries/library-totals';
+import { selectUnhashedAssetsBySize } from '../../database/queries/match-candidates';
 import type { AssetVersion, MediaAsset, MediaPermission } from '../../interfaces/media-library';
 import { AbortError, throwIfAborted } from '../../lib/abort';
 import { CoalescingTask } from '../../lib/coalescing-task';
+import { canHashAssets } from '../media-permission';
 
 const SCAN_PROGRESS_INTERVAL_MS = 2_000;
 
@@ -88,6 +90,16 @@ export class LibraryService {
   /** Hashes those of `assetIds` that have no hashes yet, and returns the ones it could not read. */
   hashAssets(assetIds: readonly string[], signal: AbortSignal): Promise<AssetVersion[]> {
     return hashAssets(this.dependencies, assetIds, signal);
+  }
+
+  /**
+   * Backup hashes only its albums. This hashes the other assets that may be copies of files with
+   * `sizesBytes`, and does nothing if the permission does not allow it.
+   */
+  async hashAssetsBySize(sizesBytes: readonly number[], signal: AbortSignal): Promise<void> {
+    if (!canHashAssets(await this.refreshPermission())) return;
+    const assetIds = await selectUnhashedAssetsBySize(this.dependencies.database, sizesBytes);
+    await this.hashAssets(assetIds, signal);
   }
 
   /** Call after cloud files changed: with their hashes, or with `'all'` if those are not known. */

@@ -3,7 +3,7 @@ import { selectMatchCandidates } from '../../database/queries/match-candidates';
 import { selectAssetHashes } from '../../database/queries/resource-hashes';
 import { splitIntoBatches } from '../../lib/batches';
 import type { LibraryService } from '../library/library-service';
-import { canReadLibrary } from '../media-permission';
+import { canHashAssets } from '../media-permission';
 
 const ASSETS_PER_BATCH = 32;
 const CANDIDATES_PER_QUERY = 2_000;
@@ -13,18 +13,13 @@ interface CheckDependencies {
   library: LibraryService;
 }
 
-export function canHashAssets(library: LibraryService): boolean {
-  const { permission } = library.store.getState();
-  return canReadLibrary(permission) && Boolean(permission?.canReadOriginals);
-}
-
 /** Hashes the assets and asks the server for their cloud states. */
 export async function checkAssets(
   { database, library }: CheckDependencies,
   assetIds: readonly string[],
   signal: AbortSignal,
 ): Promise<void> {
-  if (!canHashAssets(library)) return;
+  if (!canHashAssets(library.store.getState().permission)) return;
   for (const batch of splitIntoBatches(assetIds, ASSETS_PER_BATCH)) {
     await library.hashAssets(batch, signal);
     await library.refreshCloudStates(await selectAssetHashes(database, batch));

@@ -11,10 +11,7 @@ import {
   type TransferFailure,
   type TransferOptions,
 } from './transfer-run';
-import {
-  selectPhoneCopies,
-  selectUnhashedAssetIdsBySize,
-} from '../../database/queries/phone-copies';
+import { selectPhoneCopies } from '../../database/queries/phone-copies';
 import { throwIfAborted } from '../../lib/abort';
 import { downloadVerifiedFile } from '../downloads/verified-download';
 import type { FileItem } from '../files/file-item';
@@ -64,9 +61,9 @@ async function findPhoneItemIds(
   files: readonly PlannedFile[],
   signal: AbortSignal,
 ): Promise<string[]> {
-  const sizes = files.map(({ sizeBytes }) => sizeBytes);
+  const sizesBytes = files.map(({ sizeBytes }) => sizeBytes);
   const hashes = files.map(({ sha256 }) => sha256);
-  await library.hashAssets(await selectUnhashedAssetIdsBySize(database, sizes), signal);
+  await library.hashAssetsBySize(sizesBytes, signal);
   const phoneCopies = await selectPhoneCopies(database, hashes);
   return [...new Set(phoneCopies.map(({ id }) => id))];
 }

@@ -35,6 +35,14 @@ it('locks an empty file', async () => {
   expect(await phone.readText(await phone.findItem(file.name))).toBe('');
 });
 
+it('locks on an Android phone that has no photo access', async () => {
+  const { phone, file } = await createPhoneWithFile();
+  phone.adapters.mediaLibrary.setAccess('denied');
+  phone.adapters.mediaLibrary.setCanReadOriginals(false);
+
+  expect(await phone.lockItems([file])).toMatchObject({ lockedCount: 1 });
+});
+
 it('locks on a nearly full account', async () => {
   const { phone, file } = await createPhoneWithFile('x'.repeat(100_000));
   await phone.stack.setUsedBytes(phone.cloud.email, 2_000_000_000 - 1_000);

@@ -3,12 +3,11 @@ import { isInterruption, isStorageFullError, PhotoAccessError } from './save-err
 import { type SaveDependencies, savePhoto } from './save-photo';
 import type { Database } from '../../database/database';
 import { selectHashesOnPhone } from '../../database/queries/hashes-on-phone';
-import { selectUnhashedAssetsBySize } from '../../database/queries/match-candidates';
 import { type SaveState, selectQueuedPhotos } from '../../database/queries/save-queue';
 import { forEachConcurrently } from '../../lib/concurrency';
 import type { LibraryService } from '../library/library-service';
 import { canReadLibrary } from '../media-permission';
-import { canHashAssets, checkAssets } from '../photos/check-assets';
+import { checkAssets } from '../photos/check-assets';
 import { getDisplayHash } from '../photos/cloud-photo';
 
 const PHOTOS_PER_BATCH = 100;
@@ -96,15 +95,12 @@ async function saveQueuedPhoto(
   }
 }
 
-/** Assets outside the backup albums have no hashes, so those of a matching size are hashed first. */
 async function findHashesOnPhone(
   { database, library }: SaveRunDependencies,
   photos: readonly SavablePhoto[],
   signal: AbortSignal,
 ): Promise<string[]> {
-  if (canHashAssets(library)) {
-    const sizesBytes = photos.map(({ file }) => file.sizeBytes);
-    await library.hashAssets(await selectUnhashedAssetsBySize(database, sizesBytes), signal);
-  }
+  const sizesBytes = photos.map(({ file }) => file.sizeBytes);
+  await library.hashAssetsBySize(sizesBytes, signal);
   return selectHashesOnPhone(database, photos.map(getDisplayHash));
 }
