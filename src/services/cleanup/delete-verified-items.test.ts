@@ -5,6 +5,7 @@ import {
   listSkipReasons,
 } from '../../../test/cleanup-fixture';
 import { createByteSource } from '../../../test/fakes/byte-source';
+import { deriveResource } from '../../../test/fakes/fake-asset';
 
 const FILE_NAME = 'IMG_0001.JPG';
 const VERIFY_REQUEST = /^POST \/hashes\/verify$/;
@@ -21,6 +22,14 @@ async function createPhoneWithBackedUpPhoto(options = {}) {
 async function expectSkip(phone, itemId, reason) {
   expect(listSkipReasons(await phone.removeItems([itemId]))).toEqual([reason]);
   expect(phone.listPhoneAssetIds()).toContain(itemId);
+}
+
+/** Calls `action` once both sides have read the item, just before the final check. */
+function removeWithLateChange(phone, itemId, action) {
+  return phone.cleanup.removeFromPhone([itemId], {
+    signal: new AbortController().signal,
+    onProgress: ({ step }) => step === 'deleting' && action(),
+  });
 }
 
 describe('a photo that backup has verified', () => {
@@ -73,13 +82,24 @@ describe('a photo that backup has verified', () => {
     await expectSkip(phone, 'photo', 'edited');
   });
 
-  it('is skipped when it is edited after the run has hashed it', async () => {
-    const phone = await createPhoneWithBackedUpPhoto();
+  it.each(['ios', 'android'])('is skipped when %s edits it after hashing', async (platform) => {
+    const phone = await createPhoneWithBackedUpPhoto({ platform });
 
-    const result = await phone.cleanup.removeFromPhone(['photo'], {
-      signal: new AbortController().signal,
-      onProgress: ({ step }) => step === 'deleting' && phone.mediaLibrary.editAsset('photo'),
-    });
+    const result = await removeWithLateChange(phone, 'photo', () =>
+      phone.mediaLibrary.editAsset('photo'),
+    );
+
+    expect(listSkipReasons(result)).toEqual(['edited']);
+  });
+
+  it('is skipped when it gains a resource after hashing and keeps its modification time', async () => {
+    const phone = await createPhoneWithBackedUpPhoto();
+    const asset = phone.mediaLibrary.requireAsset('photo');
+    const resources = [...asset.resources, deriveResource(asset, 'raw', 'DNG')];
+
+    const result = await removeWithLateChange(phone, 'photo', () =>
+      phone.mediaLibrary.updateAsset('photo', { modifiedAt: asset.modifiedAt, resources }),
+    );
 
     expect(listSkipReasons(result)).toEqual(['edited']);
   });
@@ -87,12 +107,19 @@ describe('a photo that backup has verified', () => {
   it('is skipped when its copy is trashed after the server has re-read it', async () => {
     const phone = await createPhoneWithBackedUpPhoto();
 
-    const result = await phone.cleanup.removeFromPhone(['photo'], {
-      signal: new AbortController().signal,
-      onProgress: ({ step }) => step === 'deleting' && phone.setCloudState(FILE_NAME, 'trashed'),
-    });
+    const result = await removeWithLateChange(phone, 'photo', () =>
+      phone.setCloudState(FILE_NAME, 'trashed'),
+    );
 
     expect(listSkipReasons(result)).toEqual(['trashed']);
+  });
+
+  it('is skipped when the server reports no state for it', async () => {
+    const phone = await createPhoneWithBackedUpPhoto();
+
+    phone.httpClient.interceptRequests(VERIFY_REQUEST, async () => Response.json({ states: {} }));
+
+    await expectSkip(phone, 'photo', 'not_backed_up');
   });
 
   it('is skipped when a pending offline mutation trashes its copy', async () => {
@@ -150,6 +177,20 @@ it('keeps a Live Photo whose video is missing from the cloud', async () => {
   phone.setCloudState('IMG_0001.MOV', 'missing');
 
   await expectSkip(phone, 'live', 'partly_backed_up');
+});
+
+it('keeps a Live Photo whose video the phone cannot read', async () => {
+  const phone = await createCleanupFixture();
+  const [, video] = phone.mediaLibrary.addLivePhoto({ id: 'live' }).resources;
+  await phone.scanAndBackUp();
+  const hashResource = phone.mediaLibrary.hashResource.bind(phone.mediaLibrary);
+
+  jest.spyOn(phone.mediaLibrary, 'hashResource').mockImplementation(async (id, options) => {
+    if (id === video.id) throw new Error(`Cannot read resourceId=${id}`);
+    return hashResource(id, options);
+  });
+
+  await expectSkip(phone, 'live', 'unreadable');
 });
 
 describe('a burst frame', () => {

@@ -65,6 +65,25 @@ describe('nothing is deleted', () => {
     await expect(run).rejects.toThrow(AbortError);
     expect(phone.listPhoneAssetIds()).toEqual(photoIds);
   });
+
+  it('after a cancellation that follows the last request', async () => {
+    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
+    const controller = new AbortController();
+    const assets = await phone.mediaLibrary.getAssets(photoIds);
+    const cancelDuringNextRead = () =>
+      jest.spyOn(phone.mediaLibrary, 'getAssets').mockImplementationOnce(async () => {
+        controller.abort();
+        return assets;
+      });
+
+    const run = phone.cleanup.removeFromPhone(photoIds, {
+      signal: controller.signal,
+      onProgress: ({ step }) => step === 'deleting' && cancelDuringNextRead(),
+    });
+
+    await expect(run).rejects.toThrow(AbortError);
+    expect(phone.listPhoneAssetIds()).toEqual(photoIds);
+  });
 });
 
 describe('the system dialog', () => {

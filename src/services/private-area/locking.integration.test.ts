@@ -1,8 +1,10 @@
 import { finishLocking } from './finish-locking';
+import { listLockedFolder } from './locked-listings';
 import { listInterruptedItems } from './locking-plan';
 import { createLockingReview } from './locking-review';
 import { dropRequest, dropResponse, respondWithError } from '../../../test/fakes/request-handlers';
 import { createUnlockedPhone, PASSPHRASE, signal } from '../../../test/private-area-fixture';
+import { saveTextFile } from '../viewer/text-editing';
 
 const CONTENT = 'secret text';
 
@@ -79,6 +81,16 @@ it('keeps a folder, and the one file in it that failed', async () => {
   expect(await phone.listCloudNames(folder.id)).toEqual(['Bad.txt']);
 });
 
+it('requests no purge for a file whose copy failed', async () => {
+  const { phone, file } = await createPhoneWithFile();
+  const { httpClient } = phone.adapters;
+  httpClient.interceptRequests(/\/content$/, respondWithError(404, 'not_found'));
+
+  await phone.lockItems([file]);
+
+  expect(httpClient.countRequests(/plaintext\/purge/)).toBe(0);
+});
+
 it('reports a file that the server refuses to purge', async () => {
   const { phone, file } = await createPhoneWithFile();
   const copies = await phone.createCopies([file]);
@@ -144,6 +156,20 @@ describe('an interruption', () => {
     expect(await phone.listCloudNames()).toEqual([]);
     expect(await phone.listLockedNames()).toEqual([file.name]);
     expect(await phone.readText(await phone.findItem(file.name))).toBe(CONTENT);
+  });
+
+  it('followed by an edit ends in a locked copy of the new content', async () => {
+    const { phone, file } = await createPhoneWithFile();
+    await phone.createCopies([file]);
+    const { sha256 } = await saveTextFile(
+      { ...phone.account, fileSystem: phone.adapters.fileSystem },
+      { file, content: { text: 'new text', lineEnding: '\n' }, uploadId: crypto.randomUUID() },
+    );
+
+    await phone.lockItems([file]);
+
+    const lockedItems = await listLockedFolder(phone.context, null);
+    expect(lockedItems.map(({ metadata }) => metadata.sha256)).toContain(sha256);
   });
 
   it('before the purge is offered for resuming', async () => {
