@@ -1,10 +1,10 @@
 import type { BackupDependencies } from './backup-dependencies';
 import { recordFailures } from './record-failures';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import { selectQueuedAssetIds } from '../../database/queries/backup-queue';
 import { insertSharedResourceRegistrations } from '../../database/queries/pending-registrations';
 import { selectAssetHashes } from '../../database/queries/resource-hashes';
 import { splitIntoBatches } from '../../lib/batches';
-import { MAX_HASHES_PER_REQUEST } from '../library/hash-state-tracker';
 
 // A small first batch starts the uploads at once. Later ones grow to a full lookup request.
 const FIRST_BATCH_SIZE = 16;
@@ -24,7 +24,7 @@ export class AssetChecker {
   async checkNextBatch(signal: AbortSignal): Promise<number> {
     const { database, library } = this.dependencies;
     const uncheckedIds = await selectQueuedAssetIds(database, 'unchecked', this.batchSize);
-    this.batchSize = Math.min(this.batchSize * BATCH_GROWTH_FACTOR, MAX_HASHES_PER_REQUEST);
+    this.batchSize = Math.min(this.batchSize * BATCH_GROWTH_FACTOR, MAX_ITEMS_PER_REQUEST);
 
     const assetIds = await this.hashUntilDeadline(uncheckedIds, signal);
     await library.hashStates.lookUpHashes(await selectAssetHashes(database, assetIds), signal);

@@ -1,5 +1,4 @@
 import type { BackupDependencies } from './backup-dependencies';
-import { sanitizeName } from './cloud-file-name';
 import { unwrapResponse } from '../../api/client';
 import { hasErrorCode } from '../../api/errors';
 import {
@@ -8,6 +7,7 @@ import {
   upsertFolderId,
 } from '../../database/queries/backup-folders';
 import { Semaphore } from '../../lib/semaphore';
+import { sanitizeName } from '../files/sanitize-name';
 
 /** Not translated: a reinstall in another language has to find the same folder. */
 const ROOT_FOLDER_NAME = 'Backups';

@@ -1,10 +1,10 @@
 import { createCleanupFixture, listSkipReasons } from '../../../test/cleanup-fixture';
 import { runBeforeResponse } from '../../../test/request-spies';
 
-async function createPhoneWithDownload() {
+async function createPhoneWithDownload(name = 'Manual.pdf') {
   const phone = await createCleanupFixture({ platform: 'android' });
   phone.phoneStorage.setAccess('downloads', 'granted');
-  phone.phoneStorage.addDownload('Manual.pdf');
+  phone.phoneStorage.addDownload(name);
   await phone.scanPhone();
   const [download] = await phone.cleanup.listCandidates('old_downloads');
   return { phone, download };
@@ -86,4 +86,12 @@ it('reports a download that does not fit the quota', async () => {
   phone.setQuota(1);
 
   expect(await phone.cleanup.backUpItems([download])).toBe('quota');
+});
+
+it('keeps the extension of a name that is too long for the server', async () => {
+  const { phone, download } = await createPhoneWithDownload(`${'語'.repeat(100)}.pdf`);
+
+  await phone.cleanup.backUpItems([download]);
+
+  expect(phone.listCloudNames()).toEqual([`${'語'.repeat(83)}.pdf`]);
 });

@@ -14,7 +14,7 @@ import { Semaphore } from '../../lib/semaphore';
 import { generateUuid } from '../../lib/uuid';
 import { getDeviceFolderPath } from '../backup/backup-folders';
 import type { BackupService } from '../backup/backup-service';
-import { sanitizeName } from '../backup/cloud-file-name';
+import { sanitizeFileName } from '../files/sanitize-name';
 import type { UploadFailureReason, UploadPauseReason } from '../uploads/upload-outcome';
 import { createFileSource } from '../uploads/upload-source';
 
@@ -118,7 +118,7 @@ export class DownloadBackup {
     if (item?.backupState === 'backed_up') return null;
 
     const outcome = await uploader.uploadFile({
-      metadata: { ...digest, id: uploadId, name: sanitizeName(download.name), parentId },
+      metadata: { ...digest, id: uploadId, name: sanitizeFileName(download.name), parentId },
       source: createFileSource(adapters.fileSystem, download.id),
       signal,
     });

@@ -1,6 +1,7 @@
 import type { CleanupDependencies } from './cleanup-dependencies';
 import { type ItemSnapshot, readPhoneVersions } from './phone-snapshots';
 import { unwrapResponse } from '../../api/client';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import { retryRequest } from '../../api/retry';
 import {
   deleteJournalEntries,
@@ -8,14 +9,13 @@ import {
   selectJournalEntries,
 } from '../../database/queries/deletion-journal';
 import { splitIntoBatches } from '../../lib/batches';
-import { MAX_HASHES_PER_REQUEST } from '../library/hash-state-tracker';
 
 /** Call before the system dialog, because the app can be killed while that is open. */
 export async function journalDeletion(
   { database }: CleanupDependencies,
   snapshots: readonly ItemSnapshot[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(snapshots, MAX_HASHES_PER_REQUEST)) {
+  for (const batch of splitIntoBatches(snapshots, MAX_ITEMS_PER_REQUEST)) {
     await insertJournalEntries(
       database,
       batch.flatMap(({ item: { id, kind }, hashes }) =>
@@ -33,7 +33,7 @@ export async function restoreJournaledCopies(dependencies: CleanupDependencies):
   const { adapters, database } = dependencies;
   const lostIds = new Set<string>();
   while (true) {
-    const entries = await selectJournalEntries(database, MAX_HASHES_PER_REQUEST);
+    const entries = await selectJournalEntries(database, MAX_ITEMS_PER_REQUEST);
     if (entries.length === 0) return lostIds.size;
 
     const phoneVersions = await readPhoneVersions(adapters, entries);
@@ -53,7 +53,7 @@ export async function restoreHashes(
   hashes: readonly string[],
 ): Promise<Set<string>> {
   const lostHashes: string[] = [];
-  for (const batch of splitIntoBatches(hashes, MAX_HASHES_PER_REQUEST)) {
+  for (const batch of splitIntoBatches(hashes, MAX_ITEMS_PER_REQUEST)) {
     const { states } = await retryRequest(
       () => unwrapResponse(api.POST('/hashes/restore', { body: { hashes: batch } })),
       { delaysMs: retryDelaysMs },

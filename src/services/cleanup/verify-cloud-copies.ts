@@ -1,10 +1,10 @@
 import type { CleanupDependencies } from './cleanup-dependencies';
 import { unwrapResponse } from '../../api/client';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import { retryRequest } from '../../api/retry';
 import type { HashState } from '../../database/queries/hash-states';
 import { splitIntoBatches } from '../../lib/batches';
 import { sleep } from '../../lib/sleep';
-import { MAX_HASHES_PER_REQUEST } from '../library/hash-state-tracker';
 
 const FIRST_POLL_DELAY_MS = 100;
 const MAX_POLL_DELAY_MS = 1_000;
@@ -20,7 +20,7 @@ export async function requestVerification(
   signal: AbortSignal,
 ): Promise<CloudStates> {
   const cloudStates: CloudStates = new Map();
-  for (const batch of splitIntoBatches(hashes, MAX_HASHES_PER_REQUEST)) {
+  for (const batch of splitIntoBatches(hashes, MAX_ITEMS_PER_REQUEST)) {
     const { states } = await retryRequest(
       () => unwrapResponse(api.POST('/hashes/verify', { body: { hashes: batch }, signal })),
       { delaysMs: retryDelaysMs, signal },
@@ -41,7 +41,7 @@ export async function waitForVerification(
   let delayMs = FIRST_POLL_DELAY_MS;
   while (pendingHashes.length > 0 && Date.now() - lastProgressAt < PENDING_TIMEOUT_MS) {
     // One batch a poll, so that a large run does not ask for every hash again and again.
-    const batch = pendingHashes.slice(0, MAX_HASHES_PER_REQUEST);
+    const batch = pendingHashes.slice(0, MAX_ITEMS_PER_REQUEST);
     const states = await requestVerification(dependencies, batch, signal);
     const unfinishedHashes = batch.filter((hash) => states.get(hash) === 'pending');
     pendingHashes = unfinishedHashes.concat(pendingHashes.slice(batch.length));

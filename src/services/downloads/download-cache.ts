@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { toLocalFileName } from './local-file-name';
 import { getPreviewPath, needsPreview, storePreview } from './preview-download';
 import { type DownloadOptions, downloadVerifiedFile } from './verified-download';
 import type { ApiClient } from '../../api/client';
@@ -11,6 +10,7 @@ import type { FileSystem } from '../../interfaces/file-system';
 import { throwIfAborted } from '../../lib/abort';
 import { KeyedMutex } from '../../lib/keyed-mutex';
 import type { FileItem } from '../files/file-item';
+import { toLocalFileName } from '../files/sanitize-name';
 import { waitForPreview } from '../viewer/server-preview';
 
 export const MAX_CACHE_BYTES = 500_000_000;

@@ -1,4 +1,5 @@
-const MAX_NAME_BYTES = 255;
+import { MAX_NAME_BYTES } from '../../api/limits';
+
 const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f]/;
 
 export type NameError = 'slash' | 'control_character' | 'reserved' | 'too_long' | 'conflict';

@@ -1,9 +1,9 @@
 import type { FileItem } from './file-item';
 import { type ApiClient, unwrapResponse } from '../../api/client';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import type { Schemas } from '../../api/types';
 import { splitIntoBatches } from '../../lib/batches';
 import type { AccountServices } from '../account-services';
-import { MAX_IDS_PER_REQUEST } from '../offline/send-mutation';
 
 export type PurgeTarget = readonly FileItem[] | 'all';
 
@@ -33,7 +33,7 @@ async function purgeItems(
   items: readonly FileItem[],
 ): Promise<Schemas['PurgeResult']> {
   const totals = { purgedCount: 0, heldCount: 0 };
-  for (const batch of splitIntoBatches(items, MAX_IDS_PER_REQUEST)) {
+  for (const batch of splitIntoBatches(items, MAX_ITEMS_PER_REQUEST)) {
     const body = { ids: batch.map(({ id }) => id) };
     const { purgedCount, heldCount } = await unwrapResponse(api.POST('/trash/purge', { body }));
     totals.purgedCount += purgedCount;

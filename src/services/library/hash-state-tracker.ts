@@ -1,4 +1,5 @@
 import { type ApiClient, unwrapResponse } from '../../api/client';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import type { Database } from '../../database/database';
 import {
   type HashState,
@@ -7,9 +8,6 @@ import {
 } from '../../database/queries/hash-states';
 import { splitIntoBatches } from '../../lib/batches';
 import { Semaphore } from '../../lib/semaphore';
-
-/** The server's limit. */
-export const MAX_HASHES_PER_REQUEST = 1_000;
 
 /** The only writer of cloud states. It never lets an older answer replace a newer one. */
 export class HashStateTracker {
@@ -23,14 +21,14 @@ export class HashStateTracker {
   ) {}
 
   async lookUpHashes(hashes: readonly string[], signal?: AbortSignal): Promise<void> {
-    for (const batch of splitIntoBatches(hashes, MAX_HASHES_PER_REQUEST)) {
+    for (const batch of splitIntoBatches(hashes, MAX_ITEMS_PER_REQUEST)) {
       await this.lookupLock.runTask(() => this.lookUpBatch(batch, signal), { signal });
     }
   }
 
   /** Looks up every hash whose last answer is at least `maxAgeMs` old. */
   async lookUpStaleHashes(maxAgeMs: number, signal?: AbortSignal): Promise<void> {
-    const limit = MAX_HASHES_PER_REQUEST;
+    const limit = MAX_ITEMS_PER_REQUEST;
     let afterHash: string | undefined = '';
     while (afterHash !== undefined) {
       const hashes = await selectStaleHashes(this.database, { maxAgeMs, afterHash, limit });

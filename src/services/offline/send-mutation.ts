@@ -7,12 +7,11 @@ import {
   isSessionError,
   isTransientError,
 } from '../../api/errors';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import { splitIntoBatches } from '../../lib/batches';
 import { forEachConcurrently } from '../../lib/concurrency';
 import type { FileItem } from '../files/file-item';
 
-/** The server's limit. */
-export const MAX_IDS_PER_REQUEST = 1_000;
 const REQUEST_CONCURRENCY = 4;
 
 interface SendOptions {
@@ -32,7 +31,7 @@ export async function sendMutation(
 ): Promise<Map<FileItem, ApiErrorCode>> {
   const refusalCodes = new Map<FileItem, ApiErrorCode>();
 
-  for (const items of splitIntoBatches(mutation.items, MAX_IDS_PER_REQUEST)) {
+  for (const items of splitIntoBatches(mutation.items, MAX_ITEMS_PER_REQUEST)) {
     if (items.length > 1 && (mutation.type === 'trash' || mutation.type === 'restore')) {
       const path = mutation.type === 'trash' ? '/trash' : '/trash/restore';
       const request = api.POST(path, { body: { ids: items.map(({ id }) => id) }, signal });

@@ -1,6 +1,7 @@
 import { checkPossibleCopies } from './check-assets';
 import { PhotoMirror } from './photo-mirror';
 import type { ApiClient } from '../../api/client';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import type { Database } from '../../database/database';
 import * as timelineQueries from '../../database/queries/timeline';
 import * as selectionQueries from '../../database/queries/timeline-selection';
@@ -11,7 +12,6 @@ import type { BackupService } from '../backup/backup-service';
 import type { FileItem } from '../files/file-item';
 import type { LibraryService } from '../library/library-service';
 import { canReadLibrary } from '../media-permission';
-import { MAX_IDS_PER_REQUEST } from '../offline/send-mutation';
 import type { ChangeFeed } from '../sync/change-feed';
 
 /** A multiple of every column count, so that no row of the grid spans two pages. */
@@ -135,7 +135,7 @@ export class Timeline {
     { photos }: PhotoDeletion,
   ): Promise<void> {
     const { api, changeFeed } = this.dependencies;
-    for (const batch of splitIntoBatches(photos, MAX_IDS_PER_REQUEST)) {
+    for (const batch of splitIntoBatches(photos, MAX_ITEMS_PER_REQUEST)) {
       await api.POST(path, { body: { assetKeys: batch.map(({ assetKey }) => assetKey) } });
       await this.mirror.recordChangedHashes(batch.map(({ displayHash }) => displayHash));
       changeFeed.requestPull();

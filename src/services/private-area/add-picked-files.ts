@@ -9,7 +9,7 @@ import {
   type TransferOptions,
 } from './transfer-run';
 import type { PickedFile } from '../../interfaces/file-picker';
-import { sanitizeFileName } from '../downloads/local-file-name';
+import { sanitizeFileName } from '../files/sanitize-name';
 import { getExtension, getFileFormat } from '../viewer/file-format';
 
 type PreparedFile = PickedFile & Pick<ItemMetadata, 'media'>;

@@ -1,8 +1,8 @@
 import type { LockedCopies } from './create-locked-copies';
-import { REQUEST_BATCH_SIZE } from './locking-plan';
 import type { PrivateContext } from './private-context';
 import type { TransferFailure } from './transfer-run';
 import { unwrapResponse } from '../../api/client';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import type { Schemas } from '../../api/types';
 import { selectPhoneCopies } from '../../database/queries/phone-copies';
 import { splitIntoBatches } from '../../lib/batches';
@@ -70,8 +70,10 @@ async function purgePlaintext(
   }));
   const childFoldersFirst = [...copies.folderIds].reverse();
   const bodies: Schemas['PurgePlaintextRequest'][] = [
-    ...splitIntoBatches(plaintextFiles, REQUEST_BATCH_SIZE).map((files) => ({ files })),
-    ...splitIntoBatches(childFoldersFirst, REQUEST_BATCH_SIZE).map((folderIds) => ({ folderIds })),
+    ...splitIntoBatches(plaintextFiles, MAX_ITEMS_PER_REQUEST).map((files) => ({ files })),
+    ...splitIntoBatches(childFoldersFirst, MAX_ITEMS_PER_REQUEST).map((folderIds) => ({
+      folderIds,
+    })),
   ];
 
   const remainingIds = new Set<string>();

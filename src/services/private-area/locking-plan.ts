@@ -1,14 +1,13 @@
 import { listUnpurgedCopies } from './locked-listings';
 import type { PrivateContext } from './private-context';
 import { type ApiClient, unwrapResponse } from '../../api/client';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import type { Schemas } from '../../api/types';
 import { splitIntoBatches } from '../../lib/batches';
 import { forEachConcurrently } from '../../lib/concurrency';
 import { fetchVisibleItem, listDescendantPages } from '../downloads/list-tree';
 import type { FileItem } from '../files/file-item';
 
-/** The most ids or hashes that the server accepts in one request. */
-export const REQUEST_BATCH_SIZE = 1_000;
 const REQUEST_CONCURRENCY = 4;
 
 export interface PlannedFile extends FileItem {
@@ -96,7 +95,7 @@ async function addPhotoResources(
   const mediaByHash = new Map<string, Schemas['MediaMetadata']>();
   const parentIdsByAddedId = new Map<string, string | null>();
 
-  for (const hashes of splitIntoBatches([...filesByHash.keys()], REQUEST_BATCH_SIZE)) {
+  for (const hashes of splitIntoBatches([...filesByHash.keys()], MAX_ITEMS_PER_REQUEST)) {
     const photos = await unwrapResponse(api.POST('/photos/lookup', { body: { hashes }, signal }));
     for (const photo of photos.items) {
       const [selectedFile] = photo.resources.flatMap(({ sha256 }) => filesByHash.get(sha256) ?? []);

@@ -1,6 +1,7 @@
-import { createLockingPlan, type LockingPlan, REQUEST_BATCH_SIZE } from './locking-plan';
+import { createLockingPlan, type LockingPlan } from './locking-plan';
 import type { PrivateContext } from './private-context';
 import { unwrapResponse } from '../../api/client';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import { splitIntoBatches } from '../../lib/batches';
 import type { FileItem } from '../files/file-item';
 
@@ -56,7 +57,7 @@ async function listIdenticalCopies(
   const plannedIds = new Set(files.map(({ id }) => id));
   const plannedHashes = new Set(files.map(({ sha256 }) => sha256));
   const pages: FileItem[][] = [];
-  for (const hashes of splitIntoBatches([...plannedHashes], REQUEST_BATCH_SIZE)) {
+  for (const hashes of splitIntoBatches([...plannedHashes], MAX_ITEMS_PER_REQUEST)) {
     const { items } = await session.sendRequest((options) =>
       unwrapResponse(api.POST('/private/plaintext/lookup', { ...options, body: { hashes } })),
     );

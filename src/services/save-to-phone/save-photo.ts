@@ -3,9 +3,9 @@ import type { ApiClient } from '../../api/client';
 import type { Adapters } from '../../interfaces/adapters';
 import type { NewAsset, NewResource } from '../../interfaces/media-writer';
 import { throwIfAborted } from '../../lib/abort';
-import { sanitizeFileName, toLocalFileName } from '../downloads/local-file-name';
 import { TransferError } from '../downloads/transfer-error';
 import { downloadVerifiedFile } from '../downloads/verified-download';
+import { sanitizeFileName, toLocalFileName } from '../files/sanitize-name';
 
 /** Albums that iOS or Android fills by itself, which must not be created on the other platform. */
 const SYSTEM_ALBUM_NAMES = ['', 'Camera', 'Favorites', 'Recents', 'Selfies', 'Videos'];

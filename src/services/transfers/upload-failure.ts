@@ -1,10 +1,9 @@
 import { hasErrorCode } from '../../api/errors';
+import { MAX_FILE_BYTES, MAX_FOLDER_DEPTH } from '../../api/limits';
 import type { UploadFailure } from '../../database/queries/queued-uploads';
 import type { UploadFailureReason } from '../uploads/upload-outcome';
 
 const EXPLAINED_CODES = ['not_found', 'forbidden', 'file_too_large', 'nesting_too_deep'] as const;
-const MAX_FOLDER_DEPTH = 64;
-const MAX_FILE_BYTES = 50_000_000_000;
 
 export function classifyFailure(reason: UploadFailureReason, error: Error): UploadFailure {
   if (reason !== 'rejected') return reason;

@@ -10,8 +10,8 @@ import type { PickedDirectory, PickedFile } from '../../interfaces/file-picker';
 import { splitIntoBatches } from '../../lib/batches';
 import { CoalescingTask } from '../../lib/coalescing-task';
 import { generateUuid } from '../../lib/uuid';
-import { sanitizeFileName } from '../downloads/local-file-name';
 import type { FileItem } from '../files/file-item';
+import { sanitizeFileName } from '../files/sanitize-name';
 import { RetryingTask } from '../sync/retrying-task';
 
 const BATCH_SIZE = 200;

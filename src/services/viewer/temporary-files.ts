@@ -3,7 +3,7 @@ import type { Crypto } from '../../interfaces/crypto';
 import type { FileSystem } from '../../interfaces/file-system';
 import { throwIfAborted } from '../../lib/abort';
 import { generateUuid } from '../../lib/uuid';
-import { toLocalFileName } from '../downloads/local-file-name';
+import { toLocalFileName } from '../files/sanitize-name';
 
 interface TemporaryFileRequest {
   name: string;

@@ -1,4 +1,4 @@
-import { sanitizeFileName, toLocalFileName } from './local-file-name';
+import { sanitizeFileName, toLocalFileName } from './sanitize-name';
 
 it.each(['a:b.pdf', '100% #1?.txt', '🎉.jpg', 'تقرير.pdf', `${'n'.repeat(251)}.txt`])(
   'round-trips %s through a file URI',
