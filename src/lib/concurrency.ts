@@ -1,4 +1,4 @@
-import { throwIfAborted } from './abort';
+import { runWithLinkedAbort, throwIfAborted } from './abort';
 
 /**
  * Runs `task` for each item, at most `concurrency` at a time. The first rejection aborts the other
@@ -10,12 +10,10 @@ export async function forEachConcurrently<Item>(
   task: (item: Item, signal: AbortSignal) => Promise<unknown>,
 ): Promise<void> {
   throwIfAborted(signal);
-  const controller = new AbortController();
-  const abortTasks = () => controller.abort();
   const sharedIterator = items.values();
   const errors: unknown[] = [];
 
-  async function runWorker() {
+  async function runWorker(controller: AbortController) {
     try {
       for (const item of sharedIterator) {
         throwIfAborted(controller.signal);
@@ -23,12 +21,12 @@ export async function forEachConcurrently<Item>(
       }
     } catch (error) {
       errors.push(error);
-      abortTasks();
+      controller.abort();
     }
   }
 
-  signal?.addEventListener('abort', abortTasks);
-  await Promise.all(Array.from({ length: concurrency }, runWorker));
-  signal?.removeEventListener('abort', abortTasks);
+  await runWithLinkedAbort([signal], (controller) =>
+    Promise.all(Array.from({ length: concurrency }, () => runWorker(controller))),
+  );
   if (errors.length > 0) throw errors[0];
 }

@@ -1,5 +1,6 @@
 import type { Adapters } from '../../interfaces/adapters';
 import type { TaskResult } from '../../interfaces/background-tasks';
+import { runWithLinkedAbort } from '../../lib/abort';
 import type { BackupService } from '../backup/backup-service';
 import type { LibraryService } from '../library/library-service';
 
@@ -67,20 +68,14 @@ export class BackgroundRunner {
     return 'unfinished';
   }
 
-  private async runWithDeadline<Result>(
+  private runWithDeadline<Result>(
     deadline: number,
     operation: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
-    const controller = new AbortController();
-    const abortOperation = () => controller.abort();
-    const timer = setTimeout(abortOperation, deadline - Date.now());
-    this.lifetime.signal.addEventListener('abort', abortOperation);
-    try {
-      return await operation(controller.signal);
-    } finally {
-      clearTimeout(timer);
-      this.lifetime.signal.removeEventListener('abort', abortOperation);
-    }
+    return runWithLinkedAbort([this.lifetime.signal], (controller) => {
+      const timer = setTimeout(() => controller.abort(), deadline - Date.now());
+      return operation(controller.signal).finally(() => clearTimeout(timer));
+    });
   }
 }
 

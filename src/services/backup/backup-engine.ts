@@ -19,6 +19,7 @@ import {
 import type { ProgressStore } from './upload-progress';
 import { deleteFailures } from '../../database/queries/backup-failures';
 import { selectUploadHashes } from '../../database/queries/backup-uploads';
+import { runWithLinkedAbort } from '../../lib/abort';
 import { Semaphore } from '../../lib/semaphore';
 
 const HOUR_MS = 60 * 60 * 1_000;
@@ -81,19 +82,17 @@ export class BackupEngine {
 
   private async runExclusively(run: Run, signal?: AbortSignal): Promise<RunOutcome> {
     if (signal?.aborted) return 'stopped';
-    const controller = new AbortController();
-    const abortRun = () => controller.abort();
-    signal?.addEventListener('abort', abortRun);
-    this.runControllers.add(controller);
-    try {
-      const options = { signal: controller.signal };
-      return await this.runLock.runTask(() => this.runIfAllowed(run, controller.signal), options);
-    } catch (error) {
-      return classifyRunError(error);
-    } finally {
-      this.runControllers.delete(controller);
-      signal?.removeEventListener('abort', abortRun);
-    }
+    return runWithLinkedAbort([signal], async (controller) => {
+      this.runControllers.add(controller);
+      try {
+        const options = { signal: controller.signal };
+        return await this.runLock.runTask(() => this.runIfAllowed(run, controller.signal), options);
+      } catch (error) {
+        return classifyRunError(error);
+      } finally {
+        this.runControllers.delete(controller);
+      }
+    });
   }
 
   private async runIfAllowed(run: Run, signal: AbortSignal): Promise<RunOutcome> {

@@ -7,7 +7,7 @@ import type { Database } from '../../database/database';
 import * as queries from '../../database/queries/downloads';
 import { deleteOfflineTrees, hasOfflineItem } from '../../database/queries/offline-items';
 import type { FileSystem } from '../../interfaces/file-system';
-import { throwIfAborted } from '../../lib/abort';
+import { runWithLinkedAbort, throwIfAborted } from '../../lib/abort';
 import { KeyedMutex } from '../../lib/keyed-mutex';
 import type { FileItem } from '../files/file-item';
 import { toLocalFileName } from '../files/sanitize-name';
@@ -125,20 +125,18 @@ export class DownloadCache {
     task: (signal: AbortSignal) => Promise<string>,
   ): Promise<string> {
     throwIfAborted(signal);
-    const controller = new AbortController();
-    const abortFetch = () => controller.abort();
-    const activeFetch = { itemId, controller, onProgress, result: task(controller.signal) };
-    this.activeFetches.add(activeFetch);
-    signal?.addEventListener('abort', abortFetch);
-    try {
-      const fileUri = await activeFetch.result;
-      // Eviction reads every download, and a pinned file adds nothing to the cache.
-      if (!(await hasOfflineItem(this.dependencies.database, [itemId]))) await this.evictExcess();
-      return fileUri;
-    } finally {
-      signal?.removeEventListener('abort', abortFetch);
-      this.activeFetches.delete(activeFetch);
-    }
+    return runWithLinkedAbort([signal], async (controller) => {
+      const activeFetch = { itemId, controller, onProgress, result: task(controller.signal) };
+      this.activeFetches.add(activeFetch);
+      try {
+        const fileUri = await activeFetch.result;
+        // Eviction reads every download, and a pinned file adds nothing to the cache.
+        if (!(await hasOfflineItem(this.dependencies.database, [itemId]))) await this.evictExcess();
+        return fileUri;
+      } finally {
+        this.activeFetches.delete(activeFetch);
+      }
+    });
   }
 
   private async downloadFile(file: CloudFile, signal: AbortSignal): Promise<string> {

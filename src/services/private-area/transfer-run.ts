@@ -1,7 +1,7 @@
 import { PrivateAreaError } from './private-area-error';
 import type { PrivateContext } from './private-context';
 import { ApiError } from '../../api/errors';
-import { throwIfAborted } from '../../lib/abort';
+import { runWithLinkedAbort, throwIfAborted } from '../../lib/abort';
 import { forEachConcurrently } from '../../lib/concurrency';
 import { TransferError } from '../downloads/transfer-error';
 import { PART_SIZE_BYTES } from '../uploads/parts';
@@ -67,28 +67,17 @@ export async function runTransfers(
     setFraction(transfer, 1);
   }
 
-  const controller = new AbortController();
-  const abortRun = () => controller.abort();
-  const signals = [signal, context.session.signal];
-  signals.forEach(throwIfAborted);
-  signals.forEach((source) => source.addEventListener('abort', abortRun));
+  const smallFiles = transfers.filter(({ sizeBytes }) => !isLargeFile(sizeBytes));
+  const largeFiles = transfers.filter(({ sizeBytes }) => isLargeFile(sizeBytes));
   await context.adapters.wakeLock.acquire();
   try {
-    const smallFiles = transfers.filter(({ sizeBytes }) => !isLargeFile(sizeBytes));
-    const largeFiles = transfers.filter(({ sizeBytes }) => isLargeFile(sizeBytes));
-    await forEachConcurrently(
-      smallFiles,
-      { concurrency: SMALL_FILE_CONCURRENCY, signal: controller.signal },
-      runTransfer,
-    );
-    await forEachConcurrently(
-      largeFiles,
-      { concurrency: 1, signal: controller.signal },
-      runTransfer,
-    );
+    await runWithLinkedAbort([signal, context.session.signal], async ({ signal: runSignal }) => {
+      const options = { concurrency: SMALL_FILE_CONCURRENCY, signal: runSignal };
+      await forEachConcurrently(smallFiles, options, runTransfer);
+      await forEachConcurrently(largeFiles, { ...options, concurrency: 1 }, runTransfer);
+    });
     return failures;
   } finally {
-    signals.forEach((source) => source.removeEventListener('abort', abortRun));
     await context.adapters.wakeLock.release();
   }
 }

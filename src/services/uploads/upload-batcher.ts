@@ -2,6 +2,7 @@ import { MAX_CONCURRENT_TRANSFERS, type Transfer, type UploadApi } from './uploa
 import type { UploadMetadata } from './upload-request';
 import type { Schemas } from '../../api/types';
 import type { FileSystem } from '../../interfaces/file-system';
+import { runWithLinkedAbort } from '../../lib/abort';
 import { Semaphore } from '../../lib/semaphore';
 
 /** Above this size, sending the bytes takes longer than the round trip that a batch saves. */
@@ -78,24 +79,16 @@ export class UploadBatcher {
    * nothing, so only a request for each file shows which of them the error belongs to.
    */
   private async trySendBatch(files: StagedFile[], batchUri: string): Promise<UploadResult[]> {
-    const controller = new AbortController();
-    const abortBatch = () => controller.abort();
-    for (const { signal } of files) signal.addEventListener('abort', abortBatch);
-    if (files.some(({ signal }) => signal.aborted)) abortBatch();
+    const signals = files.map((file) => file.signal);
+    const uploads = files.map((file) => file.metadata);
+    const onProgress = (transferredBytes: number) => distributeProgress(files, transferredBytes);
     try {
       await this.concatenateFiles(files, batchUri);
-      return await this.uploadApi.sendUploadBatch(
-        files.map((file) => file.metadata),
-        {
-          fileUri: batchUri,
-          signal: controller.signal,
-          onProgress: (transferredBytes) => distributeProgress(files, transferredBytes),
-        },
+      return await runWithLinkedAbort(signals, ({ signal }) =>
+        this.uploadApi.sendUploadBatch(uploads, { fileUri: batchUri, signal, onProgress }),
       );
     } catch {
       return [];
-    } finally {
-      for (const { signal } of files) signal.removeEventListener('abort', abortBatch);
     }
   }
 
