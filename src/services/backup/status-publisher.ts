@@ -5,9 +5,9 @@ import type { BackupDependencies } from './backup-dependencies';
 import type { BackupEngine } from './backup-engine';
 import { type BackupStatus, deriveBackupStatus } from './backup-status';
 import type { ConditionMonitor } from './condition-monitor';
-import { ThroughputMeter } from './throughput-meter';
 import { selectBackupTotals } from '../../database/queries/backup-items';
 import { CoalescingTask } from '../../lib/coalescing-task';
+import { ThroughputMeter } from '../../lib/throughput-meter';
 
 const MIN_POLL_INTERVAL_MS = 500;
 /** Totals read every item, so a large library is polled less often and leaves SQLite to the run. */

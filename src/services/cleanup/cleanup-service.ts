@@ -3,9 +3,9 @@ import type { CleanupResult, RunOptions } from './cleanup-result';
 import { CleanupRunner } from './cleanup-runner';
 import { CleanupScanner } from './cleanup-scanner';
 import { type BackupFailure, DownloadBackup } from './download-backup';
-import { ignoreServerFailure } from './ignore-server-failure';
 import { restoreHashes, restoreJournaledCopies } from './restore-cloud-copies';
 import { runCleanup } from './run-cleanup';
+import { ignoreServerFailure } from '../../api/ignore-server-failure';
 import {
   type CandidatePage,
   type CandidateTotals,

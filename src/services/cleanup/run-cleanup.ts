@@ -1,11 +1,11 @@
 import type { CleanupDependencies } from './cleanup-dependencies';
 import type { CleanupResult, RunOptions, SkipReason } from './cleanup-result';
 import { deleteVerifiedItems, type DeletionOutcome } from './delete-verified-items';
-import { ignoreServerFailure } from './ignore-server-failure';
 import type { ItemSnapshot } from './phone-snapshots';
 import { type DeletionPlan, prepareDeletion } from './prepare-deletion';
 import { restoreJournaledCopies } from './restore-cloud-copies';
 import { indexDownloads } from './scan-steps';
+import { ignoreServerFailure } from '../../api/ignore-server-failure';
 import { deleteIndexedAssets } from '../../database/queries/assets';
 import { deleteIndexedDownloads } from '../../database/queries/phone-downloads';
 import { deleteAssetHashes } from '../../database/queries/resource-hashes';

@@ -1,6 +1,6 @@
 import type { CleanupDependencies } from './cleanup-dependencies';
-import { ignoreServerFailure } from './ignore-server-failure';
 import { rebuildSimilarGroups, SIMILAR_WINDOW_MS } from './similar-groups';
+import { ignoreServerFailure } from '../../api/ignore-server-failure';
 import { selectCandidates } from '../../database/queries/cleanup-candidates';
 import { rebuildDuplicateGroups } from '../../database/queries/cleanup-groups';
 import {

@@ -7,6 +7,7 @@ import { needsPreview } from './preview-download';
 import { TransferError } from './transfer-error';
 import type { ApiClient } from '../../api/client';
 import { ApiError } from '../../api/errors';
+import { RetryingTask } from '../../api/retrying-task';
 import type { Schemas } from '../../api/types';
 import type { Database } from '../../database/database';
 import { markPreviewUnavailable } from '../../database/queries/downloads';
@@ -16,7 +17,6 @@ import { forEachConcurrently } from '../../lib/concurrency';
 import { runWithStallTimeout } from '../../lib/stall-timeout';
 import { ThrottledTask } from '../../lib/throttled-task';
 import type { FileItem } from '../files/file-item';
-import { RetryingTask } from '../sync/retrying-task';
 import { ContentError } from '../viewer/content-error';
 
 const DOWNLOAD_CONCURRENCY = 4;

@@ -5,12 +5,12 @@ import { type Refusal, summarizeRefusals } from './refusals';
 import { sendMutation } from './send-mutation';
 import type { ApiClient } from '../../api/client';
 import { hasErrorCode } from '../../api/errors';
+import { RetryingTask } from '../../api/retrying-task';
 import type { Crypto } from '../../interfaces/crypto';
 import type { KeyValueStore } from '../../interfaces/key-value-store';
 import type { Unsubscribe } from '../../interfaces/subscription';
 import { Semaphore } from '../../lib/semaphore';
 import { generateUuid } from '../../lib/uuid';
-import { RetryingTask } from '../sync/retrying-task';
 
 const STORAGE_KEY = 'mutation-queue';
 /** Keeps the stored queue under the 2 MB that Android can read back from AsyncStorage. */

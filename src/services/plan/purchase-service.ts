@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { StoreError } from './store-error';
 import type { ApiClient } from '../../api/client';
 import { hasErrorCode, isTransientError } from '../../api/errors';
+import { RetryingTask } from '../../api/retrying-task';
 import type { Adapters } from '../../interfaces/adapters';
 import type { Billing, Offer, Purchase, PurchaseResult } from '../../interfaces/billing';
-import { RetryingTask } from '../sync/retrying-task';
 
 export interface PurchaseState {
   /** What the latest purchase still needs: the store's approval, or the server's confirmation. */

@@ -1,6 +1,6 @@
 import type { PrivateAreaDependencies } from './private-context';
+import { RetryingTask } from '../../api/retrying-task';
 import type { Schemas } from '../../api/types';
-import { RetryingTask } from '../sync/retrying-task';
 
 /**
  * Drops what the phone remembers of a file once it is locked. It follows the change feed, because

@@ -4,11 +4,11 @@ import { resolveSavablePhotos } from './savable-photo';
 import { isStorageFullError, PhotoAccessError } from './save-errors';
 import { saveQueuedPhotos, type SaveRunDependencies } from './save-run';
 import { IDLE_SAVE_STATUS } from './save-status';
+import { RetryingTask } from '../../api/retrying-task';
 import * as queries from '../../database/queries/save-queue';
 import type { TileFilter } from '../../database/queries/timeline-selection';
 import { Semaphore } from '../../lib/semaphore';
 import type { FileItem } from '../files/file-item';
-import { RetryingTask } from '../sync/retrying-task';
 
 export type SaveRequest = { files: readonly FileItem[] } | { tiles: TileFilter };
 

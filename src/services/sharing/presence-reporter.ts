@@ -1,5 +1,5 @@
 import type { ApiClient } from '../../api/client';
-import { ignoreServerFailure } from '../cleanup/ignore-server-failure';
+import { ignoreServerFailure } from '../../api/ignore-server-failure';
 
 /** The server ends a presence after 45 s, so one renewal can fail without effect. */
 export const RENEWAL_INTERVAL_MS = 20_000;

@@ -1,6 +1,6 @@
-import { RetryingTask } from './retrying-task';
 import { type ApiClient, unwrapResponse } from '../../api/client';
 import { hasErrorCode } from '../../api/errors';
+import { RetryingTask } from '../../api/retrying-task';
 import type { Schemas } from '../../api/types';
 import type { KeyValueStore } from '../../interfaces/key-value-store';
 import type { Unsubscribe } from '../../interfaces/subscription';

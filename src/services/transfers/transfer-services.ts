@@ -1,5 +1,6 @@
 import { UploadQueue } from './upload-queue';
 import type { ApiClient } from '../../api/client';
+import { RetryingTask } from '../../api/retrying-task';
 import type { Database } from '../../database/database';
 import { deleteAllDownloads } from '../../database/queries/downloads';
 import type { Adapters } from '../../interfaces/adapters';
@@ -11,7 +12,6 @@ import { DownloadCache } from '../downloads/download-cache';
 import { OfflineFiles } from '../downloads/offline-files';
 import { evictRevokedDownloads } from '../downloads/revoked-downloads';
 import { isCreationPending } from '../offline/file-mutation';
-import { RetryingTask } from '../sync/retrying-task';
 import type { SyncServices } from '../sync/sync-services';
 import type { Uploader } from '../uploads/uploader';
 

@@ -5,6 +5,7 @@ import { SourceCopies } from './source-copies';
 import { UploadDispatcher } from './upload-dispatcher';
 import { UploadSender } from './upload-sender';
 import { type UploadProgress, type UploadStatus, UploadStatusPublisher } from './upload-status';
+import { RetryingTask } from '../../api/retrying-task';
 import * as queries from '../../database/queries/queued-uploads';
 import type { PickedDirectory, PickedFile } from '../../interfaces/file-picker';
 import { splitIntoBatches } from '../../lib/batches';
@@ -12,7 +13,6 @@ import { CoalescingTask } from '../../lib/coalescing-task';
 import { generateUuid } from '../../lib/uuid';
 import type { FileItem } from '../files/file-item';
 import { sanitizeFileName } from '../files/sanitize-name';
-import { RetryingTask } from '../sync/retrying-task';
 
 const BATCH_SIZE = 200;
 

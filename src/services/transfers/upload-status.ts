@@ -8,7 +8,7 @@ import {
   type UploadTotals,
 } from '../../database/queries/queued-uploads';
 import { ThrottledTask } from '../../lib/throttled-task';
-import { ThroughputMeter } from '../backup/throughput-meter';
+import { ThroughputMeter } from '../../lib/throughput-meter';
 
 /** Totals read the whole queue, so reading them after every file would take quadratic time. */
 const REFRESH_DELAY_MS = 150;

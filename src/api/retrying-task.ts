@@ -1,7 +1,7 @@
-import { isSessionError, isTransientError } from '../../api/errors';
-import { AbortError, throwIfAborted } from '../../lib/abort';
-import { BackoffTimer } from '../../lib/backoff-timer';
-import { CoalescingTask } from '../../lib/coalescing-task';
+import { isSessionError, isTransientError } from './errors';
+import { AbortError, throwIfAborted } from '../lib/abort';
+import { BackoffTimer } from '../lib/backoff-timer';
+import { CoalescingTask } from '../lib/coalescing-task';
 
 /** Runs a task that needs the server one call at a time, and repeats it after a failure. */
 export class RetryingTask {

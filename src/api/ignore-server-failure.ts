@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '../../api/errors';
+import { ApiError, NetworkError } from './errors';
 
 /** For work that is repeated later. Resolves to false if the server failed or was unreachable. */
 export async function ignoreServerFailure(operation: () => Promise<unknown>): Promise<boolean> {
