@@ -1,22 +1,31 @@
-const FIRST_DELAY_MS = 1_000;
+const DEFAULT_FIRST_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 60_000;
 
 /** Calls `retry` after a delay that doubles with each consecutive failure. */
 export class BackoffTimer {
-  private delayMs = FIRST_DELAY_MS;
+  private delayMs: number;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly retry: () => void) {}
+  constructor(
+    private readonly retry: () => void,
+    private readonly firstDelayMs = DEFAULT_FIRST_DELAY_MS,
+  ) {
+    this.delayMs = firstDelayMs;
+  }
 
   scheduleRetry(): void {
-    clearTimeout(this.timer);
+    this.cancelRetry();
     this.timer = setTimeout(this.retry, this.delayMs);
     this.delayMs = Math.min(this.delayMs * 2, MAX_DELAY_MS);
   }
 
+  cancelRetry(): void {
+    clearTimeout(this.timer);
+  }
+
   /** Cancels the scheduled retry, and returns to the first delay. */
   reset(): void {
-    clearTimeout(this.timer);
-    this.delayMs = FIRST_DELAY_MS;
+    this.cancelRetry();
+    this.delayMs = this.firstDelayMs;
   }
 }

@@ -1,10 +1,10 @@
 import type { BackupService } from './backup-service';
 import type { Adapters } from '../../interfaces/adapters';
+import { BackoffTimer } from '../../lib/backoff-timer';
 import { CoalescingTask } from '../../lib/coalescing-task';
 import type { LibraryService } from '../library/library-service';
 
 export const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
 /** Android sends no event for an edit, and nothing announces that quota was freed. */
 export const RESCAN_INTERVAL_MS = 15 * 60_000;
 
@@ -23,20 +23,20 @@ export interface BackupScheduler {
 export function startBackupScheduler(dependencies: SchedulerDependencies): BackupScheduler {
   const { adapters, backup, library } = dependencies;
   const lifetime = new AbortController();
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const backoffTimer = new BackoffTimer(() => requestRun(), FIRST_RETRY_DELAY_MS);
+  let rescanTimer: ReturnType<typeof setTimeout> | undefined;
 
   const runTask = new CoalescingTask(async () => {
-    clearTimeout(timer);
+    clearTimeout(rescanTimer);
+    backoffTimer.cancelRetry();
     // Only the background task knows its time budget. A run from here would cancel its batch.
     if (adapters.device.getAppState() === 'background') return;
     const outcome = await backup.runBackup({ signal: lifetime.signal });
     if (outcome === 'server_unreachable' || outcome === 'error') {
-      timer = setTimeout(requestRun, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      backoffTimer.scheduleRetry();
     } else {
-      timer = setTimeout(requestScan, RESCAN_INTERVAL_MS);
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      rescanTimer = setTimeout(requestScan, RESCAN_INTERVAL_MS);
+      backoffTimer.reset();
     }
   });
   const requestRun = (): void => void runTask.requestRun();
@@ -56,7 +56,8 @@ export function startBackupScheduler(dependencies: SchedulerDependencies): Backu
       for (const unsubscribe of subscriptions) unsubscribe();
       lifetime.abort();
       await runTask.waitUntilIdle();
-      clearTimeout(timer);
+      clearTimeout(rescanTimer);
+      backoffTimer.cancelRetry();
     },
   };
 }
