@@ -1,10 +1,7 @@
 import '../locales/i18n';
 
 import { formatAge, formatDate, formatDateTime, formatMonth } from './format-date';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time-units';
 
 const date = new Date(2026, 11, 28, 18, 42);
 

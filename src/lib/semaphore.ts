@@ -29,6 +29,11 @@ export class Semaphore {
     }
   }
 
+  /** Resolves when every task that is running or waiting now has settled. */
+  waitUntilIdle(): Promise<void> {
+    return this.runTask(() => Promise.resolve(), { permitCount: this.capacity });
+  }
+
   private acquirePermits(permitCount: number, signal: AbortSignal | undefined): Promise<void> {
     return new Promise((resolve, reject) => {
       throwIfAborted(signal);

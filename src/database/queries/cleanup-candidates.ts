@@ -6,11 +6,11 @@ import {
   selectItems,
 } from './cleanup-items';
 import { splitIntoBatches } from '../../lib/batches';
+import { DAY_MS } from '../../lib/time-units';
 import { selectJsonRows, selectSingleRow, type SqlExecutor } from '../database';
 
 const LARGE_VIDEO_BYTES = 100_000_000;
 const OLD_DOWNLOAD_DAYS = 90;
-const DAY_MS = 86_400_000;
 const CANDIDATE_BATCH_SIZE = 1_000;
 const NO_LIMIT = -1;
 

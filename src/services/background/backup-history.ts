@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '../../interfaces/key-value-store';
 import type { NotificationId } from '../../interfaces/notifications';
+import { loadJson, saveJson } from '../stored-json';
 
 const HISTORY_KEY = 'backup-history';
 
@@ -32,15 +33,14 @@ export interface BackupHistory {
 }
 
 export async function loadBackupHistory(accountStorage: KeyValueStore): Promise<BackupHistory> {
-  const savedJson = (await accountStorage.getItem(HISTORY_KEY)) ?? '{}';
-  const savedState = JSON.parse(savedJson) as Partial<BackupHistoryState>;
+  const savedState = await loadJson<Partial<BackupHistoryState>>(accountStorage, HISTORY_KEY);
   const store = createStore(() => ({ ...EMPTY_HISTORY, ...savedState }));
 
   return {
     store,
     async saveChanges(changes) {
       store.setState(changes);
-      await accountStorage.setItem(HISTORY_KEY, JSON.stringify(store.getState()));
+      await saveJson(accountStorage, HISTORY_KEY, store.getState());
     },
     deleteHistory: () => accountStorage.removeItem(HISTORY_KEY),
   };

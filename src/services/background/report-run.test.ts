@@ -1,7 +1,6 @@
 import { MIN_ANNOUNCED_ITEM_COUNT, OVERDUE_DELAY_MS } from './report-run';
 import { createBackgroundFixture } from '../../../test/background-fixture';
-
-const DAY_MS = 24 * 60 * 60 * 1_000;
+import { DAY_MS } from '../../lib/time-units';
 
 const CAUSES = [
   {

@@ -1,10 +1,11 @@
 import type { BackupHistory } from './backup-history';
 import type { Notifier } from './notifier';
 import { NOTIFICATION_IDS } from '../../interfaces/notifications';
+import { DAY_MS } from '../../lib/time-units';
 import type { BackupService } from '../backup/backup-service';
 import { type BackupStatus, hasFailedItems } from '../backup/backup-status';
 
-export const OVERDUE_DELAY_MS = 7 * 24 * 60 * 60 * 1_000;
+export const OVERDUE_DELAY_MS = 7 * DAY_MS;
 /** A day's few photos are backed up silently. */
 export const MIN_ANNOUNCED_ITEM_COUNT = 25;
 

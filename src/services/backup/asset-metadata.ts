@@ -1,9 +1,9 @@
 import { buildCloudFileName } from './cloud-file-name';
 import type { Schemas } from '../../api/types';
 import type { BackupAsset, BackupResource } from '../../database/queries/backup-assets';
+import { MINUTE_MS } from '../../lib/time-units';
 import type { UploadMetadata } from '../uploads/upload-request';
 
-const MINUTE_MS = 60_000;
 const MIN_CAPTURED_AT = Date.UTC(1800, 0);
 const MAX_CAPTURED_AT = Date.UTC(2200, 0);
 

@@ -1,7 +1,7 @@
 import type { BackupDependencies } from './backup-dependencies';
 import { skipAssetsOverQuota } from './quota';
 import { recordFailures } from './record-failures';
-import { ResourceUploader, type UnverifiedOutcome } from './resource-uploader';
+import { ResourceUploader } from './resource-uploader';
 import { RunInterruptedError } from './run-outcome';
 import { clearProgress, type ProgressStore } from './upload-progress';
 import { hasErrorCode } from '../../api/errors';
@@ -10,6 +10,7 @@ import type { FailureReason } from '../../database/queries/backup-failures';
 import { deleteAssetHashes } from '../../database/queries/resource-hashes';
 import { AbortError } from '../../lib/abort';
 import { CoalescingTask } from '../../lib/coalescing-task';
+import type { UnverifiedOutcome } from '../uploads/upload-outcome';
 
 /** Takes one asset out of the queue: it ends verified or with a failure, or the call rejects. */
 export class AssetUploader {

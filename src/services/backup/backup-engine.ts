@@ -21,8 +21,8 @@ import { deleteFailures } from '../../database/queries/backup-failures';
 import { selectUploadHashes } from '../../database/queries/backup-uploads';
 import { runWithLinkedAbort } from '../../lib/abort';
 import { Semaphore } from '../../lib/semaphore';
+import { HOUR_MS } from '../../lib/time-units';
 
-const HOUR_MS = 60 * 60 * 1_000;
 export const FAILURE_RETRY_DELAY_MS = HOUR_MS;
 export const HASH_STATE_MAX_AGE_MS = 24 * HOUR_MS;
 
@@ -77,7 +77,7 @@ export class BackupEngine {
   /** Aborts at once, and resolves when the active run has ended. */
   stopRuns(): Promise<void> {
     for (const controller of this.runControllers) controller.abort();
-    return this.runLock.runTask(() => Promise.resolve());
+    return this.runLock.waitUntilIdle();
   }
 
   private async runExclusively(run: Run, signal?: AbortSignal): Promise<RunOutcome> {

@@ -14,10 +14,8 @@ import { isHashStored } from '../../database/queries/hash-states';
 import { throwIfAborted } from '../../lib/abort';
 import { KeyedMutex } from '../../lib/keyed-mutex';
 import { generateUuid } from '../../lib/uuid';
-import type { UploadOutcome } from '../uploads/upload-outcome';
+import type { UnverifiedOutcome, UploadOutcome } from '../uploads/upload-outcome';
 import { createMediaSource } from '../uploads/upload-source';
-
-export type UnverifiedOutcome = Exclude<UploadOutcome, { status: 'verified' }>;
 
 interface ResourceRequest {
   asset: BackupAsset;

@@ -1,4 +1,4 @@
-import { ApiError, isTransientError } from '../../api/errors';
+import { isSessionError, isTransientError } from '../../api/errors';
 import { AbortError } from '../../lib/abort';
 
 /** A cause that stops a whole run and is the fault of no asset. */
@@ -19,7 +19,7 @@ export class RunInterruptedError extends Error {
 export function classifyRunError(error: unknown): RunOutcome {
   if (error instanceof AbortError) return 'stopped';
   if (error instanceof RunInterruptedError) return error.reason;
-  if (error instanceof ApiError && error.status === 401) return 'unauthorized';
+  if (isSessionError(error)) return 'unauthorized';
   if (isTransientError(error)) return 'server_unreachable';
   console.error('Backup run failed', error);
   return 'error';

@@ -1,7 +1,7 @@
 import { createCleanupFixture } from '../../../test/cleanup-fixture';
 import { createByteSource } from '../../../test/fakes/byte-source';
+import { DAY_MS } from '../../lib/time-units';
 
-const DAY_MS = 86_400_000;
 const NOW = Date.UTC(2027, 0, 1);
 const COPY = { content: createByteSource('same bytes') };
 const SHOT = { sceneNumber: 1, capturedAt: NOW - DAY_MS };

@@ -138,7 +138,7 @@ export class CleanupService {
     this.runner.cancelRun();
     await this.scanner.dispose();
     await this.downloadBackup.dispose();
-    await this.runLock.runTask(() => Promise.resolve());
+    await this.runLock.waitUntilIdle();
   }
 
   /** The index keeps its assets when photo access is withdrawn. */

@@ -14,6 +14,7 @@ import { Semaphore } from '../../lib/semaphore';
 import { generateUuid } from '../../lib/uuid';
 import { getDeviceFolderPath } from '../backup/backup-folders';
 import type { BackupService } from '../backup/backup-service';
+import { isMeteredConnection } from '../connection';
 import { sanitizeFileName } from '../files/sanitize-name';
 import type { UploadFailureReason, UploadPauseReason } from '../uploads/upload-outcome';
 import { createFileSource } from '../uploads/upload-source';
@@ -48,7 +49,7 @@ export class DownloadBackup {
   async dispose(): Promise<void> {
     this.isDisposed = true;
     this.controller.abort();
-    await this.lock.runTask(() => Promise.resolve());
+    await this.lock.waitUntilIdle();
   }
 
   /** Stops as soon as the connection is one that backup's Wi-Fi only setting excludes. */
@@ -60,7 +61,7 @@ export class DownloadBackup {
     this.controller = new AbortController();
     let abortReason: BackupFailure = 'aborted';
     const checkConnection = (connectionType: ConnectionType) => {
-      const isMetered = connectionType === 'cellular' || connectionType === 'metered_wifi';
+      const isMetered = isMeteredConnection(connectionType);
       if (!isMetered || !backup.settingsStore.getState().wifiOnly) return;
       abortReason = 'wifi';
       this.controller.abort();

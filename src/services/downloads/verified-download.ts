@@ -1,3 +1,4 @@
+import { requireFreeSpace } from './free-space';
 import {
   type DownloadDependencies,
   type DownloadRequest,
@@ -5,7 +6,7 @@ import {
   SEGMENT_SIZE_BYTES,
 } from './segmented-download';
 import { TransferError } from './transfer-error';
-import type { FileDigest, FileSystem } from '../../interfaces/file-system';
+import type { FileDigest } from '../../interfaces/file-system';
 
 export type DownloadOptions = Pick<DownloadRequest, 'signal' | 'onProgress'>;
 
@@ -23,7 +24,9 @@ export async function downloadVerifiedFile(
   const partialUri = destinationUri.replace(/[^/]+$/, `${sha256}.partial`);
 
   const resumeOffset = (await fileSystem.getEntry(partialUri))?.sizeBytes ?? 0;
-  await requireFreeSpace(fileSystem, sizeBytes - resumeOffset);
+  const remainingBytes = sizeBytes - resumeOffset;
+  // A segment exists twice while it is appended.
+  await requireFreeSpace(fileSystem, remainingBytes + Math.min(remainingBytes, SEGMENT_SIZE_BYTES));
   if (sizeBytes === 0) await fileSystem.appendBytes(partialUri, new Uint8Array());
   await downloadSegments(dependencies, { ...request, destinationUri: partialUri }, resumeOffset);
 
@@ -33,14 +36,4 @@ export async function downloadVerifiedFile(
     throw new TransferError('hash_mismatch', `Expected sha256 ${sha256}, got ${digest.sha256}`);
   }
   await fileSystem.moveFile(partialUri, destinationUri);
-}
-
-async function requireFreeSpace(fileSystem: FileSystem, remainingBytes: number): Promise<void> {
-  // A segment exists twice while it is appended.
-  const requiredBytes = remainingBytes + Math.min(remainingBytes, SEGMENT_SIZE_BYTES);
-  const { freeBytes } = await fileSystem.getDiskSpace();
-  if (freeBytes < requiredBytes) {
-    const message = `Download needs ${requiredBytes} bytes, but freeBytes is ${freeBytes}`;
-    throw new TransferError('device_storage_full', message);
-  }
 }

@@ -1,6 +1,5 @@
 import type { FileItem } from './file-item';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../lib/time-units';
 
 /** Returns a date that, in the phone's time zone, reads as the clock did at the place of capture. */
 export function getLocalCaptureTime({

@@ -5,6 +5,7 @@ import type { SortOrder } from './sort-order';
 import type { Database } from '../../database/database';
 import { selectHashesOnPhone } from '../../database/queries/hashes-on-phone';
 import type { KeyValueStore } from '../../interfaces/key-value-store';
+import { loadJson, saveJson } from '../stored-json';
 
 const STORAGE_KEY = 'file-view';
 
@@ -32,17 +33,15 @@ export async function createFileBrowser({
   database: Database;
   storage: KeyValueStore;
 }): Promise<FileBrowser> {
-  const storedJson = await storage.getItem(STORAGE_KEY);
-  const preferencesStore = createStore(() =>
-    storedJson ? (JSON.parse(storedJson) as ViewPreferences) : DEFAULT_PREFERENCES,
-  );
+  const savedPreferences = await loadJson<ViewPreferences>(storage, STORAGE_KEY);
+  const preferencesStore = createStore(() => savedPreferences ?? DEFAULT_PREFERENCES);
 
   return {
     preferencesStore,
 
     async updatePreferences(changes) {
       preferencesStore.setState(changes);
-      await storage.setItem(STORAGE_KEY, JSON.stringify(preferencesStore.getState()));
+      await saveJson(storage, STORAGE_KEY, preferencesStore.getState());
     },
 
     async countLastCopies(items) {

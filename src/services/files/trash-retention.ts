@@ -1,5 +1,6 @@
+import { DAY_MS } from '../../lib/time-units';
+
 const RETENTION_DAYS = 30;
-const DAY_MS = 24 * 60 * 60_000;
 
 /** Counts a started day as a whole one, so an item that is still listed has at least 1. */
 export function getDaysUntilPurge(trashedAt: string, nowMs: number = Date.now()): number {

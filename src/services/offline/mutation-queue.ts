@@ -11,6 +11,7 @@ import type { KeyValueStore } from '../../interfaces/key-value-store';
 import type { Unsubscribe } from '../../interfaces/subscription';
 import { Semaphore } from '../../lib/semaphore';
 import { generateUuid } from '../../lib/uuid';
+import { loadJson, saveJson } from '../stored-json';
 
 const STORAGE_KEY = 'mutation-queue';
 /** Keeps the stored queue under the 2 MB that Android can read back from AsyncStorage. */
@@ -38,11 +39,8 @@ export class MutationQueueFullError extends Error {
 export async function loadMutationQueue(
   dependencies: MutationQueueDependencies,
 ): Promise<MutationQueue> {
-  const storedJson = await dependencies.storage.getItem(STORAGE_KEY);
-  return new MutationQueue(
-    dependencies,
-    storedJson ? (JSON.parse(storedJson) as MutationQueueState) : { pending: [], refusals: [] },
-  );
+  const savedState = await loadJson<MutationQueueState>(dependencies.storage, STORAGE_KEY);
+  return new MutationQueue(dependencies, savedState ?? { pending: [], refusals: [] });
 }
 
 /** Every change to the file tree passes through here, online too: it is stored, then sent in order. */
@@ -136,7 +134,7 @@ export class MutationQueue {
   private updateState(update: (state: MutationQueueState) => MutationQueueState): Promise<void> {
     return this.writeLock.runTask(async () => {
       const state = update(this.store.getState());
-      await this.dependencies.storage.setItem(STORAGE_KEY, JSON.stringify(state));
+      await saveJson(this.dependencies.storage, STORAGE_KEY, state);
       this.store.setState(state);
     });
   }

@@ -5,6 +5,7 @@ import type { Database } from '../../database/database';
 import { deleteCloudPhotoData } from '../../database/queries/cloud-photos';
 import type { Adapters } from '../../interfaces/adapters';
 import type { BackupService } from '../backup/backup-service';
+import { addReconnectListener } from '../connection';
 import type { LibraryService } from '../library/library-service';
 import { SaveQueue } from '../save-to-phone/save-queue';
 import type { ChangeFeed } from '../sync/change-feed';
@@ -45,9 +46,7 @@ export function createPhotoServices(dependencies: PhotoDependencies): PhotoServi
 
     startScheduler() {
       resumeSaving();
-      const stop = adapters.networkMonitor.addChangeListener((connectionType) => {
-        if (connectionType !== 'offline') resumeSaving();
-      });
+      const stop = addReconnectListener(adapters.networkMonitor, resumeSaving);
       return { stop };
     },
 

@@ -6,6 +6,7 @@ import { hasErrorCode, isTransientError } from '../../api/errors';
 import { RetryingTask } from '../../api/retrying-task';
 import type { Adapters } from '../../interfaces/adapters';
 import type { Billing, Offer, Purchase, PurchaseResult } from '../../interfaces/billing';
+import { addReconnectListener } from '../connection';
 
 export interface PurchaseState {
   /** What the latest purchase still needs: the store's approval, or the server's confirmation. */
@@ -46,9 +47,7 @@ export class PurchaseService {
 
     const subscriptions = [
       billing.addPurchaseListener(() => this.deliveryTask.runInBackground()),
-      networkMonitor.addChangeListener((connectionType) => {
-        if (connectionType !== 'offline') this.deliveryTask.runInBackground();
-      }),
+      addReconnectListener(networkMonitor, () => this.deliveryTask.runInBackground()),
     ];
     this.deliveryTask.runInBackground();
     return { stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()) };

@@ -1,12 +1,12 @@
 import { listUnpurgedCopies } from './locked-listings';
 import type { PrivateContext } from './private-context';
-import { type ApiClient, unwrapResponse } from '../../api/client';
-import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
+import type { ApiClient } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { splitIntoBatches } from '../../lib/batches';
 import { forEachConcurrently } from '../../lib/concurrency';
 import { fetchVisibleItem, listDescendantPages } from '../downloads/list-tree';
 import type { FileItem } from '../files/file-item';
+import { lookUpPhotos, PHOTOS_PER_REQUEST } from '../photos/cloud-photo';
 
 const REQUEST_CONCURRENCY = 4;
 
@@ -95,9 +95,8 @@ async function addPhotoResources(
   const mediaByHash = new Map<string, Schemas['MediaMetadata']>();
   const parentIdsByAddedId = new Map<string, string | null>();
 
-  for (const hashes of splitIntoBatches([...filesByHash.keys()], MAX_ITEMS_PER_REQUEST)) {
-    const photos = await unwrapResponse(api.POST('/photos/lookup', { body: { hashes }, signal }));
-    for (const photo of photos.items) {
+  for (const hashes of splitIntoBatches([...filesByHash.keys()], PHOTOS_PER_REQUEST)) {
+    for (const photo of await lookUpPhotos(api, hashes, signal)) {
       const [selectedFile] = photo.resources.flatMap(({ sha256 }) => filesByHash.get(sha256) ?? []);
       for (const { sha256, fileId, role } of photo.resources) {
         mediaByHash.set(sha256, buildMediaMetadata(photo, role));

@@ -4,6 +4,7 @@ import { unwrapResponse } from '../../api/client';
 import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import { splitIntoBatches } from '../../lib/batches';
 import type { FileItem } from '../files/file-item';
+import { fetchItemShares } from '../sharing/share';
 
 /** What the user confirms before anything is locked. */
 export interface LockingReview {
@@ -42,10 +43,7 @@ async function listMemberEmails(
 
   const emails = new Set<string>();
   for (const id of new Set([...sharedIds, ...outerParentIds])) {
-    const shares = await unwrapResponse(
-      api.GET('/shares/{id}', { params: { path: { id } }, signal }),
-    );
-    for (const { email } of shares.items) emails.add(email);
+    for (const { email } of await fetchItemShares(api, id, signal)) emails.add(email);
   }
   return [...emails].sort();
 }

@@ -1,11 +1,9 @@
 import { PrivateAreaError } from './private-area-error';
 import type { PrivateContext } from './private-context';
 import type { FileOptions } from './transfer-run';
-import { ApiError, NetworkError } from '../../api/errors';
 import { ignoreServerFailure } from '../../api/ignore-server-failure';
-import { AbortError } from '../../lib/abort';
 import { PART_SIZE_BYTES } from '../uploads/parts';
-import type { UploadOutcome } from '../uploads/upload-outcome';
+import { convertOutcomeToError, type UnverifiedOutcome } from '../uploads/upload-outcome';
 import type { UploadMetadata } from '../uploads/upload-request';
 import { createFileSource } from '../uploads/upload-source';
 
@@ -33,7 +31,7 @@ export async function uploadVerifiedFile(
   });
   if (outcome.status !== 'verified') {
     if (isMultipart) await ignoreServerFailure(() => cancelOpenUpload(context));
-    throw convertOutcomeToError(outcome);
+    throw createUploadError(outcome);
   }
   if (isMultipart) await storage.removeItem(OPEN_UPLOAD_KEY);
 }
@@ -46,21 +44,10 @@ async function cancelOpenUpload({ storage, uploader }: PrivateContext): Promise<
   await storage.removeItem(OPEN_UPLOAD_KEY);
 }
 
-function convertOutcomeToError(outcome: Exclude<UploadOutcome, { status: 'verified' }>): Error {
-  const message = `Upload ended with reason ${outcome.reason}`;
-  switch (outcome.reason) {
-    case 'aborted':
-      return new AbortError();
-    case 'unreachable':
-      return new NetworkError(message);
-    case 'quota':
-      return new ApiError(413, 'quota_exceeded', message);
-    case 'unauthorized':
-      return new ApiError(401, 'unauthorized', message);
-    case 'device_storage_full':
-    case 'source_unreadable':
-      return new PrivateAreaError(outcome.reason, message, { cause: outcome.error });
-    default:
-      return outcome.error;
-  }
+/** A `PrivateAreaError` skips one file, and other errors end the run. */
+function createUploadError(outcome: UnverifiedOutcome): Error {
+  const { reason } = outcome;
+  const cause = convertOutcomeToError(outcome);
+  if (reason !== 'device_storage_full' && reason !== 'source_unreadable') return cause;
+  return new PrivateAreaError(reason, `Upload failed with reason ${reason}`, { cause });
 }

@@ -3,7 +3,7 @@ import type { ApiClient } from '../../api/client';
 import type { Adapters } from '../../interfaces/adapters';
 import type { NewAsset, NewResource } from '../../interfaces/media-writer';
 import { throwIfAborted } from '../../lib/abort';
-import { TransferError } from '../downloads/transfer-error';
+import { requireFreeSpace } from '../downloads/free-space';
 import { downloadVerifiedFile } from '../downloads/verified-download';
 import { sanitizeFileName, toLocalFileName } from '../files/sanitize-name';
 
@@ -81,11 +81,7 @@ async function downloadResources(
   }
 
   // The library makes its own copy of the downloads.
-  const { freeBytes } = await fileSystem.getDiskSpace();
-  if (freeBytes < totalBytes) {
-    const message = `The library needs ${totalBytes} bytes, but freeBytes is ${freeBytes}`;
-    throw new TransferError('device_storage_full', message);
-  }
+  await requireFreeSpace(fileSystem, totalBytes);
   throwIfAborted(signal);
   return files;
 }

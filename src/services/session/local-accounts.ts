@@ -5,6 +5,7 @@ import type { ApiClient } from '../../api/client';
 import { deleteAccountDatabase } from '../../database/account-database';
 import type { Adapters } from '../../interfaces/adapters';
 import { openAccountServices } from '../account-services';
+import { loadJson, saveJson } from '../stored-json';
 import { getTransfersDirectoryUri } from '../transfers/transfer-services';
 
 const ACCOUNTS_KEY = 'local-accounts';
@@ -73,8 +74,7 @@ export class LocalAccounts {
   }
 
   private async loadAccounts(): Promise<LocalAccount[]> {
-    const serializedAccounts = await this.adapters.keyValueStore.getItem(ACCOUNTS_KEY);
-    return JSON.parse(serializedAccounts ?? '[]') as LocalAccount[];
+    return (await loadJson<LocalAccount[]>(this.adapters.keyValueStore, ACCOUNTS_KEY)) ?? [];
   }
 
   private async loadOtherAccounts({ id }: User): Promise<LocalAccount[]> {
@@ -82,6 +82,6 @@ export class LocalAccounts {
   }
 
   private saveAccounts(accounts: LocalAccount[]): Promise<void> {
-    return this.adapters.keyValueStore.setItem(ACCOUNTS_KEY, JSON.stringify(accounts));
+    return saveJson(this.adapters.keyValueStore, ACCOUNTS_KEY, accounts);
   }
 }

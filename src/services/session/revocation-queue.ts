@@ -2,6 +2,7 @@ import { isSessionError, isTransientError } from '../../api/errors';
 import type { Adapters } from '../../interfaces/adapters';
 import { CoalescingTask } from '../../lib/coalescing-task';
 import { Semaphore } from '../../lib/semaphore';
+import { loadJson, saveJson } from '../stored-json';
 
 const TOKENS_KEY = 'tokens-to-revoke';
 
@@ -40,14 +41,14 @@ export class RevocationQueue {
   }
 
   private async loadTokens(): Promise<string[]> {
-    return JSON.parse((await this.secureStore.getItem(TOKENS_KEY)) ?? '[]') as string[];
+    return (await loadJson<string[]>(this.secureStore, TOKENS_KEY)) ?? [];
   }
 
   private updateTokens(update: (tokens: string[]) => string[]): Promise<void> {
     return this.writeLock.runTask(async () => {
       const tokens = update(await this.loadTokens());
       if (tokens.length === 0) await this.secureStore.removeItem(TOKENS_KEY);
-      else await this.secureStore.setItem(TOKENS_KEY, JSON.stringify(tokens));
+      else await saveJson(this.secureStore, TOKENS_KEY, tokens);
     });
   }
 }

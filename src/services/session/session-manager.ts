@@ -9,6 +9,7 @@ import type { Adapters } from '../../interfaces/adapters';
 import type { Unsubscribe } from '../../interfaces/subscription';
 import { Semaphore } from '../../lib/semaphore';
 import { type AccountServices, openAccountServices } from '../account-services';
+import { addReconnectListener } from '../connection';
 import { FileProviderService } from '../file-provider/file-provider-service';
 
 export type SessionState =
@@ -87,7 +88,7 @@ export class SessionManager {
 
   /** Resolves when every sign-in, sign-out and expiry that has started has finished. */
   waitUntilIdle(): Promise<void> {
-    return this.transitionLock.runTask(() => Promise.resolve());
+    return this.transitionLock.waitUntilIdle();
   }
 
   async requestCode(email: string): Promise<void> {
@@ -128,9 +129,7 @@ export class SessionManager {
   startTokenRevocation(): Unsubscribe {
     const { device, networkMonitor } = this.adapters;
     const subscriptions = [
-      networkMonitor.addChangeListener((connectionType) => {
-        if (connectionType !== 'offline') void this.revocationQueue.flush();
-      }),
+      addReconnectListener(networkMonitor, () => void this.revocationQueue.flush()),
       device.addAppStateListener((appState) => {
         if (appState === 'active') void this.revocationQueue.flush();
       }),

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api/types';
 import type { Adapters } from '../../interfaces/adapters';
+import { loadJson, saveJson } from '../stored-json';
 
 const TOKEN_KEY = 'session-token';
 const USER_KEY = 'session-user';
@@ -16,19 +17,16 @@ type SessionStores = Pick<Adapters, 'keyValueStore' | 'secureStore'>;
  * user belongs to an earlier installation and is ignored.
  */
 export async function loadSession(stores: SessionStores): Promise<Session | null> {
-  const [token, serializedUser] = await Promise.all([
+  const [token, user] = await Promise.all([
     stores.secureStore.getItem(TOKEN_KEY),
-    stores.keyValueStore.getItem(USER_KEY),
+    loadJson<Session['user']>(stores.keyValueStore, USER_KEY),
   ]);
-  if (token === null || serializedUser === null) {
-    return null;
-  }
-  return { token, user: JSON.parse(serializedUser) as Session['user'] };
+  return token === null || user === null ? null : { token, user };
 }
 
 export async function saveSession(stores: SessionStores, session: Session): Promise<void> {
   await stores.secureStore.setItem(TOKEN_KEY, session.token);
-  await stores.keyValueStore.setItem(USER_KEY, JSON.stringify(session.user));
+  await saveJson(stores.keyValueStore, USER_KEY, session.user);
 }
 
 /** Removes the user first, so that an interruption cannot pair it with the next account's token. */

@@ -8,6 +8,7 @@ import type { ConnectionType } from '../../interfaces/network-monitor';
 import { CoalescingTask } from '../../lib/coalescing-task';
 import { ThrottledTask } from '../../lib/throttled-task';
 import type { BackupService } from '../backup/backup-service';
+import { isMeteredConnection } from '../connection';
 import { DownloadCache } from '../downloads/download-cache';
 import { OfflineFiles } from '../downloads/offline-files';
 import { evictRevokedDownloads } from '../downloads/revoked-downloads';
@@ -91,7 +92,7 @@ export async function createTransfers(dependencies: TransferDependencies): Promi
   }
 
   function resumeTransfers(connectionType: ConnectionType) {
-    const isMetered = connectionType === 'cellular' || connectionType === 'metered_wifi';
+    const isMetered = isMeteredConnection(connectionType);
     offlineFiles.setWaitingForWifi(isMetered && backup.settingsStore.getState().wifiOnly);
     void uploadQueue.resumeUploads();
     sharedAccessTask.runInBackground();

@@ -1,4 +1,10 @@
-import { ApiError, hasErrorCode, isTransientError, NetworkError } from '../../api/errors';
+import {
+  ApiError,
+  hasErrorCode,
+  isSessionError,
+  isTransientError,
+  NetworkError,
+} from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { AbortError } from '../../lib/abort';
 
@@ -18,6 +24,8 @@ export type UploadOutcome =
   | { status: 'verified'; result: Schemas['UploadResultResponse'] }
   | { status: 'paused'; reason: UploadPauseReason }
   | { status: 'failed'; reason: UploadFailureReason; error: Error };
+
+export type UnverifiedOutcome = Exclude<UploadOutcome, { status: 'verified' }>;
 
 /** A failure that the phone detects, as opposed to one that the server reports. */
 export class UploadError extends Error {
@@ -45,10 +53,26 @@ export function convertErrorToOutcome(error: unknown): UploadOutcome {
   if (hasErrorCode(error, 'service_unavailable', 'server_storage_full')) {
     return { status: 'paused', reason: 'unreachable' };
   }
-  if (error.status === 401) return { status: 'paused', reason: 'unauthorized' };
+  if (isSessionError(error)) return { status: 'paused', reason: 'unauthorized' };
   if (isQuotaRefusal(error)) return { status: 'paused', reason: 'quota' };
   if (error.code === 'hash_mismatch') return { status: 'failed', reason: 'hash_mismatch', error };
   return { status: 'failed', reason: isTransientError(error) ? 'server_error' : 'rejected', error };
+}
+
+/** For a caller that does not resume an upload, and so treats a pause as a failure. */
+export function convertOutcomeToError(outcome: UnverifiedOutcome): Error {
+  if (outcome.status === 'failed') return outcome.error;
+  const message = `Upload paused with reason ${outcome.reason}`;
+  switch (outcome.reason) {
+    case 'aborted':
+      return new AbortError();
+    case 'unreachable':
+      return new NetworkError(message);
+    case 'quota':
+      return new ApiError(413, 'quota_exceeded', message);
+    case 'unauthorized':
+      return new ApiError(401, 'unauthorized', message);
+  }
 }
 
 /** The server's other 413 codes name limits that no plan lifts, so those are failures. */

@@ -2,9 +2,9 @@ import { ContentError } from './content-error';
 import type { ContentLoader } from './content-loader';
 import { canEditText, decodeTextFile, encodeTextFile, type TextFile } from './text-file';
 import { type ContentOptions, createCloudItem } from './viewer-item';
-import { ApiError, NetworkError } from '../../api/errors';
 import type { FileSystem } from '../../interfaces/file-system';
 import type { FileItem } from '../files/file-item';
+import { convertOutcomeToError } from '../uploads/upload-outcome';
 import { createFileSource } from '../uploads/upload-source';
 import type { Uploader } from '../uploads/uploader';
 
@@ -50,13 +50,7 @@ export async function saveTextFile(
       signal: new AbortController().signal,
     });
 
-    if (outcome.status === 'failed') throw outcome.error;
-    if (outcome.status === 'paused') {
-      const message = `Upload ${uploadId} paused: ${outcome.reason}`;
-      throw outcome.reason === 'quota'
-        ? new ApiError(413, 'quota_exceeded', message)
-        : new NetworkError(message);
-    }
+    if (outcome.status !== 'verified') throw convertOutcomeToError(outcome);
     if (!outcome.result.file) throw new Error(`Upload ${uploadId} returned no file`);
     return outcome.result.file;
   } finally {
