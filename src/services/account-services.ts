@@ -3,16 +3,22 @@ import { startTaskScheduler } from './background/task-scheduler';
 import { startBackupScheduler } from './backup/backup-scheduler';
 import { type BackupService, createBackupService } from './backup/backup-service';
 import { CleanupService } from './cleanup/cleanup-service';
+import type { DownloadCache } from './downloads/download-cache';
+import type { OfflineFiles } from './downloads/offline-files';
 import { createFileBrowser, type FileBrowser } from './files/file-browser';
 import { LibraryService } from './library/library-service';
 import { loadOnboarding, type Onboarding } from './onboarding';
-import { createPhotoServices, type PhotoServices } from './photos/photo-services';
+import { createPhotoServices } from './photos/photo-services';
+import type { Timeline } from './photos/timeline';
 import { PurchaseService } from './plan/purchase-service';
 import { PrivateArea } from './private-area/private-area';
+import type { SaveQueue } from './save-to-phone/save-queue';
+import type { Scheduler } from './scheduler';
 import { createAccountStorage, QUERY_CACHE_KEY } from './session/account-storage';
 import { startSyncScheduler } from './sync/sync-scheduler';
 import { createSyncServices, type SyncServices } from './sync/sync-services';
-import { createTransfers, type TransferServices } from './transfers/transfer-services';
+import { createTransferServices } from './transfers/transfer-services';
+import type { UploadQueue } from './transfers/upload-queue';
 import { createUploader, type Uploader } from './uploads/uploader';
 import { ContentLoader } from './viewer/content-loader';
 import type { ApiClient } from '../api/client';
@@ -28,22 +34,25 @@ interface AccountDependencies {
 }
 
 /** Everything that exists only while one account is signed in. */
-export interface AccountServices extends SyncServices, TransferServices {
+export interface AccountServices extends SyncServices {
   user: Schemas['UserResponse'];
   api: ApiClient;
-  storage: KeyValueStore;
-  onboarding: Onboarding;
-  uploader: Uploader;
-  contentLoader: ContentLoader;
-  library: LibraryService;
-  fileBrowser: FileBrowser;
+  background: BackgroundBackup;
   backup: BackupService;
   cleanup: CleanupService;
-  background: BackgroundBackup;
-  purchases: PurchaseService;
+  contentLoader: ContentLoader;
+  downloads: DownloadCache;
+  fileBrowser: FileBrowser;
+  library: LibraryService;
+  offlineFiles: OfflineFiles;
+  onboarding: Onboarding;
   privateArea: PrivateArea;
-  timeline: PhotoServices['timeline'];
-  saveQueue: PhotoServices['saveQueue'];
+  purchases: PurchaseService;
+  saveQueue: SaveQueue;
+  storage: KeyValueStore;
+  timeline: Timeline;
+  uploader: Uploader;
+  uploadQueue: UploadQueue;
   /** Starts the work that accompanies the UI, once. A headless task does not call it. */
   startForegroundTasks(): void;
   /** Stops all work and closes the database. Local data is kept. */
@@ -63,91 +72,63 @@ export async function openAccountServices({
   const database = await openAccountDatabase(adapters.sqlite, user.id);
   const uploader = createUploader({ api, fileSystem: adapters.fileSystem });
   const library = new LibraryService({ database, api, mediaLibrary: adapters.mediaLibrary });
-  const fileBrowser = await createFileBrowser({ database, storage });
-  const sync = await createSyncServices({ adapters, api, library, storage });
-  const backup = await createBackupService({ adapters, database, api, uploader, library });
-  const transfers = await createTransfers({
-    adapters,
-    api,
-    backup,
-    database,
-    uploader,
-    accountId: user.id,
-    ...sync,
-  });
+  const common = { accountId: user.id, adapters, api, database, library, storage, uploader };
+
+  const fileBrowser = await createFileBrowser(common);
+  const sync = await createSyncServices(common);
+  const backup = await createBackupService(common);
+  const background = await createBackgroundBackup({ ...common, backup });
+  const transfers = await createTransferServices({ ...common, ...sync, backup });
+  const { downloads, offlineFiles, uploadQueue } = transfers;
+  const photos = createPhotoServices({ ...common, ...sync, backup });
+  const contentLoader = new ContentLoader({ ...common, downloads });
   const cleanup = new CleanupService({
-    adapters,
-    api,
+    ...common,
     backup,
-    database,
-    library,
-    uploader,
     flushMutations: () => sync.mutationQueue.flush(),
   });
-  const photos = createPhotoServices({
-    adapters,
-    api,
-    backup,
-    database,
-    library,
-    accountId: user.id,
-    changeFeed: sync.changeFeed,
-  });
-  const background = await createBackgroundBackup({ adapters, backup, library, storage });
-
   const purchases = new PurchaseService({
-    adapters,
-    api,
-    accountId: user.id,
-    resumeUploads: () =>
-      Promise.all([backup.retryFailures(), transfers.services.uploadQueue.retryUploads()]),
+    ...common,
+    resumeUploads: () => Promise.all([backup.retryFailures(), uploadQueue.retryUploads()]),
   });
-  const contentLoader = new ContentLoader({
-    adapters,
-    api,
-    downloads: transfers.services.downloads,
-  });
-
   const privateArea = new PrivateArea({
-    adapters,
-    api,
-    cleanup,
-    database,
-    library,
-    storage,
-    uploader,
-    temporaryFiles: contentLoader.temporaryFiles,
+    ...common,
     ...sync,
-    ...transfers.services,
+    cleanup,
+    downloads,
+    temporaryFiles: contentLoader.temporaryFiles,
+    uploadQueue,
   });
 
-  let foregroundTasks: { stop(): Promise<void> | void }[] | undefined;
+  let schedulers: Scheduler[] = [];
 
   return {
+    ...sync,
     user,
     api,
-    storage,
-    onboarding,
+    background,
+    backup,
+    cleanup,
+    contentLoader,
+    downloads,
     fileBrowser,
-    ...sync,
-    ...transfers.services,
-    timeline: photos.timeline,
-    saveQueue: photos.saveQueue,
+    library,
+    offlineFiles,
+    onboarding,
     privateArea,
     purchases,
-    contentLoader,
-    cleanup,
-    background,
+    saveQueue: photos.saveQueue,
+    storage,
+    timeline: photos.timeline,
     uploader,
-    library,
-    backup,
+    uploadQueue,
 
     startForegroundTasks() {
-      if (foregroundTasks) return;
+      if (schedulers.length > 0) return;
       void uploader.sweepStagingArea();
       void contentLoader.temporaryFiles.deleteAllFiles();
-      foregroundTasks = [
-        cleanup.start(),
+      schedulers = [
+        cleanup.startScheduler(),
         startBackupScheduler({ adapters, backup, library }),
         startTaskScheduler({ adapters, backup }),
         startSyncScheduler({ adapters, ...sync }),
@@ -159,7 +140,7 @@ export async function openAccountServices({
 
     async dispose() {
       await privateArea.lock();
-      await Promise.all((foregroundTasks ?? []).map((task) => task.stop()));
+      await Promise.all(schedulers.map((scheduler) => scheduler.stop()));
       await purchases.dispose();
       // Together, because a transfer may be waiting for the mutation queue.
       await Promise.all([transfers.dispose(), sync.mutationQueue.dispose()]);

@@ -5,6 +5,7 @@ import type { Adapters } from '../../interfaces/adapters';
 import type { TaskConstraints } from '../../interfaces/background-tasks';
 import { CoalescingTask } from '../../lib/coalescing-task';
 import type { BackupService } from '../backup/backup-service';
+import type { Scheduler } from '../scheduler';
 
 interface SchedulerDependencies {
   adapters: Pick<Adapters, 'backgroundTasks' | 'device'>;
@@ -15,7 +16,7 @@ interface SchedulerDependencies {
 export function startTaskScheduler({
   adapters: { backgroundTasks, device },
   backup: { settingsStore, statusStore },
-}: SchedulerDependencies): { stop(): Promise<void> } {
+}: SchedulerDependencies): Scheduler {
   const scheduleUpdate = new CoalescingTask(() => {
     const constraints = getSchedule(settingsStore.getState());
     return constraints ? backgroundTasks.scheduleTask(constraints) : backgroundTasks.cancelTask();

@@ -3,6 +3,7 @@ import type { Adapters } from '../../interfaces/adapters';
 import { BackoffTimer } from '../../lib/backoff-timer';
 import { CoalescingTask } from '../../lib/coalescing-task';
 import type { LibraryService } from '../library/library-service';
+import type { Scheduler } from '../scheduler';
 
 export const FIRST_RETRY_DELAY_MS = 2_000;
 /** Android sends no event for an edit, and nothing announces that quota was freed. */
@@ -14,13 +15,8 @@ interface SchedulerDependencies {
   library: LibraryService;
 }
 
-export interface BackupScheduler {
-  /** Resolves when the scheduler's run has ended. */
-  stop(): Promise<void>;
-}
-
 /** Decides when to scan and run while the app is open. Every scan ends by requesting a run. */
-export function startBackupScheduler(dependencies: SchedulerDependencies): BackupScheduler {
+export function startBackupScheduler(dependencies: SchedulerDependencies): Scheduler {
   const { adapters, backup, library } = dependencies;
   const lifetime = new AbortController();
   const backoffTimer = new BackoffTimer(() => requestRun(), FIRST_RETRY_DELAY_MS);

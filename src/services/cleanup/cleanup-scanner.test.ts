@@ -23,7 +23,7 @@ async function scanCandidateIds(category) {
 it('is pending again when photo access is granted', async () => {
   phone.mediaLibrary.setAccess('undetermined');
   await scanCandidateIds('duplicates');
-  const { stop } = phone.cleanup.start();
+  const { stop } = phone.cleanup.startScheduler();
 
   await phone.library.requestPermission();
   stop();

@@ -21,6 +21,7 @@ import { throwIfAborted } from '../../lib/abort';
 import { Semaphore } from '../../lib/semaphore';
 import type { BackupService } from '../backup/backup-service';
 import { canReadLibrary } from '../media-permission';
+import type { Scheduler } from '../scheduler';
 
 export const DEFAULT_MIN_AGE_DAYS = 30;
 const RECOVERY_RETRY_DELAY_MS = 30_000;
@@ -48,7 +49,7 @@ export class CleanupService {
   }
 
   /** Finishes an interrupted run, and scans after every scan of the library. */
-  start(): { stop: () => void } {
+  startScheduler(): Scheduler {
     const { backup, library } = this.dependencies;
     this.scheduleRecovery(0);
     const subscriptions = [

@@ -214,7 +214,7 @@ describe('a cloud copy that is trashed while the dialog is open', () => {
       runBeforeResponse(phone.httpClient, /hashes\/restore/, resolve),
     );
 
-    addCleanupService(await phone.relaunch()).cleanup.start();
+    addCleanupService(await phone.relaunch()).cleanup.startScheduler();
     await restoreResponse;
 
     expect(await lookUpCloudState(phone)).toBe('stored');

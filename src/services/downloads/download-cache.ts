@@ -212,13 +212,18 @@ export class DownloadCache {
     return [...this.activeFetches].filter((fetch) => fetch.itemId === itemId);
   }
 
-  private getDirectoryUri({ itemId, sha256 }: queries.DownloadKey): string {
-    return `${this.dependencies.directoryUri}${itemId}-${sha256}/`;
+  private getDirectoryUri(key: queries.DownloadKey): string {
+    return this.dependencies.directoryUri + getDownloadPath(key);
   }
 
   private publishChange(): void {
     this.store.setState(({ revision }) => ({ revision: revision + 1 }));
   }
+}
+
+/** The directory of one download, relative to the cache's directory. */
+export function getDownloadPath({ itemId, sha256 }: queries.DownloadKey): string {
+  return `${itemId}-${sha256}/`;
 }
 
 function getDownloadKey({ id, sha256 }: CloudFile): queries.DownloadKey {

@@ -8,6 +8,7 @@ import type { BackupService } from '../backup/backup-service';
 import { addReconnectListener } from '../connection';
 import type { LibraryService } from '../library/library-service';
 import { SaveQueue } from '../save-to-phone/save-queue';
+import type { Scheduler } from '../scheduler';
 import type { ChangeFeed } from '../sync/change-feed';
 
 interface PhotoDependencies {
@@ -20,11 +21,11 @@ interface PhotoDependencies {
   library: LibraryService;
 }
 
-export interface PhotoServices {
+interface PhotoServices {
   timeline: Timeline;
   saveQueue: SaveQueue;
   /** Resumes the save queue now, and whenever a connection returns. */
-  startScheduler(): { stop(): void };
+  startScheduler(): Scheduler;
   dispose(): Promise<void>;
   /** Call after `dispose`, when the database is closed. */
   deleteCloudData(): Promise<void>;

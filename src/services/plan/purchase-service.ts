@@ -7,6 +7,7 @@ import { RetryingTask } from '../../api/retrying-task';
 import type { Adapters } from '../../interfaces/adapters';
 import type { Billing, Offer, Purchase, PurchaseResult } from '../../interfaces/billing';
 import { addReconnectListener } from '../connection';
+import type { Scheduler } from '../scheduler';
 
 export interface PurchaseState {
   /** What the latest purchase still needs: the store's approval, or the server's confirmation. */
@@ -41,7 +42,7 @@ export class PurchaseService {
   }
 
   /** Sends unfinished purchases now, when the store adds one, and when a connection returns. */
-  startScheduler(): { stop(): void } {
+  startScheduler(): Scheduler {
     const { billing, networkMonitor } = this.dependencies.adapters;
     if (!billing) return { stop: () => undefined };
 

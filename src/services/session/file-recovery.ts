@@ -9,7 +9,11 @@ import {
 import { selectRecoverableDownloads } from '../../database/queries/recoverable-downloads';
 import type { Adapters } from '../../interfaces/adapters';
 import { i18n } from '../../locales/i18n';
-import { getTransfersDirectoryUri } from '../transfers/transfer-services';
+import { getDownloadPath } from '../downloads/download-cache';
+import {
+  getDownloadsDirectoryUri,
+  getUploadsDirectoryUri,
+} from '../transfers/transfer-directories';
 
 const NO_LIMIT = -1;
 
@@ -26,17 +30,16 @@ export async function recoverFiles(
   { fileSystem, sqlite }: Pick<Adapters, 'fileSystem' | 'sqlite'>,
   { lostAccountId, accountId }: { lostAccountId: string; accountId: string },
 ): Promise<void> {
-  const lostDirectoryUri = getTransfersDirectoryUri(fileSystem, lostAccountId);
   const lostDatabase = await openAccountDatabase(sqlite, lostAccountId);
   const files = await Promise.all([
-    listDownloads(lostDatabase, lostDirectoryUri),
-    listUnfinishedUploads(lostDatabase, lostDirectoryUri),
+    listDownloads(lostDatabase, getDownloadsDirectoryUri(fileSystem, lostAccountId)),
+    listUnfinishedUploads(lostDatabase, getUploadsDirectoryUri(fileSystem, lostAccountId)),
   ]).finally(() => lostDatabase.close());
 
   // A file has its upload's id, so an upload whose response was lost can be in both lists.
   const uploadsById = new Map<string, NewUpload>();
   for (const { fileUri, upload } of files.flat()) {
-    const copyUri = `${getTransfersDirectoryUri(fileSystem, accountId)}uploads/${upload.id}`;
+    const copyUri = getUploadsDirectoryUri(fileSystem, accountId) + upload.id;
     if (await fileSystem.getEntry(fileUri)) await fileSystem.moveFile(fileUri, copyUri);
     if (await fileSystem.getEntry(copyUri)) uploadsById.set(upload.id, redirectUpload(upload));
   }
@@ -58,13 +61,13 @@ async function listUnfinishedUploads(
     ...(await selectUploads(database, 'queued', NO_LIMIT)),
     ...(await selectUploads(database, 'failed', NO_LIMIT)),
   ];
-  return uploads.map((upload) => ({ upload, fileUri: `${directoryUri}uploads/${upload.id}` }));
+  return uploads.map((upload) => ({ upload, fileUri: directoryUri + upload.id }));
 }
 
 async function listDownloads(database: Database, directoryUri: string): Promise<LocalFile[]> {
   const downloads = await selectRecoverableDownloads(database);
   return downloads.map(({ itemId, sha256, fileName, sizeBytes }) => {
-    const fileUri = `${directoryUri}downloads/${itemId}-${sha256}/${fileName}`;
+    const fileUri = directoryUri + getDownloadPath({ itemId, sha256 }) + fileName;
     const name = decodeURIComponent(fileName);
     const source = { uri: fileUri, name, sizeBytes, mimeType: null, isTemporary: false };
     const destination = { parentId: null, folderNames: [] };

@@ -2,7 +2,7 @@ import { createByteSource } from '../../../test/fakes/byte-source';
 import { dropResponse } from '../../../test/fakes/request-handlers';
 import { createSignedInPhone, TEST_EMAIL } from '../../../test/test-phone';
 import { NetworkError } from '../../api/errors';
-import { getTransfersDirectoryUri } from '../transfers/transfer-services';
+import { getTransfersDirectoryUri } from '../transfers/transfer-directories';
 
 let phone;
 let accountId;

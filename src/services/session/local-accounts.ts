@@ -6,7 +6,7 @@ import { deleteAccountDatabase } from '../../database/account-database';
 import type { Adapters } from '../../interfaces/adapters';
 import { openAccountServices } from '../account-services';
 import { loadJson, saveJson } from '../stored-json';
-import { getTransfersDirectoryUri } from '../transfers/transfer-services';
+import { getTransfersDirectoryUri } from '../transfers/transfer-directories';
 
 const ACCOUNTS_KEY = 'local-accounts';
 

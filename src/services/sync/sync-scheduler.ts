@@ -2,6 +2,7 @@ import type { ChangeFeed } from './change-feed';
 import type { LiveEvents } from './live-events';
 import type { Adapters } from '../../interfaces/adapters';
 import type { MutationQueue } from '../offline/mutation-queue';
+import type { Scheduler } from '../scheduler';
 
 /** A backup raises an event for every file, so the events of this period share one pull. */
 export const PULL_DELAY_MS = 1_000;
@@ -14,7 +15,7 @@ interface SchedulerDependencies {
 }
 
 /** Decides when to replay mutations, pull changes and hold the WebSocket while the app is open. */
-export function startSyncScheduler(dependencies: SchedulerDependencies): { stop(): void } {
+export function startSyncScheduler(dependencies: SchedulerDependencies): Scheduler {
   const { changeFeed, liveEvents, mutationQueue } = dependencies;
   const { device, networkMonitor } = dependencies.adapters;
   let pullTimer: ReturnType<typeof setTimeout> | undefined;

@@ -1,3 +1,4 @@
+import { getDownloadsDirectoryUri, getUploadsDirectoryUri } from './transfer-directories';
 import { UploadQueue } from './upload-queue';
 import type { ApiClient } from '../../api/client';
 import { RetryingTask } from '../../api/retrying-task';
@@ -13,6 +14,7 @@ import { DownloadCache } from '../downloads/download-cache';
 import { OfflineFiles } from '../downloads/offline-files';
 import { evictRevokedDownloads } from '../downloads/revoked-downloads';
 import { isCreationPending } from '../offline/file-mutation';
+import type { Scheduler } from '../scheduler';
 import type { SyncServices } from '../sync/sync-services';
 import type { Uploader } from '../uploads/uploader';
 
@@ -28,36 +30,25 @@ interface TransferDependencies extends SyncServices {
   uploader: Uploader;
 }
 
-export interface TransferServices {
+interface TransferServices {
   downloads: DownloadCache;
   offlineFiles: OfflineFiles;
   uploadQueue: UploadQueue;
-}
-
-interface Transfers {
-  services: TransferServices;
   /** Resumes transfers now, and whenever the phone reconnects or the app returns to the front. */
-  startScheduler(): { stop(): Promise<void> };
+  startScheduler(): Scheduler;
   dispose(): Promise<void>;
   /** Call after `dispose`. Pins and queued uploads stay for the account's next sign-in. */
   deleteDownloads(): Promise<void>;
 }
 
-/** Holds an account's downloads and the copies of its queued uploads. */
-export function getTransfersDirectoryUri(
-  fileSystem: Adapters['fileSystem'],
-  accountId: string,
-): string {
-  return `${fileSystem.documentDirectoryUri}transfers/${accountId}/`;
-}
-
-export async function createTransfers(dependencies: TransferDependencies): Promise<Transfers> {
+export async function createTransferServices(
+  dependencies: TransferDependencies,
+): Promise<TransferServices> {
   const { accountId, api, backup, database, uploader, changeFeed, liveEvents, mutationQueue } =
     dependencies;
   const { crypto, device, fileSystem, networkMonitor } = dependencies.adapters;
-  const directoryUri = getTransfersDirectoryUri(fileSystem, accountId);
-  const downloadsUri = `${directoryUri}downloads/`;
-  const uploadsUri = `${directoryUri}uploads/`;
+  const downloadsUri = getDownloadsDirectoryUri(fileSystem, accountId);
+  const uploadsUri = getUploadsDirectoryUri(fileSystem, accountId);
   const common = { api, crypto, database, fileSystem, uploader, waitForCreation };
 
   const uploadQueue = new UploadQueue({ ...common, directoryUri: uploadsUri });
@@ -100,7 +91,9 @@ export async function createTransfers(dependencies: TransferDependencies): Promi
   }
 
   return {
-    services: { downloads, offlineFiles, uploadQueue },
+    downloads,
+    offlineFiles,
+    uploadQueue,
 
     startScheduler() {
       const sharedSyncTask = new ThrottledTask(async () => syncDownloads(), SHARED_SYNC_DELAY_MS);
