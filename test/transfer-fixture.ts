@@ -2,7 +2,7 @@ import { createByteSource, hashSource, readSource, sliceSource } from './fakes/b
 import { createSignedInPhone, TEST_EMAIL } from './test-phone';
 import { waitForState } from './wait-for-state';
 
-export const CONTENT_REQUEST = /^GET \/files\/.+\/content$/;
+const CONTENT_REQUEST = /^GET \/files\/.+\/content$/;
 
 /** A signed-in phone whose in-memory server also serves the content of `addCloudFile`'s files. */
 export async function createTransferFixture() {

@@ -2,11 +2,7 @@ import type { BackupConditions } from '../../src/services/backup/backup-conditio
 import type { StatusInputs } from '../../src/services/backup/backup-status';
 
 /** By default, every condition is met. */
-export function createConditions({
-  settings = {},
-  permission = {},
-  ...overrides
-} = {}): BackupConditions {
+function createConditions({ settings = {}, permission = {}, ...overrides } = {}): BackupConditions {
   return {
     settings: {
       isEnabled: true,

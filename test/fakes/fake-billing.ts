@@ -4,7 +4,7 @@ import type { Billing, Offer, Purchase, PurchaseResult } from '../../src/interfa
 import type { Unsubscribe } from '../../src/interfaces/subscription';
 
 /** `declined` fails only purchases, and `unreachable` every call that needs the store's servers. */
-export type StoreBehavior = PurchaseResult['status'] | 'declined' | 'unreachable';
+type StoreBehavior = PurchaseResult['status'] | 'declined' | 'unreachable';
 
 interface FakeBillingState {
   behavior: StoreBehavior;

@@ -2,9 +2,9 @@ import type { AssetVersion, MediaAsset } from '../../interfaces/media-library';
 import type { Database, SqlExecutor } from '../database';
 
 /** The permission under which a scan listed an asset; `none` if limited access hides it. */
-export type AssetAccess = 'full' | 'limited' | 'none';
+type AssetAccess = 'full' | 'limited' | 'none';
 
-export interface IndexedVersion extends AssetVersion {
+interface IndexedVersion extends AssetVersion {
   access: AssetAccess;
 }
 

@@ -3,7 +3,7 @@ import {
   type CleanupItem,
   DOWNLOAD_BACKUP_STATE_SQL,
   LOCAL_BYTES_SQL,
-  selectItems,
+  selectCleanupItems,
 } from './cleanup-items';
 import { splitIntoBatches } from '../../lib/batches';
 import { DAY_MS } from '../../lib/time-units';
@@ -118,7 +118,7 @@ export async function selectCandidates(
   const candidates: CleanupCandidate[] = [];
   for (const batch of splitIntoBatches(entries, CANDIDATE_BATCH_SIZE)) {
     const referenceIds = new Map(batch);
-    for (const item of await selectItems(database, [...referenceIds.keys()])) {
+    for (const item of await selectCleanupItems(database, [...referenceIds.keys()])) {
       candidates.push({ ...item, referenceId: referenceIds.get(item.id) ?? null });
     }
   }

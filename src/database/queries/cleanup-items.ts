@@ -69,7 +69,7 @@ const ITEMS_SQL = `
 `;
 
 /** Keeps the order of `itemIds`, and omits those that are not indexed. */
-export async function selectItems(
+export async function selectCleanupItems(
   database: SqlExecutor,
   itemIds: readonly string[],
 ): Promise<CleanupItem[]> {
@@ -93,7 +93,7 @@ export async function selectLargestAssets(
      ORDER BY ${LOCAL_BYTES_SQL} DESC, id LIMIT ?`,
     [mediaType, limit],
   );
-  return selectItems(database, assetIds);
+  return selectCleanupItems(database, assetIds);
 }
 
 /** Returns every frame of the bursts that `assetIds` belong to. */

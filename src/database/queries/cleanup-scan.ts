@@ -2,7 +2,7 @@ import type { AssetVersion } from '../../interfaces/media-library';
 import type { PerceptualHash } from '../../lib/perceptual-hash';
 import { selectSingleRow, type SqlExecutor } from '../database';
 
-export interface PerceptualHashEntry extends AssetVersion {
+interface PerceptualHashEntry extends AssetVersion {
   hash: PerceptualHash | null;
 }
 

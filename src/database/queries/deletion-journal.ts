@@ -1,7 +1,7 @@
 import type { CleanupItem } from './cleanup-items';
 import type { SqlExecutor } from '../database';
 
-export interface JournalEntry extends Pick<CleanupItem, 'id' | 'kind'> {
+interface JournalEntry extends Pick<CleanupItem, 'id' | 'kind'> {
   sha256: string;
 }
 

@@ -1,7 +1,7 @@
 import { BACKUP_ASSET_JSON, type BackupAsset } from './backup-assets';
 import { type Database, selectJsonRows, type SqlExecutor } from '../database';
 
-export interface PendingRegistration {
+interface PendingRegistration {
   asset: BackupAsset;
   /** The key from before an edit. Null if it is unchanged, or another asset still has it. */
   replacesAssetKey: string | null;

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../database';
 
-export interface PhoneCopy {
+interface PhoneCopy {
   /** The id of an asset or of a download. */
   id: string;
   sha256: string;

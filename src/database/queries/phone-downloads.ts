@@ -1,13 +1,13 @@
 import type { DownloadedFile } from '../../interfaces/phone-storage';
 import type { Database, SqlExecutor } from '../database';
 
-export interface IndexedDownload extends Pick<DownloadedFile, 'id' | 'name' | 'modifiedAt'> {
+export interface PhoneDownload extends Pick<DownloadedFile, 'id' | 'name' | 'modifiedAt'> {
   sha256: string | null;
   uploadId: string | null;
 }
 
 /** Makes the index equal to `files`. A changed file loses its hash. */
-export function replaceDownloads(
+export function replacePhoneDownloads(
   database: Database,
   files: readonly DownloadedFile[],
 ): Promise<void> {
@@ -31,7 +31,7 @@ export function replaceDownloads(
 }
 
 /** Omits the downloads that are library assets. */
-export function selectDownloads(database: SqlExecutor): Promise<IndexedDownload[]> {
+export function selectPhoneDownloads(database: SqlExecutor): Promise<PhoneDownload[]> {
   return database.selectRows(
     `SELECT id, name, modified_at AS modifiedAt, sha256, upload_id AS uploadId
      FROM phone_downloads WHERE asset_id IS NULL ORDER BY size_bytes`,
@@ -39,9 +39,9 @@ export function selectDownloads(database: SqlExecutor): Promise<IndexedDownload[
 }
 
 /** Skips a download that a scan has replaced since it was read. */
-export async function updateDownload(
+export async function updatePhoneDownload(
   database: SqlExecutor,
-  { id, modifiedAt, sha256, uploadId }: IndexedDownload,
+  { id, modifiedAt, sha256, uploadId }: PhoneDownload,
 ): Promise<void> {
   await database.runStatement(
     'UPDATE phone_downloads SET sha256 = ?, upload_id = ? WHERE id = ? AND modified_at = ?',
@@ -49,7 +49,7 @@ export async function updateDownload(
   );
 }
 
-export async function deleteIndexedDownloads(
+export async function deletePhoneDownloads(
   database: SqlExecutor,
   downloadIds: readonly string[],
 ): Promise<void> {

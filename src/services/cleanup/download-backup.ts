@@ -2,11 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import type { CleanupDependencies } from './cleanup-dependencies';
 import { unwrapResponse } from '../../api/client';
-import { selectItems } from '../../database/queries/cleanup-items';
+import { selectCleanupItems } from '../../database/queries/cleanup-items';
 import {
-  type IndexedDownload,
-  selectDownloads,
-  updateDownload,
+  type PhoneDownload,
+  selectPhoneDownloads,
+  updatePhoneDownload,
 } from '../../database/queries/phone-downloads';
 import type { ConnectionType } from '../../interfaces/network-monitor';
 import { AbortError, throwIfAborted } from '../../lib/abort';
@@ -89,7 +89,7 @@ export class DownloadBackup {
     );
 
     let lastFailure: BackupFailure | null = null;
-    for (const download of await selectDownloads(database)) {
+    for (const download of await selectPhoneDownloads(database)) {
       if (!downloadIds.has(download.id)) continue;
       const failure = await this.uploadDownload(download, folder.id);
       throwIfAborted(signal);
@@ -101,7 +101,7 @@ export class DownloadBackup {
   }
 
   private async uploadDownload(
-    download: IndexedDownload,
+    download: PhoneDownload,
     parentId: string,
   ): Promise<BackupFailure | null> {
     const { adapters, database, library, uploader } = this.dependencies;
@@ -112,10 +112,10 @@ export class DownloadBackup {
     const { sha256 } = digest;
     const resumableId = download.sha256 === sha256 ? download.uploadId : null;
     const uploadId = resumableId ?? generateUuid(adapters.crypto);
-    await updateDownload(database, { ...download, sha256, uploadId });
+    await updatePhoneDownload(database, { ...download, sha256, uploadId });
     // A file that was downloaded twice needs only one cloud copy.
     await library.hashStates.lookUpHashes([sha256], signal);
-    const [item] = await selectItems(database, [download.id]);
+    const [item] = await selectCleanupItems(database, [download.id]);
     if (item?.backupState === 'backed_up') return null;
 
     const outcome = await uploader.uploadFile({
@@ -125,7 +125,7 @@ export class DownloadBackup {
     });
     if (outcome.status === 'paused') return outcome.reason;
 
-    await updateDownload(database, { ...download, sha256, uploadId: null });
+    await updatePhoneDownload(database, { ...download, sha256, uploadId: null });
     if (outcome.status === 'failed') {
       await uploader.cancelUpload(uploadId);
       return outcome.reason;

@@ -2,7 +2,7 @@ import type { CleanupDependencies } from './cleanup-dependencies';
 import type { RunOptions } from './cleanup-result';
 import { type ItemSnapshot, takeSnapshots } from './phone-snapshots';
 import { requestVerification, waitForVerification } from './verify-cloud-copies';
-import { selectBurstFrames, selectItems } from '../../database/queries/cleanup-items';
+import { selectBurstFrames, selectCleanupItems } from '../../database/queries/cleanup-items';
 import { selectAssetHashes } from '../../database/queries/resource-hashes';
 import { splitIntoBatches } from '../../lib/batches';
 
@@ -33,7 +33,7 @@ export async function prepareDeletion(
   await dependencies.flushMutations();
 
   const selectedIds = new Set(itemIds);
-  const items = await selectItems(database, [...selectedIds]);
+  const items = await selectCleanupItems(database, [...selectedIds]);
   const indexedHashes = new Set<string>();
   for (const batch of splitIntoBatches(itemIds, ID_BATCH_SIZE)) {
     for (const hash of await selectAssetHashes(database, batch)) indexedHashes.add(hash);
@@ -42,7 +42,7 @@ export async function prepareDeletion(
 
   const { burstIdsById, canListBurstFrames } = await listBurstFrames(dependencies, itemIds);
   const otherFrameIds = [...burstIdsById.keys()].filter((id) => !selectedIds.has(id));
-  const otherFrames = await selectItems(database, otherFrameIds);
+  const otherFrames = await selectCleanupItems(database, otherFrameIds);
   const snapshots = await takeSnapshots(adapters, [...items, ...otherFrames], {
     signal,
     onProgress: (fraction) => onProgress?.({ step: 'hashing', fraction: fraction * HASHING_SHARE }),

@@ -7,7 +7,7 @@ import { restoreJournaledCopies } from './restore-cloud-copies';
 import { indexDownloads } from './scan-steps';
 import { ignoreServerFailure } from '../../api/ignore-server-failure';
 import { deleteIndexedAssets } from '../../database/queries/assets';
-import { deleteIndexedDownloads } from '../../database/queries/phone-downloads';
+import { deletePhoneDownloads } from '../../database/queries/phone-downloads';
 import { deleteAssetHashes } from '../../database/queries/resource-hashes';
 import { splitIntoBatches } from '../../lib/batches';
 
@@ -105,7 +105,7 @@ async function updateIndex(
   const { database, library } = dependencies;
   const removedIds = removedItems.map(({ id }) => id);
   await deleteIndexedAssets(database, removedIds);
-  await deleteIndexedDownloads(database, removedIds);
+  await deletePhoneDownloads(database, removedIds);
 
   // An edit can keep the modification time, so a scan alone would keep the old hashes.
   const editedItems = skippedItems.filter(({ reason }) => reason === 'edited');

@@ -10,9 +10,9 @@ import {
   upsertPerceptualHashes,
 } from '../../database/queries/cleanup-scan';
 import {
-  replaceDownloads,
-  selectDownloads,
-  updateDownload,
+  replacePhoneDownloads,
+  selectPhoneDownloads,
+  updatePhoneDownload,
 } from '../../database/queries/phone-downloads';
 import { selectAssetHashes } from '../../database/queries/resource-hashes';
 import { throwIfAborted } from '../../lib/abort';
@@ -38,7 +38,7 @@ export interface ScanContext extends CleanupDependencies {
 export async function indexDownloads({ adapters, database }: CleanupDependencies): Promise<void> {
   const { phoneStorage } = adapters;
   const isGranted = (await phoneStorage.getAccess()).downloads === 'granted';
-  await replaceDownloads(database, isGranted ? await phoneStorage.listDownloads() : []);
+  await replacePhoneDownloads(database, isGranted ? await phoneStorage.listDownloads() : []);
 }
 
 export async function hashPossibleDuplicates(context: ScanContext): Promise<void> {
@@ -87,7 +87,7 @@ export async function checkAssetBackups(context: ScanContext): Promise<void> {
 export async function checkDownloadBackups(context: ScanContext): Promise<void> {
   const { adapters, database, library, signal } = context;
   const oldIds = new Set((await selectCandidates(database, 'old_downloads')).map(({ id }) => id));
-  const unhashedDownloads = (await selectDownloads(database)).filter(
+  const unhashedDownloads = (await selectPhoneDownloads(database)).filter(
     ({ id, sha256 }) => sha256 === null && oldIds.has(id),
   );
   await forEachBatch(context, 'backups', unhashedDownloads, async (batch) => {
@@ -95,10 +95,10 @@ export async function checkDownloadBackups(context: ScanContext): Promise<void> 
       throwIfAborted(signal);
       // An unreadable file stays unhashed, and so is shown as not backed up.
       const digest = await adapters.fileSystem.hashFile(download.id).catch(() => null);
-      if (digest) await updateDownload(database, { ...download, sha256: digest.sha256 });
+      if (digest) await updatePhoneDownload(database, { ...download, sha256: digest.sha256 });
     }
   });
-  const hashes = (await selectDownloads(database)).flatMap(({ sha256 }) => sha256 ?? []);
+  const hashes = (await selectPhoneDownloads(database)).flatMap(({ sha256 }) => sha256 ?? []);
   await ignoreServerFailure(() => library.hashStates.lookUpHashes(hashes, signal));
 }
 

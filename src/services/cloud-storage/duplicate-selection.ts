@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/types';
 
 export type DuplicateGroup = Schemas['DuplicateGroup'];
-export type DuplicateFile = Schemas['DuplicateFile'];
+type DuplicateFile = Schemas['DuplicateFile'];
 
 /** True when another intact copy in `group` is unselected. */
 export function canSelectCopy(

@@ -2,7 +2,7 @@ import { MAX_NAME_BYTES } from '../../api/limits';
 
 const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f]/;
 
-export type NameError = 'slash' | 'control_character' | 'reserved' | 'too_long' | 'conflict';
+type NameError = 'slash' | 'control_character' | 'reserved' | 'too_long' | 'conflict';
 
 /** Applies the server's rules to a trimmed name, so that an error shows at once, also offline. */
 export function validateItemName(name: string, siblingNames: readonly string[]): NameError | null {

@@ -24,7 +24,7 @@ export interface SessionSecrets {
   accessToken: string;
 }
 
-export interface NewItemKey {
+interface NewItemKey {
   id: string;
   key: Uint8Array;
   wrappedKey: string;

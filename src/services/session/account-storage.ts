@@ -3,7 +3,7 @@ import type { KeyValueStore, ListableKeyValueStore } from '../../interfaces/key-
 /** Holds the persisted server replies, such as folder listings. */
 export const QUERY_CACHE_KEY = 'query-cache';
 
-export interface AccountStorage extends KeyValueStore {
+interface AccountStorage extends KeyValueStore {
   /** Discards later writes, so that a throttled one cannot restore what sign-out removed. */
   close(): void;
 }
