@@ -1,9 +1,9 @@
 import { createFakeAdapters } from './fakes/create-fake-adapters';
 import { CAMERA_ROLL_ALBUM_ID } from './fakes/fake-asset';
 import { FakeSqlite } from './fakes/fake-sqlite';
+import { createTestApi } from './test-api';
 import { EMAIL } from './upload-fixture';
 import { createInMemoryServer } from '../dev/in-memory-server/server';
-import { createApiClient } from '../src/api/client';
 import { openAccountDatabase } from '../src/database/account-database';
 import { startBackupScheduler } from '../src/services/backup/backup-scheduler';
 import { createBackupService } from '../src/services/backup/backup-service';
@@ -34,12 +34,7 @@ export async function createBackupFixture({ platform = 'ios', settings = {}, ...
 async function launchServices({ server, adapters, email = EMAIL, readTimeoutMs = undefined }) {
   const { fileSystem, httpClient, mediaLibrary } = adapters;
   const { token, user } = server.signIn(email);
-  const api = createApiClient({
-    baseUrl: server.baseUrl,
-    httpClient,
-    getToken: () => token,
-    onUnauthorized: () => undefined,
-  });
+  const api = createTestApi({ baseUrl: server.baseUrl, httpClient, token });
   const database = await openAccountDatabase(adapters.sqlite, user.id);
   const uploader = createUploader({ api, fileSystem, retryDelaysMs: [0, 0, 0] });
   const library = new LibraryService({ api, database, mediaLibrary, readTimeoutMs });

@@ -45,9 +45,6 @@ export async function createPhotosFixture(options?: { platform?: Device['platfor
       return toTileFilter(selectMonths((await phone.account.timeline.getOverview()).months));
     },
 
-    async relaunch() {
-      await phone.restartServices();
-      await phone.services.session.restoreSession();
-    },
+    relaunch: () => phone.relaunch(),
   };
 }

@@ -1,4 +1,3 @@
-import { readSource } from './fakes/byte-source';
 import { createFakeAdapters, type FakeAdapters } from './fakes/create-fake-adapters';
 import { createUniqueEmail } from '../dev/accounts/sign-in';
 import { TestAccount } from '../dev/accounts/test-account';
@@ -90,7 +89,7 @@ class PrivatePhone {
   async readText(item) {
     const viewerItem = createLockedViewerItem(this.context, item);
     const fileUri = await this.account.contentLoader.loadLocalUri(viewerItem, { signal });
-    return new TextDecoder().decode(await readSource(this.adapters.fileSystem.getContent(fileUri)));
+    return this.adapters.fileSystem.readText(fileUri);
   }
 
   async getHashState(sha256) {

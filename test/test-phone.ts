@@ -40,6 +40,12 @@ export class TestPhone {
     this.services = this.createServices();
   }
 
+  /** Restarts the services, and restores the stored session as the app does at launch. */
+  async relaunch() {
+    await this.restartServices();
+    await this.services.session.restoreSession();
+  }
+
   async stopServices() {
     await this.services.session.getAccount()?.dispose();
   }

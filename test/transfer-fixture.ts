@@ -54,18 +54,13 @@ export async function createTransferFixture() {
     listLocalCopies: () =>
       adapters.fileSystem.listFileUris(adapters.fileSystem.documentDirectoryUri),
 
-    async readText(fileUri) {
-      return new TextDecoder().decode(await readSource(adapters.fileSystem.getContent(fileUri)));
-    },
+    readText: (fileUri) => adapters.fileSystem.readText(fileUri),
 
     waitForUploads(predicate = (status) => status.queuedCount === 0) {
       return waitForState(phone.account.uploadQueue.statusStore, predicate);
     },
 
-    async relaunch() {
-      await phone.restartServices();
-      await phone.services.session.restoreSession();
-    },
+    relaunch: () => phone.relaunch(),
   };
 
   adapters.httpClient.interceptRequests(CONTENT_REQUEST, async (request) => {

@@ -1,7 +1,7 @@
 import { createPatternSource, hashSource } from './fakes/byte-source';
 import { createFakeAdapters } from './fakes/create-fake-adapters';
+import { createTestApi } from './test-api';
 import { createInMemoryServer } from '../dev/in-memory-server/server';
-import { createApiClient } from '../src/api/client';
 import { generateUuid } from '../src/lib/uuid';
 import { createMediaSource } from '../src/services/uploads/upload-source';
 import { createUploader } from '../src/services/uploads/uploader';
@@ -18,12 +18,7 @@ export function createUploadFixture(uploaderOptions = {}) {
 export function createUploadClient({ baseUrl, fetch, token }, uploaderOptions = {}) {
   const adapters = createFakeAdapters({ fetch });
   const { crypto, fileSystem, httpClient, mediaLibrary } = adapters;
-  const api = createApiClient({
-    baseUrl,
-    httpClient,
-    getToken: () => token,
-    onUnauthorized: () => undefined,
-  });
+  const api = createTestApi({ baseUrl, httpClient, token });
   const relaunchUploader = () =>
     createUploader({ api, fileSystem, retryDelaysMs: [0, 0, 0], ...uploaderOptions });
 

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from './render-app';
+import { openFiles } from './file-steps';
 import { createSignedInPhone, TEST_EMAIL, type TestPhone } from './test-phone';
 
 /** Adds a file to the root folder and serves its content, whole or by range. */
@@ -32,8 +32,7 @@ export function addServedFile(
 }
 
 export async function openFile(phone: TestPhone, name: string) {
-  await renderApp(phone);
-  await pressControl('Files', 'tab');
+  await openFiles(phone);
   await pressRow(name);
 }
 

@@ -54,6 +54,10 @@ export class FakeFileSystem implements FileSystem {
     return file.content;
   }
 
+  async readText(fileUri: string): Promise<string> {
+    return new TextDecoder().decode(await readSource(this.getContent(fileUri)));
+  }
+
   /** Includes the files of subdirectories. */
   listFileUris(directoryUri = ''): string[] {
     return [...this.files.keys()].filter((fileUri) => fileUri.startsWith(directoryUri));

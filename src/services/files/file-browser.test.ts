@@ -33,8 +33,7 @@ it('keeps the layout across a restart', async () => {
   const phone = await createSignedInPhone();
   await phone.account.fileBrowser.updatePreferences({ layout: 'grid' });
 
-  await phone.restartServices();
-  await phone.services.session.restoreSession();
+  await phone.relaunch();
 
   expect(phone.account.fileBrowser.preferencesStore.getState().layout).toBe('grid');
 });

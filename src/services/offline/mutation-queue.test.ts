@@ -31,8 +31,7 @@ function flushOnline() {
 }
 
 async function restartApp() {
-  await phone.restartServices();
-  await phone.services.session.restoreSession();
+  await phone.relaunch();
 }
 
 it('replays dependent mutations in order after a restart', async () => {

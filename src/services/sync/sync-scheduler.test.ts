@@ -1,19 +1,14 @@
 import { IDLE_TIMEOUT_MS, LiveEvents } from './live-events';
 import { PULL_DELAY_MS, startSyncScheduler } from './sync-scheduler';
 import { createFakeAdapters } from '../../../test/fakes/create-fake-adapters';
-import { createApiClient } from '../../api/client';
+import { createTestApi } from '../../../test/test-api';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 function startScheduler() {
   const adapters = createFakeAdapters();
-  const api = createApiClient({
-    baseUrl: 'https://api.tuckaway.test',
-    httpClient: adapters.httpClient,
-    getToken: () => 'secret',
-    onUnauthorized: jest.fn(),
-  });
+  const api = createTestApi({ ...adapters, baseUrl: 'https://api.tuckaway.test', token: 'secret' });
   const [requestPull, requestFlush] = [jest.fn(), jest.fn()];
   const scheduler = startSyncScheduler({
     adapters,
