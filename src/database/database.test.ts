@@ -53,3 +53,26 @@ it('reports a full disk, after which SQLite has rolled back by itself', async ()
 
   await expect(result).rejects.toThrow('disk is full');
 });
+
+it('runs a statement before the waiting ones of a low-priority view', async () => {
+  const database = await createDatabase();
+  const view = database.createLowPriorityView();
+
+  await Promise.all([
+    insertNote(view, 'first'),
+    insertNote(view, 'low'),
+    insertNote(database, 'normal'),
+  ]);
+
+  expect(await selectNotes(database)).toEqual(['first', 'normal', 'low']);
+});
+
+it('closes after the waiting statements of a low-priority view', async () => {
+  const database = await createDatabase();
+  const view = database.createLowPriorityView();
+  const insertions = Promise.all([insertNote(view, 'first'), insertNote(view, 'second')]);
+
+  await database.close();
+
+  await expect(insertions).resolves.toEqual([1, 1]);
+});

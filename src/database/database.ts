@@ -1,4 +1,5 @@
 import type { SqliteConnection, SqlValue } from '../interfaces/sqlite';
+import { type Priority, Semaphore } from '../lib/semaphore';
 
 /** What a query needs: the database itself, or one of its open transactions. */
 export interface SqlExecutor {
@@ -14,9 +15,12 @@ export interface SqlExecutor {
  */
 export class Database implements SqlExecutor {
   private readonly executor: SqlExecutor;
-  private lastOperation: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly connection: SqliteConnection) {
+  constructor(
+    private readonly connection: SqliteConnection,
+    private readonly lock = new Semaphore(1),
+    private readonly priority: Priority = 'normal',
+  ) {
     this.executor = {
       executeScript: (sql) => connection.executeScript(sql),
       runStatement: async (sql, parameters = []) =>
@@ -55,14 +59,18 @@ export class Database implements SqlExecutor {
     });
   }
 
+  /** Returns a view of the same connection, whose operations yield to all others. */
+  createLowPriorityView(): Database {
+    return new Database(this.connection, this.lock, 'low');
+  }
+
+  /** Waits for the pending operations of every view. */
   close(): Promise<void> {
-    return this.enqueueOperation(() => this.connection.close());
+    return this.lock.runTask(() => this.connection.close(), { priority: 'low' });
   }
 
   private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
+    return this.lock.runTask(operation, { priority: this.priority });
   }
 }
 

@@ -31,6 +31,19 @@ it('does not let a small request overtake a waiting large one', async () => {
   expect(startOrder).toEqual(['first', 'large', 'small']);
 });
 
+it('starts a normal task before a waiting task of low priority', async () => {
+  const semaphore = new Semaphore(1);
+  const startOrder = [];
+
+  await Promise.all([
+    semaphore.runTask(async () => startOrder.push('first')),
+    semaphore.runTask(async () => startOrder.push('low'), { priority: 'low' }),
+    semaphore.runTask(async () => startOrder.push('normal')),
+  ]);
+
+  expect(startOrder).toEqual(['first', 'normal', 'low']);
+});
+
 it('releases the permits of a task that rejects', async () => {
   const semaphore = new Semaphore(1);
   await Promise.allSettled([semaphore.runTask(() => Promise.reject(new Error('failed')))]);

@@ -1,26 +1,36 @@
 import { AbortError, throwIfAborted } from './abort';
 
+/** A `low` task starts only while no `normal` one is waiting. */
+export type Priority = 'normal' | 'low';
+
+interface TaskOptions {
+  permitCount?: number;
+  priority?: Priority;
+  /** Cancels only the wait. */
+  signal?: AbortSignal;
+}
+
 interface Waiter {
   permitCount: number;
   grantPermits: () => void;
 }
 
-/** A counting semaphore. Waiters are served in order, so small requests never starve a large one. */
+/** A counting semaphore. Each priority is FIFO, so small requests never starve a large one. */
 export class Semaphore {
-  private readonly waiters = new Set<Waiter>();
+  private readonly waiters = { normal: new Set<Waiter>(), low: new Set<Waiter>() };
   private usedPermitCount = 0;
 
   constructor(private readonly capacity: number) {}
 
-  /** Holds `permitCount` permits while `task` runs. `signal` cancels only the wait. */
+  /** Holds `permitCount` permits while `task` runs. */
   async runTask<Result>(
     task: () => Promise<Result>,
-    { permitCount = 1, signal }: { permitCount?: number; signal?: AbortSignal } = {},
+    { permitCount = 1, priority = 'normal', signal }: TaskOptions = {},
   ): Promise<Result> {
     if (permitCount > this.capacity) {
       throw new RangeError(`permitCount ${permitCount} exceeds capacity ${this.capacity}`);
     }
-    await this.acquirePermits(permitCount, signal);
+    await this.acquirePermits(permitCount, priority, signal);
     try {
       return await task();
     } finally {
@@ -29,12 +39,16 @@ export class Semaphore {
     }
   }
 
-  /** Resolves when every task that is running or waiting now has settled. */
+  /** Resolves when the running tasks, and the `normal` ones that are waiting now, have settled. */
   waitUntilIdle(): Promise<void> {
     return this.runTask(() => Promise.resolve(), { permitCount: this.capacity });
   }
 
-  private acquirePermits(permitCount: number, signal: AbortSignal | undefined): Promise<void> {
+  private acquirePermits(
+    permitCount: number,
+    priority: Priority,
+    signal: AbortSignal | undefined,
+  ): Promise<void> {
     return new Promise((resolve, reject) => {
       throwIfAborted(signal);
       const waiter: Waiter = {
@@ -45,22 +59,24 @@ export class Semaphore {
         },
       };
       const handleAbort = () => {
-        this.waiters.delete(waiter);
+        this.waiters[priority].delete(waiter);
         reject(new AbortError());
         this.serveWaiters();
       };
       signal?.addEventListener('abort', handleAbort);
-      this.waiters.add(waiter);
+      this.waiters[priority].add(waiter);
       this.serveWaiters();
     });
   }
 
   private serveWaiters(): void {
-    for (const waiter of this.waiters) {
-      if (this.usedPermitCount + waiter.permitCount > this.capacity) return;
-      this.waiters.delete(waiter);
-      this.usedPermitCount += waiter.permitCount;
-      waiter.grantPermits();
+    for (const queue of [this.waiters.normal, this.waiters.low]) {
+      for (const waiter of queue) {
+        if (this.usedPermitCount + waiter.permitCount > this.capacity) return;
+        queue.delete(waiter);
+        this.usedPermitCount += waiter.permitCount;
+        waiter.grantPermits();
+      }
     }
   }
 }

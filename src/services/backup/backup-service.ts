@@ -54,7 +54,9 @@ export async function createBackupService(
   const savedSettings = await selectBackupSettings(database);
   const settingsStore = createStore(() => savedSettings);
   const conditionMonitor = await createConditionMonitor(dependencies, savedSettings);
-  const engine = new BackupEngine(dependencies, conditionMonitor);
+  // A run keeps a query pending for each asset in flight, and screens must not wait behind them.
+  const engineDependencies = { ...dependencies, database: database.createLowPriorityView() };
+  const engine = new BackupEngine(engineDependencies, conditionMonitor);
   const statusPublisher = await createStatusPublisher(dependencies, conditionMonitor, engine);
   const workListeners = new Set<() => void>();
   const runEndListeners = new Set<() => void>();

@@ -64,6 +64,7 @@ export class ResourceUploader {
     const outcome = await uploader.uploadFile({
       metadata: toUploadMetadata(asset, resource, { uploadId: upload.uploadId, parentId }),
       isMultipart: upload.isHandedOff === 1,
+      priority: 'low',
       source: createMediaSource(adapters.mediaLibrary, resource.id),
       signal,
       onProgress,

@@ -42,7 +42,7 @@ export async function openUpload(
 
 async function resumeUpload(
   { uploadApi, stagingArea }: Dependencies,
-  { metadata, source, signal, onProgress, onPartUploaded }: UploadRequest,
+  { metadata, source, priority, signal, onProgress, onPartUploaded }: UploadRequest,
 ): Promise<Schemas['UploadResultResponse']> {
   const { uploadId, partSizeBytes, missingParts } = await openUpload(uploadApi, metadata, signal);
   const progress = new PartProgress(metadata.sizeBytes - sumPartBytes(missingParts), onProgress);
@@ -50,6 +50,7 @@ async function resumeUpload(
   async function sendPart(part: Part, fileUri: string, partSignal: AbortSignal) {
     await uploadApi.sendPart(uploadId, part.partNumber, {
       fileUri,
+      priority,
       signal: partSignal,
       onProgress: (sentBytes) => progress.setSentBytes(part, sentBytes),
     });
@@ -59,7 +60,7 @@ async function resumeUpload(
 
   function sendBatch(parts: Part[], batchSignal: AbortSignal) {
     const options = { concurrency: MAX_CONCURRENT_TRANSFERS, signal: batchSignal };
-    return stagingArea.stageParts({ source, parts, signal: batchSignal }, (getPartUri) =>
+    return stagingArea.stageParts({ source, parts, priority, signal: batchSignal }, (getPartUri) =>
       forEachConcurrently(parts, options, (part, partSignal) =>
         sendPart(part, getPartUri(part), partSignal),
       ),

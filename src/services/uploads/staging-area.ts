@@ -3,7 +3,7 @@ import { UploadError } from './upload-outcome';
 import type { UploadSource } from './upload-source';
 import type { FileSystem, RangeCopy } from '../../interfaces/file-system';
 import { AbortError } from '../../lib/abort';
-import { Semaphore } from '../../lib/semaphore';
+import { type Priority, Semaphore } from '../../lib/semaphore';
 import { runWithStallTimeout } from '../../lib/stall-timeout';
 
 /** Shared by all uploads, so that a phone with 100 MB free can send files of any size. */
@@ -20,6 +20,7 @@ type StagedPart = Part & RangeCopy;
 interface StagingRequest {
   source: UploadSource;
   parts: readonly Part[];
+  priority?: Priority;
   signal: AbortSignal;
 }
 
@@ -52,7 +53,7 @@ export class StagingArea {
 
   /** Copies each part to a file that exists until `sendParts` settles. */
   stageParts<Result>(
-    { source, parts, signal }: StagingRequest,
+    { source, parts, priority, signal }: StagingRequest,
     sendParts: (getPartUri: (part: Part) => string) => Promise<Result>,
   ): Promise<Result> {
     // A read that was abandoned may still write, so no two batches share a directory.
@@ -73,7 +74,7 @@ export class StagingArea {
         }
       },
       // An enlarged batch counts as a regular one: chooseBatchSize checked its extra space.
-      { permitCount: Math.min(sumPartBytes(parts), BATCH_SIZE_BYTES), signal },
+      { permitCount: Math.min(sumPartBytes(parts), BATCH_SIZE_BYTES), priority, signal },
     );
   }
 

@@ -1,7 +1,7 @@
 import { type ApiClient, unwrapResponse } from '../../api/client';
 import { retryRequest } from '../../api/retry';
 import type { Schemas } from '../../api/types';
-import { Semaphore } from '../../lib/semaphore';
+import { type Priority, Semaphore } from '../../lib/semaphore';
 import { sleep } from '../../lib/sleep';
 
 export const MAX_CONCURRENT_TRANSFERS = 4;
@@ -9,11 +9,12 @@ const COMPLETION_POLL_INTERVAL_MS = 100;
 
 export interface Transfer {
   fileUri: string;
+  priority?: Priority;
   signal: AbortSignal;
   onProgress: (transferredBytes: number) => void;
 }
 
-type FileRequest = Parameters<ApiClient['uploadFile']>[0];
+type FileRequest = Parameters<ApiClient['uploadFile']>[0] & Transfer;
 
 export function describePartRequest(
   uploadId: string,
@@ -113,7 +114,7 @@ export class UploadApi {
   }
 
   private sendFileOnce(options: FileRequest): Promise<string> {
-    return this.connections.runTask(() => this.api.uploadFile(options), { signal: options.signal });
+    return this.connections.runTask(() => this.api.uploadFile(options), options);
   }
 
   private sendRequest<Result>(

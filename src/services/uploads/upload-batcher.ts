@@ -38,7 +38,10 @@ export class UploadBatcher {
       const waitingFile = { ...file, resolve };
       this.waitingFiles.add(waitingFile);
       this.requestSlots
-        .runTask(() => this.sendWaitingFiles(waitingFile), { signal: file.signal })
+        .runTask(() => this.sendWaitingFiles(waitingFile), {
+          priority: file.priority,
+          signal: file.signal,
+        })
         .catch((error: Error) => {
           if (this.waitingFiles.delete(waitingFile)) reject(error);
         });
@@ -48,10 +51,8 @@ export class UploadBatcher {
   private async sendWaitingFiles(firstFile: WaitingFile): Promise<void> {
     // An earlier batch may have included the file.
     if (!this.waitingFiles.has(firstFile)) return;
-    const files = this.dequeueBatch(firstFile.metadata.parentId);
-    // The staging directory of `firstFile` lasts until that file has its result.
-    const results =
-      files.length > 1 ? await this.trySendBatch(files, `${firstFile.fileUri}.batch`) : [];
+    const files = this.dequeueBatch(firstFile);
+    const results = files.length > 1 ? await this.trySendBatch(files, firstFile) : [];
     await Promise.allSettled(
       files.map((file, index) => {
         const result = Promise.resolve(results[index] ?? this.sendSingleFile(file));
@@ -61,11 +62,12 @@ export class UploadBatcher {
     );
   }
 
-  private dequeueBatch(parentId: UploadMetadata['parentId']): WaitingFile[] {
+  /** Takes the oldest files that have the same folder and priority as the given one. */
+  private dequeueBatch({ metadata: { parentId }, priority }: WaitingFile): WaitingFile[] {
     const files: WaitingFile[] = [];
     let totalBytes = 0;
     for (const file of this.waitingFiles) {
-      if (file.metadata.parentId !== parentId) continue;
+      if (file.metadata.parentId !== parentId || file.priority !== priority) continue;
       totalBytes += file.metadata.sizeBytes;
       if (files.length === MAX_BATCH_FILE_COUNT || totalBytes > MAX_BATCH_BYTES) break;
       this.waitingFiles.delete(file);
@@ -78,14 +80,17 @@ export class UploadBatcher {
    * Resolves to no results if the batch fails, or if one of its files is aborted. A batch is all or
    * nothing, so only a request for each file shows which of them the error belongs to.
    */
-  private async trySendBatch(files: StagedFile[], batchUri: string): Promise<UploadResult[]> {
+  private async trySendBatch(files: StagedFile[], firstFile: StagedFile): Promise<UploadResult[]> {
+    // The staging directory of `firstFile` lasts until that file has its result.
+    const fileUri = `${firstFile.fileUri}.batch`;
+    const { priority } = firstFile;
     const signals = files.map((file) => file.signal);
     const uploads = files.map((file) => file.metadata);
     const onProgress = (transferredBytes: number) => distributeProgress(files, transferredBytes);
     try {
-      await this.concatenateFiles(files, batchUri);
+      await this.concatenateFiles(files, fileUri);
       return await runWithLinkedAbort(signals, ({ signal }) =>
-        this.uploadApi.sendUploadBatch(uploads, { fileUri: batchUri, signal, onProgress }),
+        this.uploadApi.sendUploadBatch(uploads, { fileUri, priority, signal, onProgress }),
       );
     } catch {
       return [];
@@ -107,8 +112,8 @@ export class UploadBatcher {
     await this.fileSystem.appendBytes(destinationUri, bytes);
   }
 
-  private sendSingleFile({ metadata, fileUri, signal, onProgress }: StagedFile) {
-    return this.uploadApi.sendDirectUpload(metadata, { fileUri, signal, onProgress });
+  private sendSingleFile({ metadata, fileUri, priority, signal, onProgress }: StagedFile) {
+    return this.uploadApi.sendDirectUpload(metadata, { fileUri, priority, signal, onProgress });
   }
 }
 

@@ -1,5 +1,6 @@
 import type { UploadSource } from './upload-source';
 import type { Schemas } from '../../api/types';
+import type { Priority } from '../../lib/semaphore';
 
 /**
  * `id` makes the upload resumable and idempotent: persist it before the first attempt, and reuse it
@@ -11,6 +12,8 @@ export interface UploadRequest {
   metadata: UploadMetadata;
   source: UploadSource;
   signal: AbortSignal;
+  /** Decides which waiting upload gets staging space and a connection first. */
+  priority?: Priority;
   /** Sends even a small file as a part, because the server may have received that part already. */
   isMultipart?: boolean;
   /** For display: includes bytes in flight, so it decreases when a part is retried. */

@@ -61,6 +61,32 @@ describe('sending', () => {
     expect(peakCount).toBe(4);
   });
 
+  it.each([2_000, MAX_BATCHED_FILE_BYTES + 1])(
+    'sends a %i-byte file ahead of waiting files of low priority',
+    async (sizeBytes) => {
+      const { uploader, createUploadRequest } = createUploadFixture();
+      const [userRequest, ...backupRequests] = await Promise.all(
+        Array.from({ length: 100 }, () => createUploadRequest({ sizeBytes })),
+      );
+      const startedIds = new Set();
+      const startUpload = (request, priority) =>
+        uploader.uploadFile({
+          ...request,
+          priority,
+          onProgress: () => startedIds.add(request.metadata.id),
+        });
+
+      await Promise.all([
+        ...backupRequests.map((request) => startUpload(request, 'low')),
+        startUpload(userRequest, 'normal'),
+      ]);
+
+      expect([...startedIds].indexOf(userRequest.metadata.id)).toBeLessThan(
+        backupRequests.length / 2,
+      );
+    },
+  );
+
   it('releases the reserved quota of a canceled upload', async () => {
     const { uploader, api, httpClient, createUploadRequest } = createUploadFixture();
     const request = await createUploadRequest({ sizeBytes: PART_SIZE_BYTES + 1 });

@@ -34,12 +34,13 @@ export function createUploader(dependencies: UploaderDependencies): Uploader {
   const stagingArea = new StagingArea(dependencies.fileSystem, dependencies.readTimeoutMs);
   const batcher = new UploadBatcher(uploadApi, dependencies.fileSystem);
 
-  function uploadDirectly({ metadata, source, signal, onProgress }: UploadRequest) {
+  function uploadDirectly({ metadata, source, priority, signal, onProgress }: UploadRequest) {
     const part: Part = { partNumber: 1, offset: 0, length: metadata.sizeBytes };
-    return stagingArea.stageParts({ source, parts: [part], signal }, (getPartUri) =>
+    return stagingArea.stageParts({ source, parts: [part], priority, signal }, (getPartUri) =>
       batcher.sendFile({
         metadata,
         fileUri: getPartUri(part),
+        priority,
         signal,
         // The transferred bytes include the form's boundaries and its metadata field.
         onProgress: (transferredBytes) => onProgress?.(Math.min(transferredBytes, part.length)),
