@@ -38,15 +38,18 @@ describe('a tapped notification', () => {
 });
 
 describe('the Backup screen', () => {
-  it('links to Settings when Background App Refresh is off', async () => {
-    const phone = await createPhoneWithBackup();
-    phone.adapters.backgroundTasks.setRestrictions(['refresh_disabled']);
-    await openBackup(phone);
+  it.each(['refresh_disabled', 'low_power_mode', 'battery_saver'])(
+    'links %s to Settings',
+    async (restriction) => {
+      const phone = await createPhoneWithBackup();
+      phone.adapters.backgroundTasks.setRestrictions([restriction]);
+      await openBackup(phone);
 
-    await pressControl('Settings');
+      await pressControl('Settings');
 
-    expect(phone.adapters.device.openSettingsCount).toBe(1);
-  });
+      expect(phone.adapters.device.openSettingsCount).toBe(1);
+    },
+  );
 
   it('removes the restriction notice after the setting is changed', async () => {
     const phone = await createPhoneWithBackup();
