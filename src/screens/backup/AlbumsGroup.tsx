@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlbumsPlaceholder } from './AlbumsPlaceholder';
+import type { Action } from '../../components/action';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SettingsGroup } from '../../components/SettingsGroup';
@@ -18,9 +19,11 @@ const ROW_COUNT_INCREMENT = 30;
 interface AlbumsGroupProps {
   selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
+  /** Offered when photo access is why there are no albums. */
+  accessAction?: Action;
 }
 
-export function AlbumsGroup({ selectedIds, onChange }: AlbumsGroupProps): ReactNode {
+export function AlbumsGroup({ selectedIds, onChange, accessAction }: AlbumsGroupProps): ReactNode {
   const { t } = useTranslation('backup');
   const { data: albums = [] } = useAlbumsQuery();
   // A scan indexes the albums before their assets.
@@ -34,7 +37,7 @@ export function AlbumsGroup({ selectedIds, onChange }: AlbumsGroupProps): ReactN
 
   return (
     <SettingsGroup label={t('albums.label')}>
-      {albums.length === 0 && <AlbumsPlaceholder />}
+      {albums.length === 0 && <AlbumsPlaceholder accessAction={accessAction} />}
       {albums.slice(0, rowCount).map((album) => (
         <SwitchRow
           key={album.id}

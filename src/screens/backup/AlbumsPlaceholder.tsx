@@ -13,16 +13,14 @@ import {
   useScanState,
 } from '../../state/library';
 import { spacing } from '../../theme/tokens';
-import { usePhotoAccessAction } from '../common/use-photo-access-action';
 
 /** Says why there is no album to list, and what to do about it. */
-export function AlbumsPlaceholder(): ReactNode {
+export function AlbumsPlaceholder({ accessAction }: { accessAction?: Action }): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
   const permission = useMediaPermission();
   const scanState = useScanState();
   const albumsQuery = useAlbumsQuery();
   const scanLibrary = useScanLibraryMutation();
-  const accessAction = usePhotoAccessAction();
 
   if (permission?.access === 'limited') {
     return <Explanation message={t('albums.limitedAccess')} action={accessAction} />;

@@ -99,6 +99,17 @@ it('does not say that all is backed up under limited access', async () => {
   expect(await screen.findByText('Limited photo access')).toBeOnTheScreen();
 });
 
+it('offers Settings once on the Backup screen under limited access', async () => {
+  const phone = await createBackupPhone();
+  phone.adapters.mediaLibrary.setAccess('limited');
+  await renderApp(phone);
+
+  await pressControl(/Limited photo access/);
+
+  await screen.findByText(/To choose albums and include new photos/);
+  expect(screen.getAllByRole('button', { name: 'Open Settings' })).toHaveLength(1);
+});
+
 it('links to the system settings when photo access was withdrawn', async () => {
   const phone = await createBackupPhone();
   await renderApp(phone);

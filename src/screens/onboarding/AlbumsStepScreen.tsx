@@ -8,6 +8,7 @@ import type { OnboardingScreenProps } from '../../navigation/routes';
 import { useAlbumsQuery, useMediaPermission, useScanState } from '../../state/library';
 import { AlbumsGroup } from '../backup/AlbumsGroup';
 import { useUpdateBackupSettings } from '../backup/use-update-backup-settings';
+import { usePhotoAccessAction } from '../common/use-photo-access-action';
 
 export function AlbumsStepScreen({ navigation }: OnboardingScreenProps<'AlbumsStep'>): ReactNode {
   const { t } = useTranslation(['onboarding', 'common']);
@@ -15,6 +16,7 @@ export function AlbumsStepScreen({ navigation }: OnboardingScreenProps<'AlbumsSt
   const isLimited = useMediaPermission()?.access === 'limited';
   const hasNoAlbums = useScanState() === 'finished' && albums.length === 0;
   const [chosenAlbumIds, setChosenAlbumIds] = useState<string[]>();
+  const accessAction = usePhotoAccessAction();
   const updateSettings = useUpdateBackupSettings();
 
   const cameraRollIds = albums.filter((album) => album.isCameraRoll).map((album) => album.id);
@@ -33,7 +35,11 @@ export function AlbumsStepScreen({ navigation }: OnboardingScreenProps<'AlbumsSt
       footer={<Button label={t('common:continue')} disabled={!canContinue} onPress={saveAlbums} />}
     >
       <SelectionSizeCard albumIds={albumIds} />
-      <AlbumsGroup selectedIds={albumIds} onChange={setChosenAlbumIds} />
+      <AlbumsGroup
+        selectedIds={albumIds}
+        onChange={setChosenAlbumIds}
+        accessAction={accessAction}
+      />
     </OnboardingStep>
   );
 }
