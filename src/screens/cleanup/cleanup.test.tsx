@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createPatternSource } from '../../../test/fakes/byte-source';
 import { respondWithError, stallRequest } from '../../../test/fakes/request-handlers';
@@ -78,6 +79,22 @@ it('stops the run on Cancel', async () => {
 
   await waitForState(account.cleanup.runner.store, ({ status }) => status === 'idle');
   expect(adapters.phoneDeleter.dialogCount).toBe(0);
+});
+
+it('ignores Android back during the deletion', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { adapters } = await openDuplicates();
+  let closeSystemDialog;
+  const systemDialog = new Promise((resolve) => (closeSystemDialog = resolve));
+  adapters.phoneDeleter.onDialogOpen = () => systemDialog;
+  await confirmRemoval();
+  await screen.findByRole('button', { name: 'Cancel', disabled: true });
+  const [, handleBack] = addBackListener.mock.lastCall;
+
+  await act(async () => handleBack());
+  closeSystemDialog();
+
+  expect(await screen.findByText(/once you empty Recently Deleted/)).toBeOnTheScreen();
 });
 
 it('disables the removal while offline', async () => {

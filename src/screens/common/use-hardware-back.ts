@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** While `isEnabled`, Android's back gesture calls `onBack` instead of leaving the screen. */
-export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+/** While `isEnabled`, Android's back gesture stays on the screen and calls `onBack`. */
+export function useHardwareBack(isEnabled: boolean, onBack?: () => void): void {
   const isFocused = useIsFocused();
-  const handleBack = useEffectEvent(onBack);
+  const handleBack = useEffectEvent(() => onBack?.());
 
   useEffect(() => {
     if (!isEnabled || !isFocused) return;
