@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Action } from './action';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Overlay, type OverlayControlProps } from './Overlay';
 import { Text } from './Text';
 import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
@@ -55,20 +56,16 @@ export function Dialog({
             {message ? <Text color="textSecondary">{message}</Text> : null}
             {children}
           </ScrollView>
-          <View style={styles.buttons}>
-            <View style={styles.button}>
-              <Button
-                label={cancelLabel ?? (confirm ? t('cancel') : t('close'))}
-                variant="secondary"
-                onPress={overlayProps.onClose}
-              />
-            </View>
+          <ButtonRow style={styles.buttons}>
+            <Button
+              label={cancelLabel ?? (confirm ? t('cancel') : t('close'))}
+              variant="secondary"
+              onPress={overlayProps.onClose}
+            />
             {confirm && (
-              <View style={styles.button}>
-                <Button {...confirm} variant={confirm.isDestructive ? 'danger' : 'primary'} />
-              </View>
+              <Button {...confirm} variant={confirm.isDestructive ? 'danger' : 'primary'} />
             )}
-          </View>
+          </ButtonRow>
         </View>
       </View>
     </Overlay>
@@ -93,13 +90,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   scrollArea: { flexGrow: 0 },
   content: { gap: spacing.md, padding: PADDING },
-  // Buttons that do not fit side by side stack, with the confirming one on top.
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    gap: spacing.sm,
-    paddingHorizontal: PADDING,
-    paddingBottom: PADDING,
-  },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  buttons: { paddingHorizontal: PADDING, paddingBottom: PADDING },
 }));

@@ -8,10 +8,14 @@ import { Touchable } from './Touchable';
 import { useBottomInset } from './use-bottom-inset';
 import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
 import { gutters, radii, sizes, spacing } from '../theme/tokens';
-import { useLargeText } from '../theme/use-large-text';
+import { useLargeText, useScaledSize } from '../theme/use-large-text';
+
+const CLEARANCE = 140;
 
 /** The padding that a list adds to `useBottomInset` so that its last row clears the bar. */
-export const FLOATING_BAR_CLEARANCE = 140;
+export function useFloatingBarClearance(): number {
+  return useScaledSize(CLEARANCE);
+}
 
 interface BulkAction extends Action {
   icon: IconName;

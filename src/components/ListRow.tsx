@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Action } from './action';
 import { Checkbox } from './Checkbox';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 import type { ColorName } from '../theme/colors';
@@ -24,8 +26,9 @@ interface ListRowProps {
   /** Shown below the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
-  /** When defined, the row is a checkbox. */
+  /** Run by an ellipsis button, which replaces `trailing`, and by a long press. */
+  menuAction?: Action;
+  /** When defined, the row is a checkbox and has no menu. */
   isSelected?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
@@ -39,13 +42,16 @@ export function ListRow({
   value,
   indicators,
   hasChevron = false,
+  trailing,
   children,
+  menuAction,
   isSelected,
   accessibilityLabel,
   ...rowProps
 }: ListRowProps): ReactNode {
   const isLargeText = useLargeText();
   const isSelectable = isSelected !== undefined;
+  const menu = isSelectable ? undefined : menuAction;
   const valueText = value ? (
     <Text variant="subheadMedium" color="textSecondary" isTabular>
       {value}
@@ -58,6 +64,10 @@ export function ListRow({
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       haptic={isSelectable ? 'light' : undefined}
+      onLongPress={menu?.onPress}
+      trailing={
+        menu ? <IconButton {...menu} icon="ellipsis-horizontal" color="textTertiary" /> : trailing
+      }
       {...rowProps}
     >
       {isSelectable && <Checkbox isChecked={isSelected} />}

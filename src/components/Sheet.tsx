@@ -21,7 +21,7 @@ export interface SheetHeaderProps {
   onClose: () => void;
 }
 
-interface SheetProps extends OverlayControlProps, SheetHeaderProps {
+interface SheetProps extends Omit<OverlayControlProps, 'onShown'>, SheetHeaderProps {
   height?: 'content' | keyof typeof heightFractions;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;

@@ -10,8 +10,10 @@ import {
 import { playHaptic, type HapticEffect } from '../theme/haptics';
 import { opacities, sizes } from '../theme/tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   onPress?: () => void;
+  onLongPress?: () => void;
+  /** Played on a press. A long press always has one. */
   haptic?: HapticEffect;
   style?: StyleProp<ViewStyle>;
 }
@@ -19,6 +21,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 /** The base of every control: a target of at least 44 points that dims when pressed or disabled. */
 export function Touchable({
   onPress,
+  onLongPress,
   haptic,
   disabled,
   style,
@@ -29,11 +32,17 @@ export function Touchable({
     onPress?.();
   }
 
+  function handleLongPress() {
+    playHaptic('medium');
+    onLongPress?.();
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
       onPress={handlePress}
+      onLongPress={onLongPress && handleLongPress}
       style={({ pressed }) => [
         styles.target,
         style,

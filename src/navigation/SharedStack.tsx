@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { SharedStackParams } from './routes';
 import { FolderScreen } from '../screens/files/FolderScreen';
-import { SharedScreen } from '../screens/shared/SharedScreen';
+import { SharedScreen } from '../screens/sharing/SharedScreen';
 
 const Stack = createNativeStackNavigator<SharedStackParams>();
 

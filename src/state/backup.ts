@@ -15,8 +15,8 @@ import type { BackupStatus } from '../services/backup/backup-status';
 
 export type { BackupItem, BackupSettings, SkipReason };
 
-export function useBackupStatus<Selection>(select: (status: BackupStatus) => Selection): Selection {
-  return useStore(useAccount().backup.statusStore, select);
+export function useBackupStatus<Value>(selector: (status: BackupStatus) => Value): Value {
+  return useStore(useAccount().backup.statusStore, selector);
 }
 
 export function useBackupSettings(): BackupSettings {

@@ -35,8 +35,8 @@ export interface CandidateSource {
   listAllCandidates: () => Promise<CleanupCandidate[]>;
 }
 
-export function useCleanupScan<Selection>(select: (state: ScannerState) => Selection): Selection {
-  return useStore(useAccount().cleanup.scanner.store, select);
+export function useCleanupScan<Value>(selector: (state: ScannerState) => Value): Value {
+  return useStore(useAccount().cleanup.scanner.store, selector);
 }
 
 /** While the caller is mounted, scans also find the cloud state of items that backup ignores. */

@@ -9,7 +9,7 @@ import {
 import { useEffect } from 'react';
 
 import { useScanState } from './library';
-import { throttleRefresh } from './query-invalidation';
+import { subscribeToRevision, throttleRefresh } from './query-invalidation';
 import { queryKeys } from './query-keys';
 import { useAccount } from './services-context';
 import type { TileState, TimelineMonth, TimelineTotals } from '../database/queries/timeline';
@@ -32,13 +32,10 @@ export function useTimelineSyncQuery(isActive: boolean): UseQueryResult<null> {
   useEffect(() => {
     if (!isActive) return;
     const refreshTimeline = throttleRefresh(queryClient, queryKeys.timeline, REFRESH_INTERVAL_MS);
-    const handleState = (state: { revision: number }, previousState: { revision: number }) => {
-      if (state.revision !== previousState.revision) refreshTimeline();
-    };
     const subscriptions = [
-      library.store.subscribe(handleState),
-      backup.statusStore.subscribe(handleState),
-      timeline.mirror.store.subscribe(handleState),
+      subscribeToRevision(library.store, refreshTimeline),
+      subscribeToRevision(backup.statusStore, refreshTimeline),
+      subscribeToRevision(timeline.mirror.store, refreshTimeline),
       changeFeed.addListener(throttleRefresh(queryClient, MIRROR_KEY, REFRESH_INTERVAL_MS)),
     ];
     refreshTimeline();

@@ -1,4 +1,5 @@
 import { type QueryClient, type QueryKey, timeoutManager } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
 
 import { subscribeToFileChanges } from './file-invalidation';
 import { queryKeys } from './query-keys';
@@ -27,9 +28,7 @@ export function subscribeToServiceChanges(
   const refreshPlan = throttleRefresh(queryClient, queryKeys.plan, SERVER_REFRESH_INTERVAL_MS);
 
   const subscriptions = [
-    account.purchases.store.subscribe((state, previousState) => {
-      if (state.revision !== previousState.revision) refreshPlan();
-    }),
+    subscribeToRevision(account.purchases.store, refreshPlan),
     account.cleanup.scanner.store.subscribe((state, previousState) => {
       const hasHashingEnded = previousState.progress !== null && state.progress === null;
       // Unthrottled, or an empty state would appear between the progress bar and the results.
@@ -37,11 +36,9 @@ export function subscribeToServiceChanges(
       else if (state.revision !== previousState.revision) refreshCleanup();
     }),
     ...subscribeToFileChanges(account, queryClient, { refreshFiles, refreshPlan }),
-    library.store.subscribe((state, previousState) => {
-      if (state.revision !== previousState.revision) refreshLibrary();
-    }),
+    subscribeToRevision(library.store, refreshLibrary),
+    subscribeToRevision(backup.statusStore, refreshBackup),
     backup.statusStore.subscribe((status, previousStatus) => {
-      if (status.revision !== previousStatus.revision) refreshBackup();
       if (status.verifiedCount !== previousStatus.verifiedCount) {
         refreshFiles();
         refreshPlan();
@@ -49,6 +46,15 @@ export function subscribeToServiceChanges(
     }),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+export function subscribeToRevision(
+  store: Pick<StoreApi<{ revision: number }>, 'subscribe'>,
+  listener: () => void,
+): Unsubscribe {
+  return store.subscribe((state, previousState) => {
+    if (state.revision !== previousState.revision) listener();
+  });
 }
 
 /**

@@ -3,7 +3,7 @@ import { useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from './colors';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 export interface Theme {
   scheme: 'light' | 'dark';

@@ -13,9 +13,7 @@ export function DeletionForm(): ReactNode {
   const showToast = useToast();
   const [confirmation, setConfirmation] = useState('');
   const isLossShown = useDeletionSummaryQuery().data !== undefined;
-  const deleteAccount = useDeleteAccountMutation(() =>
-    showToast({ message: t('done'), tone: 'success' }),
-  );
+  const deleteAccount = useDeleteAccountMutation(() => showToast({ message: t('done') }));
   const isConfirmed = confirmation.trim().toUpperCase() === t('confirmationWord');
 
   return (

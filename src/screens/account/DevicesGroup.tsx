@@ -21,7 +21,7 @@ export function DevicesGroup(): ReactNode {
 
   function signOutDevice(device: DeviceSession) {
     signOut.mutate(device.id, {
-      onSuccess: () => showToast({ message: t('devices.signedOut', { name }), tone: 'success' }),
+      onSuccess: () => showToast({ message: t('devices.signedOut', { name }) }),
       onError: showError,
       onSettled: dialog.close,
     });

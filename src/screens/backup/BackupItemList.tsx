@@ -4,13 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupItemRow } from './BackupItemRow';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { ScrollArea } from '../../components/ScrollArea';
-import { ListSkeleton } from '../../components/Skeleton';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import type { MainStackParams } from '../../navigation/routes';
 import { useBackupItemsQuery } from '../../state/backup';
-import { getErrorMessage } from '../../state/error-messages';
+import { ListPlaceholder } from '../common/ListPlaceholder';
 
 const PAGE_SIZE = 100;
 
@@ -19,26 +16,19 @@ export function BackupItemList({ listName }: MainStackParams['BackupItems']): Re
   const bottomInset = useBottomInset();
   // Items leave the head of the list during a backup, so it grows by limit and not by cursor.
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const { data: items, error, refetch } = useBackupItemsQuery(listName, limit);
+  const itemsQuery = useBackupItemsQuery(listName, limit);
+  const items = itemsQuery.data ?? [];
 
-  if (error) {
-    return (
-      <ScrollArea>
-        <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
-      </ScrollArea>
-    );
-  }
-  if (!items) return <ListSkeleton />;
   if (items.length === 0) {
     return (
-      <ScrollArea>
+      <ListPlaceholder query={itemsQuery}>
         <EmptyState
           icon="checkmark-circle-outline"
           tone="success"
           title={t(`lists.${listName}.emptyTitle`)}
           message={t(`lists.${listName}.emptyMessage`)}
         />
-      </ScrollArea>
+      </ListPlaceholder>
     );
   }
   return (

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { formatDateTime, formatMonth } from '../../lib/format-date';
 import { isCandidateSelected } from '../../services/cleanup/selection';
 import type { CleanupCandidate, CleanupCategory } from '../../state/cleanup';
 import { gutters, spacing } from '../../theme/tokens';
+import { useOverlayTarget } from '../common/use-overlay-target';
 
 export function CandidateGrid({
   category,
@@ -27,15 +28,7 @@ export function CandidateGrid({
   const rows = useMemo(() => buildGridRows(candidates), [candidates]);
   const partialSection = remainder.length > 0 ? rows.at(-1)?.section : undefined;
   const openAsset = useOpenAsset(candidates);
-  // The item outlives `isComparing`, so that the overlay keeps its content while it fades out.
-  const [comparedItem, setComparedItem] = useState<CleanupCandidate | null>(null);
-  const [isComparing, setIsComparing] = useState(false);
-  const closeComparison = () => setIsComparing(false);
-
-  function openComparison(item: CleanupCandidate) {
-    setComparedItem(item);
-    setIsComparing(true);
-  }
+  const { target: comparedItem, ...comparison } = useOverlayTarget<CleanupCandidate>();
 
   return (
     <>
@@ -59,7 +52,7 @@ export function CandidateGrid({
                     item={item}
                     isSelected={isCandidateSelected(selection, item)}
                     onToggle={onToggle}
-                    onOpen={item.referenceId === null ? openAsset : openComparison}
+                    onOpen={item.referenceId === null ? openAsset : comparison.open}
                   />
                 </View>
               ))}
@@ -71,15 +64,19 @@ export function CandidateGrid({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
       />
-      <Overlay isVisible={isComparing} onClose={closeComparison} onBackdropPress={closeComparison}>
+      <Overlay
+        isVisible={comparison.isVisible}
+        onClose={comparison.close}
+        onBackdropPress={comparison.close}
+      >
         {comparedItem && (
           <ComparisonView
             item={comparedItem}
             group={candidates.filter(({ referenceId }) => referenceId === comparedItem.referenceId)}
             selection={selection}
-            onItemChange={setComparedItem}
+            onItemChange={comparison.open}
             onToggle={onToggle}
-            onClose={closeComparison}
+            onClose={comparison.close}
           />
         )}
       </Overlay>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupBadge } from './BackupBadge';
 import type { CandidateListProps } from './candidate-list-props';
-import { describeItem } from './item-presentation';
+import { describeCleanupItem } from './item-presentation';
 import { ItemThumbnail } from './ItemThumbnail';
 import { useOpenAsset } from './use-open-asset';
 import { Icon } from '../../components/Icon';
@@ -34,7 +34,7 @@ export function CandidateList({
           title={item.name}
           subtitle={t('summaryLine', {
             first: formatBytes(item.localBytes),
-            second: describeItem(item, t),
+            second: describeCleanupItem(item, t),
           })}
           indicators={
             item.isFavorite && (

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { CandidateGrid } from './CandidateGrid';
 import { CandidateList } from './CandidateList';
@@ -8,7 +7,7 @@ import { CleanupBar } from './CleanupBar';
 import { ConfirmRemovalDialog } from './ConfirmRemovalDialog';
 import { isListCategory } from './item-presentation';
 import { useBackUpItems } from './use-back-up-items';
-import { FLOATING_BAR_CLEARANCE } from '../../components/FloatingBar';
+import { useFloatingBarClearance } from '../../components/FloatingBar';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import {
@@ -25,6 +24,7 @@ import type {
 } from '../../state/cleanup';
 import { useAccount } from '../../state/services-context';
 import { useErrorToast } from '../common/use-error-toast';
+import { useOverlayTarget } from '../common/use-overlay-target';
 
 export interface CandidateReviewProps {
   category: CleanupCategory;
@@ -43,27 +43,30 @@ export function CandidateReview({
 }: CandidateReviewProps): ReactNode {
   const navigation = useMainNavigation();
   const { runner } = useAccount().cleanup;
-  const barClearance = FLOATING_BAR_CLEARANCE * Math.max(1, useWindowDimensions().fontScale);
+  const barClearance = useFloatingBarClearance();
   const paddingBottom = useBottomInset() + barClearance;
   // Fixed when the dialog opens, so that a running scan cannot add to what the user confirms.
-  const [itemsToConfirm, setItemsToConfirm] = useState<CleanupCandidate[]>([]);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { target: itemsToConfirm = [], ...dialog } = useOverlayTarget<CleanupCandidate[]>();
   const backUpItems = useBackUpItems();
-  const selectedItems = useMutation({
-    mutationFn: async () =>
-      (await source.listAllCandidates()).filter((item) => isCandidateSelected(selection, item)),
-    onError: useErrorToast(),
-    gcTime: 0,
-  });
+  const showError = useErrorToast();
+  const confirmation = useMutation({ mutationFn: askForConfirmation, onError: showError });
+  const backup = useMutation({ mutationFn: backUpMissingItems, onError: showError });
   const Candidates = isListCategory(category) ? CandidateList : CandidateGrid;
 
-  function askForConfirmation(items: CleanupCandidate[]) {
-    setItemsToConfirm(items.filter(({ backupState }) => backupState === 'backed_up'));
-    setIsConfirming(true);
+  async function listSelectedItems() {
+    return (await source.listAllCandidates()).filter((item) =>
+      isCandidateSelected(selection, item),
+    );
   }
 
-  function backUpMissingItems(items: CleanupCandidate[]) {
-    void backUpItems(
+  async function askForConfirmation() {
+    const items = await listSelectedItems();
+    dialog.open(items.filter(({ backupState }) => backupState === 'backed_up'));
+  }
+
+  async function backUpMissingItems() {
+    const items = await listSelectedItems();
+    await backUpItems(
       items.filter(({ backupState }) => backupState !== 'backed_up' && backupState !== 'queued'),
     );
   }
@@ -85,14 +88,15 @@ export function CandidateReview({
       />
       <CleanupBar
         summary={summarizeSelection(selection, page)}
-        isLoading={selectedItems.isPending}
-        onFreeUp={() => selectedItems.mutate(undefined, { onSuccess: askForConfirmation })}
-        onBackUp={() => selectedItems.mutate(undefined, { onSuccess: backUpMissingItems })}
+        isLoading={confirmation.isPending}
+        isBackingUp={backup.isPending}
+        onFreeUp={() => confirmation.mutate()}
+        onBackUp={() => backup.mutate()}
       />
       <ConfirmRemovalDialog
-        isVisible={isConfirming}
+        isVisible={dialog.isVisible}
         items={itemsToConfirm}
-        onClose={() => setIsConfirming(false)}
+        onClose={dialog.close}
         onConfirm={startRun}
       />
     </>

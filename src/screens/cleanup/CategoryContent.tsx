@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { CandidateReview, type CandidateReviewProps } from './CandidateReview';
 import { CATEGORY_ICONS, isListCategory } from './item-presentation';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { ScrollArea } from '../../components/ScrollArea';
 import { GridSkeleton, ListSkeleton } from '../../components/Skeleton';
 import { canReadLibrary } from '../../services/media-permission';
 import { useCleanupScan } from '../../state/cleanup';
-import { getErrorMessage } from '../../state/error-messages';
 import { useMediaPermission } from '../../state/library';
 import { useSourceListingQuery } from '../../state/phone-storage';
+import { QueryErrorState } from '../common/QueryErrorState';
 import { PhotoAccessPrompt } from '../phone-storage/PhotoAccessPrompt';
 import { SourceAccessPrompt } from '../phone-storage/SourceAccessPrompt';
 
@@ -36,7 +35,7 @@ export function CategoryContent(reviewProps: Omit<CandidateReviewProps, 'page'>)
   if (query.error) {
     return (
       <ScrollArea>
-        <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+        <QueryErrorState error={query.error} refetch={query.refetch} />
       </ScrollArea>
     );
   }

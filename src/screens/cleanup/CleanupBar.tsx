@@ -17,22 +17,23 @@ import { sizes, spacing } from '../../theme/tokens';
 interface CleanupBarProps {
   summary: SelectionSummary;
   isLoading: boolean;
+  isBackingUp: boolean;
   onFreeUp: () => void;
   onBackUp: () => void;
 }
 
-export function CleanupBar({ summary, isLoading, onFreeUp, onBackUp }: CleanupBarProps): ReactNode {
+export function CleanupBar({ isLoading, onFreeUp, ...offerProps }: CleanupBarProps): ReactNode {
   const { t } = useTranslation('cleanup');
   const isOnline = useIsOnline();
-  const { selectedCount, removableCount, removableBytes } = summary;
+  const { selectedCount, removableCount, removableBytes } = offerProps.summary;
   const canRemove = removableCount > 0;
   const needsBackup = selectedCount > removableCount;
-  const disabledLabel = t(needsBackup ? 'states.not_backed_up' : 'bar.selectItems');
+  const disabledLabel = t(needsBackup ? 'bar.notBackedUp' : 'bar.selectItems');
 
   return (
     <FloatingBar>
       {needsBackup ? (
-        <BackupOffer summary={summary} onBackUp={onBackUp} />
+        <BackupOffer {...offerProps} />
       ) : (
         <View style={styles.promise}>
           <Icon name="shield-checkmark" size="sm" color="success" />
@@ -53,8 +54,9 @@ export function CleanupBar({ summary, isLoading, onFreeUp, onBackUp }: CleanupBa
 
 function BackupOffer({
   summary,
+  isBackingUp,
   onBackUp,
-}: Pick<CleanupBarProps, 'summary' | 'onBackUp'>): ReactNode {
+}: Pick<CleanupBarProps, 'summary' | 'isBackingUp' | 'onBackUp'>): ReactNode {
   const { t } = useTranslation('cleanup');
   const navigation = useMainNavigation();
   const isUploadingDownloads = useQueuedDownloadIds().length > 0;
@@ -64,7 +66,13 @@ function BackupOffer({
   if (unqueuedCount > 0) {
     return (
       <OfferRow message={t('bar.blocked', { count: unqueuedCount })}>
-        <Button variant="text" size="small" label={t('bar.backUpNow')} onPress={onBackUp} />
+        <Button
+          variant="text"
+          size="small"
+          label={t('bar.backUpNow')}
+          isLoading={isBackingUp}
+          onPress={onBackUp}
+        />
       </OfferRow>
     );
   }

@@ -10,7 +10,7 @@ export interface GridSection {
   sizeBytes: number;
 }
 
-export interface GridRow {
+interface GridRow {
   key: string;
   section: GridSection;
   isFirstInSection: boolean;

@@ -14,7 +14,7 @@ export const CATEGORY_ICONS: Record<CleanupCategory, IconName> = {
 };
 
 /** Returns text such as "Oct 18, 2026 · 0:32". */
-export function describeItem(item: CleanupItem, t: TFunction<'cleanup'>): string {
+export function describeCleanupItem(item: CleanupItem, t: TFunction<'cleanup'>): string {
   const date = formatDate(item.createdAt);
   if (item.isOnlyInICloud) return t('summaryLine', { first: date, second: t('onlyInICloud') });
   if (item.durationMs === null) return date;

@@ -5,22 +5,20 @@ import { useMainNavigation } from '../../navigation/use-main-navigation';
 import type { BackupFailure } from '../../services/cleanup/download-backup';
 import { type CleanupItem, useBackUpItemsMutation } from '../../state/cleanup';
 import { useErrorToast } from '../common/use-error-toast';
+import { usePlansAction } from '../common/use-plans-action';
 
 /** Returns a function that backs up items. It shows a failure in a toast and resolves to false. */
 export function useBackUpItems(): (items: readonly CleanupItem[]) => Promise<boolean> {
   const { t } = useTranslation('cleanup');
   const navigation = useMainNavigation();
+  const plansAction = usePlansAction();
   const { mutateAsync } = useBackUpItemsMutation();
   const showToast = useToast();
   const showError = useErrorToast();
 
   function showFailure(failure: BackupFailure) {
     if (failure === 'quota') {
-      const action = {
-        label: t('backupFailures.seePlans'),
-        onPress: () => navigation.navigate('Plan'),
-      };
-      showToast({ tone: 'danger', message: t('backupFailures.quota'), action });
+      showToast({ tone: 'danger', message: t('backupFailures.quota'), action: plansAction });
     } else if (failure === 'wifi') {
       const action = {
         label: t('backupFailures.changeSetting'),

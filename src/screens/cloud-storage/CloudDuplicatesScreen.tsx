@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DuplicateGroupCard } from './DuplicateGroupCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { FLOATING_BAR_CLEARANCE, FloatingBar } from '../../components/FloatingBar';
+import { FloatingBar, useFloatingBarClearance } from '../../components/FloatingBar';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -17,21 +17,22 @@ import {
   selectExtraCopies,
 } from '../../services/cloud-storage/duplicate-selection';
 import { useConfirmCopiesMutation, useDuplicateGroupsQuery } from '../../state/cloud-storage';
+import { BANNER_STYLE } from '../common/banner-style';
 import { ListPlaceholder } from '../common/ListPlaceholder';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { useErrorToast } from '../common/use-error-toast';
 import { useDeleteItems } from '../files/actions/use-delete-items';
-import { BANNER_STYLE } from '../files/banner-style';
 
 export function CloudDuplicatesScreen(): ReactNode {
   const { t } = useTranslation('cloudStorage');
+  const backLink = useBackLink();
   const groupsQuery = useDuplicateGroupsQuery();
   const confirmCopies = useConfirmCopiesMutation();
   const showError = useErrorToast();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const { deleteItems, dialog } = useDeleteItems(() => setSelectedIds(new Set()));
-  const paddingBottom = useBottomInset() + FLOATING_BAR_CLEARANCE;
-  const header = <Header back={useBackLink()} title={t('duplicates.title')} />;
+  const paddingBottom = useBottomInset() + useFloatingBarClearance();
+  const header = <Header back={backLink} title={t('duplicates.title')} />;
 
   const groups = groupsQuery.data ?? [];
   const selectedCopies = listSelectedCopies(groups, selectedIds);

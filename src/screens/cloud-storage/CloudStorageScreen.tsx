@@ -6,23 +6,23 @@ import { FreeUpGroup } from './FreeUpGroup';
 import { UsageEntryRow } from './UsageEntryRow';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
 import { SettingsGroup } from '../../components/SettingsGroup';
-import { CardSkeleton, ListSkeleton } from '../../components/Skeleton';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useBackLink } from '../../navigation/use-back-link';
 import { listUsageEntries } from '../../services/cloud-storage/usage-breakdown';
 import { useUsageQuery } from '../../state/cloud-storage';
-import { getErrorMessage } from '../../state/error-messages';
 import { usePlanQuery } from '../../state/plan';
+import { QueryErrorState } from '../common/QueryErrorState';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
+import { UsageSkeleton } from '../common/UsageSkeleton';
 import { useRefreshControl } from '../common/use-refresh-control';
 
 export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage'>): ReactNode {
   const { t } = useTranslation('cloudStorage');
+  const backLink = useBackLink();
   const usageQuery = useUsageQuery();
   const planQuery = usePlanQuery();
   const refetchAll = () => Promise.all([usageQuery.refetch(), planQuery.refetch()]);
@@ -33,7 +33,7 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
     if (!usageQuery.data || !planQuery.data) {
       const error = usageQuery.error ?? planQuery.error;
       if (!error) return <UsageSkeleton />;
-      return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetchAll()} />;
+      return <QueryErrorState error={error} refetch={refetchAll} />;
     }
     const entries = listUsageEntries(usageQuery.data);
     return (
@@ -57,7 +57,7 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
 
   return (
     <GroupedScreen
-      header={<Header back={useBackLink()} title={t('title')} />}
+      header={<Header back={backLink} title={t('title')} />}
       footer={<Button label={t('getMore')} onPress={openPlan} />}
       refreshControl={refreshControl}
     >
@@ -65,16 +65,5 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
       <QuotaBanner />
       {renderUsage()}
     </GroupedScreen>
-  );
-}
-
-function UsageSkeleton(): ReactNode {
-  return (
-    <>
-      <CardSkeleton />
-      <SettingsGroup>
-        <ListSkeleton rowCount={4} />
-      </SettingsGroup>
-    </>
   );
 }

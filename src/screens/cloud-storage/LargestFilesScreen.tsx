@@ -8,15 +8,16 @@ import type { MainScreenProps } from '../../navigation/routes';
 import { useBackLink } from '../../navigation/use-back-link';
 import { createCloudItem } from '../../services/viewer/viewer-item';
 import { useLargestFilesQuery } from '../../state/cloud-storage';
+import { BANNER_STYLE } from '../common/banner-style';
 import { PagedList } from '../common/PagedList';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { useFileActions } from '../files/actions/use-file-actions';
-import { BANNER_STYLE } from '../files/banner-style';
 import { FileRow } from '../files/FileRow';
 import { useOpenViewer } from '../viewer/use-open-viewer';
 
 export function LargestFilesScreen({ route }: MainScreenProps<'LargestFiles'>): ReactNode {
   const { t } = useTranslation('cloudStorage');
+  const backLink = useBackLink();
   const { category } = route.params;
   const filesQuery = useLargestFilesQuery(category);
   const fileActions = useFileActions();
@@ -24,7 +25,7 @@ export function LargestFilesScreen({ route }: MainScreenProps<'LargestFiles'>): 
   const title = category ? t(`categories.${category}`) : t('largest.title');
 
   return (
-    <Screen header={<Header back={useBackLink()} title={title} />}>
+    <Screen header={<Header back={backLink} title={title} />}>
       <StaleDataBanner query={filesQuery} style={BANNER_STYLE} />
       <PagedList
         query={filesQuery}

@@ -2,13 +2,10 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
+import { ListPlaceholder } from './ListPlaceholder';
 import { NextPageFooter } from './NextPageFooter';
 import { useRefreshControl } from './use-refresh-control';
-import { ErrorState } from '../../components/ErrorState';
-import { ScrollArea } from '../../components/ScrollArea';
-import { ListSkeleton } from '../../components/Skeleton';
 import { useBottomInset } from '../../components/use-bottom-inset';
-import { getErrorMessage } from '../../state/error-messages';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -28,7 +25,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
-  skeleton = <ListSkeleton />,
+  skeleton,
   header,
   columnCount = 1,
   paddingHorizontal,
@@ -41,16 +38,11 @@ export function PagedList<Item extends { id: string }>({
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
-  if (query.isPending) return skeleton;
   if (!query.data?.length) {
     return (
-      <ScrollArea refreshControl={refreshControl}>
-        {query.data ? (
-          emptyState
-        ) : (
-          <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
-        )}
-      </ScrollArea>
+      <ListPlaceholder query={query} skeleton={skeleton}>
+        {emptyState}
+      </ListPlaceholder>
     );
   }
   return (

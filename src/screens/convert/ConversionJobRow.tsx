@@ -8,9 +8,9 @@ import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { formatAge } from '../../lib/format-date';
-import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { createCloudItem } from '../../services/viewer/viewer-item';
 import { useItemDetailsQuery } from '../../state/files';
+import { usePlansAction } from '../common/use-plans-action';
 import { useOpenViewer } from '../viewer/use-open-viewer';
 
 interface ConversionJobRowProps {
@@ -21,7 +21,7 @@ interface ConversionJobRowProps {
 
 export function ConversionJobRow({ job, isOwner }: ConversionJobRowProps): ReactNode {
   const { t } = useTranslation(['convert', 'viewer']);
-  const navigation = useMainNavigation();
+  const plansAction = usePlansAction();
   if (job.state === 'done') return job.resultId ? <ResultRow fileId={job.resultId} /> : null;
 
   if (job.state === 'failed') {
@@ -38,12 +38,7 @@ export function ConversionJobRow({ job, isOwner }: ConversionJobRowProps): React
           {t(`viewer:failures.${failure}.message`)}
         </Text>
         {failure === 'quota_exceeded' && isOwner && (
-          <Button
-            label={t('viewer:seePlans')}
-            variant="secondary"
-            size="small"
-            onPress={() => navigation.navigate('Plan')}
-          />
+          <Button {...plansAction} variant="secondary" size="small" />
         )}
       </ListRow>
     );

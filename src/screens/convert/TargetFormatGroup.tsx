@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { ListRow } from '../../components/ListRow';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { CardSkeleton } from '../../components/Skeleton';
 import { useConversionTargetsQuery } from '../../state/conversions';
-import { getErrorMessage } from '../../state/error-messages';
+import { QueryErrorState } from '../common/QueryErrorState';
 
 type TargetFormat = Schemas['TargetFormat'];
 
@@ -27,8 +26,7 @@ export function TargetFormatGroup({
   const { isPending, isLoadingError, error, refetch } = useConversionTargetsQuery();
 
   if (isPending) return <CardSkeleton />;
-  if (isLoadingError)
-    return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+  if (isLoadingError) return <QueryErrorState error={error} refetch={refetch} />;
   if (formats.length === 0)
     return (
       <EmptyState

@@ -22,7 +22,7 @@ export function DownloadDialog({ file, onDismissed }: DownloadDialogProps): Reac
   const showError = useErrorToast();
   const [status, setStatus] = useState<'downloading' | 'downloaded' | 'stopped'>('downloading');
   const [receivedBytes, setReceivedBytes] = useState(0);
-  const [isShown, setShown] = useState(false);
+  const [isShown, setIsShown] = useState(false);
   const isDownloading = status === 'downloading';
 
   useEffect(() => {
@@ -43,7 +43,7 @@ export function DownloadDialog({ file, onDismissed }: DownloadDialogProps): Reac
     <Dialog
       // A modal that is hidden before it has been shown reports no dismissal.
       isVisible={isDownloading || !isShown}
-      onShown={() => setShown(true)}
+      onShown={() => setIsShown(true)}
       onClose={() => setStatus('stopped')}
       onDismissed={() => onDismissed(status === 'downloaded')}
       title={t('send.title')}

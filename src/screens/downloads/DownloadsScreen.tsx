@@ -18,12 +18,13 @@ import { isPinDeferred } from '../../services/downloads/offline-state';
 import { useDownloadTotalsQuery, useOfflineState } from '../../state/downloads';
 import { useAccount } from '../../state/services-context';
 import { gutters, spacing } from '../../theme/tokens';
+import { BANNER_STYLE } from '../common/banner-style';
 import { useErrorToast } from '../common/use-error-toast';
 import { useRefreshControl } from '../common/use-refresh-control';
-import { BANNER_STYLE } from '../files/banner-style';
 
 export function DownloadsScreen(): ReactNode {
   const { t } = useTranslation('downloads');
+  const backLink = useBackLink();
   const { offlineFiles } = useAccount();
   const pins = useOfflineState((state) => state.pins);
   const hasDeferredPins = useOfflineState((state) =>
@@ -37,7 +38,7 @@ export function DownloadsScreen(): ReactNode {
   const paddingBottom = useBottomInset();
 
   return (
-    <Screen background="pageBackground" header={<Header back={useBackLink()} title={t('title')} />}>
+    <Screen background="pageBackground" header={<Header back={backLink} title={t('title')} />}>
       {hasDeferredPins && (
         <View style={BANNER_STYLE}>
           <Banner

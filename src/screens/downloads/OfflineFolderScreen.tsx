@@ -16,6 +16,7 @@ import { FileRow } from '../files/FileRow';
 /** Lists a pinned folder from the phone's own index, so it needs no connection. */
 export function OfflineFolderScreen({ route }: MainScreenProps<'OfflineFolder'>): ReactNode {
   const { t } = useTranslation('downloads');
+  const backLink = useBackLink();
   const { folderId, name } = route.params;
   const childrenQuery = useOfflineChildrenQuery(folderId);
   const items = childrenQuery.data ?? [];
@@ -23,7 +24,7 @@ export function OfflineFolderScreen({ route }: MainScreenProps<'OfflineFolder'>)
   const paddingBottom = useBottomInset();
 
   return (
-    <Screen header={<Header back={useBackLink()} title={name} subtitle={t('availableOffline')} />}>
+    <Screen header={<Header back={backLink} title={name} subtitle={t('availableOffline')} />}>
       {items.length === 0 ? (
         <ListPlaceholder query={childrenQuery}>
           <EmptyState

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { BANNER_STYLE } from './banner-style';
 import { listInfoFields } from './info-fields';
 import { getSheetHeader } from './sheet-header';
 import { Banner } from '../../components/Banner';
@@ -12,6 +11,7 @@ import { Text } from '../../components/Text';
 import type { FileItem } from '../../services/files/file-item';
 import { useFolderSummaryQuery, useItemDetailsQuery } from '../../state/files';
 import { gutters, spacing } from '../../theme/tokens';
+import { BANNER_STYLE } from '../common/banner-style';
 
 interface FileInfoSheetProps {
   item: FileItem;

@@ -5,7 +5,6 @@ import { describeItem } from './describe-item';
 import { FileIndicators } from './FileIndicators';
 import { FileThumbnail } from './FileThumbnail';
 import { useItemStatus } from './use-item-status';
-import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import type { FileItem } from '../../services/files/file-item';
 import { sizes } from '../../theme/tokens';
@@ -34,7 +33,6 @@ export function FileRow({
 }: FileRowProps): ReactNode {
   const { t } = useTranslation('files');
   const status = useItemStatus(item);
-  const openMenu = isSelected === undefined ? onOpenMenu : undefined;
 
   return (
     <ListRow
@@ -45,17 +43,7 @@ export function FileRow({
       indicators={<FileIndicators item={item} />}
       isSelected={isSelected}
       onPress={onPress}
-      onLongPress={openMenu}
-      trailing={
-        openMenu && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('menuFor', { name: item.name })}
-            color="textTertiary"
-            onPress={openMenu}
-          />
-        )
-      }
+      menuAction={onOpenMenu && { label: t('menuFor', { name: item.name }), onPress: onOpenMenu }}
     />
   );
 }

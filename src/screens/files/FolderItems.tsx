@@ -7,13 +7,13 @@ import { FileRow } from './FileRow';
 import { RecentStrip } from './RecentStrip';
 import { SwipeRow } from './SwipeRow';
 import { useOpenItem } from './use-folder-navigation';
-import type { ItemSelection } from './use-item-selection';
 import { GridSkeleton } from '../../components/Skeleton';
 import type { FileItem } from '../../services/files/file-item';
 import { type ListingQuery, useViewPreferences } from '../../state/files';
 import { gutters, spacing } from '../../theme/tokens';
 import { useLargeText } from '../../theme/use-large-text';
 import { PagedList } from '../common/PagedList';
+import type { ItemSelection } from '../common/use-item-selection';
 
 const GRID_PADDING = gutters.list - CELL_MARGIN;
 

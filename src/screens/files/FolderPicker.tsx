@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { NewFolderDialog } from './actions/NewFolderDialog';
 import { Breadcrumb, type FolderReference } from './Breadcrumb';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -97,23 +98,19 @@ function PickerContent({
             {blockReason}
           </Text>
         ) : null}
-        <View style={styles.buttons}>
-          <View style={styles.button}>
-            <Button
-              label={t('newFolder.title')}
-              variant="secondary"
-              disabled={isReadOnly}
-              onPress={() => setIsCreating(true)}
-            />
-          </View>
-          <View style={styles.button}>
-            <Button
-              label={confirmLabel}
-              disabled={blockReason !== undefined}
-              onPress={() => onPick(folder)}
-            />
-          </View>
-        </View>
+        <ButtonRow>
+          <Button
+            label={t('newFolder.title')}
+            variant="secondary"
+            disabled={isReadOnly}
+            onPress={() => setIsCreating(true)}
+          />
+          <Button
+            label={confirmLabel}
+            disabled={blockReason !== undefined}
+            onPress={() => onPick(folder)}
+          />
+        </ButtonRow>
       </View>
       <NewFolderDialog
         parent={folder}
@@ -137,6 +134,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   emptyText: { padding: spacing.xxl },
   footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: gutters.list },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -3,25 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { NewFolderDialog } from './actions/NewFolderDialog';
 import { useFileActions } from './actions/use-file-actions';
-import { BANNER_STYLE } from './banner-style';
 import { EmptyFolder } from './EmptyFolder';
 import { FolderHeader } from './FolderHeader';
 import { FolderItems } from './FolderItems';
-import { ItemSelectionHeader } from './ItemSelectionHeader';
 import { MissingFolder } from './MissingFolder';
 import { RefusalBanner } from './RefusalBanner';
 import { SelectionBar } from './SelectionBar';
 import { useCurrentFolder } from './use-folder-navigation';
-import { useItemSelection } from './use-item-selection';
 import { hasErrorCode } from '../../api/errors';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
-import { FLOATING_BAR_CLEARANCE } from '../../components/FloatingBar';
+import { useFloatingBarClearance } from '../../components/FloatingBar';
 import { Screen } from '../../components/Screen';
 import type { FilesScreenProps } from '../../navigation/routes';
 import { useIsOnline } from '../../state/device';
 import { useFolderItemsQuery } from '../../state/files';
+import { BANNER_STYLE } from '../common/banner-style';
+import { ItemSelectionHeader } from '../common/ItemSelectionHeader';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
+import { useItemSelection } from '../common/use-item-selection';
 import { SearchMode } from '../search/SearchMode';
 import { SharedFolderBar } from '../sharing/SharedFolderBar';
 import { AddMenu } from '../transfers/AddMenu';
@@ -32,6 +32,7 @@ export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactN
   const [isSearching, setIsSearching] = useState(false);
   const [isAddMenuVisible, setIsAddMenuVisible] = useState(false);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
+  const barClearance = useFloatingBarClearance();
   const addControlsClearance = ADD_BUTTON_CLEARANCE + useUploadCardClearance();
   const isOnline = useIsOnline();
   const folder = useCurrentFolder();
@@ -73,7 +74,7 @@ export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactN
         fileActions={fileActions}
         hasRecentStrip={isRoot && !selection.isActive}
         emptyState={<EmptyFolder isRoot={isRoot} onUpload={openAddMenu} />}
-        bottomClearance={selection.isActive ? FLOATING_BAR_CLEARANCE : addControlsClearance}
+        bottomClearance={selection.isActive ? barClearance : addControlsClearance}
       />
       {selection.isActive && <SelectionBar items={selection.items} fileActions={fileActions} />}
       {!selection.isActive && openAddMenu && <AddButton label={t('add')} onPress={openAddMenu} />}

@@ -6,18 +6,16 @@ import { CategoriesGroup } from './CategoriesGroup';
 import { PhoneStorageBar } from './PhoneStorageBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ErrorState } from '../../components/ErrorState';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { CardSkeleton, ListSkeleton } from '../../components/Skeleton';
 import { formatBytes } from '../../lib/format-bytes';
 import { useBackLink } from '../../navigation/use-back-link';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { useSuggestionsQuery } from '../../state/cleanup';
-import { getErrorMessage } from '../../state/error-messages';
 import { useBreakdownQuery } from '../../state/phone-storage';
+import { QueryErrorState } from '../common/QueryErrorState';
 import { UsageFigures } from '../common/UsageFigures';
+import { UsageSkeleton } from '../common/UsageSkeleton';
 
 export function PhoneStorageScreen(): ReactNode {
   const { t } = useTranslation(['phoneStorage', 'cleanup']);
@@ -48,18 +46,8 @@ export function PhoneStorageScreen(): ReactNode {
 function Breakdown(): ReactNode {
   const { data: breakdown, error, refetch } = useBreakdownQuery();
 
-  if (!breakdown && error) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
-  }
   if (!breakdown) {
-    return (
-      <>
-        <CardSkeleton />
-        <SettingsGroup>
-          <ListSkeleton rowCount={5} />
-        </SettingsGroup>
-      </>
-    );
+    return error ? <QueryErrorState error={error} refetch={refetch} /> : <UsageSkeleton />;
   }
   return (
     <>

@@ -1,22 +1,20 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CATEGORY_APPEARANCES } from './category-appearance';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { ScrollArea } from '../../components/ScrollArea';
-import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import type { StorageCategory } from '../../services/phone-storage/storage-breakdown';
-import { getErrorMessage } from '../../state/error-messages';
 import { gutters } from '../../theme/tokens';
+import { ListPlaceholder } from '../common/ListPlaceholder';
 
 interface SizeListProps<Item> {
   category: StorageCategory;
-  query: { error: Error | null; refetch: () => unknown };
+  query: UseQueryResult;
   items: Item[] | undefined;
   renderItem: ListRenderItem<Item>;
   note?: string;
@@ -35,23 +33,15 @@ export function SizeList<Item extends { id: string }>({
   const { t } = useTranslation('phoneStorage');
   const paddingBottom = useBottomInset();
 
-  if (query.error) {
+  if (!items?.length) {
     return (
-      <ScrollArea>
-        <ErrorState message={getErrorMessage(query.error)} onRetry={() => query.refetch()} />
-      </ScrollArea>
-    );
-  }
-  if (!items) return <ListSkeleton />;
-  if (items.length === 0) {
-    return (
-      <ScrollArea>
+      <ListPlaceholder query={query}>
         <EmptyState
           icon={CATEGORY_APPEARANCES[category].icon}
           title={t(`categories.${category}.empty`)}
           message={t('emptyMessage')}
         />
-      </ScrollArea>
+      </ListPlaceholder>
     );
   }
   return (

@@ -16,7 +16,7 @@ import { toViewerItem } from './tile-presentation';
 import { TileRow } from './TileRow';
 import type { GridDensity } from './use-grid-density';
 import { useScrubbing } from './use-scrubbing';
-import { FLOATING_BAR_CLEARANCE } from '../../components/FloatingBar';
+import { useFloatingBarClearance } from '../../components/FloatingBar';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import { buildGridRows, type GridRow, scaleColumnCount } from '../../services/photos/grid-layout';
 import {
@@ -28,7 +28,6 @@ import {
 import type { Tile } from '../../services/photos/timeline';
 import type { TimelineMonth } from '../../state/photos';
 import { useAccount } from '../../state/services-context';
-import { playHaptic } from '../../theme/haptics';
 import { useErrorToast } from '../common/use-error-toast';
 import { useRefreshControl } from '../common/use-refresh-control';
 import { useOpenViewer } from '../viewer/use-open-viewer';
@@ -62,7 +61,8 @@ export function PhotoGrid({
   const openViewer = useOpenViewer();
   const showError = useErrorToast();
   const refreshControl = useRefreshControl(onRefresh);
-  const bottomInset = useBottomInset() + (hasFloatingBar ? FLOATING_BAR_CLEARANCE : 0);
+  const barClearance = useFloatingBarClearance();
+  const bottomInset = useBottomInset() + (hasFloatingBar ? barClearance : 0);
   const rows = useMemo(() => buildGridRows(months, columnCount), [months, columnCount]);
   const { onListScroll, ...scrubberProps } = useScrubbing(listRef, rows);
 
@@ -76,10 +76,7 @@ export function PhotoGrid({
   );
 
   const handleToggleTile = useCallback(
-    (tile: Tile) => {
-      playHaptic('light');
-      onSelectionChange((current) => toggleTile(current ?? EMPTY_SELECTION, tile));
-    },
+    (tile: Tile) => onSelectionChange((current) => toggleTile(current ?? EMPTY_SELECTION, tile)),
     [onSelectionChange],
   );
 

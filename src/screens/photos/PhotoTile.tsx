@@ -46,6 +46,7 @@ export const PhotoTile = memo(function PhotoTile({
       role={isSelecting ? 'checkbox' : 'button'}
       aria-label={label}
       aria-checked={isSelected}
+      haptic={isSelecting ? 'light' : undefined}
       onPress={() => onPress(tile)}
       onLongPress={() => onLongPress(tile)}
       style={isSelected && styles.selectedTile}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import { isSubscribed } from '../../services/plan/store-subscription';
-import { InfoCard } from '../settings/InfoCard';
+import { InfoCard } from '../common/InfoCard';
 
 /** Explains why nothing can be bought: the server sells no tier, or this phone has no store. */
 export function NoStoreCard({ plan }: { plan: Schemas['PlanResponse'] }): ReactNode {

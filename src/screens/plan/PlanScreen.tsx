@@ -9,7 +9,6 @@ import { PlanNotice } from './PlanNotice';
 import { PurchaseFooter } from './PurchaseFooter';
 import { UpgradePicker } from './UpgradePicker';
 import { useUnstoredBytes } from './use-unstored-bytes';
-import { ErrorState } from '../../components/ErrorState';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
 import { CardSkeleton } from '../../components/Skeleton';
@@ -17,10 +16,10 @@ import { useBackLink } from '../../navigation/use-back-link';
 import { isSubscribed } from '../../services/plan/store-subscription';
 import { listUpgrades } from '../../services/plan/upgrades';
 import { getQuotaUsage } from '../../services/quota-usage';
-import { getErrorMessage } from '../../state/error-messages';
 import { usePlanQuery } from '../../state/plan';
 import { useOffersQuery } from '../../state/purchases';
 import { useAccount } from '../../state/services-context';
+import { QueryErrorState } from '../common/QueryErrorState';
 import { useRefreshControl } from '../common/use-refresh-control';
 
 export function PlanScreen(): ReactNode {
@@ -37,11 +36,7 @@ export function PlanScreen(): ReactNode {
   if (!plan) {
     return (
       <GroupedScreen header={header}>
-        {error ? (
-          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
-        ) : (
-          <CardSkeleton />
-        )}
+        {error ? <QueryErrorState error={error} refetch={refetch} /> : <CardSkeleton />}
       </GroupedScreen>
     );
   }

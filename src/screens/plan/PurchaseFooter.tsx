@@ -22,11 +22,11 @@ export function PurchaseFooter({ upgrade }: { upgrade: Upgrade | undefined }): R
   const isOnline = useIsOnline();
   const isAlreadyPaid = usePendingPurchaseStep() === 'confirmation';
   const purchase = usePurchaseMutation((status) => {
-    if (status === 'purchased') showToast({ message: t('buy.done'), tone: 'success' });
+    if (status === 'purchased') showToast({ message: t('buy.done') });
     if (status === 'canceled') showToast({ message: t('buy.canceled'), tone: 'neutral' });
   });
   const restore = useRestorePurchasesMutation((outcome) => {
-    if (outcome === 'restored') showToast({ message: t('restore.restored'), tone: 'success' });
+    if (outcome === 'restored') showToast({ message: t('restore.restored') });
     if (outcome === 'not_found') showToast({ message: t('restore.notFound'), tone: 'neutral' });
   });
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { useInterruptedItemsQuery } from '../../state/locked-items';
-import { BANNER_STYLE } from '../files/banner-style';
+import { BANNER_STYLE } from '../common/banner-style';
 import { getNameAndCount } from '../files/describe-item';
 
 /** Appears while a file has a locked copy and its plaintext is still in Files. */

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { LockPage } from './LockPage';
 import { SetUpForm } from './SetUpForm';
 import { UnlockForm } from './UnlockForm';
-import { ErrorState } from '../../components/ErrorState';
 import { Spinner } from '../../components/Spinner';
-import { getErrorMessage } from '../../state/error-messages';
 import { usePrivateLockQuery } from '../../state/private-area';
+import { QueryErrorState } from '../common/QueryErrorState';
 
 export function LockScreen({ hasItemsToLock }: { hasItemsToLock: boolean }): ReactNode {
   const { data: lock, error, refetch } = usePrivateLockQuery();
@@ -16,11 +15,7 @@ export function LockScreen({ hasItemsToLock }: { hasItemsToLock: boolean }): Rea
   return (
     <LockPage>
       <View style={styles.center}>
-        {error ? (
-          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
-        ) : (
-          <Spinner />
-        )}
+        {error ? <QueryErrorState error={error} refetch={refetch} /> : <Spinner />}
       </View>
     </LockPage>
   );

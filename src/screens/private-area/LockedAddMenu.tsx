@@ -28,13 +28,13 @@ export function LockedAddMenu({
   const { t } = useTranslation(['privateArea', 'files', 'transfers']);
   const { filePicker } = useServices().adapters;
   const showToast = useToast();
-  const onError = useErrorToast();
-  const [isNameDialogVisible, setNameDialogVisible] = useState(false);
+  const showError = useErrorToast();
+  const [isNameDialogVisible, setIsNameDialogVisible] = useState(false);
   const { startTransfer, dialogs } = useTransferDialog(t('transfer.adding'));
   const createFolder = usePrivateMutation((context, name: string) =>
     createLockedFolder(context, folderId, { name }),
   );
-  const closeNameDialog = () => setNameDialogVisible(false);
+  const closeNameDialog = () => setIsNameDialogVisible(false);
   const showPickerError = () => showToast({ message: t('transfers:pickFailed'), tone: 'danger' });
 
   function addFiles(files: PickedFile[]) {
@@ -46,7 +46,8 @@ export function LockedAddMenu({
   }
 
   function submitFolderName(name: string) {
-    if (!createFolder.isPending) createFolder.mutate(name, { onSuccess: closeNameDialog, onError });
+    if (!createFolder.isPending)
+      createFolder.mutate(name, { onSuccess: closeNameDialog, onError: showError });
   }
 
   const actions: SheetAction[] = [
@@ -64,7 +65,7 @@ export function LockedAddMenu({
     {
       icon: 'add-circle-outline',
       label: t('transfers:menu.newFolder'),
-      onPress: () => setNameDialogVisible(true),
+      onPress: () => setIsNameDialogVisible(true),
     },
   ];
 

@@ -14,10 +14,10 @@ import { Screen } from '../../components/Screen';
 import type { PrivateScreenProps } from '../../navigation/private-routes';
 import type { LockedItem } from '../../services/private-area/locked-item';
 import { useLockedFolderQuery } from '../../state/locked-items';
+import { BANNER_STYLE } from '../common/banner-style';
+import { ItemSelectionHeader } from '../common/ItemSelectionHeader';
 import { QuotaBanner } from '../common/QuotaBanner';
-import { BANNER_STYLE } from '../files/banner-style';
-import { ItemSelectionHeader } from '../files/ItemSelectionHeader';
-import { useItemSelection } from '../files/use-item-selection';
+import { useItemSelection } from '../common/use-item-selection';
 
 export function LockedFolderScreen({
   navigation,

@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import { describeLockedItem } from './describe-locked-item';
 import { LockedThumbnail } from './LockedThumbnail';
-import { FLOATING_BAR_CLEARANCE } from '../../components/FloatingBar';
-import { IconButton } from '../../components/IconButton';
+import { useFloatingBarClearance } from '../../components/FloatingBar';
 import { ListRow } from '../../components/ListRow';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import type { LockedItem } from '../../services/private-area/locked-item';
+import { BANNER_STYLE } from '../common/banner-style';
 import { ListPlaceholder } from '../common/ListPlaceholder';
 import { StaleDataBanner } from '../common/StaleDataBanner';
+import type { ItemSelection } from '../common/use-item-selection';
 import { useRefreshControl } from '../common/use-refresh-control';
-import { BANNER_STYLE } from '../files/banner-style';
-import type { ItemSelection } from '../files/use-item-selection';
 
 interface LockedItemListProps {
   query: UseQueryResult<LockedItem[]>;
@@ -35,13 +34,12 @@ export function LockedItemList({
   bottomClearance = 0,
 }: LockedItemListProps): ReactNode {
   const { t } = useTranslation('files');
-  const paddingBottom =
-    useBottomInset() + (selection.isActive ? FLOATING_BAR_CLEARANCE : bottomClearance);
+  const barClearance = useFloatingBarClearance();
+  const paddingBottom = useBottomInset() + (selection.isActive ? barClearance : bottomClearance);
   const refreshControl = useRefreshControl(query.refetch);
 
   function renderItem({ item }: { item: LockedItem }) {
     const { name } = item.metadata;
-    const openMenu = selection.isActive ? undefined : () => onOpenMenu(item);
     return (
       <ListRow
         leading={<LockedThumbnail item={item} />}
@@ -50,17 +48,7 @@ export function LockedItemList({
         subtitleColor={item.isCorrupt ? 'danger' : undefined}
         isSelected={selection.isSelected(item)}
         onPress={() => (selection.isActive ? selection.toggleItem(item) : onPress(item))}
-        onLongPress={openMenu}
-        trailing={
-          openMenu && (
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('menuFor', { name })}
-              color="textTertiary"
-              onPress={openMenu}
-            />
-          )
-        }
+        menuAction={{ label: t('menuFor', { name }), onPress: () => onOpenMenu(item) }}
       />
     );
   }

@@ -19,7 +19,7 @@ interface LockedPurgeDialogProps {
 export function LockedPurgeDialog({ dialog, onPurged }: LockedPurgeDialogProps): ReactNode {
   const { t } = useTranslation('files', { keyPrefix: 'trash.purge' });
   const purgeTrash = usePrivateMutation(purgeLockedTrash);
-  const onError = useErrorToast();
+  const showError = useErrorToast();
   const { target } = dialog;
   if (!target) return null;
 
@@ -42,7 +42,7 @@ export function LockedPurgeDialog({ dialog, onPurged }: LockedPurgeDialogProps):
         label: t('action'),
         isDestructive: true,
         isLoading: purgeTrash.isPending,
-        onPress: () => purgeTrash.mutate(target, { onSuccess: finishPurge, onError }),
+        onPress: () => purgeTrash.mutate(target, { onSuccess: finishPurge, onError: showError }),
       }}
     />
   );

@@ -26,7 +26,7 @@ export function UnlockForm({ resetAt, hasItemsToLock }: UnlockFormProps): ReactN
   const unlock = usePassphraseMutation('unlock');
   const showToast = useToast();
   const isFocused = useIsFocused();
-  const [isResetDialogVisible, setResetDialogVisible] = useState(false);
+  const [isResetDialogVisible, setIsResetDialogVisible] = useState(false);
 
   const submitForm = form.handleSubmit(async ({ currentPassphrase }) => {
     if (unlock.isPending) return;
@@ -54,7 +54,7 @@ export function UnlockForm({ resetAt, hasItemsToLock }: UnlockFormProps): ReactN
         <Button
           label={t('unlock.forgot')}
           variant="text"
-          onPress={() => setResetDialogVisible(true)}
+          onPress={() => setIsResetDialogVisible(true)}
         />
       )}
     </>
@@ -83,7 +83,10 @@ export function UnlockForm({ resetAt, hasItemsToLock }: UnlockFormProps): ReactN
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />
-      <ResetDialog isVisible={isResetDialogVisible} onClose={() => setResetDialogVisible(false)} />
+      <ResetDialog
+        isVisible={isResetDialogVisible}
+        onClose={() => setIsResetDialogVisible(false)}
+      />
     </LockPage>
   );
 }

@@ -31,7 +31,7 @@ export function useLockedItemActions(
 ): LockedItemActions {
   const { t } = useTranslation(['privateArea', 'files', 'common']);
   const showToast = useToast();
-  const onError = useErrorToast();
+  const showError = useErrorToast();
   const menu = useOverlayTarget<LockedItem>();
   const renameDialog = useOverlayTarget<LockedItem>();
   const moveOut = useMoveOut(siblings, onActionStart);
@@ -45,7 +45,7 @@ export function useLockedItemActions(
   /** The toast can outlast the keys. */
   function showUndoError(error: unknown) {
     if (error instanceof AbortError) showToast({ message: t('item.undoLocked'), tone: 'danger' });
-    else onError(error);
+    else showError(error);
   }
 
   function deleteItems(items: readonly LockedItem[]) {
@@ -56,7 +56,7 @@ export function useLockedItemActions(
     onActionStart?.();
     trashItems.mutate(items, {
       onSuccess: () => showToast({ message: t('item.trashed', { count: items.length }), action }),
-      onError,
+      onError: showError,
     });
   }
 
@@ -109,7 +109,7 @@ export function useLockedItemActions(
           onSubmit={(name) =>
             renameItem.mutate(
               { item: renamedItem, name },
-              { onSuccess: renameDialog.close, onError },
+              { onSuccess: renameDialog.close, onError: showError },
             )
           }
           onClose={renameDialog.close}

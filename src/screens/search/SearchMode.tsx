@@ -11,8 +11,8 @@ import { Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { SearchField } from '../../components/SearchField';
 import { useIsOnline } from '../../state/device';
+import { BANNER_STYLE } from '../common/banner-style';
 import { useHardwareBack } from '../common/use-hardware-back';
-import { BANNER_STYLE } from '../files/banner-style';
 import { RefusalBanner } from '../files/RefusalBanner';
 
 const CATEGORIES_BY_FILTER = {

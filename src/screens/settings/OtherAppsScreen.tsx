@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InfoCard } from './InfoCard';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
 import { useBackLink } from '../../navigation/use-back-link';
 import { useServices } from '../../state/services-context';
+import { InfoCard } from '../common/InfoCard';
 
 const TOPICS = [
   { name: 'browse', icon: 'folder-open-outline' },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InfoCard } from './InfoCard';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
 import { useBackLink } from '../../navigation/use-back-link';
+import { InfoCard } from '../common/InfoCard';
 
 const TOPICS = [
   { name: 'tracking', icon: 'eye-off-outline' },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { MemberAvatar } from './MemberAvatar';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { hasPendingRequest, type Share, type ShareWithRequest } from '../../services/sharing/share';
@@ -51,21 +52,20 @@ function EditRequestCard({ share }: { share: ShareWithRequest }): ReactNode {
           </Text>
         </View>
       </View>
-      <View style={styles.buttons}>
+      <ButtonRow>
         {(['decline', 'approve'] as const).map((decision) => (
-          <View key={decision} style={styles.button}>
-            <Button
-              label={t(`requests.${decision}`)}
-              accessibilityLabel={t(`requests.${decision}For`, { email })}
-              variant={decision === 'approve' ? 'primary' : 'secondary'}
-              size="small"
-              isLoading={sentDecision === decision}
-              disabled={!isOnline || sentDecision !== undefined}
-              onPress={() => void sendDecision(decision).catch(showError)}
-            />
-          </View>
+          <Button
+            key={decision}
+            label={t(`requests.${decision}`)}
+            accessibilityLabel={t(`requests.${decision}For`, { email })}
+            variant={decision === 'approve' ? 'primary' : 'secondary'}
+            size="small"
+            isLoading={sentDecision === decision}
+            disabled={!isOnline || sentDecision !== undefined}
+            onPress={() => void sendDecision(decision).catch(showError)}
+          />
         ))}
-      </View>
+      </ButtonRow>
     </View>
   );
 }
@@ -83,6 +83,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   request: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -7,12 +7,11 @@ import { type Invitation, InvitationForm } from './InvitationForm';
 import { MemberList } from './MemberList';
 import { OwnEditRequest } from './OwnEditRequest';
 import { hasErrorCode } from '../../api/errors';
-import { ErrorState } from '../../components/ErrorState';
 import { ListSkeleton } from '../../components/Skeleton';
 import type { FileItem } from '../../services/files/file-item';
 import { useIsOnline } from '../../state/device';
-import { getErrorMessage } from '../../state/error-messages';
 import { useItemSharesQuery } from '../../state/shares';
+import { QueryErrorState } from '../common/QueryErrorState';
 
 interface PeopleTabProps {
   item: FileItem;
@@ -34,9 +33,7 @@ export function PeopleTab({ item, invitationForm }: PeopleTabProps): ReactNode {
       {shares && <MemberList item={item} shares={shares} />}
       {shares && isViewer && <OwnEditRequest itemId={item.id} shares={shares} />}
       {isPending && <ListSkeleton rowCount={2} />}
-      {!shares && error && isOnline && (
-        <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
-      )}
+      {!shares && error && isOnline && <QueryErrorState error={error} refetch={refetch} />}
     </ScrollView>
   );
 }

@@ -27,7 +27,7 @@ export function ResendCodeButton({
 
   function handleSent() {
     restartCountdown();
-    showToast({ message: t('code.resent'), tone: 'success' });
+    showToast({ message: t('code.resent') });
     onSent();
   }
 

@@ -16,6 +16,7 @@ import { useUploadStatus } from '../../state/uploads';
 import { createThemedStyles, getFloatingStyle } from '../../theme/themed-styles';
 import { gutters, radii, spacing } from '../../theme/tokens';
 import { useScaledSize } from '../../theme/use-large-text';
+import { usePlansAction } from '../common/use-plans-action';
 
 const MIN_HEIGHT = 72;
 const SUCCESS_DISPLAY_MS = 4_000;
@@ -31,6 +32,7 @@ export function UploadCard(): ReactNode {
   const { t } = useTranslation('transfers');
   const styles = useStyles();
   const navigation = useMainNavigation();
+  const plansAction = usePlansAction();
   const bottom = useBottomInset() + ADD_BUTTON_CLEARANCE;
   const status = useUploadStatus((currentStatus) => currentStatus);
   const { firstUpload, queuedCount, quotaFailureCount, isWaitingForServer } = status;
@@ -48,9 +50,7 @@ export function UploadCard(): ReactNode {
           <UploadResultSummary status={status} upload={firstUpload} />
         )}
       </Touchable>
-      {queuedCount === 0 && quotaFailureCount > 0 && (
-        <Button size="small" label={t('seePlans')} onPress={() => navigation.navigate('Plan')} />
-      )}
+      {queuedCount === 0 && quotaFailureCount > 0 && <Button {...plansAction} size="small" />}
     </View>
   );
 }

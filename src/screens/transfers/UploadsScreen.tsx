@@ -7,23 +7,26 @@ import { UploadRow } from './UploadRow';
 import { UploadsToolbar } from './UploadsToolbar';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
-import { FLOATING_BAR_CLEARANCE } from '../../components/FloatingBar';
+import { useFloatingBarClearance } from '../../components/FloatingBar';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useBottomInset } from '../../components/use-bottom-inset';
-import type { MainScreenProps } from '../../navigation/routes';
 import { useBackLink } from '../../navigation/use-back-link';
 import { type ListedState, useUploadsQuery, useUploadStatus } from '../../state/uploads';
-import { gutters, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { BANNER_STYLE } from '../common/banner-style';
 import { ListPlaceholder } from '../common/ListPlaceholder';
+import { usePlansAction } from '../common/use-plans-action';
 
 const SECTIONS: ListedState[] = ['failed', 'queued', 'completed'];
 
-export function UploadsScreen({ navigation }: MainScreenProps<'Uploads'>): ReactNode {
+export function UploadsScreen(): ReactNode {
   const { t } = useTranslation('transfers');
-  const paddingBottom = useBottomInset() + FLOATING_BAR_CLEARANCE;
+  const backLink = useBackLink();
+  const paddingBottom = useBottomInset() + useFloatingBarClearance();
   const status = useUploadStatus((currentStatus) => currentStatus);
+  const plansAction = usePlansAction();
   const uploadsQuery = useUploadsQuery();
   const rows = SECTIONS.flatMap((state) => {
     const uploads = uploadsQuery.data?.[state] ?? [];
@@ -31,14 +34,14 @@ export function UploadsScreen({ navigation }: MainScreenProps<'Uploads'>): React
   });
 
   return (
-    <Screen header={<Header back={useBackLink()} title={t('title')} />}>
+    <Screen header={<Header back={backLink} title={t('title')} />}>
       {status.quotaFailureCount > 0 && (
-        <View style={styles.banner}>
+        <View style={BANNER_STYLE}>
           <Banner
             tone="danger"
             title={t('storageFull')}
             message={t('storageFullMessage')}
-            action={{ label: t('seePlans'), onPress: () => navigation.navigate('Plan') }}
+            action={plansAction}
           />
         </View>
       )}
@@ -76,6 +79,5 @@ export function UploadsScreen({ navigation }: MainScreenProps<'Uploads'>): React
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: gutters.list },
   section: { paddingTop: spacing.sm },
 });

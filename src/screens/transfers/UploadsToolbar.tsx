@@ -13,10 +13,10 @@ export function UploadsToolbar(): ReactNode {
   const showError = useErrorToast();
   const hasFailures = useUploadStatus((status) => status.failedCount > 0);
   const unfinishedCount = useUploadStatus((status) => status.queuedCount + status.failedCount);
-  const [isConfirming, setConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function cancelAll() {
-    setConfirming(false);
+    setIsConfirming(false);
     uploadQueue.cancelUploads().catch(showError);
   }
 
@@ -29,7 +29,7 @@ export function UploadsToolbar(): ReactNode {
     icon: 'close-circle-outline',
     label: t('cancelAll.label'),
     isDestructive: true,
-    onPress: () => setConfirming(true),
+    onPress: () => setIsConfirming(true),
   } as const;
 
   return (
@@ -39,7 +39,7 @@ export function UploadsToolbar(): ReactNode {
       )}
       <Dialog
         isVisible={isConfirming}
-        onClose={() => setConfirming(false)}
+        onClose={() => setIsConfirming(false)}
         title={t('cancelAll.title')}
         message={t('cancelAll.message')}
         cancelLabel={t('cancelAll.keep')}

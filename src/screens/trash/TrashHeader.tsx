@@ -1,25 +1,27 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { useBackLink } from '../../navigation/use-back-link';
 
-interface TrashHeaderProps {
+interface TrashHeaderProps extends Pick<ComponentProps<typeof Header>, 'back' | 'title'> {
   hasItems: boolean;
   onSelect: () => void;
   onEmpty: () => void;
 }
 
-export function TrashHeader({ hasItems, onSelect, onEmpty }: TrashHeaderProps): ReactNode {
+export function TrashHeader({
+  hasItems,
+  onSelect,
+  onEmpty,
+  ...headerProps
+}: TrashHeaderProps): ReactNode {
   const { t } = useTranslation('files');
-  const backLink = useBackLink();
-  if (!hasItems) return <Header back={backLink} title={t('trash.title')} />;
+  if (!hasItems) return <Header {...headerProps} />;
   return (
     <Header
-      back={backLink}
-      title={t('trash.title')}
+      {...headerProps}
       subtitle={t('trash.note')}
       actions={
         <>

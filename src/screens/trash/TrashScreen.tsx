@@ -2,31 +2,34 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PurgeDialog } from './PurgeDialog';
+import { getTrashActions } from './trash-actions';
 import { TrashHeader } from './TrashHeader';
 import { ActionSheet } from '../../components/ActionSheet';
 import { EmptyState } from '../../components/EmptyState';
-import { FLOATING_BAR_CLEARANCE, FloatingBar } from '../../components/FloatingBar';
+import { FloatingBar, useFloatingBarClearance } from '../../components/FloatingBar';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastProvider';
+import { useBackLink } from '../../navigation/use-back-link';
 import type { FileItem } from '../../services/files/file-item';
 import type { PurgeTarget } from '../../services/files/purge-trash';
 import { getDaysUntilPurge } from '../../services/files/trash-retention';
 import { useTrashQuery } from '../../state/trash';
+import { BANNER_STYLE } from '../common/banner-style';
+import { ItemSelectionHeader } from '../common/ItemSelectionHeader';
 import { PagedList } from '../common/PagedList';
 import { StaleDataBanner } from '../common/StaleDataBanner';
+import { useItemSelection } from '../common/use-item-selection';
 import { useOverlayTarget } from '../common/use-overlay-target';
-import type { FileAction } from '../files/actions/file-action';
 import { useEnqueueMutation } from '../files/actions/use-enqueue-mutation';
-import { BANNER_STYLE } from '../files/banner-style';
 import { describeItem, getNameAndCount } from '../files/describe-item';
 import { FileRow } from '../files/FileRow';
-import { ItemSelectionHeader } from '../files/ItemSelectionHeader';
 import { RefusalBanner } from '../files/RefusalBanner';
 import { getSheetHeader } from '../files/sheet-header';
-import { useItemSelection } from '../files/use-item-selection';
 
 export function TrashScreen(): ReactNode {
   const { t } = useTranslation('files');
+  const backLink = useBackLink();
+  const barClearance = useFloatingBarClearance();
   const trashQuery = useTrashQuery();
   const selection = useItemSelection(trashQuery);
   const menu = useOverlayTarget<FileItem>();
@@ -41,24 +44,8 @@ export function TrashScreen(): ReactNode {
     });
   }
 
-  function getActions(items: readonly FileItem[]): FileAction[] {
-    const disabled = items.length === 0;
-    return [
-      {
-        icon: 'arrow-undo-outline',
-        label: t('trash.restore'),
-        disabled,
-        onPress: () => restoreItems(items),
-      },
-      {
-        icon: 'trash-outline',
-        label: t('trash.purge.action'),
-        isDestructive: true,
-        disabled,
-        onPress: () => purgeDialog.open(items),
-      },
-    ];
-  }
+  const getActions = (items: readonly FileItem[]) =>
+    getTrashActions(items, { onRestore: restoreItems, onPurge: purgeDialog.open });
 
   function renderItem({ item }: { item: FileItem }) {
     const count = getDaysUntilPurge(item.trashedAt ?? item.updatedAt);
@@ -77,6 +64,8 @@ export function TrashScreen(): ReactNode {
     <ItemSelectionHeader selection={selection} />
   ) : (
     <TrashHeader
+      back={backLink}
+      title={t('trash.title')}
       hasItems={Boolean(trashQuery.data?.length)}
       onSelect={selection.start}
       onEmpty={() => purgeDialog.open('all')}
@@ -90,7 +79,7 @@ export function TrashScreen(): ReactNode {
       <PagedList
         query={trashQuery}
         renderItem={renderItem}
-        bottomClearance={selection.isActive ? FLOATING_BAR_CLEARANCE : 0}
+        bottomClearance={selection.isActive ? barClearance : 0}
         emptyState={
           <EmptyState
             icon="trash-outline"

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
-import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { formatBytes } from '../../lib/format-bytes';
@@ -33,15 +32,7 @@ export function VersionRow({ fileVersion, onPress, onOpenMenu }: VersionRowProps
       title={t('name', { version })}
       subtitle={describeReplacement()}
       onPress={onPress}
-      onLongPress={onOpenMenu}
-      trailing={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('menuFor', { version })}
-          color="textTertiary"
-          onPress={onOpenMenu}
-        />
-      }
+      menuAction={{ label: t('menuFor', { version }), onPress: onOpenMenu }}
     >
       <Badge label={t('summary', { size: formatBytes(sizeBytes), date: formatDate(expiresAt) })} />
     </ListRow>

@@ -17,10 +17,10 @@ import type { FileVersion } from '../../services/versions/version-item';
 import { useItemDetailsQuery } from '../../state/files';
 import { useVersionsQuery } from '../../state/versions';
 import { gutters, sizes, spacing } from '../../theme/tokens';
+import { BANNER_STYLE } from '../common/banner-style';
 import { PagedList } from '../common/PagedList';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { useOverlayTarget } from '../common/use-overlay-target';
-import { BANNER_STYLE } from '../files/banner-style';
 import { describeItem } from '../files/describe-item';
 import { FileThumbnail } from '../files/FileThumbnail';
 

@@ -12,7 +12,7 @@ export function useRestoreAction(
 ): ViewerAction {
   const { t } = useTranslation('versions');
   const showToast = useToast();
-  const onError = useErrorToast();
+  const showError = useErrorToast();
   const { mutate: restoreVersion, isPending } = useRestoreVersionMutation();
 
   function onSuccess() {
@@ -24,6 +24,6 @@ export function useRestoreAction(
     icon: 'arrow-undo-outline',
     label: t('restore'),
     isLoading: isPending,
-    onPress: () => restoreVersion(id, { onSuccess, onError }),
+    onPress: () => restoreVersion(id, { onSuccess, onError: showError }),
   };
 }

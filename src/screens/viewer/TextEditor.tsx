@@ -22,6 +22,8 @@ import { createThemedStyles } from '../../theme/themed-styles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { gutters, spacing } from '../../theme/tokens';
 import { textVariants } from '../../theme/typography';
+import { BANNER_STYLE } from '../common/banner-style';
+import { usePlansAction } from '../common/use-plans-action';
 
 export function TextEditor({
   file,
@@ -44,13 +46,13 @@ export function TextEditor({
   const isReplaced = savedFile?.id === file.id;
   const isProse = ['text', 'markdown'].includes(getFileFormat(file.name));
   const isOwnQuotaFull = file.role === 'owner' && hasErrorCode(error, 'quota_exceeded');
-  const planAction = { label: t('seePlans'), onPress: () => navigation.navigate('Plan') };
+  const plansAction = usePlansAction();
   const leaveGuard = useLeaveGuard(hasUnsavedChanges);
 
   // An effect, because the guard has to be lifted before the screen can close.
   useEffect(() => {
     if (!isReplaced) return;
-    showToast({ message: t('editor.saved'), tone: 'success' });
+    showToast({ message: t('editor.saved') });
     navigation.goBack();
   }, [isReplaced, navigation, showToast, t]);
 
@@ -68,12 +70,12 @@ export function TextEditor({
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen header={<Header back={backLink} title={file.name} actions={saveButton} />}>
         {error && (
-          <View style={styles.banner}>
+          <View style={BANNER_STYLE}>
             <Banner
               tone="danger"
               title={t('editor.saveFailed')}
               message={getErrorMessage(error)}
-              action={isOwnQuotaFull ? planAction : undefined}
+              action={isOwnQuotaFull ? plansAction : undefined}
             />
           </View>
         )}
@@ -120,7 +122,6 @@ export function TextEditor({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, backgroundColor: colors.background },
-  banner: { paddingHorizontal: gutters.list, paddingBottom: spacing.sm },
   input: {
     flex: 1,
     paddingHorizontal: gutters.list,

@@ -1,8 +1,8 @@
 import type { FileActionSource } from './file-action';
 import { useConvertActions } from '../../convert/use-convert-actions';
 import { useDownloadActions } from '../../downloads/use-download-actions';
-import { useLockActionSource } from '../../private-area/use-lock-action-source';
-import { useSaveActionSource } from '../../save-to-phone/use-save-action-source';
+import { useLockActions } from '../../private-area/use-lock-actions';
+import { useSaveActions } from '../../save-to-phone/use-save-actions';
 import { useShareActions } from '../../sharing/use-share-actions';
 import { useVersionActions } from '../../versions/use-version-actions';
 
@@ -10,10 +10,10 @@ import { useVersionActions } from '../../versions/use-version-actions';
 export function useFeatureActionSources(): FileActionSource[] {
   return [
     useShareActions(),
-    useSaveActionSource(),
+    useSaveActions(),
     useDownloadActions(),
     useConvertActions(),
-    useLockActionSource(),
+    useLockActions(),
     useVersionActions(),
   ];
 }

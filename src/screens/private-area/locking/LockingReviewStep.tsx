@@ -5,13 +5,12 @@ import { EffectsGroup } from './EffectsGroup';
 import { IdenticalCopiesGroup } from './IdenticalCopiesGroup';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
 import { GroupedScreen } from '../../../components/GroupedScreen';
 import { CardSkeleton } from '../../../components/Skeleton';
 import { formatBytes } from '../../../lib/format-bytes';
 import type { LockingPlan } from '../../../services/private-area/locking-plan';
-import { getErrorMessage } from '../../../state/error-messages';
 import { useLockingReviewQuery } from '../../../state/locked-items';
+import { QueryErrorState } from '../../common/QueryErrorState';
 import { getNameAndCount } from '../../files/describe-item';
 import { Headline } from '../Headline';
 
@@ -34,7 +33,7 @@ export function LockingReviewStep({
     return (
       <GroupedScreen header={header}>
         {error ? (
-          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+          <QueryErrorState error={error} refetch={refetch} />
         ) : (
           <>
             <Headline

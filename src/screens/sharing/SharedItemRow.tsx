@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeShares, getAccessBadge } from './describe-sharing';
 import { Badge } from '../../components/Badge';
-import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import type { SharedItem } from '../../state/shares';
 import { sizes } from '../../theme/tokens';
 import { OfflineIndicator } from '../downloads/OfflineIndicator';
 import { FileThumbnail } from '../files/FileThumbnail';
 import { useItemStatus } from '../files/use-item-status';
-import { describeShares, getAccessBadge } from '../sharing/describe-sharing';
 
 interface SharedItemRowProps {
   item: SharedItem;
@@ -30,15 +29,7 @@ export function SharedItemRow({ item, onPress, onOpenMenu }: SharedItemRowProps)
       subtitleColor={status?.color}
       indicators={<OfflineIndicator itemId={item.id} />}
       onPress={onPress}
-      onLongPress={onOpenMenu}
-      trailing={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('menuFor', { name })}
-          color="textTertiary"
-          onPress={onOpenMenu}
-        />
-      }
+      menuAction={{ label: t('menuFor', { name }), onPress: onOpenMenu }}
     >
       {badge && <Badge {...badge} />}
     </ListRow>

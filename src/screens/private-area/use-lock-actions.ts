@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import type { FileActionSource } from '../files/actions/file-action';
 
-export function useLockActionSource(): FileActionSource {
+export function useLockActions(): FileActionSource {
   const { t } = useTranslation('privateArea');
   const navigation = useMainNavigation();
   const route = useRoute();

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EditRequests } from './EditRequests';
 import { SharedItemRow } from './SharedItemRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -11,13 +12,12 @@ import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { useAccount } from '../../state/services-context';
 import { type ShareDirection, useEditRequestsQuery, useSharedItemsQuery } from '../../state/shares';
 import { gutters, spacing } from '../../theme/tokens';
+import { BANNER_STYLE } from '../common/banner-style';
 import { PagedList } from '../common/PagedList';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { useFileActions } from '../files/actions/use-file-actions';
-import { BANNER_STYLE } from '../files/banner-style';
 import { RefusalBanner } from '../files/RefusalBanner';
 import { useOpenItem } from '../files/use-folder-navigation';
-import { EditRequests } from '../sharing/EditRequests';
 import { UploadCard, useUploadCardClearance } from '../transfers/UploadCard';
 
 const DIRECTIONS: readonly ShareDirection[] = ['with-me', 'by-me'];

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHardwareBack } from './use-hardware-back';
 import { useToast } from '../../components/ToastProvider';
 import type { FileItem } from '../../services/files/file-item';
-import { useHardwareBack } from '../common/use-hardware-back';
 
 const MAX_SELECT_ALL_COUNT = 1_000;
 

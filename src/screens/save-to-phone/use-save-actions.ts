@@ -4,7 +4,7 @@ import { useSaveToPhone } from './use-save-to-phone';
 import { canSaveToPhone } from '../../services/save-to-phone/savable-photo';
 import type { FileActionSource } from '../files/actions/file-action';
 
-export function useSaveActionSource(): FileActionSource {
+export function useSaveActions(): FileActionSource {
   const { t } = useTranslation('saveToPhone');
   const { startSave, overlay } = useSaveToPhone();
   return {
