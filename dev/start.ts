@@ -24,7 +24,9 @@ async function runDevelopmentServers(): Promise<void> {
   const apiPort = await requireFreePort('API_PORT', API_PORT);
   const mailPort = await requireFreePort('MAIL_PORT', MAIL_PORT);
   const previewPort = await requireFreePort('PREVIEW_PORT', PREVIEW_PORT);
-  if (spawnSync('which', ['soffice']).status !== 0) {
+  if (process.platform !== 'linux') {
+    console.warn('Office previews and document conversion are off. They need a Linux server.');
+  } else if (spawnSync('which', ['soffice']).status !== 0) {
     console.warn('soffice is not on PATH. Install LibreOffice to convert documents.');
   }
 
