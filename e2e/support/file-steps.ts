@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { moveFingers, type TouchPath } from './touch';
+
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -35,12 +37,11 @@ export async function createFolder(page: Page, name: string) {
 /** Drags a row sideways with a finger, and returns a function that lifts the finger. */
 export async function dragRow(page: Page, name: string, distance: number) {
   const box = await getItem(page, name).boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const getPoints = (offset) => [{ x: box.x + box.width / 2 + offset, y: box.y + box.height / 2 }];
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getPoints(0) });
-  for (let step = 1; step <= 8; step++) {
-    const touchPoints = getPoints((distance * step) / 8);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-  }
-  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const x = box.x + box.width / 2;
+  const y = box.y + box.height / 2;
+  const path: TouchPath = [
+    [x, y],
+    [x + distance, y],
+  ];
+  return moveFingers(page, [path], 8);
 }

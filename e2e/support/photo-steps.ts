@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { moveFingers, type TouchPath } from './touch';
+
 export async function openPhotos(page: Page) {
   await page.getByRole('tab', { name: 'Photos' }).click();
 }
@@ -17,20 +19,10 @@ export async function dragScrubber(page: Page, distance: number) {
 
 /** Moves two fingers apart in the middle of the screen, to three times their distance. */
 export async function spreadFingers(page: Page) {
-  const session = await page.context().newCDPSession(page);
-  const getTouchPoints = (radius: number) => [
-    { id: 0, x: 180 - radius, y: 400 },
-    { id: 1, x: 180 + radius, y: 400 },
-  ];
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: getTouchPoints(40),
-  });
-  for (let radius = 45; radius <= 120; radius += 5) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: getTouchPoints(radius),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const paths = [-1, 1].map((direction): TouchPath => [
+    [180 + direction * 40, 400],
+    [180 + direction * 120, 400],
+  ]);
+  const liftFingers = await moveFingers(page, paths, 16);
+  await liftFingers();
 }

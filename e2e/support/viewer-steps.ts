@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-type Point = [x: number, y: number];
+import { moveFingers, type TouchPath } from './touch';
 
 const DRAG_STEP_COUNT = 10;
 
@@ -40,20 +40,9 @@ export function getDocument(page: Page) {
 }
 
 /** Moves one finger along each path, all at the same time. */
-export async function dragFingers(page: Page, ...paths: [from: Point, to: Point][]) {
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
-    const fraction = step / DRAG_STEP_COUNT;
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: paths.map(([from, to], id) => ({
-        id,
-        x: from[0] + (to[0] - from[0]) * fraction,
-        y: from[1] + (to[1] - from[1]) * fraction,
-      })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+export async function dragFingers(page: Page, ...paths: TouchPath[]) {
+  const liftFingers = await moveFingers(page, paths, DRAG_STEP_COUNT);
+  await liftFingers();
 }
 
 export async function pinchOpen(page: Page) {
