@@ -26,7 +26,7 @@ interface RouteContext<Path, Operation> {
   body: RequestBody<Operation>;
 }
 
-export interface Route {
+interface Route {
   method: string;
   pathPattern: RegExp;
   handleRequest(state: ServerState, request: Request): Promise<Response>;

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { chooseItemAction, getButton, openFiles } from './file-steps';
 
-export const PASSPHRASE = 'correct horse battery';
+const PASSPHRASE = 'correct horse battery';
 
 export function getPassphraseField(page: Page, label = 'Passphrase') {
   return page.getByLabel(label, { exact: true });
