@@ -1,9 +1,7 @@
 """Uploads that take one request: keys are recorded, bytes become durable, then the rows commit."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from io import BytesIO
 from uuid import UUID
 
 from fastapi.exceptions import RequestValidationError
@@ -12,6 +10,7 @@ from app.adapters.object_store import ObjectStore, hash_object
 from app.context import Context
 from app.errors import ApiError, ErrorCode
 from app.objects.pending import allocate_object_keys
+from app.uploads.chunk_splitter import ChunkSplitter
 from app.uploads.completion import create_mismatch_error, finish_direct_uploads
 from app.uploads.direct_form import DirectUploadForm
 from app.uploads.schemas import UploadBatchRequest, UploadRequest, UploadResultResponse
@@ -34,15 +33,9 @@ async def receive_upload_batch(
     context: Context, user_id: UUID, form: DirectUploadForm
 ) -> list[UploadResultResponse]:
     store = context.adapters.object_store
-    files = await run_transfer(_split_batch, form)
-    async with _allocate_objects(context, len(files)) as object_keys:
-        writes = [
-            asyncio.create_task(run_transfer(_write_buffered_file, store, key, request, content))
-            for key, (request, content) in zip(object_keys, files, strict=True)
-        ]
-        # Every write has to end before a failed one causes the objects to be deleted.
-        await asyncio.gather(*writes, return_exceptions=True)
-        uploads = [write.result() for write in writes]
+    requests, splitter = await run_transfer(_open_batch, form)
+    async with _allocate_objects(context, len(requests)) as object_keys:
+        uploads = await run_transfer(_write_batch, store, object_keys, requests, splitter)
         return await run_in_transaction(context, finish_direct_uploads, user_id, uploads)
 
 
@@ -59,14 +52,11 @@ async def _allocate_objects(context: Context, key_count: int) -> AsyncIterator[l
         raise
 
 
-def _split_batch(form: DirectUploadForm) -> list[tuple[UploadRequest, bytes]]:
-    content = BytesIO(b"".join(form.read_file()))
-    requests = form.parse_metadata(UploadBatchRequest).uploads
-    expected_bytes = sum(request.size_bytes for request in requests)
-    if form.file_size_bytes != expected_bytes:
-        message = f"file has {form.file_size_bytes} bytes, but sizeBytes sum to {expected_bytes}."
-        raise ApiError(ErrorCode.HASH_MISMATCH, message)
-    return [(request, content.read(request.size_bytes)) for request in requests]
+def _open_batch(form: DirectUploadForm) -> tuple[list[UploadRequest], ChunkSplitter]:
+    chunks = form.read_file()
+    # `metadata` precedes `file`, so it is complete once the first chunk has been read.
+    first_chunk = next(chunks, b"")
+    return form.parse_metadata(UploadBatchRequest).uploads, ChunkSplitter(first_chunk, chunks)
 
 
 def _write_streamed_file(
@@ -79,11 +69,18 @@ def _write_streamed_file(
     return _verify_object(store, object_key, request)
 
 
-def _write_buffered_file(
-    store: ObjectStore, object_key: UUID, request: UploadRequest, content: bytes
-) -> VerifiedUpload:
-    store.write_object(str(object_key), [content])
-    return _verify_object(store, object_key, request)
+def _write_batch(
+    store: ObjectStore,
+    object_keys: list[UUID],
+    requests: list[UploadRequest],
+    splitter: ChunkSplitter,
+) -> list[VerifiedUpload]:
+    uploads = []
+    for object_key, request in zip(object_keys, requests, strict=True):
+        store.write_object(str(object_key), splitter.read_file(request.size_bytes))
+        uploads.append(_verify_object(store, object_key, request))
+    splitter.require_end()
+    return uploads
 
 
 def _verify_object(store: ObjectStore, object_key: UUID, request: UploadRequest) -> VerifiedUpload:

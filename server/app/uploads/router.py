@@ -7,7 +7,6 @@ from app.uploads import direct_transfers, service, transfers
 from app.uploads.direct_form import DirectUploadForm, describe_form
 from app.uploads.request_body import open_body
 from app.uploads.schemas import (
-    MAX_BATCH_BYTES,
     MAX_BATCH_FILE_COUNT,
     CreateUploadResponse,
     UploadBatchResponse,
@@ -38,7 +37,7 @@ async def upload_file(
     request: Request, caller: CallerDep, context: ContextDep
 ) -> UploadResultResponse:
     """Upload a file of at most one part in a single, repeatable request."""
-    form = await _open_form(request, max_file_bytes=PART_SIZE_BYTES)
+    form = await _open_form(request)
     return await direct_transfers.receive_direct_upload(context, caller.user_id, form)
 
 
@@ -46,14 +45,14 @@ async def upload_file(
     "/direct/batch",
     openapi_extra=describe_form(
         metadata=f"JSON with `uploads`: up to {MAX_BATCH_FILE_COUNT} UploadRequest objects",
-        file=f"Their contents, concatenated; at most {MAX_BATCH_BYTES} bytes",
+        file="Their contents, concatenated; at most one part. It must follow `metadata`.",
     ),
 )
 async def upload_file_batch(
     request: Request, caller: CallerDep, context: ContextDep
 ) -> UploadBatchResponse:
-    """Upload several small, new files to one folder. Repeatable, and all or nothing."""
-    form = await _open_form(request, max_file_bytes=MAX_BATCH_BYTES)
+    """Upload several new files to one folder. Repeatable, and all or nothing."""
+    form = await _open_form(request)
     results = await direct_transfers.receive_upload_batch(context, caller.user_id, form)
     return UploadBatchResponse(results=results)
 
@@ -96,6 +95,6 @@ async def complete_upload(
     return result or Response(status_code=202)
 
 
-async def _open_form(request: Request, *, max_file_bytes: int) -> DirectUploadForm:
+async def _open_form(request: Request) -> DirectUploadForm:
     content_type = request.headers.get("Content-Type", "")
-    return DirectUploadForm(content_type, await open_body(request), max_file_bytes=max_file_bytes)
+    return DirectUploadForm(content_type, await open_body(request))

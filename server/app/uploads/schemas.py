@@ -13,8 +13,6 @@ from app.schemas import ApiModel, NonNegativeInt32, NonNegativeInt53, Sha256
 
 MAX_FILE_BYTES = 50_000_000_000
 MAX_BATCH_FILE_COUNT = 32
-# A batch is held in memory, because its metadata may follow its content.
-MAX_BATCH_BYTES = 2 * 1024 * 1024
 
 _MIME_TYPE = re.compile(r"[a-z0-9.+_-]{1,127}/[a-z0-9.+_-]{1,127}")
 

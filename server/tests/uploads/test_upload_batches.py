@@ -3,7 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from app.uploads.schemas import MAX_BATCH_BYTES, MAX_BATCH_FILE_COUNT
+from app.adapters.object_store import PART_SIZE_BYTES
+from app.uploads.chunk_splitter import ChunkSplitter
+from app.uploads.schemas import MAX_BATCH_FILE_COUNT
 from tests.support.factories import compute_sha256, upload_file
 from tests.support.object_stores import corrupt_object, list_stored_files
 from tests.support.responses import list_names, read_error, read_json
@@ -35,6 +37,14 @@ def test_each_file_gets_its_own_content(owner):
     files = upload_batch(owner, *map(describe_file, contents))
 
     assert [download_content(owner, file) for file in files] == contents
+
+
+def test_files_may_start_and_end_anywhere_in_a_chunk():
+    splitter = ChunkSplitter(b"abc", iter([b"de", b"fghi"]))
+
+    contents = [b"".join(splitter.read_file(size_bytes)) for size_bytes in [1, 2, 0, 3, 3]]
+
+    assert contents == [b"a", b"bc", b"", b"def", b"ghi"]
 
 
 def test_equal_names_are_numbered(owner):
@@ -90,6 +100,7 @@ def test_corrupt_file_is_repaired_by_its_own_content_only(context, owner, run_jo
     ("other_files", "expected_error"),
     [
         ([describe_file(b"x", sha256=compute_sha256(b"y"))], (422, "hash_mismatch")),
+        ([describe_file(b"x", sizeBytes=0, sha256=compute_sha256(b""))], (422, "hash_mismatch")),
         ([describe_file(b"x", sizeBytes=2)], (422, "hash_mismatch")),
         ([describe_file(b"x", id=SOME_ID)], (422, "validation_failed")),
         ([describe_file(b"x", parentId=SOME_ID)], (422, "validation_failed")),
@@ -98,7 +109,7 @@ def test_corrupt_file_is_repaired_by_its_own_content_only(context, owner, run_jo
             (422, "validation_failed"),
         ),
         ([describe_file(b"x") for _ in range(MAX_BATCH_FILE_COUNT)], (422, "validation_failed")),
-        ([describe_file(bytes(MAX_BATCH_BYTES))], (413, "body_too_large")),
+        ([describe_file(bytes(PART_SIZE_BYTES))], (413, "body_too_large")),
     ],
 )
 def test_refused_batch_stores_nothing(owner, storage_directory, other_files, expected_error):

@@ -3,7 +3,7 @@ import type { AssetUploader } from './asset-uploader';
 import type { Database } from '../../database/database';
 import { type QueuedAsset, selectQueuedAssets } from '../../database/queries/backup-queue';
 import { AbortError, throwIfAborted } from '../../lib/abort';
-import { MAX_BATCH_FILE_COUNT, MAX_BATCHED_FILE_BYTES } from '../uploads/upload-batcher';
+import { countFilesPerRequest } from '../uploads/upload-batcher';
 
 /** Twice the uploader's connections, so that the next files are staged while four are sent. */
 const SLOT_COUNT = 8;
@@ -81,8 +81,8 @@ export class QueueDispatcher {
   }
 
   private startUpload({ id, sizeBytes }: QueuedAsset): void {
-    // Small assets share a request, so they also share a slot.
-    const slotCount = sizeBytes <= MAX_BATCHED_FILE_BYTES ? 1 / MAX_BATCH_FILE_COUNT : 1;
+    // Assets that share a request also share a slot.
+    const slotCount = 1 / countFilesPerRequest(sizeBytes);
     this.uploadingIds.add(id);
     this.usedSlotCount += slotCount;
     this.watchTask(this.assetUploader.uploadAsset(id, this.controller.signal), () => {

@@ -43,6 +43,15 @@ it('sends the small files that waited for a connection in one request', async ()
   ]);
 });
 
+it('sends photos of 3 MB in pairs', async () => {
+  const { httpClient, uploadAll } = await createBatchFixture(Array(4).fill({ sizeBytes: 3e6 }));
+
+  expect(await uploadAll()).toEqual(Array(4).fill('verified'));
+  expect(httpClient.requestLines.slice(MAX_CONCURRENT_TRANSFERS)).toEqual(
+    Array(2).fill('POST /uploads/direct/batch'),
+  );
+});
+
 it('fails only the file that the server refuses', async () => {
   const { uploadAll } = await createBatchFixture([{}, { sha256: '0'.repeat(64) }, {}]);
 

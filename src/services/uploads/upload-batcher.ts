@@ -5,12 +5,10 @@ import type { FileSystem } from '../../interfaces/file-system';
 import { runWithLinkedAbort } from '../../lib/abort';
 import { Semaphore } from '../../lib/semaphore';
 
-/** Above this size, sending the bytes takes longer than the round trip that a batch saves. */
-export const MAX_BATCHED_FILE_BYTES = 256 * 1024;
-/** Bounds the time for which concatenating a batch holds the JavaScript thread. */
-export const MAX_BATCH_FILE_COUNT = 16;
-/** The server's limit. */
-const MAX_BATCH_BYTES = 2 * 1024 * 1024;
+/** Each batch in flight is a second copy of its files. With the staging area, they fit in 100 MB. */
+const MAX_BATCH_BYTES = 8_000_000;
+const MAX_BATCH_FILE_COUNT = 16;
+export const MAX_BATCHED_FILE_BYTES = MAX_BATCH_BYTES / 2;
 
 type UploadResult = Schemas['UploadResultResponse'];
 
@@ -22,7 +20,7 @@ interface WaitingFile extends StagedFile {
   resolve: (result: UploadResult | Promise<UploadResult>) => void;
 }
 
-/** Sends direct uploads. Small files that have to wait for a connection share one request. */
+/** Sends direct uploads. Files that have to wait for a connection share one request. */
 export class UploadBatcher {
   private readonly requestSlots = new Semaphore(MAX_CONCURRENT_TRANSFERS);
   private readonly waitingFiles = new Set<WaitingFile>();
@@ -98,23 +96,18 @@ export class UploadBatcher {
   }
 
   private async concatenateFiles(files: StagedFile[], destinationUri: string): Promise<void> {
-    const contents = await Promise.all(
-      files.map(({ fileUri, metadata }) =>
-        this.fileSystem.readBytes(fileUri, { offset: 0, length: metadata.sizeBytes }),
-      ),
-    );
-    const bytes = new Uint8Array(contents.reduce((total, content) => total + content.length, 0));
-    let offset = 0;
-    for (const content of contents) {
-      bytes.set(content, offset);
-      offset += content.length;
-    }
-    await this.fileSystem.appendBytes(destinationUri, bytes);
+    await this.fileSystem.appendBytes(destinationUri, new Uint8Array());
+    for (const { fileUri } of files) await this.fileSystem.appendFile(fileUri, destinationUri);
   }
 
   private sendSingleFile({ metadata, fileUri, priority, signal, onProgress }: StagedFile) {
     return this.uploadApi.sendDirectUpload(metadata, { fileUri, priority, signal, onProgress });
   }
+}
+
+/** Returns how many files of this size share a request. */
+export function countFilesPerRequest(sizeBytes: number): number {
+  return Math.max(1, Math.min(Math.floor(MAX_BATCH_BYTES / sizeBytes), MAX_BATCH_FILE_COUNT));
 }
 
 function canBeBatched({ sizeBytes, locked, replaces }: UploadMetadata): boolean {
