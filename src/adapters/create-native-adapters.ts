@@ -9,8 +9,8 @@ import { createFilePicker } from './file-picker';
 import { createFileProvider } from './file-provider';
 import { createFileSystem } from './file-system';
 import { createHttpClient } from './http-client';
-import { createImageTools } from './image-tools';
 import { createImageCache } from './image-cache';
+import { createImageTools } from './image-tools';
 import { createMediaLibrary } from './media-library';
 import { createMediaViews } from './media-views';
 import { createMediaWriter } from './media-writer';
@@ -39,8 +39,8 @@ export function createNativeAdapters(): Adapters {
     fileProvider: createFileProvider(),
     fileSystem: createFileSystem(),
     httpClient: createHttpClient(),
-    imageTools: createImageTools(),
     imageCache: createImageCache(),
+    imageTools: createImageTools(),
     keyValueStore: AsyncStorage,
     mediaLibrary: createMediaLibrary(),
     mediaViews: createMediaViews(),

@@ -8,8 +8,8 @@ import { FakeFilePicker } from './fake-file-picker';
 import { FakeFileProvider } from './fake-file-provider';
 import { type FakeFile, FakeFileSystem } from './fake-file-system';
 import { FakeHttpClient, type FetchFunction } from './fake-http-client';
-import { FakeImageTools } from './fake-image-tools';
 import { FakeImageCache } from './fake-image-cache';
+import { FakeImageTools } from './fake-image-tools';
 import { FakeMediaLibrary } from './fake-media-library';
 import { createFakeMediaViews } from './fake-media-views';
 import { FakeMediaWriter } from './fake-media-writer';
@@ -48,8 +48,8 @@ export function createPortableFakes({ platform, fetch, files, assets }: Portable
     fileProvider: new FakeFileProvider(),
     fileSystem,
     httpClient: new FakeHttpClient(fetch, fileSystem, networkMonitor),
-    imageTools: new FakeImageTools(fileSystem),
     imageCache: new FakeImageCache(),
+    imageTools: new FakeImageTools(fileSystem),
     mediaLibrary,
     mediaViews: createFakeMediaViews(),
     mediaWriter: new FakeMediaWriter(platform, mediaLibrary, fileSystem),
