@@ -37,7 +37,7 @@ def refresh_plan(session: Session, owner: LockedOwner) -> None:
     """Expire what has lapsed and set the quota. Nothing is deleted if usage now exceeds it."""
     session.execute(
         update(Subscription)
-        .where(Subscription.user_id == owner.id, _has_lapsed())
+        .where(Subscription.user_id == owner.id, has_lapsed())
         .values(state=SubscriptionState.EXPIRED)
     )
     subscription = _find_current_subscription(session, owner.id)
@@ -64,12 +64,7 @@ def grant_plan(session: Session, user_id: UUID, product_id: str | None) -> None:
     refresh_plan(session, owner)
 
 
-def list_lapsed_user_ids(session: Session) -> list[UUID]:
-    statement = select(User.id).join(Subscription).where(_has_lapsed(), User.deleted_at.is_(None))
-    return list(session.scalars(statement.distinct()))
-
-
-def _has_lapsed() -> ColumnElement[bool]:
+def has_lapsed() -> ColumnElement[bool]:
     return and_(
         Subscription.state != SubscriptionState.EXPIRED,
         Subscription.period_end <= get_current_time(),

@@ -3,14 +3,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete
 from sqlalchemy.orm import Session
 
 from app.adapters.mailer import Mail
 from app.clock import get_current_time
 from app.mail.service import queue_mail
 from app.models.private_lock import PrivateLock
-from app.models.user import User
 from app.private_area.locks import require_lock_for_update
 from app.private_area.trash import purge_locked_items
 from app.sessions.service import Caller
@@ -39,10 +38,8 @@ def schedule_reset(session: Session, caller: Caller) -> PrivateLock:
     return lock
 
 
-def list_due_reset_user_ids(session: Session) -> list[UUID]:
-    is_due = PrivateLock.reset_at <= get_current_time()
-    statement = select(User.id).join(PrivateLock).where(is_due, User.deleted_at.is_(None))
-    return list(session.scalars(statement))
+def is_reset_due() -> ColumnElement[bool]:
+    return PrivateLock.reset_at <= get_current_time()
 
 
 def apply_reset(session: Session, user_id: UUID) -> None:
@@ -50,7 +47,7 @@ def apply_reset(session: Session, user_id: UUID) -> None:
     owner = lock_owner(session, user_id)
     deleted_lock_id = session.scalar(
         delete(PrivateLock)
-        .where(PrivateLock.user_id == user_id, PrivateLock.reset_at <= get_current_time())
+        .where(PrivateLock.user_id == user_id, is_reset_due())
         .returning(PrivateLock.id)
     )
     if deleted_lock_id is not None:
