@@ -15,8 +15,9 @@ from sqlalchemy import (
     func,
     literal,
     make_url,
+    select,
 )
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 # app.web.dependencies admits at most this many transactions of each kind, and the pool has a
 # connection for each. A thread therefore never waits for a connection whose holder needs a thread.
@@ -38,6 +39,11 @@ def create_database_engine(database_url: str) -> Engine:
             "options": "-c timezone=UTC -c jit=off",
         },
     )
+
+
+def acquire_advisory_lock(session: Session, name: str) -> None:
+    """Serialize transactions on something that may have no row yet. Commit releases the lock."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 def is_any_of(column: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:

@@ -2,6 +2,7 @@
 
 from enum import StrEnum
 from typing import Self
+from uuid import UUID
 
 
 class ErrorCode(StrEnum):
@@ -89,3 +90,8 @@ class ApiError(Exception):
         self.code = code
         self.message = message
         self.headers = headers
+
+
+def create_id_conflict_error(client_id: UUID) -> ApiError:
+    """Refuse a client-chosen id that belongs to something other than a repeat of this request."""
+    return ApiError(ErrorCode.ID_CONFLICT, f"id={client_id} is already in use.")

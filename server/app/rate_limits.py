@@ -5,10 +5,11 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import BigInteger, cast, delete, func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from app.clock import get_current_time
+from app.database import acquire_advisory_lock
 from app.errors import ApiError, ErrorCode
 from app.models.rate_limit_hit import RateLimitHit
 
@@ -20,21 +21,8 @@ class RateLimit:
     window: timedelta
 
 
-def get_retry_delay(session: Session, limit: RateLimit, subject: str) -> timedelta | None:
-    """Return None below the limit. Other callers for `subject` wait until this one commits."""
-    key = _build_key(limit, subject)
-    now = get_current_time()
-    session.execute(select(func.pg_advisory_xact_lock(cast(key, BigInteger))))
-    hit_count, first_expiry = session.execute(
-        select(func.count(), func.min(RateLimitHit.expires_at)).where(
-            RateLimitHit.key == key, RateLimitHit.expires_at > now
-        )
-    ).one()
-    return first_expiry - now if hit_count >= limit.max_hits else None
-
-
 def require_below_limit(session: Session, limit: RateLimit, subject: str) -> None:
-    if retry_delay := get_retry_delay(session, limit, subject):
+    if retry_delay := _get_retry_delay(session, limit, subject):
         raise ApiError(
             ErrorCode.RATE_LIMITED,
             f"At most {limit.max_hits} {limit.name} in {limit.window.total_seconds():.0f} seconds.",
@@ -52,6 +40,14 @@ def consume_limit(session: Session, limit: RateLimit, subject: str) -> None:
     record_hit(session, limit, subject)
 
 
+def try_consume_limit(session: Session, limit: RateLimit, subject: str) -> bool:
+    """Like `consume_limit`, but return False at the limit instead of raising."""
+    if _get_retry_delay(session, limit, subject):
+        return False
+    record_hit(session, limit, subject)
+    return True
+
+
 def refund_hit(session: Session, limit: RateLimit, subject: str) -> None:
     """Delete the latest hit, for an action that failed through no fault of the caller."""
     latest_hit_id = (
@@ -65,6 +61,19 @@ def refund_hit(session: Session, limit: RateLimit, subject: str) -> None:
 
 def delete_expired_hits(session: Session) -> None:
     session.execute(delete(RateLimitHit).where(RateLimitHit.expires_at <= get_current_time()))
+
+
+def _get_retry_delay(session: Session, limit: RateLimit, subject: str) -> timedelta | None:
+    """Return None below the limit. Other callers for `subject` wait until this one commits."""
+    key = _build_key(limit, subject)
+    now = get_current_time()
+    acquire_advisory_lock(session, f"rate-limit:{key}")
+    hit_count, first_expiry = session.execute(
+        select(func.count(), func.min(RateLimitHit.expires_at)).where(
+            RateLimitHit.key == key, RateLimitHit.expires_at > now
+        )
+    ).one()
+    return first_expiry - now if hit_count >= limit.max_hits else None
 
 
 def _build_key(limit: RateLimit, subject: str) -> int:

@@ -65,8 +65,7 @@ def record_share_change(
 ) -> None:
     """Log a change to `share`, even the deletion of the item's last one, and notify the members."""
     item = session.get_one(FileItem, share.item_id)
-    member_ids = [current.user_id for current in list_shares_of(session, item.path_ids)]
-    queue_event(session, EventType.SHARED_FILES_CHANGED, member_ids)
+    notify_shared_files_changed(session, item.path_ids)
     session.add(
         Activity(
             item_id=item.id,
@@ -104,6 +103,12 @@ def record_view(session: Session, item: FileItem, member_id: UUID) -> None:
     if not session.scalar(select(is_logged)):
         record_activity(session, ActivityAction.VIEW, [item], actor_id=member_id)
         queue_event(session, EventType.SHARES_CHANGED, [item.owner_id])
+
+
+def notify_shared_files_changed(session: Session, path_ids: Iterable[UUID]) -> None:
+    """Notify the members of every share on the path of an item that has changed."""
+    member_ids = [share.user_id for share in list_shares_of(session, path_ids)]
+    queue_event(session, EventType.SHARED_FILES_CHANGED, member_ids)
 
 
 def notify_members_within(session: Session, owner_id: UUID, root_ids: Sequence[UUID]) -> None:

@@ -10,7 +10,7 @@ from app.adapters.converters.sandbox import SandboxedConverter
 from app.clock import get_current_time
 from app.conversions.schemas import ConvertRequest
 from app.conversions.targets import list_targets
-from app.errors import ApiError, ErrorCode
+from app.errors import ApiError, ErrorCode, create_id_conflict_error
 from app.jobs.service import enqueue_job
 from app.models.conversion_job import ConversionJob, ConversionState
 from app.models.file_item import FileItem
@@ -32,7 +32,7 @@ def create_job(
     job = session.get(ConversionJob, request.id)
     if job is not None:
         if job.user_id != user_id or ConvertRequest.model_validate(job) != request:
-            raise ApiError(ErrorCode.ID_CONFLICT, f"id={request.id} is in use.")
+            raise create_id_conflict_error(request.id)
         return job
     if request.target_format not in list_targets(converter, source.mime_type):
         raise ApiError(

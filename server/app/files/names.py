@@ -86,8 +86,13 @@ def split_extension(name: str) -> tuple[str, str]:
 
 
 def build_numbered_name(name: str, number: int) -> str:
-    """Turn "a.jpg" into "a (2).jpg", truncating the stem to stay within `MAX_NAME_BYTES`."""
-    stem, extension = split_extension(name)
-    suffix = f" ({number}){extension}"
+    """Turn "a.jpg" into "a (2).jpg"."""
+    _, extension = split_extension(name)
+    return replace_extension(name, f" ({number}){extension}")
+
+
+def replace_extension(name: str, suffix: str) -> str:
+    """Append `suffix` to the stem, which is truncated to stay within `MAX_NAME_BYTES`."""
+    stem, _ = split_extension(name)
     max_stem_bytes = MAX_NAME_BYTES - len(suffix.encode())
     return stem.encode()[:max_stem_bytes].decode(errors="ignore") + suffix

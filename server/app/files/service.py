@@ -15,7 +15,7 @@ from app.access.service import (
     require_folder,
 )
 from app.activity.recording import record_activity
-from app.errors import ApiError, ErrorCode
+from app.errors import ApiError, ErrorCode, create_id_conflict_error
 from app.files.file_types import DEFAULT_MIME_TYPE, get_category, resolve_mime_type
 from app.files.names import set_name
 from app.files.schemas import CreateFolderRequest, UpdateItemRequest
@@ -31,7 +31,7 @@ def create_folder(session: Session, user_id: UUID, request: CreateFolderRequest)
     if existing_item is not None:
         role = load_grants(session, user_id, [existing_item]).get_role(existing_item)
         if role is None or existing_item.kind != ItemKind.FOLDER:
-            raise ApiError(ErrorCode.ID_CONFLICT, f"id {request.id} is already in use.")
+            raise create_id_conflict_error(request.id)
         return existing_item
     _require_available_name(session, destination, request.name, item_id=request.id)
     return _insert_folder(session, destination, request.name, request.id, actor_id=user_id)

@@ -1,7 +1,6 @@
 """Records whether stored objects still match their hashes."""
 
 from collections.abc import Collection
-from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
@@ -10,14 +9,13 @@ from sqlalchemy.orm import Session
 
 from app.adapters.mailer import Mail
 from app.clock import get_current_time
-from app.errors import ApiError
 from app.jobs.service import enqueue_job
 from app.mail.service import queue_mail
 from app.models.file_item import FileItem
 from app.models.job import Job, JobKind
 from app.models.locked_item import LockedItem
 from app.models.user import User
-from app.rate_limits import RateLimit, consume_limit
+from app.rate_limits import RateLimit, try_consume_limit
 from app.users.owner_lock import lock_owner
 
 SCRUB_INTERVAL = timedelta(days=30)
@@ -72,10 +70,8 @@ def record_verification(session: Session, read_item: StoredItem, *, is_corrupt: 
     item.verified_at = now
     if isinstance(item, FileItem):
         item.change_sequence = owner.change_sequence
-    if is_corrupt:
-        with suppress(ApiError):
-            consume_limit(session, CORRUPTION_MAILS, str(owner.id))
-            _queue_corruption_mail(session, owner, item)
+    if is_corrupt and try_consume_limit(session, CORRUPTION_MAILS, str(owner.id)):
+        _queue_corruption_mail(session, owner, item)
 
 
 def _queue_corruption_mail(session: Session, owner: User, item: StoredItem) -> None:

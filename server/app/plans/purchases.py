@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.adapters.receipt_verifier import StoreTransaction
 from app.clock import get_current_time
+from app.database import acquire_advisory_lock
 from app.errors import ApiError, ErrorCode
 from app.models.subscription import Subscription, SubscriptionState
 from app.models.user import User
@@ -37,7 +38,7 @@ def _lock_subscription(session: Session, transaction: StoreTransaction) -> Subsc
     if transaction.product_id not in QUOTA_BYTES_BY_PRODUCT_ID:
         raise ApiError(ErrorCode.INVALID_RECEIPT, f"productId={transaction.product_id} is unknown.")
     provider_ref = transaction.original_transaction_id
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(provider_ref, 0))))
+    acquire_advisory_lock(session, provider_ref)
     return session.get(Subscription, provider_ref)
 
 

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from app.access.grants import create_not_found_error
-from app.errors import ApiError, ErrorCode
+from app.errors import ApiError, ErrorCode, create_id_conflict_error
 from app.files.content import StoredContent
 from app.files.tree import MAX_DEPTH
 from app.models.file_item import FileItem, ItemKind
@@ -98,7 +98,7 @@ def create_locked_folder(
         session.add(folder)
         session.flush()
     elif folder.owner_id != owner_id or folder.kind != ItemKind.FOLDER:
-        raise ApiError(ErrorCode.ID_CONFLICT, f"id={request.id} is in use.")
+        raise create_id_conflict_error(request.id)
     return folder
 
 

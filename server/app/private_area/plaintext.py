@@ -7,10 +7,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, aliased
 
 from app.access.service import Destination
-from app.activity.recording import list_shares_of
+from app.activity.recording import notify_shared_files_changed
 from app.assets.lifecycle import IS_FILE_OF_RESOURCE
-from app.events.schemas import EventType
-from app.events.service import queue_event
 from app.files.tree import move_subtree
 from app.models.backup_exclusion import BackupExclusion
 from app.models.file_item import FileItem, ItemKind
@@ -36,8 +34,7 @@ def purge_plaintext(session: Session, owner_id: UUID, request: PurgePlaintextReq
     requested_ids = [*(file.id for file in request.files), *request.folder_ids]
     is_requested = (FileItem.owner_id == owner_id, FileItem.id.in_(requested_ids))
     ancestor_ids = session.scalars(select(func.unnest(FileItem.path_ids)).where(*is_requested))
-    shares = list_shares_of(session, set(ancestor_ids))
-    queue_event(session, EventType.SHARED_FILES_CHANGED, (share.user_id for share in shares))
+    notify_shared_files_changed(session, set(ancestor_ids))
     _purge_files(session, owner, request.files)
     _purge_empty_folders(session, owner, request.folder_ids)
     return list(session.scalars(select(FileItem.id).where(*is_requested)))

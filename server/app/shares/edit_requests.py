@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from app.access.grants import load_grants
 from app.access.service import require_access
 from app.activity.recording import record_share_change
-from app.errors import ApiError, ErrorCode
+from app.errors import ApiError, ErrorCode, create_id_conflict_error
 from app.mail.service import queue_mail
 from app.models.activity import ActivityAction
 from app.models.edit_request import EditRequest, EditRequestState
@@ -31,7 +31,7 @@ def request_edit_access(
     if latest and (latest.state == EditRequestState.PENDING or latest.id == request_id):
         return latest
     if session.get(EditRequest, request_id) is not None:
-        raise ApiError(ErrorCode.ID_CONFLICT, f"id {request_id} is already in use.")
+        raise create_id_conflict_error(request_id)
 
     session.execute(delete(EditRequest).where(EditRequest.share_id == share.id))
     request = EditRequest(id=request_id, share_id=share.id)

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from app.access.service import require_access
 from app.activity.recording import record_share_change
-from app.errors import ApiError, ErrorCode
+from app.errors import ApiError, ErrorCode, create_id_conflict_error
 from app.mail.service import queue_mail
 from app.models.activity import ActivityAction
 from app.models.file_item import FileItem
@@ -84,7 +84,7 @@ def _find_repeated_share(session: Session, request: CreateShareRequest) -> Share
         select(Share).where(Share.item_id == request.item_id, Share.email == request.email)
     )
     if share is None and session.get(Share, request.id) is not None:
-        raise ApiError(ErrorCode.ID_CONFLICT, f"id {request.id} is already in use.")
+        raise create_id_conflict_error(request.id)
     if share is not None and share.id != request.id:
         raise ApiError(ErrorCode.ALREADY_SHARED, f"email already has share {share.id} on the item.")
     return share

@@ -3,12 +3,10 @@ from uuid import UUID
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
-from app.activity.recording import list_shares_of
+from app.activity.recording import notify_shared_files_changed
 from app.adapters.converters.contract import SourceKind, SourceMetadata
 from app.adapters.converters.source_kinds import SOURCE_KINDS_BY_MIME_TYPE
 from app.assets.service import apply_extracted_metadata
-from app.events.schemas import EventType
-from app.events.service import queue_event
 from app.jobs.service import enqueue_job
 from app.models.file_item import FileItem, ThumbnailState
 from app.models.file_version import FileVersion
@@ -50,8 +48,7 @@ def record_thumbnail(
         version = update(FileVersion).where(FileVersion.object_key == object_key)
         session.execute(version.values(thumbnail_state=state))
         return
-    member_ids = [share.user_id for share in list_shares_of(session, file.path_ids)]
-    queue_event(session, EventType.SHARED_FILES_CHANGED, member_ids)
+    notify_shared_files_changed(session, file.path_ids)
     file.thumbnail_state = state
     file.change_sequence = owner.change_sequence
     if metadata is not None:

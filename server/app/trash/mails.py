@@ -8,7 +8,7 @@ from app.adapters.mailer import Mail
 from app.mail.service import queue_mail
 from app.models.file_item import TRASH_RETENTION, FileItem
 from app.models.user import User
-from app.rate_limits import RateLimit, get_retry_delay, record_hit
+from app.rate_limits import RateLimit, try_consume_limit
 
 # An app replays queued deletions one request at a time, which must not flood the owner's inbox.
 DELETION_MAILS = RateLimit("deletion mails per editor and owner", 5, timedelta(hours=1))
@@ -17,10 +17,8 @@ DELETION_MAILS = RateLimit("deletion mails per editor and owner", 5, timedelta(h
 def queue_editor_deletion_mail(
     session: Session, owner: User, items: Sequence[FileItem], *, editor_id: UUID
 ) -> None:
-    limit_subject = f"{editor_id}:{owner.id}"
-    if get_retry_delay(session, DELETION_MAILS, limit_subject):
+    if not try_consume_limit(session, DELETION_MAILS, f"{editor_id}:{owner.id}"):
         return
-    record_hit(session, DELETION_MAILS, limit_subject)
 
     editor_email = session.get_one(User, editor_id).email
     description = f"“{items[0].name}”" + (f" and {len(items) - 1} more" if len(items) > 1 else "")

@@ -8,7 +8,7 @@ from sqlalchemy import ARRAY, CompoundSelect, Uuid, any_, bindparam, func, selec
 from sqlalchemy.orm import Session
 
 from app.access.grants import load_grants
-from app.errors import ApiError, ErrorCode
+from app.errors import create_id_conflict_error
 from app.files.serialization import serialize_items
 from app.models.file_item import FileItem
 from app.models.file_version import FileVersion
@@ -76,10 +76,6 @@ def serialize_results(
 
 def serialize_result(session: Session, user_id: UUID, result: UploadResult) -> UploadResultResponse:
     return serialize_results(session, user_id, [result])[0]
-
-
-def create_id_conflict_error(upload_id: UUID) -> ApiError:
-    return ApiError(ErrorCode.ID_CONFLICT, f"id={upload_id} is in use for other content.")
 
 
 def _serialize_if_locked(item: FileItem | LockedItem) -> LockedItemResponse | None:

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from app.adapters.object_store import PART_SIZE_BYTES, MultipartUpload, count_parts
 from app.clock import get_current_time
-from app.errors import ApiError, ErrorCode
+from app.errors import ApiError, ErrorCode, create_id_conflict_error
 from app.hashes.repair import list_corrupt_files
 from app.models.upload import Upload
 from app.models.upload_part import UploadPart
@@ -24,7 +24,6 @@ from app.uploads.destinations import (
 )
 from app.uploads.results import (
     UploadResult,
-    create_id_conflict_error,
     find_repeated_results,
     find_result,
 )

@@ -1,9 +1,10 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
+from app.database import acquire_advisory_lock
 from app.models.share import Share
 from app.models.user import User
 
@@ -13,7 +14,7 @@ def lock_email(session: Session, email: str) -> User | None:
 
     An invitation that races with its recipient's sign-up is therefore never left unclaimed.
     """
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+    acquire_advisory_lock(session, email)
     return session.scalar(select(User).where(User.email == email, User.deleted_at.is_(None)))
 
 
@@ -30,12 +31,6 @@ def get_or_create_user(session: Session, email: str) -> User:
             .values(user_id=user.id)
         )
     return user
-
-
-def list_active_user_ids(session: Session, candidate_ids: Select[UUID]) -> list[UUID]:
-    """Leave out deleted accounts, which cannot be locked and have their own purge job."""
-    statement = select(User.id).where(User.id.in_(candidate_ids), User.deleted_at.is_(None))
-    return list(session.scalars(statement))
 
 
 def get_emails(session: Session, user_ids: Collection[UUID | None]) -> dict[UUID | None, str]:
