@@ -16,9 +16,10 @@ from app.assets.schemas import CaptureMetadata, MediaMetadata
 from app.conversions.service import IS_UNFINISHED, require_convertible_source
 from app.conversions.targets import get_target_mime_type
 from app.files.content import StoredContent, create_file
-from app.files.names import MAX_NAME_BYTES, split_extension
+from app.files.names import replace_extension
 from app.models.conversion_job import ConversionJob, ConversionState
 from app.models.file_item import FileItem
+from app.objects.pending import allocate_object_keys, claim_objects
 from app.objects.service import queue_object_deletions
 from app.thumbnails.service import request_thumbnail
 from app.users.quota import require_free_space
@@ -41,8 +42,9 @@ def start_attempt(session: Session, job_id: UUID) -> Attempt | None:
     if job.attempt_object_key is not None:
         queue_object_deletions(session, [job.attempt_object_key])
     job.state = ConversionState.RUNNING
-    job.attempt_object_key = uuid4()
-    return Attempt(job, session.get_one(FileItem, job.source_id), job.attempt_object_key)
+    (object_key,) = allocate_object_keys(session, 1)
+    job.attempt_object_key = object_key
+    return Attempt(job, session.get_one(FileItem, job.source_id), object_key)
 
 
 def finish_attempt(session: Session, attempt: Attempt, content: StoredContent) -> None:
@@ -52,6 +54,7 @@ def finish_attempt(session: Session, attempt: Attempt, content: StoredContent) -
     if job is None or job.attempt_object_key != attempt.object_key:
         queue_object_deletions(session, [attempt.object_key])
         return
+    claim_objects(session, [attempt.object_key])
     source = require_convertible_source(session, job.user_id, job.source_id)
     destination = lock_destination(session, user_id=job.user_id, parent_id=source.parent_id)
     require_free_space(destination.owner, content.size_bytes)
@@ -60,7 +63,7 @@ def finish_attempt(session: Session, attempt: Attempt, content: StoredContent) -
         session,
         destination,
         file_id=uuid4(),
-        name=_replace_extension(source.name, f".{job.target_format}"),
+        name=replace_extension(source.name, f".{job.target_format}"),
         content=content,
         actor_id=job.user_id,
         media=MediaMetadata(**CaptureMetadata.model_validate(source).model_dump()),
@@ -78,8 +81,3 @@ def fail_attempt(session: Session, attempt: Attempt, failure: ConversionFailure)
         .values(state=ConversionState.FAILED, failure=failure, attempt_object_key=None)
     )
     queue_object_deletions(session, [attempt.object_key])
-
-
-def _replace_extension(name: str, extension: str) -> str:
-    stem, _ = split_extension(name)
-    return stem.encode()[: MAX_NAME_BYTES - len(extension)].decode(errors="ignore") + extension

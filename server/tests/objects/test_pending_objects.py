@@ -4,9 +4,10 @@ import pytest
 
 from app.objects.pending import PENDING_OBJECT_LIFETIME
 from app.objects.tasks import expire_pending_objects
-from tests.support.factories import send_direct_upload, upload_file
+from tests.support.factories import purge_item, send_direct_upload, upload_file
+from tests.support.media_files import encode_image
 from tests.support.object_stores import build_failing_method, list_stored_files, override_store
-from tests.support.responses import list_names, read_error, read_json
+from tests.support.responses import list_items, list_names, read_error, read_json
 from tests.support.uploads import ResumableUpload, download_content, start_upload
 
 
@@ -91,3 +92,29 @@ def test_object_that_expired_during_its_upload_becomes_no_file(context, owner, r
 
     assert read_error(response) == (410, "upload_expired")
     assert list_names(owner) == []
+
+
+def test_output_of_a_killed_conversion_does_not_outlive_its_source(
+    context, owner, storage_directory, run_jobs, run_expiry_after
+):
+    source = upload_file(owner, "photo.jpg", encode_image())
+    owner.post("/convert", json={"sourceId": source["id"], "targetFormat": "png"})
+    exit_process = build_failing_method(SystemExit)
+    with override_store(context, get_object_size=exit_process), pytest.raises(SystemExit):
+        run_jobs()
+
+    purge_item(owner, source)
+    run_expiry_after(PENDING_OBJECT_LIFETIME)
+
+    assert list_stored_files(storage_directory) == []
+
+
+def test_conversion_result_does_not_expire(owner, run_jobs, run_expiry_after):
+    source = upload_file(owner, "photo.jpg", encode_image())
+    owner.post("/convert", json={"sourceId": source["id"], "targetFormat": "png"})
+    run_jobs()
+
+    run_expiry_after(PENDING_OBJECT_LIFETIME)
+
+    _, result = list_items(owner, "/files")
+    assert download_content(owner, result).startswith(b"\x89PNG")
