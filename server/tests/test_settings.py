@@ -28,3 +28,11 @@ def test_error_does_not_print_an_invalid_value(environment):
         load_settings(Settings)
 
     assert "password" not in str(error.value)
+
+
+@pytest.mark.parametrize("secret_key", ["0123456789abcdef", "changeme" * 8])
+def test_weak_secret_key_stops_start_up(environment, secret_key):
+    environment["SECRET_KEY"] = secret_key
+
+    with pytest.raises(SystemExit, match=r"SECRET_KEY: .* at least 32 random characters"):
+        load_settings(Settings)

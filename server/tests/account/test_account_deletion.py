@@ -9,6 +9,7 @@ from tests.support.factories import (
     trash_item,
     upload_file,
 )
+from tests.support.object_stores import list_stored_files
 from tests.support.private_area import lock_file, set_up_private_area
 from tests.support.responses import (
     get_hash_state,
@@ -18,7 +19,6 @@ from tests.support.responses import (
     read_error,
     read_json,
 )
-from tests.support.storage import list_object_paths
 from tests.support.uploads import download_content, get_plan, start_upload
 
 
@@ -90,7 +90,7 @@ def test_job_leaves_no_row_and_no_object(context, owner, stranger, run_jobs, sto
 
     rows = dump_all_rows(context)
     assert [value for value in (owner.id, owner.email, "Marker") if value in rows] == []
-    assert list_object_paths(storage_directory) == []
+    assert list_stored_files(storage_directory) == []
 
 
 def test_job_resumes_after_an_interruption(context, owner, run_jobs, storage_directory):
@@ -102,7 +102,7 @@ def test_job_resumes_after_an_interruption(context, owner, run_jobs, storage_dir
     run_jobs()
 
     assert owner.id not in dump_all_rows(context)
-    assert list_object_paths(storage_directory) == []
+    assert list_stored_files(storage_directory) == []
 
 
 def test_job_spares_a_new_account_with_the_same_address(owner, sign_in, run_jobs):

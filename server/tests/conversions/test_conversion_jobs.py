@@ -92,12 +92,19 @@ def test_result_that_does_not_fit_fails_the_job(owner, photo, context, finish_co
     assert (job["state"], job["failure"]) == ("failed", "quota_exceeded")
 
 
-def test_mislabelled_source_fails_with_its_cause_and_is_untouched(owner, finish_conversion):
+def test_mislabelled_source_fails_with_its_cause(owner, finish_conversion):
     file = upload_file(owner, "photo.jpg", b"plain text")
 
     job = finish_conversion(owner, start_conversion(owner, file))
 
     assert job["failure"] == "unrecognized_format"
+
+
+def test_failed_conversion_leaves_its_source_intact(owner, finish_conversion):
+    file = upload_file(owner, "photo.jpg", b"plain text")
+
+    finish_conversion(owner, start_conversion(owner, file))
+
     assert download_content(owner, file) == b"plain text"
 
 

@@ -1,8 +1,8 @@
 import pytest
 
 from tests.support.factories import create_folder, upload_file
+from tests.support.object_stores import list_stored_files
 from tests.support.responses import read_error
-from tests.support.storage import list_object_paths
 
 CONTENT = b"0123456789"
 
@@ -82,7 +82,7 @@ def test_folder_has_no_content(owner):
 
 
 def test_missing_object_is_reported(owner, url, storage_directory):
-    for path in list_object_paths(storage_directory):
+    for path in list_stored_files(storage_directory):
         path.unlink()
 
     assert read_error(owner.get(url)) == (410, "content_missing")

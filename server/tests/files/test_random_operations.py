@@ -7,8 +7,8 @@ from sqlalchemy import select
 
 from app.models.file_item import FileItem
 from tests.support.factories import create_folder, send_direct_upload, trash_item
+from tests.support.object_stores import list_stored_files
 from tests.support.responses import get_used_bytes, list_all_pages
-from tests.support.storage import list_object_paths
 
 OPERATION_COUNT = 120
 NAMES = ["a", "A", "b", "c.txt", "d.txt"]
@@ -51,7 +51,7 @@ def random_tree(request, owner):
 def test_used_bytes_equals_the_stored_sizes(owner, run_jobs, storage_directory):
     run_jobs()
 
-    stored_bytes = sum(path.stat().st_size for path in list_object_paths(storage_directory))
+    stored_bytes = sum(path.stat().st_size for path in list_stored_files(storage_directory))
     assert get_used_bytes(owner) == stored_bytes > 0
 
 
@@ -73,4 +73,4 @@ def test_purging_everything_leaves_no_usage_and_no_object(owner, run_jobs, stora
     run_jobs()
 
     assert get_used_bytes(owner) == 0
-    assert list_object_paths(storage_directory) == []
+    assert list_stored_files(storage_directory) == []

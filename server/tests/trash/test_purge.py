@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from app.trash.tasks import purge_expired_trash
 from tests.support.factories import create_folder, purge_item, trash_item, upload_file
+from tests.support.object_stores import list_stored_files
 from tests.support.responses import get_hash_state, get_used_bytes, list_names, read_json
-from tests.support.storage import list_object_paths
 
 
 def test_purging_a_folder_frees_the_quota_of_its_files(owner):
@@ -21,7 +21,7 @@ def test_purge_deletes_the_object(owner, run_jobs, storage_directory):
 
     run_jobs()
 
-    assert list_object_paths(storage_directory) == []
+    assert list_stored_files(storage_directory) == []
 
 
 def test_untrashed_item_cannot_be_purged(owner):

@@ -6,8 +6,8 @@ import pytest
 from app.versions.tasks import delete_expired_versions
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import purge_item, replace_content, share_item, upload_file
+from tests.support.object_stores import list_stored_files
 from tests.support.responses import get_hash_state, get_used_bytes, list_items
-from tests.support.storage import list_object_paths
 from tests.support.uploads import download_content
 
 
@@ -109,4 +109,4 @@ def test_purging_a_file_deletes_its_versions(owner, file, run_jobs, storage_dire
     run_jobs()
 
     assert get_used_bytes(owner) == 0
-    assert list_object_paths(storage_directory) == []
+    assert list_stored_files(storage_directory) == []
