@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UploadProgressSummary } from './UploadProgressSummary';
@@ -29,7 +28,6 @@ export function useUploadCardClearance(): number {
 
 /** Floats above the add button while the upload queue has something to report. */
 export function UploadCard(): ReactNode {
-  const { t } = useTranslation('transfers');
   const styles = useStyles();
   const navigation = useMainNavigation();
   const plansAction = usePlansAction();
