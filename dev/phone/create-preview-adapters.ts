@@ -1,7 +1,7 @@
-import { createPreviewMediaViews } from './create-preview-media-views';
 import { BrowserFilePicker } from './browser-file-picker';
 import { BrowserImageTools } from './browser-image-tools';
 import { BrowserShareSheet } from './browser-share-sheet';
+import { createPreviewMediaViews } from './create-preview-media-views';
 import { toDataUri } from './data-uri';
 import { renderGrayscaleThumbnail } from './grayscale-thumbnail';
 import { createLocalStorageStore, PersistentMap, persistStore } from './persistence';
