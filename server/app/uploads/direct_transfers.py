@@ -8,7 +8,7 @@ from fastapi.exceptions import RequestValidationError
 
 from app.adapters.object_store import ObjectStore, hash_object
 from app.context import Context
-from app.errors import ApiError, ErrorCode
+from app.errors import ApiError
 from app.objects.pending import allocate_object_keys
 from app.uploads.chunk_splitter import ChunkSplitter
 from app.uploads.completion import create_mismatch_error, finish_direct_uploads
