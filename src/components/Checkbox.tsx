@@ -33,6 +33,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.textTertiary,
   },
-  onMedia: { borderColor: colors.onMedia, boxShadow: `0 0 3px ${colors.backdrop}` },
+  onMedia: { borderColor: colors.onMedia, backgroundColor: colors.backdrop },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -51,7 +51,7 @@ export function ProgressRing({
     <View {...accessibilityProps} style={[styles.container, { width: size, height: size }]}>
       <View style={styles.ring}>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors.controlBackground} />
+          <Circle {...circle} stroke={colors.border} />
           <AnimatedCircle
             {...circle}
             stroke={fraction > 0 ? colors[color] : 'none'}
