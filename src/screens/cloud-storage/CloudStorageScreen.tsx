@@ -25,6 +25,7 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
   const backLink = useBackLink();
   const usageQuery = useUsageQuery();
   const planQuery = usePlanQuery();
+  const hasUsage = usageQuery.data !== undefined && planQuery.data !== undefined;
   const refetchAll = () => Promise.all([usageQuery.refetch(), planQuery.refetch()]);
   const refreshControl = useRefreshControl(refetchAll);
   const openPlan = () => navigation.navigate('Plan');
@@ -58,7 +59,7 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
   return (
     <GroupedScreen
       header={<Header back={backLink} title={t('title')} />}
-      footer={<Button label={t('getMore')} onPress={openPlan} />}
+      footer={hasUsage && <Button label={t('getMore')} onPress={openPlan} />}
       refreshControl={refreshControl}
     >
       <StaleDataBanner query={usageQuery} />
