@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
@@ -10,6 +11,7 @@ import { Text } from '../../components/Text';
 import { formatAge } from '../../lib/format-date';
 import { createCloudItem } from '../../services/viewer/viewer-item';
 import { useItemDetailsQuery } from '../../state/files';
+import { spacing } from '../../theme/tokens';
 import { usePlansAction } from '../common/use-plans-action';
 import { useOpenViewer } from '../viewer/use-open-viewer';
 
@@ -38,7 +40,9 @@ export function ConversionJobRow({ job, isOwner }: ConversionJobRowProps): React
           {t(`viewer:failures.${failure}.message`)}
         </Text>
         {failure === 'quota_exceeded' && isOwner && (
-          <Button {...plansAction} variant="secondary" size="small" />
+          <View style={styles.action}>
+            <Button {...plansAction} variant="secondary" size="small" />
+          </View>
         )}
       </ListRow>
     );
@@ -78,3 +82,7 @@ function ResultRow({ fileId }: { fileId: string }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  action: { paddingTop: spacing.sm },
+});
