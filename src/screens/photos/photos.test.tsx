@@ -84,7 +84,7 @@ it('restores a deleted photo with Undo', async () => {
   await openPhotos(phone);
   await selectTile(/beach.jpg/);
   await pressControl('Delete');
-  await pressControl('Move to Trash');
+  await pressControl('Move to trash');
   await screen.findByText('No photos yet');
 
   await pressControl('Undo');

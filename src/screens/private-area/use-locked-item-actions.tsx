@@ -84,7 +84,7 @@ export function useLockedItemActions(
       getMoveOutAction([item]),
       // Renaming would overwrite metadata that this version cannot read.
       {
-        icon: 'create-outline',
+        icon: 'pencil-outline',
         label: t('files:actions.rename'),
         disabled: item.isCorrupt,
         onPress: () => renameDialog.open(item),
