@@ -93,6 +93,17 @@ test('trash', async ({ signedInPhone: { page }, account, baseURL, captureScreen 
   await captureScreen('trash-purge');
 });
 
+test('trash states', async ({ signedInPhone: phone, page, captureScreen }) => {
+  await phone.stallRequests(/^GET \/trash$/);
+  await openFiles(page);
+  await getButton(page, 'Trash').click();
+  await captureScreen('trash-loading');
+
+  await phone.setConnectionType('offline');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen('trash-offline');
+});
+
 test('states', async ({ signedInPhone: phone, page, account, captureScreen }) => {
   await phone.stallRequests(/^GET \/files$/);
   await openFiles(page);

@@ -25,6 +25,21 @@ test('backup states', async ({ signedInPhone: phone, page, captureScreen }) => {
   await captureScreen('offline');
 });
 
+test('loading', async ({ phone, account, captureScreen }) => {
+  await phone.stallRequests(/^GET \/plan$/);
+  await phone.signIn(account);
+  await phone.skipOnboarding();
+  await captureScreen('loading');
+});
+
+test('error', async ({ phone, page, account, captureScreen }) => {
+  await phone.failRequests(/^GET \/plan$/);
+  await phone.signIn(account);
+  await phone.skipOnboarding();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen('error');
+});
+
 test('expired session', async ({ signedInPhone: phone, page, account, captureScreen }) => {
   await account.api.DELETE('/auth/session');
   await phone.relaunch();

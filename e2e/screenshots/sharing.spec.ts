@@ -4,6 +4,7 @@ import type { ServerStack } from '../../dev/stack/server-stack';
 import { chooseItemAction, getButton, getItem, openFiles } from '../support/file-steps';
 import { test } from '../support/screenshot-fixtures';
 import { openShared, replaceContent, sendInvitation, shareItem } from '../support/sharing-steps';
+import { getDocument } from '../support/viewer-steps';
 
 async function createNamedAccount(stack: ServerStack, name: string) {
   return new TestAccount(stack.apiUrl, await stack.signIn(`${name}@example.com`));
@@ -117,6 +118,11 @@ test('versions', async ({ signedInPhone: phone, page, account, captureScreen }) 
   await getItem(page, 'Version 1').waitFor();
   await captureScreen('versions');
 
+  await getItem(page, 'Version 1').click();
+  await getDocument(page).getByText('Fish soup').first().waitFor();
+  await captureScreen('version-viewer');
+  await getButton(page, 'Close').click();
+
   await getButton(page, 'More for version 1').click();
   await getButton(page, 'Restore').waitFor();
   await captureScreen('version-menu');
@@ -124,6 +130,7 @@ test('versions', async ({ signedInPhone: phone, page, account, captureScreen }) 
   await getButton(page, 'Remove').click();
   await getButton(page, 'Remove version').click();
   await page.getByText('No earlier versions').waitFor();
+  await page.getByText('Version 1 removed').last().waitFor({ state: 'hidden' });
   await captureScreen('versions-empty');
 });
 
