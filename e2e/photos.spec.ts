@@ -58,7 +58,7 @@ test('a photo from another device can be deleted and restored', async ({
   await page.getByRole('button', { name: 'Select photos' }).click();
   await page.getByRole('checkbox', { name: /beach.jpg/ }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
-  await page.getByRole('button', { name: 'Move to Trash' }).click();
+  await page.getByRole('button', { name: 'Move to trash' }).click();
   await page.getByText('No photos yet').waitFor();
   await page.getByRole('button', { name: 'Undo' }).click();
 
