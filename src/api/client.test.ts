@@ -1,7 +1,7 @@
 import { createApiClient, unwrapResponse } from './client';
 import { NetworkError } from './errors';
 import { AbortError } from '../lib/abort';
-import { sleep } from '../lib/sleep';
+import { waitForDelay } from '../lib/delay';
 
 const PART_UPLOAD = { method: 'PUT', path: '/uploads/1/parts/1', fileUri: 'file:///1.part' };
 
@@ -127,9 +127,9 @@ describe('timeouts', () => {
   it('lets a slow transfer finish while it makes progress', async () => {
     const { api } = createTestClient({
       async uploadFile({ onProgress }) {
-        await sleep(29_000);
+        await waitForDelay(29_000);
         onProgress(1);
-        await sleep(29_000);
+        await waitForDelay(29_000);
         return { status: 200, body: 'done' };
       },
     });

@@ -1,5 +1,5 @@
 import { isTransientError } from './errors';
-import { sleep } from '../lib/sleep';
+import { waitForDelay } from '../lib/delay';
 
 const DEFAULT_RETRY_DELAYS_MS = [1_000, 2_000, 4_000];
 
@@ -16,7 +16,7 @@ export async function retryRequest<Result>(
       return await sendRequest();
     } catch (error) {
       if (!isTransientError(error)) throw error;
-      await sleep(delayMs, signal);
+      await waitForDelay(delayMs, signal);
     }
   }
   return sendRequest();

@@ -1,5 +1,5 @@
 import { AbortError } from './abort';
-import { sleep } from './sleep';
+import { waitForDelay } from './delay';
 import { runWithStallTimeout, TimeoutError } from './stall-timeout';
 
 const createHungOperation = () => jest.fn(() => new Promise(() => {}));
@@ -18,9 +18,9 @@ it('times out an operation that ignores its signal', async () => {
 it('lets an operation outlast the timeout while it reports progress', async () => {
   const result = runWithStallTimeout(
     async ({ onProgress }) => {
-      await sleep(900);
+      await waitForDelay(900);
       onProgress();
-      await sleep(900);
+      await waitForDelay(900);
       return 'done';
     },
     { timeoutMs: 1_000 },

@@ -1,7 +1,7 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
 import { throttleRefresh } from './query-invalidation';
-import { sleep } from '../lib/sleep';
+import { waitForDelay } from '../lib/delay';
 
 const INTERVAL_MS = 1_000;
 
@@ -31,7 +31,7 @@ it('shows a change that was made during a fetch', async () => {
   let usedBytes = 0;
   const { observer, refreshQuery } = observeQuery(async () => {
     const reply = usedBytes;
-    await sleep(5 * INTERVAL_MS);
+    await waitForDelay(5 * INTERVAL_MS);
     return reply;
   });
 

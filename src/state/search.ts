@@ -9,7 +9,7 @@ import { CURSOR_PAGINATION_OPTIONS } from './pagination';
 import { useAccount } from './services-context';
 import { unwrapResponse } from '../api/client';
 import type { Schemas } from '../api/types';
-import { sleep } from '../lib/sleep';
+import { waitForDelay } from '../lib/delay';
 import { matchesSearch } from '../services/files/name-search';
 import { MATCHES_LISTING, mergePendingItems } from '../services/offline/apply-mutations';
 
@@ -40,7 +40,7 @@ export function useSearchQuery(
     queryKey: [...buildListingKey(MATCHES_LISTING), 'search', trimmedText, categories, isOnline],
     queryFn: async ({ pageParam: cursor, signal }) => {
       // The next keystroke changes the key, which aborts this wait.
-      if (!cursor) await sleep(DEBOUNCE_DELAY_MS, signal);
+      if (!cursor) await waitForDelay(DEBOUNCE_DELAY_MS, signal);
       if (!isOnline) return searchCachedItems();
       const query = { q: trimmedText, category: categories, cursor };
       return unwrapResponse(api.GET('/search', { params: { query }, signal }));

@@ -11,7 +11,7 @@ import {
 
 import type { ZipEntry } from './central-directory';
 import { readZipRecord } from './zip-records';
-import { sleep } from '../../lib/sleep';
+import { yieldToEventLoop } from '../../lib/delay';
 import type { ByteReader } from '../viewer/byte-reader';
 import { ContentError } from '../viewer/content-error';
 import type { ContentOptions } from '../viewer/viewer-item';
@@ -62,7 +62,7 @@ export async function extractEntry(
       crc32 = updateCrc32(chunk, crc32);
       await writeChunk(chunk);
       onProgress?.(outputBytes);
-      await sleep(0, signal);
+      await yieldToEventLoop(signal);
     }
   }
 

@@ -1,7 +1,7 @@
 import { parseCentralDirectory, type ZipEntry } from './central-directory';
 import { locateCentralDirectory } from './locate-central-directory';
 import { readZipRecord } from './zip-records';
-import { sleep } from '../../lib/sleep';
+import { yieldToEventLoop } from '../../lib/delay';
 import type { ByteReader } from '../viewer/byte-reader';
 import { ContentError } from '../viewer/content-error';
 
@@ -38,7 +38,7 @@ export async function readArchive(
   const tree = new ArchiveTree();
   for (const entry of parseCentralDirectory(await readZipRecord(reader, range, signal))) {
     tree.addEntry(entry);
-    if (tree.entryCount % ENTRIES_PER_TASK === 0) await sleep(0, signal);
+    if (tree.entryCount % ENTRIES_PER_TASK === 0) await yieldToEventLoop(signal);
   }
   return tree.root;
 }

@@ -4,7 +4,7 @@ import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import { retryRequest } from '../../api/retry';
 import type { HashState } from '../../database/queries/hash-states';
 import { splitIntoBatches } from '../../lib/batches';
-import { sleep } from '../../lib/sleep';
+import { waitForDelay } from '../../lib/delay';
 
 const FIRST_POLL_DELAY_MS = 100;
 const MAX_POLL_DELAY_MS = 1_000;
@@ -49,7 +49,7 @@ export async function waitForVerification(
 
     if (unfinishedHashes.length < batch.length) lastProgressAt = Date.now();
     if (unfinishedHashes.length > 0) {
-      await sleep(delayMs, signal);
+      await waitForDelay(delayMs, signal);
       delayMs = Math.min(2 * delayMs, MAX_POLL_DELAY_MS);
     }
   }

@@ -3,7 +3,7 @@ import { PrivateAreaError } from './private-area-error';
 import type { Adapters } from '../../interfaces/adapters';
 import { type AesGcmParameters, GCM_TAG_BYTES } from '../../interfaces/crypto';
 import { throwIfAborted } from '../../lib/abort';
-import { sleep } from '../../lib/sleep';
+import { yieldToEventLoop } from '../../lib/delay';
 
 export const CHUNK_BYTES = 1024 * 1024;
 /** Reading, encrypting and writing all block the JavaScript thread. */
@@ -102,7 +102,7 @@ async function forEachChunk(
 
     if (Date.now() - yieldedAt >= MAX_BLOCKING_MS) {
       onProgress?.((index + 1) / chunkCount);
-      await sleep(0);
+      await yieldToEventLoop();
       yieldedAt = Date.now();
     }
   }

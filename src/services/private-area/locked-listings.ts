@@ -2,7 +2,7 @@ import { decryptItem, type LockedItem } from './locked-item';
 import type { PrivateContext } from './private-context';
 import { unwrapResponse } from '../../api/client';
 import { splitIntoBatches } from '../../lib/batches';
-import { sleep } from '../../lib/sleep';
+import { yieldToEventLoop } from '../../lib/delay';
 
 /** Decryption blocks the JavaScript thread, so it yields after this many items. */
 const DECRYPTION_BATCH_SIZE = 50;
@@ -48,7 +48,7 @@ async function listAllPages(
     );
     for (const batch of splitIntoBatches(page.items, DECRYPTION_BATCH_SIZE)) {
       items.push(...(await Promise.all(batch.map((item) => decryptItem(context, item)))));
-      await sleep(0, session.signal);
+      await yieldToEventLoop(session.signal);
     }
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -1,8 +1,8 @@
 import { type ApiClient, unwrapResponse } from '../../api/client';
 import { retryRequest } from '../../api/retry';
 import type { Schemas } from '../../api/types';
+import { waitForDelay } from '../../lib/delay';
 import { type Priority, Semaphore } from '../../lib/semaphore';
-import { sleep } from '../../lib/sleep';
 
 export const MAX_CONCURRENT_TRANSFERS = 4;
 const COMPLETION_POLL_INTERVAL_MS = 100;
@@ -72,7 +72,7 @@ export class UploadApi {
         signal,
       );
       if (data) return data;
-      await sleep(COMPLETION_POLL_INTERVAL_MS, signal);
+      await waitForDelay(COMPLETION_POLL_INTERVAL_MS, signal);
     }
   }
 

@@ -1,7 +1,7 @@
 import { ContentError } from './content-error';
 import { type ApiClient, unwrapResponse } from '../../api/client';
 import { hasErrorCode } from '../../api/errors';
-import { sleep } from '../../lib/sleep';
+import { waitForDelay } from '../../lib/delay';
 
 const POLL_INTERVAL_MS = 500;
 
@@ -21,6 +21,6 @@ export async function waitForPreview(
     });
     if (state === 'ready') return;
     if (state === 'failed') throw new ContentError(failure ?? 'converter_crashed');
-    await sleep(POLL_INTERVAL_MS, signal);
+    await waitForDelay(POLL_INTERVAL_MS, signal);
   }
 }
