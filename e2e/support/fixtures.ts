@@ -54,6 +54,8 @@ export const test = baseTest.extend<TestFixtures, { stack: ServerStack }>({
     await truncate(stack.logPath);
     await provide(async (page) => {
       page.on('pageerror', (error) => uncaughtErrors.push(error));
+      // With PREVIEW_URL, a source edit would otherwise reload the page through Metro's sockets.
+      await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
       const phone = new PhoneDriver(page);
       await phone.launch({ platform, apiUrl: stack.apiUrl });
       return phone;
