@@ -11,6 +11,8 @@ export interface ByteRange {
 
 export interface RangeCopy extends ByteRange {
   destinationUri: string;
+  /** Adds the range to the end of the destination, instead of replacing the destination. */
+  append?: boolean;
 }
 
 export interface FileEntry {

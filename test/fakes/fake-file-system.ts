@@ -111,7 +111,14 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async copyFileRange(sourceUri: string, range: RangeCopy): Promise<void> {
-    this.writeFile(range.destinationUri, sliceSource(this.getContent(sourceUri), range));
+    this.writeRange(this.getContent(sourceUri), range);
+  }
+
+  writeRange(source: ByteSource, range: RangeCopy): void {
+    const { destinationUri, append } = range;
+    const content = sliceSource(source, range);
+    const prefix = append ? this.files.get(destinationUri)?.content : undefined;
+    this.writeFile(destinationUri, prefix ? concatenateSources([prefix, content]) : content);
   }
 
   async moveFile(sourceUri: string, destinationUri: string): Promise<void> {
