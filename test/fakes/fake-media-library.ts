@@ -64,7 +64,10 @@ export class FakeMediaLibrary extends FakeAssetCollection implements MediaLibrar
     this.notifyListeners();
   }
 
-  /** While false, reads return altered bytes, as on Android without ACCESS_MEDIA_LOCATION. */
+  /**
+   * While false, reads return altered bytes, which is Android's default without
+   * ACCESS_MEDIA_LOCATION. The native module rejects instead, but no service may rely on that.
+   */
   setCanReadOriginals(canReadOriginals: boolean): void {
     this.store.setState({ canReadOriginals });
     this.notifyListeners();
@@ -155,7 +158,7 @@ export class FakeMediaLibrary extends FakeAssetCollection implements MediaLibrar
   ): Promise<void> {
     const content = await this.openResource(resourceId, options.signal);
     for (const range of ranges) {
-      this.fileSystem.writeFile(range.destinationUri, sliceSource(content, range));
+      this.fileSystem.writeRange(content, range);
       options.onProgress?.();
     }
   }
