@@ -24,6 +24,13 @@ async function expectSkip(phone, itemId, reason) {
   expect(phone.listPhoneAssetIds()).toContain(itemId);
 }
 
+/** Changes what the system reports about the only resource of `assetId`. */
+async function overrideResource({ mediaLibrary }, assetId, overrides) {
+  const [asset] = await mediaLibrary.getAssets([assetId]);
+  const resources = [{ ...asset.resources[0], ...overrides }];
+  jest.spyOn(mediaLibrary, 'getAssets').mockResolvedValue([{ ...asset, resources }]);
+}
+
 /** Calls `action` once both sides have read the item, just before the final check. */
 function removeWithLateChange(phone, itemId, action) {
   return phone.cleanup.removeFromPhone([itemId], {
@@ -143,6 +150,23 @@ describe('a photo that backup has verified', () => {
     const phone = await createPhoneWithBackedUpPhoto();
 
     phone.mediaLibrary.setReadBehavior('photo', 'unreadable');
+
+    await expectSkip(phone, 'photo', 'unreadable');
+  });
+
+  it('is skipped when the phone reads fewer bytes than it reports', async () => {
+    const phone = await createPhoneWithBackedUpPhoto();
+    const [{ sizeBytes }] = phone.listCloudFiles();
+
+    await overrideResource(phone, 'photo', { sizeBytes: sizeBytes + 1 });
+
+    await expectSkip(phone, 'photo', 'unreadable');
+  });
+
+  it('is skipped when the phone lists only its preview', async () => {
+    const phone = await createPhoneWithBackedUpPhoto();
+
+    await overrideResource(phone, 'photo', { role: 'other' });
 
     await expectSkip(phone, 'photo', 'unreadable');
   });

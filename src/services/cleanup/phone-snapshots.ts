@@ -17,7 +17,7 @@ type Adapters = CleanupDependencies['adapters'];
 export interface PhoneVersion {
   /** Differs after any change to the item's modification time or set of resources. */
   tag: string;
-  resources: Pick<MediaResource, 'id' | 'isLocal'>[];
+  resources: Pick<MediaResource, 'id' | 'role' | 'sizeBytes' | 'isLocal'>[];
 }
 
 /** What an item consisted of when this run read it. */
@@ -43,7 +43,10 @@ export async function readPhoneVersions(
   }
   if (assetIds.length < items.length && (await phoneStorage.getAccess()).downloads === 'granted') {
     for (const { id, modifiedAt, sizeBytes } of await phoneStorage.listDownloads()) {
-      versions.set(id, { tag: `${modifiedAt} ${sizeBytes}`, resources: [{ id, isLocal: true }] });
+      versions.set(id, {
+        tag: `${modifiedAt} ${sizeBytes}`,
+        resources: [{ id, role: 'original', sizeBytes, isLocal: true }],
+      });
     }
   }
   return versions;
@@ -75,13 +78,16 @@ export async function takeSnapshots(
   return snapshots;
 }
 
-/** Resolves to null if a resource cannot be read. */
+/** Resolves to null unless the original and every other resource can be read in full. */
 async function takeSnapshot(
   { fileSystem, mediaLibrary }: Adapters,
   item: CleanupItem,
   version: PhoneVersion,
   signal: AbortSignal,
 ): Promise<ItemSnapshot | null> {
+  // Until iOS has processed a new photo, it may list only a preview of it.
+  if (!version.resources.some(({ role }) => role === 'original')) return null;
+
   const hashResource = (id: string) =>
     item.kind === 'download'
       ? runWithStallTimeout(() => fileSystem.hashFile(id), {
@@ -93,10 +99,12 @@ async function takeSnapshot(
   // Counted again, because iOS moves originals to iCloud without changing the modification time.
   let localBytes = 0;
   try {
-    for (const { id, isLocal } of version.resources) {
-      const { sha256, sizeBytes } = await hashResource(id);
+    for (const resource of version.resources) {
+      const { sha256, sizeBytes } = await hashResource(resource.id);
+      // If the system delivers a truncated or reduced copy, backup has stored that copy too.
+      if (resource.sizeBytes !== null && sizeBytes < resource.sizeBytes) return null;
       hashes.push(sha256);
-      if (isLocal) localBytes += sizeBytes;
+      if (resource.isLocal) localBytes += sizeBytes;
     }
   } catch (error) {
     if (error instanceof AbortError) throw error;
