@@ -1,9 +1,8 @@
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { Linking, PermissionsAndroid } from 'react-native';
 
+import { getReadPermission } from './android-permissions';
 import { NativePhoneStorage } from '../../modules/phone-storage/phone-storage';
 import type { PhoneStorage, StorageSource } from '../interfaces/phone-storage';
-
-const ANDROID_13_API_LEVEL = 33;
 
 const ACCESS_REQUESTS: Record<StorageSource, () => Promise<void>> = {
   apps: () => Linking.sendIntent('android.settings.USAGE_ACCESS_SETTINGS'),
@@ -23,10 +22,6 @@ export function createPhoneStorage(): PhoneStorage {
 }
 
 async function requestAudioPermission(): Promise<void> {
-  const result = await PermissionsAndroid.request(
-    Number(Platform.Version) >= ANDROID_13_API_LEVEL
-      ? 'android.permission.READ_MEDIA_AUDIO'
-      : 'android.permission.READ_EXTERNAL_STORAGE',
-  );
+  const result = await PermissionsAndroid.request(getReadPermission('AUDIO'));
   if (result === 'never_ask_again') await Linking.openSettings();
 }
