@@ -12,7 +12,6 @@ from python_multipart import MultipartParser
 from python_multipart.exceptions import FormParserError
 from python_multipart.multipart import parse_options_header
 
-from app.adapters.object_store import PART_SIZE_BYTES
 from app.errors import ApiError, ErrorCode
 from app.schemas import ApiModel
 from app.web.body_limit import MAX_JSON_BODY_BYTES
@@ -37,8 +36,9 @@ def describe_form(*, metadata: str, file: str) -> dict[str, object]:
 class DirectUploadForm:
     """The fields `metadata` and `file`, in either order."""
 
-    def __init__(self, content_type: str, body: Iterator[bytes]) -> None:
+    def __init__(self, content_type: str, body: Iterator[bytes], max_file_bytes: int) -> None:
         self.file_size_bytes = 0
+        self._max_file_bytes = max_file_bytes
         self._boundary = parse_options_header(content_type)[1].get(b"boundary", b"")
         if not self._boundary:
             raise ApiError(ErrorCode.BAD_REQUEST, "Content-Type has no multipart boundary.")
@@ -87,8 +87,8 @@ class DirectUploadForm:
         if self._field_name == b"file":
             self._file_chunks.append(data[start:end])
             self.file_size_bytes += end - start
-            if self.file_size_bytes > PART_SIZE_BYTES:
-                message = f"file exceeds {PART_SIZE_BYTES} bytes."
+            if self.file_size_bytes > self._max_file_bytes:
+                message = f"file exceeds {self._max_file_bytes} bytes."
                 raise ApiError(ErrorCode.BODY_TOO_LARGE, message)
         elif self._field_name == b"metadata":
             self._metadata += data[start:end]

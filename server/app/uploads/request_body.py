@@ -17,7 +17,7 @@ async def open_body(request: Request) -> Iterator[bytes]:
     """Return the body's chunks, to be consumed on one of AnyIO's worker threads."""
     stream = request.stream()
     # A small body is complete after this read, and its thread never waits for the event loop.
-    return _iterate_batches(await _read_batch(stream), stream)
+    return _iterate_chunks(await _read_chunk(stream), stream)
 
 
 def require_exact_length(chunks: Iterator[bytes], expected_bytes: int) -> Iterator[bytes]:
@@ -32,24 +32,25 @@ def require_exact_length(chunks: Iterator[bytes], expected_bytes: int) -> Iterat
         raise ApiError(ErrorCode.INVALID_PART, f"The part must have {expected_bytes} bytes.")
 
 
-def _iterate_batches(batch: list[bytes], stream: AsyncIterator[bytes]) -> Iterator[bytes]:
-    yield from batch
-    while sum(map(len, batch)) >= CHUNK_SIZE_BYTES:
-        batch = from_thread.run(_read_batch, stream)
-        yield from batch
-
-
-async def _read_batch(stream: AsyncIterator[bytes]) -> list[bytes]:
-    """Read at least `CHUNK_SIZE_BYTES`, or fewer at the end of the body."""
-    batch: list[bytes] = []
-    batch_bytes = 0
-    while batch_bytes < CHUNK_SIZE_BYTES and (chunk := await _read_chunk(stream)):
-        batch.append(chunk)
-        batch_bytes += len(chunk)
-    return batch
+def _iterate_chunks(chunk: bytes, stream: AsyncIterator[bytes]) -> Iterator[bytes]:
+    yield chunk
+    while len(chunk) >= CHUNK_SIZE_BYTES:
+        chunk = from_thread.run(_read_chunk, stream)
+        yield chunk
 
 
 async def _read_chunk(stream: AsyncIterator[bytes]) -> bytes:
+    """Read at least `CHUNK_SIZE_BYTES`, or fewer at the end of the body."""
+    fragments: list[bytes] = []
+    size_bytes = 0
+    while size_bytes < CHUNK_SIZE_BYTES and (fragment := await _read_fragment(stream)):
+        fragments.append(fragment)
+        size_bytes += len(fragment)
+    # The copy costs less than reacquiring the GIL after writing each fragment.
+    return b"".join(fragments)
+
+
+async def _read_fragment(stream: AsyncIterator[bytes]) -> bytes:
     try:
         async with asyncio.timeout(STALL_TIMEOUT_SECONDS):
             return await anext(stream, b"")

@@ -14,6 +14,7 @@ from app.uploads.schemas import (
     UploadRequest,
     UploadResultResponse,
 )
+from app.web.body_limit import MAX_BATCH_CONTENT_BYTES
 from app.web.dependencies import CallerDep, ContextDep, SessionDep
 from app.web.downloads import BINARY_CONTENT
 
@@ -37,7 +38,7 @@ async def upload_file(
     request: Request, caller: CallerDep, context: ContextDep
 ) -> UploadResultResponse:
     """Upload a file of at most one part in a single, repeatable request."""
-    form = await _open_form(request)
+    form = await _open_form(request, max_file_bytes=PART_SIZE_BYTES)
     return await direct_transfers.receive_direct_upload(context, caller.user_id, form)
 
 
@@ -45,14 +46,14 @@ async def upload_file(
     "/direct/batch",
     openapi_extra=describe_form(
         metadata=f"JSON with `uploads`: up to {MAX_BATCH_FILE_COUNT} UploadRequest objects",
-        file="Their contents, concatenated; at most one part. It must follow `metadata`.",
+        file="Their contents, concatenated; at most two parts. It must follow `metadata`.",
     ),
 )
 async def upload_file_batch(
     request: Request, caller: CallerDep, context: ContextDep
 ) -> UploadBatchResponse:
     """Upload several new files to one folder. Repeatable, and all or nothing."""
-    form = await _open_form(request)
+    form = await _open_form(request, max_file_bytes=MAX_BATCH_CONTENT_BYTES)
     results = await direct_transfers.receive_upload_batch(context, caller.user_id, form)
     return UploadBatchResponse(results=results)
 
@@ -95,6 +96,6 @@ async def complete_upload(
     return result or Response(status_code=202)
 
 
-async def _open_form(request: Request) -> DirectUploadForm:
+async def _open_form(request: Request, *, max_file_bytes: int) -> DirectUploadForm:
     content_type = request.headers.get("Content-Type", "")
-    return DirectUploadForm(content_type, await open_body(request))
+    return DirectUploadForm(content_type, await open_body(request), max_file_bytes)

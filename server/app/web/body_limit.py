@@ -9,9 +9,9 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from app.adapters.object_store import PART_SIZE_BYTES
 
 MAX_JSON_BODY_BYTES = 1_000_000
-MAX_UPLOAD_BODY_BYTES = PART_SIZE_BYTES + MAX_JSON_BODY_BYTES
+MAX_BATCH_CONTENT_BYTES = 2 * PART_SIZE_BYTES
 
-_UPLOAD_PATH = re.compile(r"/uploads/(direct|direct/batch|[^/]+/parts/[^/]+)$")
+_SINGLE_PART_PATH = re.compile(r"/uploads/(direct|[^/]+/parts/[^/]+)$")
 
 
 class BodyLimitMiddleware:
@@ -23,8 +23,7 @@ class BodyLimitMiddleware:
             await self._app(scope, receive, send)
             return
 
-        is_upload = _UPLOAD_PATH.search(scope["path"])
-        max_bytes = MAX_UPLOAD_BODY_BYTES if is_upload else MAX_JSON_BODY_BYTES
+        max_bytes = MAX_JSON_BODY_BYTES + _get_max_content_bytes(scope["path"])
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
@@ -37,6 +36,13 @@ class BodyLimitMiddleware:
             return message
 
         await self._app(scope, receive_within_limit, send)
+
+
+def _get_max_content_bytes(path: str) -> int:
+    """Return how much file content a request may carry beside its JSON."""
+    if path.endswith("/uploads/direct/batch"):
+        return MAX_BATCH_CONTENT_BYTES
+    return PART_SIZE_BYTES if _SINGLE_PART_PATH.search(path) else 0
 
 
 def _require_within_limit(size_bytes: int, max_bytes: int) -> None:

@@ -41,7 +41,7 @@ def test_file_may_precede_metadata(owner):
 
 def test_form_may_be_split_at_any_byte():
     body = (bytes([byte]) for byte in FILE_FIRST_BODY)
-    form = DirectUploadForm(CONTENT_TYPE, body)
+    form = DirectUploadForm(CONTENT_TYPE, body, max_file_bytes=100)
 
     assert b"".join(form.read_file()) == b"content"
     assert form.parse_metadata(UploadRequest).name == "a.txt"

@@ -3,12 +3,13 @@ from uuid import uuid4
 
 import pytest
 
-from app.adapters.object_store import PART_SIZE_BYTES
 from app.uploads.chunk_splitter import ChunkSplitter
 from app.uploads.schemas import MAX_BATCH_FILE_COUNT
-from tests.support.factories import compute_sha256, upload_file
+from app.web.body_limit import MAX_BATCH_CONTENT_BYTES
+from tests.support.factories import compute_sha256, purge_item, upload_file
+from tests.support.media_files import encode_image
 from tests.support.object_stores import corrupt_object, list_stored_files
-from tests.support.responses import list_names, read_error, read_json
+from tests.support.responses import list_items, list_names, read_error, read_json
 from tests.support.uploads import download_content, get_usage, set_quota
 
 SOME_ID = "00000000-0000-4000-8000-000000000000"
@@ -37,6 +38,34 @@ def test_each_file_gets_its_own_content(owner):
     files = upload_batch(owner, *map(describe_file, contents))
 
     assert [download_content(owner, file) for file in files] == contents
+
+
+def test_batch_may_fill_its_size_limit(owner):
+    half_batch = bytes(MAX_BATCH_CONTENT_BYTES // 2)
+
+    upload_batch(owner, describe_file(half_batch), describe_file(half_batch))
+
+    assert read_json(owner.get("/plan"))["usedBytes"] == MAX_BATCH_CONTENT_BYTES
+
+
+def test_undecodable_file_does_not_block_other_thumbnails_of_its_batch(owner, run_jobs):
+    upload_batch(owner, describe_file(b"text", "a.jpg"), describe_file(encode_image(), "b.jpg"))
+
+    run_jobs()
+
+    states = [file["thumbnailState"] for file in list_items(owner, "/files")]
+    assert states == ["unavailable", "ready"]
+
+
+def test_purged_file_does_not_block_other_thumbnails_of_its_batch(owner, run_jobs):
+    purged_file, _ = upload_batch(
+        owner, describe_file(encode_image("PNG"), "a.png"), describe_file(encode_image(), "b.jpg")
+    )
+    purge_item(owner, purged_file)
+
+    run_jobs()
+
+    assert [file["thumbnailState"] for file in list_items(owner, "/files")] == ["ready"]
 
 
 def test_files_may_start_and_end_anywhere_in_a_chunk():
@@ -109,7 +138,7 @@ def test_corrupt_file_is_repaired_by_its_own_content_only(context, owner, run_jo
             (422, "validation_failed"),
         ),
         ([describe_file(b"x") for _ in range(MAX_BATCH_FILE_COUNT)], (422, "validation_failed")),
-        ([describe_file(bytes(PART_SIZE_BYTES))], (413, "body_too_large")),
+        ([describe_file(bytes(MAX_BATCH_CONTENT_BYTES))], (413, "body_too_large")),
     ],
 )
 def test_refused_batch_stores_nothing(owner, storage_directory, other_files, expected_error):
