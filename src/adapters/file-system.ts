@@ -23,7 +23,6 @@ export function createFileSystem(): FileSystem {
     async appendBytes(fileUri, bytes) {
       prepareDestination(fileUri).write(bytes, { append: true });
     },
-    appendFile: (sourceUri, destinationUri) => DeviceMedia.appendFile(sourceUri, destinationUri),
     async copyFile(sourceUri, destinationUri) {
       await new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true });
     },

@@ -44,11 +44,9 @@ export interface FileSystem {
   readBytes(fileUri: string, range: ByteRange): Promise<Uint8Array>;
   /** Creates the file if it is missing. */
   appendBytes(fileUri: string, bytes: Uint8Array): Promise<void>;
-  /** Streams the source to the end of an existing file, off the JavaScript thread. */
-  appendFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Replaces the destination. The source may be a picked `content://` URI. */
   copyFile(sourceUri: string, destinationUri: string): Promise<void>;
-  /** Replaces the destination. Rejects if the source ends before the range does. */
+  /** Runs off the JavaScript thread. Rejects if the source ends before the range does. */
   copyFileRange(sourceUri: string, range: RangeCopy): Promise<void>;
   /** Replaces the destination. */
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;

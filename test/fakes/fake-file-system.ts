@@ -101,11 +101,6 @@ export class FakeFileSystem implements FileSystem {
     this.writeFile(fileUri, concatenateSources([existingContent, appendedContent]));
   }
 
-  async appendFile(sourceUri: string, destinationUri: string): Promise<void> {
-    const contents = [this.getContent(destinationUri), this.getContent(sourceUri)];
-    this.writeFile(destinationUri, concatenateSources(contents));
-  }
-
   async copyFile(sourceUri: string, destinationUri: string): Promise<void> {
     this.writeFile(destinationUri, this.getContent(sourceUri));
   }

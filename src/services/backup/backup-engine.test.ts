@@ -3,7 +3,7 @@ import { createByteSource, hashSource } from '../../../test/fakes/byte-source';
 import { dropRequest } from '../../../test/fakes/request-handlers';
 import { holdRequests, runBeforeResponse } from '../../../test/request-spies';
 import { PART_SIZE_BYTES } from '../uploads/parts';
-import { MAX_BATCHED_FILE_BYTES } from '../uploads/upload-batcher';
+import { MAX_BATCHED_FILE_BYTES } from '../uploads/batch-limits';
 
 describe('conditions', () => {
   it.each([

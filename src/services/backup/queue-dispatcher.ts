@@ -3,7 +3,7 @@ import type { AssetUploader } from './asset-uploader';
 import type { Database } from '../../database/database';
 import { type QueuedAsset, selectQueuedAssets } from '../../database/queries/backup-queue';
 import { AbortError, throwIfAborted } from '../../lib/abort';
-import { countFilesPerRequest } from '../uploads/upload-batcher';
+import { countFilesPerRequest } from '../uploads/batch-limits';
 
 /** Twice the uploader's connections, so that the next files are staged while four are sent. */
 const SLOT_COUNT = 8;

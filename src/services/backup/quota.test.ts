@@ -1,5 +1,5 @@
 import { createBackupFixture } from '../../../test/backup-fixture';
-import { MAX_BATCHED_FILE_BYTES } from '../uploads/upload-batcher';
+import { MAX_BATCHED_FILE_BYTES } from '../uploads/batch-limits';
 
 async function exceedQuota({ sizeBytes = 1_001 } = {}) {
   const fixture = await createBackupFixture();

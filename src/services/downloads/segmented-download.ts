@@ -59,7 +59,7 @@ export async function downloadSegments(
     await downloadRange(dependencies, { ...request, destinationUri, signal, onProgress }, range);
     await previousTransfer;
     if (range.offset === 0) await fileSystem.moveFile(destinationUri, request.destinationUri);
-    else await appendSegment(fileSystem, destinationUri, request.destinationUri);
+    else await appendSegment(fileSystem, destinationUri, range.length, request.destinationUri);
   }
 
   try {
@@ -108,8 +108,9 @@ function downloadRange(
 async function appendSegment(
   fileSystem: FileSystem,
   segmentUri: string,
+  length: number,
   destinationUri: string,
 ): Promise<void> {
-  await fileSystem.appendFile(segmentUri, destinationUri);
+  await fileSystem.copyFileRange(segmentUri, { offset: 0, length, destinationUri, append: true });
   await fileSystem.deleteEntry(segmentUri);
 }

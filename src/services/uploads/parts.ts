@@ -15,6 +15,6 @@ export function splitIntoParts(sizeBytes: number, partSizeBytes: number): Part[]
   });
 }
 
-export function sumPartBytes(parts: readonly Part[]): number {
+export function sumPartBytes(parts: readonly ByteRange[]): number {
   return parts.reduce((totalBytes, part) => totalBytes + part.length, 0);
 }

@@ -1,5 +1,6 @@
 import { type Part, sumPartBytes } from './parts';
 import { UploadError } from './upload-outcome';
+import { sumUploadBytes, type UploadRequest } from './upload-request';
 import type { UploadSource } from './upload-source';
 import type { FileSystem, RangeCopy } from '../../interfaces/file-system';
 import { AbortError } from '../../lib/abort';
@@ -15,11 +16,7 @@ const BATCH_SIZE_BYTES = STAGING_CAPACITY_BYTES / CONCURRENT_BATCH_COUNT;
 const TARGET_BATCH_COUNT = 32;
 const MAX_FREE_SPACE_RATIO = 1 / 16;
 
-type StagedPart = Part & RangeCopy;
-
-interface StagingRequest {
-  source: UploadSource;
-  parts: readonly Part[];
+interface StagingOptions {
   priority?: Priority;
   signal: AbortSignal;
 }
@@ -29,7 +26,7 @@ export class StagingArea {
   private readonly byteBudget = new Semaphore(STAGING_CAPACITY_BYTES);
   private readonly activeDirectoryNames = new Set<string>();
   private readonly rootUri: string;
-  private batchCount = 0;
+  private directoryCount = 0;
 
   constructor(
     private readonly fileSystem: FileSystem,
@@ -53,29 +50,34 @@ export class StagingArea {
 
   /** Copies each part to a file that exists until `sendParts` settles. */
   stageParts<Result>(
-    { source, parts, priority, signal }: StagingRequest,
+    {
+      source,
+      parts,
+      ...options
+    }: StagingOptions & { source: UploadSource; parts: readonly Part[] },
     sendParts: (getPartUri: (part: Part) => string) => Promise<Result>,
   ): Promise<Result> {
-    // A read that was abandoned may still write, so no two batches share a directory.
-    const directoryName = `${Date.now()}-${++this.batchCount}`;
-    const directoryUri = `${this.rootUri}${directoryName}/`;
-    const getPartUri = (part: Part) => `${directoryUri}${part.partNumber}.part`;
-    const stagedParts = parts.map((part) => ({ ...part, destinationUri: getPartUri(part) }));
+    return this.runWithDirectory(sumPartBytes(parts), options, async (directoryUri) => {
+      const getPartUri = (part: Part) => `${directoryUri}${part.partNumber}.part`;
+      const ranges = parts.map((part) => ({ ...part, destinationUri: getPartUri(part) }));
+      await this.copyRanges(source, ranges, options.signal);
+      return sendParts(getPartUri);
+    });
+  }
 
-    return this.byteBudget.runTask(
-      async () => {
-        this.activeDirectoryNames.add(directoryName);
-        try {
-          await this.copyParts(source, stagedParts, signal);
-          return await sendParts(getPartUri);
-        } finally {
-          this.activeDirectoryNames.delete(directoryName);
-          await this.fileSystem.deleteEntry(directoryUri);
-        }
-      },
-      // An enlarged batch counts as a regular one: chooseBatchSize checked its extra space.
-      { permitCount: Math.min(sumPartBytes(parts), BATCH_SIZE_BYTES), priority, signal },
-    );
+  /** Concatenates the uploads' contents in a file that exists until `sendFile` settles. */
+  stageUploads<Result>(
+    { uploads, ...options }: StagingOptions & { uploads: readonly UploadRequest[] },
+    sendFile: (fileUri: string) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runWithDirectory(sumUploadBytes(uploads), options, async (directoryUri) => {
+      const destinationUri = `${directoryUri}content`;
+      for (const { source, metadata } of uploads) {
+        const range = { offset: 0, length: metadata.sizeBytes, destinationUri, append: true };
+        await this.copyRanges(source, [range], options.signal);
+      }
+      return sendFile(destinationUri);
+    });
   }
 
   async deleteOrphanedFiles(): Promise<void> {
@@ -84,19 +86,42 @@ export class StagingArea {
     }
   }
 
-  private async copyParts(
+  private runWithDirectory<Result>(
+    sizeBytes: number,
+    options: StagingOptions,
+    task: (directoryUri: string) => Promise<Result>,
+  ): Promise<Result> {
+    // A read that was abandoned may still write, so no two tasks share a directory.
+    const directoryName = `${Date.now()}-${++this.directoryCount}`;
+    const directoryUri = `${this.rootUri}${directoryName}/`;
+    return this.byteBudget.runTask(
+      async () => {
+        this.activeDirectoryNames.add(directoryName);
+        try {
+          return await task(directoryUri);
+        } finally {
+          this.activeDirectoryNames.delete(directoryName);
+          await this.fileSystem.deleteEntry(directoryUri);
+        }
+      },
+      // An enlarged batch counts as a regular one: chooseBatchSize checked its extra space.
+      { ...options, permitCount: Math.min(sizeBytes, BATCH_SIZE_BYTES) },
+    );
+  }
+
+  private async copyRanges(
     source: UploadSource,
-    parts: readonly StagedPart[],
+    ranges: readonly RangeCopy[],
     signal: AbortSignal,
   ): Promise<void> {
     try {
-      await runWithStallTimeout((options) => source.copyRanges(parts, options), {
+      await runWithStallTimeout((options) => source.copyRanges(ranges, options), {
         signal,
         timeoutMs: this.readTimeoutMs,
       });
     } catch (cause) {
       if (cause instanceof AbortError) throw cause;
-      const requiredBytes = sumPartBytes(parts);
+      const requiredBytes = sumPartBytes(ranges);
       const { freeBytes } = await this.fileSystem.getDiskSpace();
       throw new UploadError(
         freeBytes < requiredBytes ? 'device_storage_full' : 'source_unreadable',

@@ -1,25 +1,21 @@
 import { MAX_CONCURRENT_TRANSFERS } from './upload-api';
+import { pollUntil } from '../../../dev/poll-until';
 import { holdRequests } from '../../../test/request-spies';
 import { createUploadFixture, EMAIL } from '../../../test/upload-fixture';
 
 const SINGLE_UPLOAD = /direct$/;
 const BATCH_UPLOAD = /batch$/;
 
-/** Starts `requests` while every connection is busy, and frees the connections once all are staged. */
+/** Starts `requests` while every connection is busy, and then frees the connections. */
 async function uploadAfterWaiting({ uploader, httpClient, createUploadRequest }, requests) {
   const { releaseRequests } = holdRequests(httpClient, SINGLE_UPLOAD);
-  const startAndStage = (request) =>
-    new Promise((resolve) => {
-      const copyRanges = (...args) =>
-        request.source.copyRanges(...args).then(() => resolve({ outcome }));
-      const outcome = uploader.uploadFile({ ...request, source: { copyRanges } });
-    });
-  for (let index = 0; index < MAX_CONCURRENT_TRANSFERS; index++) {
-    await startAndStage(await createUploadRequest());
+  for (let count = 1; count <= MAX_CONCURRENT_TRANSFERS; count++) {
+    void uploader.uploadFile(await createUploadRequest());
+    await pollUntil('a busy connection', () => httpClient.countRequests(SINGLE_UPLOAD) === count);
   }
-  const uploads = await Promise.all(requests.map(startAndStage));
+  const outcomes = requests.map(uploader.uploadFile);
   releaseRequests();
-  return Promise.all(uploads.map(({ outcome }) => outcome));
+  return Promise.all(outcomes);
 }
 
 async function createBatchFixture(fileOptions = [{}, {}, {}]) {
@@ -43,7 +39,7 @@ it('sends the small files that waited for a connection in one request', async ()
   ]);
 });
 
-it('sends photos of 3 MB in pairs', async () => {
+it('sends photos of 3 MB in pairs until the link has proved fast', async () => {
   const { httpClient, uploadAll } = await createBatchFixture(Array(4).fill({ sizeBytes: 3e6 }));
 
   expect(await uploadAll()).toEqual(Array(4).fill('verified'));
@@ -56,6 +52,21 @@ it('fails only the file that the server refuses', async () => {
   const { uploadAll } = await createBatchFixture([{}, { sha256: '0'.repeat(64) }, {}]);
 
   expect(await uploadAll()).toEqual(['verified', 'hash_mismatch', 'verified']);
+});
+
+it('fails only the file that cannot be read', async () => {
+  const { requests, uploadAll } = await createBatchFixture();
+  requests[1].source = { copyRanges: () => Promise.reject(new Error('Read failed')) };
+
+  expect(await uploadAll()).toEqual(['verified', 'source_unreadable', 'verified']);
+});
+
+it('stages a batch without a second copy of its files', async () => {
+  const { fileSystem, uploadAll } = await createBatchFixture(Array(2).fill({ sizeBytes: 3e6 }));
+
+  await uploadAll();
+
+  expect(fileSystem.peakUsedBytes).toBeLessThan(7e6);
 });
 
 it('pauses only the file that is aborted during a batch', async () => {

@@ -21,3 +21,7 @@ export interface UploadRequest {
   /** For persistence: the total that the server has acknowledged. A direct upload has no parts. */
   onPartUploaded?: (acknowledgedBytes: number) => void | Promise<void>;
 }
+
+export function sumUploadBytes(uploads: readonly UploadRequest[]): number {
+  return uploads.reduce((totalBytes, { metadata }) => totalBytes + metadata.sizeBytes, 0);
+}

@@ -32,21 +32,7 @@ export interface Uploader {
 export function createUploader(dependencies: UploaderDependencies): Uploader {
   const uploadApi = new UploadApi(dependencies.api, dependencies.retryDelaysMs);
   const stagingArea = new StagingArea(dependencies.fileSystem, dependencies.readTimeoutMs);
-  const batcher = new UploadBatcher(uploadApi, dependencies.fileSystem);
-
-  function uploadDirectly({ metadata, source, priority, signal, onProgress }: UploadRequest) {
-    const part: Part = { partNumber: 1, offset: 0, length: metadata.sizeBytes };
-    return stagingArea.stageParts({ source, parts: [part], priority, signal }, (getPartUri) =>
-      batcher.sendFile({
-        metadata,
-        fileUri: getPartUri(part),
-        priority,
-        signal,
-        // The transferred bytes include the form's boundaries and its metadata field.
-        onProgress: (transferredBytes) => onProgress?.(Math.min(transferredBytes, part.length)),
-      }),
-    );
-  }
+  const batcher = new UploadBatcher(uploadApi, stagingArea);
 
   return {
     async uploadFile(request) {
@@ -54,7 +40,7 @@ export function createUploader(dependencies: UploaderDependencies): Uploader {
       try {
         const result =
           sizeBytes <= PART_SIZE_BYTES && !request.isMultipart
-            ? await uploadDirectly(request)
+            ? await batcher.sendFile(request)
             : await uploadInParts({ uploadApi, stagingArea }, request);
         if (result.sha256 !== sha256) {
           throw new UploadError('hash_mismatch', `Expected sha256 ${sha256}, got ${result.sha256}`);
