@@ -19,8 +19,13 @@ function runStreamsCommand(...args) {
   return runCommand('java', [`-Xmx${HEAP_SIZE_BYTES}`, '-jar', jarPath, ...args.map(String)]);
 }
 
-function copyRange({ offset, length, destinationPath = path.join(directory, 'part') }) {
-  runStreamsCommand('copy', sourcePath, offset, length, destinationPath);
+function copyRange({
+  offset,
+  length,
+  destinationPath = path.join(directory, 'part'),
+  append = false,
+}) {
+  runStreamsCommand('copy', sourcePath, offset, length, destinationPath, append);
   return readFileSync(destinationPath);
 }
 
@@ -72,6 +77,25 @@ describe('copyRange', () => {
     writeFileSync(sourcePath, 'new');
 
     expect(copyRange({ offset: 0, length: 3, destinationPath }).toString()).toBe('new');
+  });
+
+  it('appends to the destination', () => {
+    const destinationPath = path.join(directory, 'existing');
+    writeFileSync(destinationPath, 'ab');
+    writeFileSync(sourcePath, 'cd');
+
+    const content = copyRange({ offset: 0, length: 2, destinationPath, append: true });
+
+    expect(content.toString()).toBe('abcd');
+  });
+
+  it('creates a missing destination when it appends', () => {
+    const destinationPath = path.join(directory, 'batch/content');
+    writeFileSync(sourcePath, 'ab');
+
+    const content = copyRange({ offset: 0, length: 2, destinationPath, append: true });
+
+    expect(content.toString()).toBe('ab');
   });
 
   it('creates missing parent directories', () => {

@@ -2,7 +2,7 @@ package app.tuckaway.devicemedia
 
 import java.io.File
 
-/** Usage: `hash SOURCE` or `copy SOURCE OFFSET LENGTH DESTINATION`. */
+/** Usage: `hash SOURCE` or `copy SOURCE OFFSET LENGTH DESTINATION APPEND`. */
 fun main(args: Array<String>) {
   File(args[1]).inputStream().use { source ->
     when (args[0]) {
@@ -11,7 +11,14 @@ fun main(args: Array<String>) {
         print("${digest.sha256} ${digest.sizeBytes}")
       }
 
-      "copy" -> copyRange(source, args[2].toLong(), args[3].toLong(), File(args[4]), onChunk = {})
+      "copy" -> copyRange(
+        source,
+        offset = args[2].toLong(),
+        length = args[3].toLong(),
+        destination = File(args[4]),
+        append = args[5].toBooleanStrict(),
+        onChunk = {}
+      )
     }
   }
 }
