@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
-import { PROJECT_DIRECTORY } from './project-files';
+import { copyPrebuildInputs, PROJECT_DIRECTORY } from './project-files';
 
 interface CommandOptions {
   directory?: string;
@@ -34,4 +34,10 @@ export function runExpo(args: string[], options: CommandOptions = {}): string {
     ...options.environment,
   };
   return runCommand('npx', ['--no', '--', 'expo', ...args], { ...options, environment });
+}
+
+/** Prebuild replaces ios/ and android/ and edits package.json, so it runs on a copy of the app. */
+export function generateNativeProject(platform: 'android' | 'ios', outputDirectory: string): void {
+  copyPrebuildInputs(outputDirectory);
+  runExpo(['prebuild', '--no-install', '--platform', platform], { directory: outputDirectory });
 }

@@ -19,9 +19,8 @@ export function createTemporaryDirectory(): string {
   return mkdtempSync(path.join(tmpdir(), 'tuckaway-phone-build-'));
 }
 
-/** Prebuild replaces ios/ and android/ and edits package.json, so the check runs it on a copy. */
 export function copyPrebuildInputs(outputDirectory: string): void {
-  for (const input of PREBUILD_INPUTS.filter(existsInProject)) {
+  for (const input of PREBUILD_INPUTS) {
     cpSync(resolveProjectPath(input), path.join(outputDirectory, input), { recursive: true });
   }
   symlinkSync(resolveProjectPath('node_modules'), path.join(outputDirectory, 'node_modules'));
@@ -29,13 +28,13 @@ export function copyPrebuildInputs(outputDirectory: string): void {
 
 export function listLocalModules(): string[] {
   return readdirSync(resolveProjectPath('modules')).filter((name) =>
-    existsInProject(`modules/${name}/expo-module.config.json`),
+    existsSync(resolveProjectPath(`modules/${name}/expo-module.config.json`)),
   );
 }
 
 /** Returns paths relative to the project, without the output of a Gradle build. */
 export function listNativeSources(extension: string, directories = NATIVE_DIRECTORIES): string[] {
-  return directories.filter(existsInProject).flatMap((directory) =>
+  return directories.flatMap((directory) =>
     readdirSync(resolveProjectPath(directory), { recursive: true, encoding: 'utf8' })
       .filter((file) => file.endsWith(extension) && !file.split(path.sep).includes('build'))
       .map((file) => path.join(directory, file)),
@@ -48,8 +47,4 @@ export function readProjectFile(relativePath: string): string {
 
 function resolveProjectPath(relativePath: string): string {
   return path.join(PROJECT_DIRECTORY, relativePath);
-}
-
-function existsInProject(relativePath: string): boolean {
-  return existsSync(resolveProjectPath(relativePath));
 }

@@ -27,7 +27,7 @@ describe('the File Provider extension', () => {
   it('branches on error codes that the API has', () => {
     const source = readProjectFile('targets/file-provider/ProviderErrors.swift');
 
-    const codes = source.match(/(?<=case ")\w+/g);
+    const codes = source.match(/(?<=")\w+(?=")/g);
 
     expect(schemas.ErrorCode.enum).toEqual(expect.arrayContaining(codes));
   });
