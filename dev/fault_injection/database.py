@@ -29,6 +29,7 @@ def list_object_keys(connection: psycopg.Connection) -> list[str]:
     rows = connection.execute("""
         SELECT object_key FROM file_items WHERE object_key IS NOT NULL
         UNION ALL SELECT object_key FROM file_versions
+        UNION ALL SELECT object_key FROM locked_items WHERE object_key IS NOT NULL
     """)
     return [str(object_key) for (object_key,) in rows]
 

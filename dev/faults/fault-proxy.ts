@@ -4,8 +4,18 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { listenOnLoopback, LOOPBACK_HOST } from '../stack/ports';
 
-const REPLY_TIMEOUT_MS = 2_000;
-const REPLY_PREFIX_BYTES = 32;
+const REPLY_TIMEOUT_MS = 5_000;
+
+interface ReplyTarget {
+  /** Marks a connection when data in either direction matches it. */
+  marker: RegExp;
+  reply: RegExp;
+}
+
+interface PendingDrop extends ReplyTarget {
+  markedClients: Set<Socket>;
+  onDropped: () => void;
+}
 
 /** A TCP proxy on the loopback interface that can cut its connections and drop replies. */
 export class FaultProxy {
@@ -13,7 +23,7 @@ export class FaultProxy {
   private readonly clients = new Set<Socket>();
   private isRefusing = false;
   private resetCount = 0;
-  private shouldDropReply: ((replyPrefix: string) => boolean) | null = null;
+  private pendingDrop: PendingDrop | null = null;
 
   constructor(private readonly upstreamAddress: NetConnectOpts) {}
 
@@ -36,23 +46,18 @@ export class FaultProxy {
   }
 
   /**
-   * Forwards `skipCount` replies whose start matches `pattern`, and resets the connection of the
-   * next one. Returns false if that one does not arrive within `REPLY_TIMEOUT_MS`.
+   * Resets a marked connection instead of forwarding its next reply that matches `target.reply`.
+   * Returns false if no such reply arrives within `REPLY_TIMEOUT_MS`.
    */
-  dropReply(pattern: RegExp, skipCount: number): Promise<boolean> {
+  dropReply(target: ReplyTarget): Promise<boolean> {
     return new Promise((resolve) => {
-      let matchCount = 0;
-      const finishFault = (isDropped: boolean) => {
+      const finishDrop = (isDropped: boolean) => {
         clearTimeout(timer);
-        this.shouldDropReply = null;
+        this.pendingDrop = null;
         resolve(isDropped);
       };
-      const timer = setTimeout(() => finishFault(false), REPLY_TIMEOUT_MS);
-      this.shouldDropReply = (replyPrefix) => {
-        const isDropped = pattern.test(replyPrefix) && ++matchCount > skipCount;
-        if (isDropped) finishFault(true);
-        return isDropped;
-      };
+      const timer = setTimeout(() => finishDrop(false), REPLY_TIMEOUT_MS);
+      this.pendingDrop = { ...target, markedClients: new Set(), onDropped: () => finishDrop(true) };
     });
   }
 
@@ -72,12 +77,26 @@ export class FaultProxy {
       upstream.destroy();
     });
     upstream.on('error', () => client.destroy());
+    client.on('data', (chunk) => this.markClientOnMatch(client, chunk));
     // Registered before `pipe`, so the client is reset before the reply is written to it.
     upstream.on('data', (chunk) => {
-      const replyPrefix = chunk.toString('latin1', 0, REPLY_PREFIX_BYTES);
-      if (this.shouldDropReply?.(replyPrefix)) this.resetClient(client);
+      this.markClientOnMatch(client, chunk);
+      this.dropReplyOnMatch(client, chunk);
     });
     client.pipe(upstream).pipe(client);
+  }
+
+  private markClientOnMatch(client: Socket, chunk: Buffer): void {
+    const drop = this.pendingDrop;
+    if (drop?.marker.test(chunk.toString('latin1'))) drop.markedClients.add(client);
+  }
+
+  private dropReplyOnMatch(client: Socket, chunk: Buffer): void {
+    const drop = this.pendingDrop;
+    if (drop?.markedClients.has(client) && drop.reply.test(chunk.toString('latin1'))) {
+      this.resetClient(client);
+      drop.onDropped();
+    }
   }
 
   private resetClient(client: Socket): void {

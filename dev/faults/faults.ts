@@ -2,17 +2,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FaultEnvironment } from './fault-environment';
 import type { SeededRandom } from './seeded-random';
+import { runDatabaseCommand } from '../stack/database';
 
 /** Longer than the 7 s over which the app retries one request. */
 const LONG_OUTAGE_MS = 10_000;
-const MAX_ATTEMPTS_PER_FAULT = 3;
+/** Twice the app's longest retry delay. */
+const EFFECT_TIMEOUT_MS = 120_000;
 
 /** Resolves when the fault is over, to whether it affected a process, a connection or a write. */
-type Fault = (environment: FaultEnvironment, random: SeededRandom) => Promise<boolean>;
-
-function drawOutageMs(random: SeededRandom): number {
-  return random.drawInteger(1, 12) === 1 ? LONG_OUTAGE_MS : random.drawInteger(100, 1_000);
-}
+type Fault = (environment: FaultEnvironment, outageMs: number) => Promise<boolean>;
 
 const killApi: Fault = async ({ stack }) => {
   await stack.restartApi('SIGKILL');
@@ -24,58 +22,83 @@ const killWorker: Fault = async ({ stack }) => {
   return true;
 };
 
-const cutHttp: Fault = ({ proxies }, random) => proxies.http.cutConnections(drawOutageMs(random));
+const cutHttp: Fault = ({ proxies }, outageMs) => proxies.http.cutConnections(outageMs);
 
-const cutPostgres: Fault = ({ proxies }, random) =>
-  proxies.postgres.cutConnections(drawOutageMs(random));
+const cutPostgres: Fault = ({ proxies }, outageMs) => proxies.postgres.cutConnections(outageMs);
 
-const cutRedis: Fault = ({ proxies }, random) => proxies.redis.cutConnections(drawOutageMs(random));
+const cutRedis: Fault = ({ proxies }, outageMs) => proxies.redis.cutConnections(outageMs);
 
-const dropHttpReply: Fault = ({ proxies }, random) =>
-  proxies.http.dropReply(/^HTTP\/1\.1 2/, random.drawInteger(0, 3));
-
-/** The transaction is committed, and the server sees a lost connection. */
-const dropCommitReply: Fault = ({ proxies }, random) =>
-  proxies.postgres.dropReply(/COMMIT/, random.drawInteger(0, 5));
-
-const fillDisk: Fault = async ({ countResponses, setDiskFull }, random) => {
+const fillDisk: Fault = async ({ countResponses, setDiskFull }, outageMs) => {
   const previousCount = await countResponses(507);
   await setDiskFull(true);
-  await sleep(drawOutageMs(random));
+  await sleep(outageMs);
   await setDiskFull(false);
   return (await countResponses(507)) > previousCount;
 };
 
+/** The server carries out a request that matches `marker`, and the phone sees a lost connection. */
+function dropHttpReply({ proxies }: FaultEnvironment, marker: RegExp): Promise<boolean> {
+  return proxies.http.dropReply({ marker, reply: /^HTTP\/1\.1 2/ });
+}
+
+const dropReadReply: Fault = (environment) => dropHttpReply(environment, /^GET \//);
+
+const dropWriteReply: Fault = (environment) =>
+  dropHttpReply(environment, /^(POST|PUT|PATCH|DELETE) \//);
+
+const dropUploadReply: Fault = (environment) =>
+  dropHttpReply(environment, /^POST \/uploads\/(direct|\S+\/complete)/);
+
+/**
+ * PostgreSQL commits a transaction, and the API or the worker sees a lost connection. `marker`
+ * selects the transaction by a notice of dev/fault_injection/announce_writes.py.
+ */
+function dropCommitReply({ proxies }: FaultEnvironment, marker: RegExp): Promise<boolean> {
+  return proxies.postgres.dropReply({ marker, reply: /COMMIT/ });
+}
+
+const dropWriteCommitReply: Fault = (environment) => dropCommitReply(environment, /wrote /);
+
+const dropFileCommitReply: Fault = (environment) =>
+  dropCommitReply(environment, /wrote INSERT (file_items|file_versions|locked_items)/);
+
+const dropPurgeCommitReply: Fault = (environment) =>
+  dropCommitReply(environment, /wrote DELETE file_items/);
+
+/** The weights add up to 25, so every 25 faults include each kind. */
 const WEIGHTED_FAULTS: [Fault, number][] = [
   [killApi, 1],
   [killWorker, 1],
   [cutHttp, 2],
   [cutPostgres, 2],
   [cutRedis, 1],
-  [dropHttpReply, 8],
-  [dropCommitReply, 7],
   [fillDisk, 3],
+  [dropReadReply, 1],
+  [dropWriteReply, 3],
+  [dropUploadReply, 3],
+  [dropWriteCommitReply, 3],
+  [dropFileCommitReply, 4],
+  [dropPurgeCommitReply, 1],
 ];
 
-/** Injects faults until `faultCount` have had an effect, and returns their number by name. */
-export async function injectFaults(
+/** Injects faults without end, each until it has an effect, and then yields its name. */
+export async function* injectFaults(
   environment: FaultEnvironment,
-  { random, faultCount, signal }: { random: SeededRandom; faultCount: number; signal: AbortSignal },
-): Promise<Record<string, number>> {
-  const countsByName: Record<string, number> = {};
-  let effectiveCount = 0;
-  let attemptCount = 0;
+  random: SeededRandom,
+  signal: AbortSignal,
+): AsyncGenerator<string> {
+  await runDatabaseCommand(environment.stack.databaseUrl, ['fault_injection.announce_writes']);
   for (const injectFault of random.cycleWeighted(WEIGHTED_FAULTS)) {
-    if (effectiveCount === faultCount) break;
-    if (++attemptCount > faultCount * MAX_ATTEMPTS_PER_FAULT) {
-      throw new Error(`Only ${effectiveCount} of ${attemptCount} faults had an effect`);
-    }
-    await sleep(random.drawInteger(0, 500), undefined, { signal });
-    if (await injectFault(environment, random.forkGenerator())) {
-      effectiveCount += 1;
-      countsByName[injectFault.name] = (countsByName[injectFault.name] ?? 0) + 1;
-      console.log(`Fault ${effectiveCount}/${faultCount}: ${injectFault.name}`);
-    }
+    const delayMs = random.drawInteger(0, 500);
+    const isLongOutage = random.drawInteger(1, 12) === 1;
+    const outageMs = isLongOutage ? LONG_OUTAGE_MS : random.drawInteger(100, 1_000);
+    const deadline = Date.now() + EFFECT_TIMEOUT_MS;
+    do {
+      if (Date.now() > deadline) {
+        throw new Error(`${injectFault.name} had no effect within ${EFFECT_TIMEOUT_MS} ms`);
+      }
+      await sleep(delayMs, undefined, { signal });
+    } while (!(await injectFault(environment, outageMs)));
+    yield injectFault.name;
   }
-  return countsByName;
 }

@@ -2,9 +2,9 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { type CloudContent, downloadCloudContents } from './cloud-contents';
-import { queryDatabase } from './fault-environment';
-import type { Ledger } from './ledger';
+import { type CloudContent, type CloudLocation, downloadCloudContents } from './cloud-contents';
+import { type FaultEnvironment, queryDatabase } from './fault-environment';
+import type { Claim, Ledger } from './ledger';
 import type { SimulatedPhone } from './simulated-phone';
 import { unwrapResponse } from '../../src/api/client';
 import { runDatabaseCommand } from '../stack/database';
@@ -13,6 +13,14 @@ import type { ServerStack } from '../stack/server-stack';
 /** Several times the app's longest retry delay, which is 60 s. */
 const DRAIN_TIMEOUT_MS = 240_000;
 const POLL_INTERVAL_MS = 2_000;
+
+const EXPECTED_LOCATIONS: Record<Claim, CloudLocation | undefined> = {
+  'verified by backup': 'Files',
+  'removed from the phone': 'Files',
+  'uploaded manually': 'Files',
+  locked: 'the private area',
+  purged: undefined,
+};
 
 // Each `check` function returns one line for each violation.
 
@@ -34,12 +42,13 @@ export async function checkQueuesDrain(
 }
 
 export async function checkAccount(phone: SimulatedPhone): Promise<string[]> {
-  const contents = await downloadCloudContents(phone.account.api);
+  const contents = await downloadCloudContents(phone);
   return [
     ...checkHashes(contents),
     ...checkLedger(phone, contents),
     ...checkDuplicates(contents),
     ...(await checkUsage(phone, contents)),
+    ...(await checkConversions(phone)),
   ].map((violation) => `${phone.email}: ${violation}`);
 }
 
@@ -50,12 +59,12 @@ function checkHashes(contents: CloudContent[]): string[] {
 }
 
 function checkLedger({ email, ledger }: SimulatedPhone, contents: CloudContent[]): string[] {
-  const hashes = new Set(
-    contents.filter(({ isTrashed }) => !isTrashed).map(({ sha256 }) => sha256),
-  );
-  return [...ledger.entriesByHash]
-    .filter(([sha256, { ownerEmail }]) => ownerEmail === email && !hashes.has(sha256))
-    .map(([, { name, claim }]) => `${name} was ${claim} and is not in the cloud`);
+  const locationsByHash = new Map(contents.map(({ sha256, location }) => [sha256, location]));
+  return [...ledger.entriesByHash].flatMap(([sha256, { claim, name, ownerEmail }]) => {
+    const location = locationsByHash.get(sha256);
+    if (ownerEmail !== email || location === EXPECTED_LOCATIONS[claim]) return [];
+    return `${name} was ${claim} and is ${location ? `in ${location}` : 'not in the cloud'}`;
+  });
 }
 
 /** The workload never creates the same content twice. */
@@ -75,11 +84,31 @@ async function checkUsage(phone: SimulatedPhone, contents: CloudContent[]): Prom
   ];
 }
 
-/** A run in which the app never made one of the claims would pass without testing it. */
-export function checkCoverage(ledger: Ledger): string[] {
-  return Object.entries(ledger.countClaims())
-    .filter(([, fileCount]) => fileCount === 0)
-    .map(([claim]) => `No file was ${claim}; raise --faults`);
+async function checkConversions(phone: SimulatedPhone): Promise<string[]> {
+  const { items: jobs } = await unwrapResponse(phone.account.api.GET('/convert'));
+  return jobs
+    .filter(({ resultId }) => resultId === null)
+    .map(({ id, state, failure }) => `conversion ${id} has no result (${failure ?? state})`);
+}
+
+/** Call before the faults end. A run that lacks an action would pass without testing it. */
+export function checkCoverage(actionCounts: Map<string, number>, ledger: Ledger): string[] {
+  const missingNames = [...actionCounts.keys()].filter((name) => actionCounts.get(name) === 0);
+  if (!ledger.countClaims().has('removed from the phone'))
+    missingNames.push('removal from a phone');
+  return missingNames.map((name) => `No ${name} completed under faults`);
+}
+
+/** Backup repairs a lost object whose photo is still on the phone, which hides it from downloads. */
+export async function checkDamageReports({ mailbox }: ServerStack): Promise<string[]> {
+  return (await mailbox.listMessages())
+    .filter(({ subject }) => subject.includes('damaged'))
+    .map(({ recipient, text }) => `${recipient}: ${text.split('\n')[0]}`);
+}
+
+export async function checkInternalErrors({ countResponses }: FaultEnvironment): Promise<string[]> {
+  const errorCount = await countResponses(500);
+  return errorCount === 0 ? [] : [`${errorCount} responses had status 500`];
 }
 
 /** Call once no upload is unfinished. */

@@ -1,9 +1,11 @@
+import type { FileItem } from '../../src/services/files/file-item';
 import { type ByteSource, hashSource } from '../../test/fakes/byte-source';
 
-/** The strongest promise that the app has made about some content. */
-type Claim = 'verified by backup' | 'removed from the phone' | 'uploaded manually';
+/** The last thing that the app told its user about some content. */
+export type Claim =
+  'verified by backup' | 'removed from the phone' | 'uploaded manually' | 'locked' | 'purged';
 
-export interface LedgerEntry {
+interface LedgerEntry {
   claim: Claim;
   name: string;
   ownerEmail: string;
@@ -15,13 +17,22 @@ export class Ledger {
 
   async addEntry(content: ByteSource, entry: LedgerEntry): Promise<void> {
     const { sha256 } = await hashSource(content);
+    // A cleanup can remove an asset while its verification is still being recorded.
     if (this.entriesByHash.get(sha256)?.claim === 'removed from the phone') return;
     this.entriesByHash.set(sha256, entry);
   }
 
-  countClaims(): Record<Claim, number> {
-    const counts = { 'verified by backup': 0, 'removed from the phone': 0, 'uploaded manually': 0 };
-    for (const { claim } of this.entriesByHash.values()) counts[claim] += 1;
+  replaceClaim({ name, sha256 }: FileItem, claim: Claim): void {
+    const entry = sha256 && this.entriesByHash.get(sha256);
+    if (!entry) throw new Error(`${name} has sha256=${sha256}, which no phone uploaded`);
+    entry.claim = claim;
+  }
+
+  countClaims(): Map<Claim, number> {
+    const counts = new Map<Claim, number>();
+    for (const { claim } of this.entriesByHash.values()) {
+      counts.set(claim, (counts.get(claim) ?? 0) + 1);
+    }
     return counts;
   }
 }

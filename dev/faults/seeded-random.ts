@@ -1,5 +1,9 @@
 import { createHash } from 'node:crypto';
 
+export class EmptyListError extends Error {
+  override readonly name = 'EmptyListError';
+}
+
 export class SeededRandom {
   private drawCount = 0;
 
@@ -16,8 +20,9 @@ export class SeededRandom {
     return min + (digest.readUInt32BE() % (max - min + 1));
   }
 
-  drawItem<Item>(items: readonly Item[]): Item | undefined {
-    return items.length > 0 ? items[this.drawInteger(0, items.length - 1)] : undefined;
+  drawItem<Item>(items: readonly Item[]): Item {
+    if (items.length === 0) throw new EmptyListError('items is empty');
+    return items[this.drawInteger(0, items.length - 1)] as Item;
   }
 
   /** Yields without end. Each cycle has every item `weight` times, in a new random order. */

@@ -1,12 +1,15 @@
-import type { Ledger, LedgerEntry } from './ledger';
+import type { Claim, Ledger } from './ledger';
 import { createWebSocketClient } from '../../src/adapters/web-socket-client';
 import type { Device } from '../../src/interfaces/device';
 import type { AccountServices } from '../../src/services/account-services';
+import type { PrivateContext } from '../../src/services/private-area/private-context';
 import { SessionManager } from '../../src/services/session/session-manager';
 import { createFakeAdapters, type FakeAdapters } from '../../test/fakes/create-fake-adapters';
 import { CAMERA_ROLL_ALBUM_ID, type FakeAsset } from '../../test/fakes/fake-asset';
 import type { Mailbox } from '../accounts/mailbox';
 
+export const ACCOUNT_EMAILS = ['ada', 'ben', 'cleo', 'dev'].map((name) => `${name}@example.com`);
+const PASSPHRASE = 'correct horse battery';
 const LIST_LIMIT = 100_000;
 
 interface PhoneOptions {
@@ -15,6 +18,14 @@ interface PhoneOptions {
   platform: Device['platform'];
   apiUrl: string;
   ledger: Ledger;
+}
+
+/** The first account has two of the five phones. */
+export function createPhones(apiUrl: string, ledger: Ledger): SimulatedPhone[] {
+  return [...ACCOUNT_EMAILS.slice(0, 1), ...ACCOUNT_EMAILS].map((email, index) => {
+    const platform = index % 2 === 0 ? 'ios' : 'android';
+    return new SimulatedPhone({ name: `${platform}${index}`, email, platform, apiUrl, ledger });
+  });
 }
 
 /** The app's real services and schedulers on fake hardware, with real HTTP and WebSockets. */
@@ -53,6 +64,7 @@ export class SimulatedPhone {
     const { email } = this;
     await this.session.requestCode(email);
     await this.session.signIn({ email, code: await mailbox.waitForSignInCode(email) });
+    await this.openPrivateArea();
     await this.account.backup.updateSettings({ isEnabled: true, albumIds: [CAMERA_ROLL_ALBUM_ID] });
     this.account.startForegroundTasks();
   }
@@ -67,6 +79,18 @@ export class SimulatedPhone {
 
   async stopApp(): Promise<void> {
     await this.session.getAccount()?.dispose();
+  }
+
+  /** Unlocks the private area if it is locked. The account's first call sets the passphrase. */
+  async openPrivateArea(): Promise<PrivateContext> {
+    const { privateArea } = this.account;
+    if (!privateArea.store.getState().context) {
+      if (await privateArea.fetchLock()) await privateArea.unlock(PASSPHRASE);
+      else await privateArea.createLock(PASSPHRASE);
+    }
+    const { context } = privateArea.store.getState();
+    if (!context) throw new Error(`The private area of ${this.name} is locked`);
+    return context;
   }
 
   /** Adds what the Backup screen lists as verified to the ledger. */
@@ -124,7 +148,7 @@ export class SimulatedPhone {
     });
   }
 
-  private async recordAsset(asset: FakeAsset, claim: LedgerEntry['claim']): Promise<void> {
+  private async recordAsset(asset: FakeAsset, claim: Claim): Promise<void> {
     for (const { content, role } of asset.resources) {
       const name = `${asset.id} (${role})`;
       await this.ledger.addEntry(content, { claim, name, ownerEmail: this.email });

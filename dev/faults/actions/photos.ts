@@ -1,13 +1,13 @@
 import sharp from 'sharp';
 
-import type { SeededRandom } from './seeded-random';
-import type { SimulatedPhone } from './simulated-phone';
-import { PART_SIZE_BYTES } from '../../src/services/uploads/parts';
+import { PART_SIZE_BYTES } from '../../../src/services/uploads/parts';
 import {
   concatenateSources,
   createByteSource,
   createPatternSource,
-} from '../../test/fakes/byte-source';
+} from '../../../test/fakes/byte-source';
+import type { SeededRandom } from '../seeded-random';
+import type { SimulatedPhone } from '../simulated-phone';
 
 /** The newest assets are the ones that may still be uploading. */
 const RECENT_ASSET_COUNT = 4;
@@ -43,7 +43,6 @@ export async function recordVideo(phone: SimulatedPhone, random: SeededRandom): 
 export async function editAsset(phone: SimulatedPhone, random: SeededRandom): Promise<void> {
   const { mediaLibrary } = phone.adapters;
   const asset = random.drawItem(mediaLibrary.listAllAssets().slice(-RECENT_ASSET_COUNT));
-  if (!asset) return;
   mediaLibrary.editAsset(asset.id);
   // Until the scan ends, the state that the app reports is that of the previous version.
   await phone.account.library.scan();
