@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import type { PhoneDriver } from './support/phone-driver';
 import { openShared, replaceContent, sendInvitation, shareItem } from './support/sharing-steps';
 import { getDocument } from './support/viewer-steps';
-import { QUERY_CACHE_KEY } from '../src/services/session/account-storage';
+import { QUERY_CACHE_KEY } from '../src/services/account-storage';
 
 /** Returns the persisted listings and the URIs of all local files as one string. */
 function readLocalCaches(phone: PhoneDriver) {

@@ -4,7 +4,7 @@ import { CAMERA_ROLL_ALBUM_ID } from '../../test/fakes/fake-asset';
 import { stallRequest } from '../../test/fakes/request-handlers';
 import { pressControl, relaunchApp, renderApp } from '../../test/render-app';
 import { createSignedInPhone } from '../../test/test-phone';
-import { QUERY_CACHE_KEY } from '../services/session/account-storage';
+import { QUERY_CACHE_KEY } from '../services/account-storage';
 
 const BACKUP_ON = { isEnabled: true, albumIds: [CAMERA_ROLL_ALBUM_ID] };
 

@@ -7,7 +7,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStore } from '../interfaces/key-value-store';
-import { QUERY_CACHE_KEY } from '../services/session/account-storage';
+import { QUERY_CACHE_KEY } from '../services/account-storage';
 
 /** Android cannot read back an AsyncStorage value of more than 2 MB. */
 const MAX_CACHE_LENGTH = 1_000_000;

@@ -4,7 +4,7 @@ import { stallRequest } from '../../../test/fakes/request-handlers';
 import { listShownNames, openFiles, renameItem, setConnectionType } from '../../../test/file-steps';
 import { pressControl, relaunchApp } from '../../../test/render-app';
 import { createSignedInPhone, TEST_EMAIL } from '../../../test/test-phone';
-import { QUERY_CACHE_KEY } from '../../services/session/account-storage';
+import { QUERY_CACHE_KEY } from '../../services/account-storage';
 
 let phone;
 

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { CAMERA_ROLL_ALBUM_ID } from '../../../test/fakes/fake-asset';
 import { pressControl, relaunchApp, renderApp } from '../../../test/render-app';
 import { createSignedInPhone, TEST_EMAIL } from '../../../test/test-phone';
-import { QUERY_CACHE_KEY } from '../../services/session/account-storage';
+import { QUERY_CACHE_KEY } from '../../services/account-storage';
 
 const BACKUP_ON = { isEnabled: true, albumIds: [CAMERA_ROLL_ALBUM_ID] };
 

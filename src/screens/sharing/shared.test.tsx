@@ -9,7 +9,7 @@ import {
   OTHER_EMAIL,
 } from '../../../test/sharing-fixture';
 import { TEST_EMAIL, type TestPhone } from '../../../test/test-phone';
-import { QUERY_CACHE_KEY } from '../../services/session/account-storage';
+import { QUERY_CACHE_KEY } from '../../services/account-storage';
 
 async function openShared(phone: TestPhone) {
   await renderApp(phone);

@@ -1,7 +1,6 @@
 import type { Schemas } from '../../api/types';
 import type { FileProvider } from '../../interfaces/file-provider';
 import { Semaphore } from '../../lib/semaphore';
-import type { Session } from '../session/session-storage';
 
 /**
  * Keeps the system file browser consistent with the session and the change feed.
@@ -18,7 +17,7 @@ export class FileProviderService {
     private readonly apiUrl: string,
   ) {}
 
-  addAccount({ token, user }: Session): Promise<void> {
+  addAccount(user: Schemas['UserResponse'], token: string): Promise<void> {
     const account = { userId: user.id, email: user.email, apiUrl: this.apiUrl, token };
     return this.runUpdate(() => this.fileProvider.addAccount(account));
   }

@@ -1,4 +1,4 @@
-import { deleteAccountStorage } from './account-storage';
+import { deleteAccountStorage } from '../account-storage';
 import { recoverFiles } from './file-recovery';
 import type { Session } from './session-storage';
 import type { ApiClient } from '../../api/client';
@@ -55,8 +55,9 @@ export class LocalAccounts {
 
   private async purgeAccount({ user, pendingPurge, successorId }: LocalAccount): Promise<void> {
     const { adapters, anonymousApi: api } = this;
-    if (successorId)
+    if (successorId) {
       await recoverFiles(adapters, { lostAccountId: user.id, accountId: successorId });
+    }
 
     const account = await openAccountServices({ adapters, api, user });
     await account.dispose();

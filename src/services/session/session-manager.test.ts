@@ -1,6 +1,6 @@
-import { QUERY_CACHE_KEY } from './account-storage';
 import { pollUntil } from '../../../dev/poll-until';
 import { createSignedInPhone, TEST_EMAIL, TestPhone } from '../../../test/test-phone';
+import { QUERY_CACHE_KEY } from '../account-storage';
 
 function getSessionState(phone) {
   return phone.services.session.store.getState();

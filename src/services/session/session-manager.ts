@@ -81,6 +81,12 @@ export class SessionManager {
     });
   }
 
+  /** Unlike `restoreSession`, it keeps the `expiredEmail` of a signed-out state. */
+  async ensureRestored(): Promise<void> {
+    const { status } = this.store.getState();
+    if (status === 'restoring' || status === 'failed') await this.restoreSession();
+  }
+
   getAccount(): AccountServices | null {
     const state = this.store.getState();
     return state.status === 'signed_in' ? state.account : null;
@@ -141,7 +147,7 @@ export class SessionManager {
   private async openAccount({ token, user }: Session): Promise<void> {
     const api = this.createApi(token);
     const account = await openAccountServices({ adapters: this.adapters, api, user });
-    void this.fileProvider.addAccount({ token, user });
+    void this.fileProvider.addAccount(user, token);
     account.changeFeed.addListener((changes) => this.fileProvider.applyChanges(changes));
     this.setState({ status: 'signed_in', account });
   }

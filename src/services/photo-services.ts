@@ -1,15 +1,15 @@
-import { Timeline } from './timeline';
-import type { ApiClient } from '../../api/client';
-import { openAccountDatabase } from '../../database/account-database';
-import type { Database } from '../../database/database';
-import { deleteCloudPhotoData } from '../../database/queries/cloud-photos';
-import type { Adapters } from '../../interfaces/adapters';
-import type { BackupService } from '../backup/backup-service';
-import { addReconnectListener } from '../connection';
-import type { LibraryService } from '../library/library-service';
-import { SaveQueue } from '../save-to-phone/save-queue';
-import type { Scheduler } from '../scheduler';
-import type { ChangeFeed } from '../sync/change-feed';
+import { Timeline } from './photos/timeline';
+import type { ApiClient } from '../api/client';
+import { openAccountDatabase } from '../database/account-database';
+import type { Database } from '../database/database';
+import { deleteCloudPhotoData } from '../database/queries/cloud-photos';
+import type { Adapters } from '../interfaces/adapters';
+import type { BackupService } from './backup/backup-service';
+import { addReconnectListener } from './connection';
+import type { LibraryService } from './library/library-service';
+import { SaveQueue } from './save-to-phone/save-queue';
+import type { Scheduler } from './scheduler';
+import type { ChangeFeed } from './sync/change-feed';
 
 interface PhotoDependencies {
   accountId: string;

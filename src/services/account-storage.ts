@@ -1,4 +1,4 @@
-import type { KeyValueStore, ListableKeyValueStore } from '../../interfaces/key-value-store';
+import type { KeyValueStore, ListableKeyValueStore } from '../interfaces/key-value-store';
 
 /** Holds the persisted server replies, such as folder listings. */
 export const QUERY_CACHE_KEY = 'query-cache';
