@@ -62,8 +62,8 @@ class PrivatePhone {
     return createLockedCopies(this.context, plan, { signal });
   }
 
-  async lockItems(items, { shouldRemoveFromPhone = false } = {}) {
-    return finishLocking(this.context, await this.createCopies(items), { shouldRemoveFromPhone });
+  async lockItems(items) {
+    return finishLocking(this.context, await this.createCopies(items));
   }
 
   async addFile(file, parentId = null) {

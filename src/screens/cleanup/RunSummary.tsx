@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasRemovalWarnings, RemovalWarnings } from './RemovalWarnings';
 import { SkippedItemsGroup } from './SkippedItemsGroup';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -21,9 +22,8 @@ const TILE_SIZE = 96;
 export function RunSummary({ result }: { result: CleanupResult }): ReactNode {
   const { t } = useTranslation('cleanup');
   const isIos = useServices().adapters.device.platform === 'ios';
-  const { removedCount, removedAssetCount, freedBytes, skippedItems, lostCount } = result;
-  const [outdatedItem] = result.outdatedItems;
-  const isEverythingStored = lostCount === 0 && !outdatedItem;
+  const { removedCount, removedAssetCount, freedBytes, skippedItems } = result;
+  const isEverythingStored = !hasRemovalWarnings(result);
   const hasRemoved = removedCount > 0;
   const title = hasRemoved
     ? t('summary.freed', { size: formatBytes(freedBytes) })
@@ -53,16 +53,7 @@ export function RunSummary({ result }: { result: CleanupResult }): ReactNode {
           </Text>
         )}
       </View>
-      {lostCount > 0 && <Banner tone="danger" message={t('summary.lost', { count: lostCount })} />}
-      {outdatedItem && (
-        <Banner
-          tone="danger"
-          message={t('summary.outdated', {
-            name: outdatedItem.name,
-            count: result.outdatedItems.length,
-          })}
-        />
-      )}
+      <RemovalWarnings result={result} />
       {isIos && removedAssetCount > 0 && isEverythingStored && (
         <Banner icon="trash-outline" message={t('summary.recentlyDeleted')} />
       )}

@@ -6,6 +6,7 @@ import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import type { Schemas } from '../../api/types';
 import { selectPhoneCopies } from '../../database/queries/phone-copies';
 import { splitIntoBatches } from '../../lib/batches';
+import type { CleanupResult } from '../cleanup/cleanup-result';
 
 export interface LockingResult {
   lockedCount: number;
@@ -13,26 +14,21 @@ export interface LockingResult {
   failures: TransferFailure[];
   /** Files that have a locked copy but stay in Files: they changed, or a cleanup holds them. */
   unpurgedNames: string[];
-  removedPhoneItemCount: number;
-  keptPhoneItemCount: number;
-  /** Removed from the phone while their plaintext was purged by another device. */
-  lostPhoneItemCount: number;
-  /** Edited just before their removal from the phone, so the locked copy lacks the edit. */
-  outdatedPhoneItemNames: string[];
 }
 
-/** The second half of locking: deletes the readable copies of the files in `copies`. */
+/** Call before `finishLocking`, because cleanup verifies against the plaintext in the cloud. */
+export function removePhoneCopies(
+  { cleanup, session }: PrivateContext,
+  copies: LockedCopies,
+): Promise<CleanupResult> {
+  return cleanup.removeFromPhone(copies.phoneItemIds, { signal: session.signal });
+}
+
+/** The second half of locking: deletes the plaintext in the cloud and in caches. It is repeatable. */
 export async function finishLocking(
   context: PrivateContext,
   copies: LockedCopies,
-  { shouldRemoveFromPhone }: { shouldRemoveFromPhone: boolean },
 ): Promise<LockingResult> {
-  const { cleanup, session } = context;
-  // Cleanup verifies against the plaintext in the cloud, so it has to come before the purge.
-  const cleanupResult = shouldRemoveFromPhone
-    ? await cleanup.removeFromPhone(copies.phoneItemIds, { signal: session.signal })
-    : null;
-
   const remainingIds = await purgePlaintext(context, copies);
   const purgedFiles = copies.files.filter(({ id }) => !remainingIds.has(id));
   const purgedFolderIds = copies.folderIds.filter((id) => !remainingIds.has(id));
@@ -46,10 +42,6 @@ export async function finishLocking(
     lockedCount: purgedFiles.length,
     failures: copies.failures,
     unpurgedNames: copies.files.filter(({ id }) => remainingIds.has(id)).map(({ name }) => name),
-    removedPhoneItemCount: cleanupResult?.removedCount ?? 0,
-    keptPhoneItemCount: cleanupResult?.skippedItems.length ?? copies.phoneItemIds.length,
-    lostPhoneItemCount: cleanupResult?.lostCount ?? 0,
-    outdatedPhoneItemNames: cleanupResult?.outdatedItems.map(({ name }) => name) ?? [],
   };
 }
 

@@ -96,7 +96,7 @@ it('reports a file that the server refuses to purge', async () => {
   const copies = await phone.createCopies([file]);
   await phone.cloud.api.POST('/hashes/verify', { body: { hashes: [file.sha256] } });
 
-  const result = await finishLocking(phone.context, copies, { shouldRemoveFromPhone: false });
+  const result = await finishLocking(phone.context, copies);
 
   expect(result).toMatchObject({ lockedCount: 0, unpurgedNames: [file.name] });
 });

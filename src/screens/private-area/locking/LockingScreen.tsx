@@ -15,33 +15,34 @@ import {
   createLockedCopies,
   type LockedCopies,
 } from '../../../services/private-area/create-locked-copies';
-import { finishLocking } from '../../../services/private-area/finish-locking';
+import { finishLocking, removePhoneCopies } from '../../../services/private-area/finish-locking';
 import { getErrorMessage } from '../../../state/error-messages';
 import { usePrivateMutation, useTransferMutation } from '../../../state/locked-items';
+import { hasRemovalWarnings, RemovalWarnings } from '../../cleanup/RemovalWarnings';
 import { UpgradeButton } from '../../plan/UpgradeButton';
-
-interface FinishRequest {
-  copies: LockedCopies;
-  shouldRemoveFromPhone: boolean;
-}
 
 /** Review, encrypt and upload, offer to remove the phone's copies, purge the plaintext. */
 export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking'>): ReactNode {
   const { t } = useTranslation('privateArea');
-  const finishing = usePrivateMutation((context, { copies, ...options }: FinishRequest) =>
-    finishLocking(context, copies, options),
-  );
   const { mutation: copying, progress } = useTransferMutation(createLockedCopies);
+  // Its own mutation, so that its warnings outlive a failed purge and the retry.
+  const removal = usePrivateMutation(removePhoneCopies);
+  const finishing = usePrivateMutation(finishLocking);
   const goBack = () => navigation.goBack();
   const header = <Header back={{ onPress: goBack }} />;
 
   function finishUnlessOnPhone(copies: LockedCopies) {
-    if (copies.phoneItemIds.length === 0)
-      finishing.mutate({ copies, shouldRemoveFromPhone: false });
+    if (copies.phoneItemIds.length === 0) finishing.mutate(copies);
+  }
+
+  function removeAndFinish(copies: LockedCopies) {
+    removal.mutate(copies, { onSuccess: () => finishing.mutate(copies) });
   }
 
   function renderError(error: Error, onRetry: () => void) {
-    const message = t('locking.failedMessage', { reason: getErrorMessage(error) });
+    const reason = getErrorMessage(error);
+    const hasWarnings = removal.isSuccess && hasRemovalWarnings(removal.data);
+    const message = hasWarnings ? reason : t('locking.failedMessage', { reason });
     if (hasErrorCode(error, 'quota_exceeded')) {
       return (
         <GroupedScreen header={header} footer={<UpgradeButton />}>
@@ -51,6 +52,7 @@ export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking
     }
     return (
       <GroupedScreen header={header}>
+        {removal.isSuccess && <RemovalWarnings result={removal.data} />}
         <ErrorState title={t('locking.failed')} message={message} onRetry={onRetry} />
       </GroupedScreen>
     );
@@ -60,24 +62,31 @@ export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking
     return (
       <LockingSummary
         result={finishing.data}
+        phoneItemCount={finishing.variables.phoneItemIds.length}
+        cleanupResult={removal.data}
         onDone={goBack}
         onOpenArea={() => navigation.popTo('LockedFolder')}
       />
     );
   }
-  if (finishing.isError)
+  if (finishing.isError) {
     return renderError(finishing.error, () => finishing.mutate(finishing.variables));
-  if (finishing.isPending)
+  }
+  if (removal.isError) return renderError(removal.error, () => removeAndFinish(removal.variables));
+  if (finishing.isPending || !removal.isIdle) {
     return (
       <LockingProgress title={t('locking.finishing')} progress={{ ...progress, fraction: 1 }} />
     );
+  }
 
   if (copying.isSuccess) {
     const copies = copying.data;
     return (
       <PhoneCopyStep
         count={copies.phoneItemIds.length}
-        onChoose={(shouldRemoveFromPhone) => finishing.mutate({ copies, shouldRemoveFromPhone })}
+        onChoose={(shouldRemoveFromPhone) =>
+          shouldRemoveFromPhone ? removeAndFinish(copies) : finishing.mutate(copies)
+        }
       />
     );
   }
@@ -86,8 +95,9 @@ export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking
       copying.mutate(copying.variables, { onSuccess: finishUnlessOnPhone }),
     );
   }
-  if (copying.isPending)
+  if (copying.isPending) {
     return <LockingProgress title={t('transfer.adding')} progress={progress} onCancel={goBack} />;
+  }
 
   return (
     <LockingReviewStep

@@ -3,32 +3,42 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NoteRow } from './NoteRow';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { GroupedScreen } from '../../../components/GroupedScreen';
 import { SettingsGroup } from '../../../components/SettingsGroup';
+import type { CleanupResult } from '../../../services/cleanup/cleanup-result';
 import type { LockingResult } from '../../../services/private-area/finish-locking';
 import { getErrorMessage } from '../../../state/error-messages';
 import { useServices } from '../../../state/services-context';
 import { spacing } from '../../../theme/tokens';
+import { hasRemovalWarnings, RemovalWarnings } from '../../cleanup/RemovalWarnings';
 import { Headline } from '../Headline';
 
 const MAX_ROW_COUNT = 20;
 
 interface LockingSummaryProps {
   result: LockingResult;
+  phoneItemCount: number;
+  /** Undefined if the user kept the phone's copies. */
+  cleanupResult: CleanupResult | undefined;
   onDone: () => void;
   onOpenArea: () => void;
 }
 
-export function LockingSummary({ result, onDone, onOpenArea }: LockingSummaryProps): ReactNode {
-  const { t } = useTranslation(['privateArea', 'cleanup', 'common']);
+export function LockingSummary({
+  result,
+  phoneItemCount,
+  cleanupResult,
+  onDone,
+  onOpenArea,
+}: LockingSummaryProps): ReactNode {
+  const { t } = useTranslation(['privateArea', 'common']);
   const { device } = useServices().adapters;
-  const { lockedCount, removedPhoneItemCount, keptPhoneItemCount } = result;
-  const { lostPhoneItemCount, outdatedPhoneItemNames } = result;
-  const [outdatedName] = outdatedPhoneItemNames;
+  const { lockedCount } = result;
+  const removedPhoneItemCount = cleanupResult?.removedCount ?? 0;
+  const keptPhoneItemCount = cleanupResult?.skippedItems.length ?? phoneItemCount;
   const canEmptyRecentlyDeleted =
-    device.platform === 'ios' && lostPhoneItemCount === 0 && outdatedName === undefined;
+    device.platform === 'ios' && cleanupResult !== undefined && !hasRemovalWarnings(cleanupResult);
   const remainingFiles = [
     ...result.failures.map(({ name, error }) => ({ title: name, note: getErrorMessage(error) })),
     ...result.unpurgedNames.map((name) => ({ title: name, note: t('locking.result.unpurged') })),
@@ -56,21 +66,7 @@ export function LockingSummary({ result, onDone, onOpenArea }: LockingSummaryPro
           }
           message={t('locking.result.message')}
         />
-        {lostPhoneItemCount > 0 && (
-          <Banner
-            tone="danger"
-            message={t('cleanup:summary.lost', { count: lostPhoneItemCount })}
-          />
-        )}
-        {outdatedName !== undefined && (
-          <Banner
-            tone="danger"
-            message={t('cleanup:summary.outdated', {
-              name: outdatedName,
-              count: outdatedPhoneItemNames.length,
-            })}
-          />
-        )}
+        {cleanupResult && <RemovalWarnings result={cleanupResult} />}
         {!isComplete && (
           <SettingsGroup label={t('locking.result.stillInFiles', { count: remainingFiles.length })}>
             {remainingFiles.slice(0, MAX_ROW_COUNT).map((text, index) => (
