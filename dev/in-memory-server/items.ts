@@ -37,9 +37,15 @@ export function insertItem(
   return item;
 }
 
-export function requireItem(account: Account, itemId: string): Item {
+export function requireItemIncludingTrashed(account: Account, itemId: string): Item {
   const item = account.items.get(itemId);
-  if (!item || item.trashedAt) throw new ApiError(404, 'not_found', `No item has id ${itemId}`);
+  if (!item) throw new ApiError(404, 'not_found', `No item has id ${itemId}`);
+  return item;
+}
+
+export function requireItem(account: Account, itemId: string): Item {
+  const item = requireItemIncludingTrashed(account, itemId);
+  if (item.trashedAt) throw new ApiError(404, 'not_found', `Item ${itemId} is trashed`);
   return item;
 }
 

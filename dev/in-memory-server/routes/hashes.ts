@@ -1,14 +1,17 @@
 import { ApiError } from '../../../src/api/errors';
+import { MAX_ITEMS_PER_REQUEST } from '../../../src/api/limits';
 import type { Schemas } from '../../../src/api/types';
 import { defineRoute } from '../router';
 import type { Account } from '../state';
 
-const MAX_HASH_COUNT = 1_000;
-
 export const hashRoutes = [
   defineRoute('post', '/hashes/lookup', async ({ account, body: { hashes } }) => {
-    if (hashes.length > MAX_HASH_COUNT) {
-      throw new ApiError(422, 'validation_failed', `hashes exceeds ${MAX_HASH_COUNT} entries`);
+    if (hashes.length > MAX_ITEMS_PER_REQUEST) {
+      throw new ApiError(
+        422,
+        'validation_failed',
+        `hashes exceeds ${MAX_ITEMS_PER_REQUEST} entries`,
+      );
     }
     return {
       states: Object.fromEntries(hashes.map((hash) => [hash, getHashState(account, hash)])),

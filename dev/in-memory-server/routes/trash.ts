@@ -1,6 +1,5 @@
-import { ApiError } from '../../../src/api/errors';
 import type { Schemas } from '../../../src/api/types';
-import { findAvailableName, listAncestors } from '../items';
+import { findAvailableName, listAncestors, requireItemIncludingTrashed } from '../items';
 import { selectPage } from '../pagination';
 import { defineRoute } from '../router';
 import type { Account, Item } from '../state';
@@ -67,12 +66,6 @@ function purgeItems(account: Account, roots: Item[]): Schemas['PurgeResult'] {
     if (sha256 && !hasOtherCopy) account.hashStates.set(sha256, 'deleted');
   }
   return { purgedCount: roots.length, heldCount: 0 };
-}
-
-function requireItemIncludingTrashed(account: Account, itemId: string): Item {
-  const item = account.items.get(itemId);
-  if (!item) throw new ApiError(404, 'not_found', `No item has id ${itemId}`);
-  return item;
 }
 
 /** Descendants follow `item`, except those that were trashed separately. */

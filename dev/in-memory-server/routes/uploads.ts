@@ -23,23 +23,16 @@ export const uploadRoutes = [
 
   defineRoute('post', '/uploads/direct/batch', async ({ account, request }) => {
     const { metadata, bytes } = await readForm<{ uploads: Schemas['UploadRequest'][] }>(request);
-    const { items, uploads, hashStates } = account;
-    const snapshot = {
-      items: new Map(items),
-      uploads: new Map(uploads),
-      hashStates: new Map(hashStates),
-    };
-    let end = 0;
-    try {
-      const results = metadata.uploads.map((upload) => {
-        end += upload.sizeBytes;
-        return storeDirectUpload(account, upload, bytes.subarray(end - upload.sizeBytes, end));
-      });
+    return runAtomically(account, () => {
+      const results: Schemas['UploadResultResponse'][] = [];
+      let offset = 0;
+      for (const upload of metadata.uploads) {
+        const content = bytes.subarray(offset, offset + upload.sizeBytes);
+        results.push(storeDirectUpload(account, upload, content));
+        offset += upload.sizeBytes;
+      }
       return { results };
-    } catch (error) {
-      Object.assign(account, snapshot);
-      throw error;
-    }
+    });
   }),
 
   defineRoute('get', '/uploads/{id}', async ({ account, params }) => {
@@ -60,6 +53,21 @@ export const uploadRoutes = [
     if (!account.uploads.get(params.id)?.result) account.uploads.delete(params.id);
   }),
 ];
+
+/** Undoes the changes of an `operation` that throws, as the server's transaction does. */
+function runAtomically<Result>(account: Account, operation: () => Result): Result {
+  const snapshot = {
+    items: new Map(account.items),
+    uploads: new Map(account.uploads),
+    hashStates: new Map(account.hashStates),
+  };
+  try {
+    return operation();
+  } catch (error) {
+    Object.assign(account, snapshot);
+    throw error;
+  }
+}
 
 async function readForm<Metadata>(
   request: Request,
