@@ -69,10 +69,9 @@ export function recordFileChanges(
        UNION SELECT display_hash FROM json_each(?) CROSS JOIN cloud_photos ON file_id = value`,
       [JSON.stringify(changes.hashes), JSON.stringify(changes.fileIds)],
     );
-    const removedIdsJson = JSON.stringify(changes.removedFileIds);
     await transaction.runStatement(
       'DELETE FROM cloud_photos WHERE file_id IN (SELECT value FROM json_each(?))',
-      [removedIdsJson],
+      [JSON.stringify(changes.removedFileIds)],
     );
   });
 }

@@ -5,6 +5,12 @@ export interface DownloadKey {
   sha256: string;
 }
 
+interface RecoverableDownload extends DownloadKey {
+  /** Percent-encoded. */
+  fileName: string;
+  sizeBytes: number;
+}
+
 export interface DownloadTotals {
   cacheBytes: number;
   offlineBytes: number;
@@ -90,6 +96,14 @@ export function selectDownloadsOfItems(
     `SELECT item_id AS itemId, sha256 FROM downloads
      WHERE item_id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(itemIds)],
+  );
+}
+
+/** Returns the verified downloads of the account's own files. */
+export function selectRecoverableDownloads(database: SqlExecutor): Promise<RecoverableDownload[]> {
+  return database.selectRows(
+    `SELECT item_id AS itemId, sha256, file_name AS fileName, size_bytes AS sizeBytes
+     FROM downloads WHERE is_owned AND file_name IS NOT NULL`,
   );
 }
 

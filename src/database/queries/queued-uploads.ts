@@ -137,9 +137,9 @@ export async function markUploadFailed(
 ): Promise<void> {
   await database.runStatement(
     `UPDATE queued_uploads
-     SET state = 'failed', failure = ?, sha256 = iif(? = 'hash_mismatch', NULL, sha256)
-     WHERE id = ? AND state = 'queued'`,
-    [failure, failure, id],
+     SET state = 'failed', failure = ?1, sha256 = iif(?1 = 'hash_mismatch', NULL, sha256)
+     WHERE id = ?2 AND state = 'queued'`,
+    [failure, id],
   );
 }
 

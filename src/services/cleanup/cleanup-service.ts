@@ -3,9 +3,10 @@ import type { CleanupResult, RunOptions } from './cleanup-result';
 import { CleanupRunner } from './cleanup-runner';
 import { CleanupScanner } from './cleanup-scanner';
 import { type BackupFailure, DownloadBackup } from './download-backup';
-import { restoreHashes, restoreJournaledCopies } from './restore-cloud-copies';
+import { JournalRecovery } from './journal-recovery';
+import { restoreHashes } from './restore-cloud-copies';
 import { runCleanup } from './run-cleanup';
-import { ignoreServerFailure } from '../../api/ignore-server-failure';
+import { startScanScheduler } from './scan-scheduler';
 import {
   type CandidatePage,
   type CandidateTotals,
@@ -24,7 +25,6 @@ import { canReadLibrary } from '../media-permission';
 import type { Scheduler } from '../scheduler';
 
 export const DEFAULT_MIN_AGE_DAYS = 30;
-const RECOVERY_RETRY_DELAY_MS = 30_000;
 
 export interface CleanupSuggestions {
   /** Largest first, without the empty ones. */
@@ -40,33 +40,19 @@ export class CleanupService {
   /** The server's holds belong to the device, so one run would release those of another. */
   private readonly runLock = new Semaphore(1);
   private readonly lifetime = new AbortController();
-  private recoveryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly journalRecovery: JournalRecovery;
 
   constructor(private readonly dependencies: CleanupDependencies & { backup: BackupService }) {
     this.scanner = new CleanupScanner(dependencies);
+    this.journalRecovery = new JournalRecovery(dependencies, this.runLock);
     this.downloadBackup = new DownloadBackup(dependencies);
     this.downloadBackup.queuedIdsStore.subscribe(() => this.scanner.publishRevision());
   }
 
   /** Finishes an interrupted run, and scans after every scan of the library. */
   startScheduler(): Scheduler {
-    const { backup, library } = this.dependencies;
-    this.scheduleRecovery(0);
-    const subscriptions = [
-      library.store.subscribe(({ permission, scanState, revision }, previous) => {
-        // A scan without photo access says nothing about the library that is being indexed now.
-        const hasGainedAccess = canReadLibrary(permission) && !canReadLibrary(previous.permission);
-        if (hasGainedAccess && scanState === 'scanning') {
-          this.scanner.publishRevision({ status: 'pending' });
-        }
-        if (previous.scanState === 'scanning' && scanState !== 'scanning') void this.scanner.scan();
-        else if (revision !== previous.revision) this.scanner.publishRevision();
-      }),
-      backup.statusStore.subscribe(({ queuedCount }, previous) => {
-        if (queuedCount < previous.queuedCount) this.scanner.publishRevision();
-      }),
-    ];
-    return { stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()) };
+    this.journalRecovery.scheduleAttempt(0);
+    return startScanScheduler({ ...this.dependencies, scanner: this.scanner });
   }
 
   async listCandidates(
@@ -109,7 +95,7 @@ export class CleanupService {
         return await runCleanup(this.dependencies, itemIds, options);
       } finally {
         this.scanner.publishRevision();
-        this.scheduleRecovery(RECOVERY_RETRY_DELAY_MS);
+        this.journalRecovery.scheduleAttempt();
       }
     }, options);
   }
@@ -135,7 +121,7 @@ export class CleanupService {
 
   async dispose(): Promise<void> {
     this.lifetime.abort();
-    clearTimeout(this.recoveryTimer);
+    this.journalRecovery.dispose();
     this.runner.cancelRun();
     await this.scanner.dispose();
     await this.downloadBackup.dispose();
@@ -146,20 +132,5 @@ export class CleanupService {
   private listReadableCategories(): readonly CleanupCategory[] {
     const { permission } = this.dependencies.library.store.getState();
     return canReadLibrary(permission) ? CLEANUP_CATEGORIES : ['old_downloads'];
-  }
-
-  /** Repeats until the server has confirmed the cloud copy of everything that was deleted. */
-  private scheduleRecovery(delayMs: number): void {
-    clearTimeout(this.recoveryTimer);
-    if (this.lifetime.signal.aborted) return;
-    const restoreCopies = async () => {
-      const isRestored = await ignoreServerFailure(() => restoreJournaledCopies(this.dependencies));
-      if (!isRestored) this.scheduleRecovery(RECOVERY_RETRY_DELAY_MS);
-    };
-    this.recoveryTimer = setTimeout(() => {
-      this.runLock
-        .runTask(restoreCopies)
-        .catch((error: unknown) => console.error('Recovery of the deletion journal failed', error));
-    }, delayMs);
   }
 }

@@ -86,31 +86,39 @@ describe('nothing is deleted', () => {
   });
 });
 
-describe('the system dialog', () => {
-  it('leaves declined items listed and out of the freed total', async () => {
-    const { phone, photoIds } = await createPhoneWithBackedUpPhotos(1);
-    phone.phoneDeleter.setDialogResult('declined');
-
-    const result = await phone.removeItems(photoIds);
-
-    expect(result).toMatchObject({ freedBytes: 0, skippedItems: [{ reason: 'declined' }] });
-    expect(await phone.listCandidateIds('backed_up')).toEqual(photoIds);
-  });
-
-  it('leaves the items that it failed to delete listed and out of the freed total', async () => {
+describe.each([
+  { dialogResult: 'declined', reason: 'declined', keptCount: 2, freedBytes: 0 },
+  { dialogResult: 'partial_failure', reason: 'deletion_failed', keptCount: 1, freedBytes: 2_000 },
+])('a photo that stays after dialogResult=$dialogResult', ({ dialogResult, ...expected }) => {
+  async function removeTwoPhotos() {
     const { phone, photoIds } = await createPhoneWithBackedUpPhotos(2);
-    phone.phoneDeleter.setDialogResult('partial_failure');
+    phone.phoneDeleter.setDialogResult(dialogResult);
     jest.spyOn(console, 'warn').mockImplementation();
+    return { phone, photoIds, result: await phone.removeItems(photoIds) };
+  }
 
-    const result = await phone.removeItems(photoIds);
+  it('is reported as skipped', async () => {
+    const { result } = await removeTwoPhotos();
 
-    expect(result).toMatchObject({
-      freedBytes: 2_000,
-      skippedItems: [{ reason: 'deletion_failed' }],
-    });
-    expect(await phone.listCandidateIds('backed_up')).toEqual([photoIds[1]]);
+    expect(listSkipReasons(result)).toEqual(Array(expected.keptCount).fill(expected.reason));
   });
 
+  it('is left out of the freed total', async () => {
+    const { result } = await removeTwoPhotos();
+
+    expect(result.freedBytes).toBe(expected.freedBytes);
+  });
+
+  it('is still a candidate', async () => {
+    const { phone, photoIds } = await removeTwoPhotos();
+
+    const candidateIds = await phone.listCandidateIds('backed_up');
+
+    expect(candidateIds.sort()).toEqual(photoIds.slice(-expected.keptCount));
+  });
+});
+
+describe('the system dialog', () => {
   it('is shown once for each batch that the platform accepts', async () => {
     const { phone, photoIds } = await createPhoneWithBackedUpPhotos(5);
     phone.phoneDeleter.maxAssetCount = 2;

@@ -25,19 +25,19 @@ const PAGE_SIZE = 250;
 export async function rebuildSimilarGroups(database: Database, signal: AbortSignal): Promise<void> {
   const members: GroupMember[] = [];
   let series: HashedPhoto[] = [];
-  let after = { id: '', capturedAt: Number.MAX_SAFE_INTEGER };
+  let previousPhoto = { id: '', capturedAt: Number.MAX_SAFE_INTEGER };
   let page: HashedPhoto[];
   do {
     throwIfAborted(signal);
-    page = await selectHashedPhotos(database, { after, limit: PAGE_SIZE });
+    page = await selectHashedPhotos(database, { after: previousPhoto, limit: PAGE_SIZE });
     for (const photo of page) {
-      const hasGap = after.capturedAt - photo.capturedAt > SIMILAR_WINDOW_MS;
+      const hasGap = previousPhoto.capturedAt - photo.capturedAt > SIMILAR_WINDOW_MS;
       if (hasGap || series.length === MAX_SERIES_LENGTH) {
         members.push(...groupSimilarPhotos(series));
         series = [];
       }
       series.push(photo);
-      after = photo;
+      previousPhoto = photo;
     }
   } while (page.length === PAGE_SIZE);
   members.push(...groupSimilarPhotos(series));

@@ -25,7 +25,7 @@ export class PhotoMirror {
     if (changes === 'all') return queries.restartPhotoListing(this.database);
     return queries.recordFileChanges(this.database, {
       fileIds: changes.map(({ itemId }) => itemId),
-      removedFileIds: changes.flatMap(({ itemId, item }) => (item ? [] : itemId)),
+      removedFileIds: changes.filter(({ item }) => !item).map(({ itemId }) => itemId),
       hashes: changes.flatMap(({ sha256 }) => sha256 ?? []),
     });
   }

@@ -1,12 +1,12 @@
 import { openAccountDatabase } from '../../database/account-database';
 import type { Database } from '../../database/database';
+import { selectRecoverableDownloads } from '../../database/queries/downloads';
 import {
   deleteUploads,
   insertUploads,
   type NewUpload,
   selectUploads,
 } from '../../database/queries/queued-uploads';
-import { selectRecoverableDownloads } from '../../database/queries/recoverable-downloads';
 import type { Adapters } from '../../interfaces/adapters';
 import { i18n } from '../../locales/i18n';
 import { getDownloadPath } from '../downloads/download-cache';

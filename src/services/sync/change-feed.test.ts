@@ -68,7 +68,7 @@ it('ends the verified state of a photo that another device has trashed', async (
   phone.adapters.mediaLibrary.addAsset();
   await backup.updateSettings({ isEnabled: true, albumIds: [CAMERA_ROLL_ALBUM_ID] });
   await library.scan();
-  await backup.runBackup({ signal: new AbortController().signal });
+  await backup.runBackup();
   phone.server.listFiles(TEST_EMAIL)[0].trashedAt = new Date().toISOString();
 
   await pullChanges();

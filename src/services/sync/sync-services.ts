@@ -31,8 +31,9 @@ export async function createSyncServices({
 
   mutationQueue.addAppliedListener(() => changeFeed.requestPull());
   changeFeed.addListener(async (changes) => {
-    const hashes = changes === 'all' ? changes : changes.flatMap(({ sha256 }) => sha256 ?? []);
-    if (hashes === 'all' || hashes.length > 0) await library.refreshCloudStates(hashes);
+    if (changes === 'all') return library.refreshCloudStates('all');
+    const hashes = changes.flatMap(({ sha256 }) => sha256 ?? []);
+    if (hashes.length > 0) await library.refreshCloudStates(hashes);
   });
   return { changeFeed, liveEvents, mutationQueue };
 }
