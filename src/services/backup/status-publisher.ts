@@ -56,18 +56,27 @@ export async function createStatusPublisher(
 
   const refreshTask = new CoalescingTask(async () => {
     clearTimeout(pollTimer);
-    const status = await readStatus(store.getState().revision + 1);
-    store.setState(status);
-    if (engine.store.getState().isRunning) {
-      const intervalMs = MIN_POLL_INTERVAL_MS + status.totalCount * POLL_INTERVAL_PER_ITEM_MS;
-      pollTimer = setTimeout(refreshStatus, intervalMs);
-    }
+    store.setState(await readStatus(store.getState().revision + 1));
+    if (engine.store.getState().isRunning) schedulePoll();
   });
   const refreshStatus = (): Promise<void> => refreshTask.requestRun();
 
+  function schedulePoll() {
+    const { totalCount } = store.getState();
+    clearTimeout(pollTimer);
+    pollTimer = setTimeout(
+      refreshStatus,
+      MIN_POLL_INTERVAL_MS + totalCount * POLL_INTERVAL_PER_ITEM_MS,
+    );
+  }
+
   const subscriptions = [
     library.store.subscribe(refreshStatus),
-    engine.store.subscribe(refreshStatus),
+    // The caller of a run refreshes the status at its end.
+    engine.store.subscribe(({ isRunning, interruption }, previousState) => {
+      if (interruption !== previousState.interruption) void refreshStatus();
+      else if (isRunning && !previousState.isRunning) schedulePoll();
+    }),
     conditionMonitor.store.subscribe((conditions, previousConditions) => {
       if (!shallow(conditions, previousConditions)) void refreshStatus();
     }),
