@@ -1,5 +1,7 @@
 import { Database, selectValues } from './database';
-import { applyMigrations } from './migrations';
+import { applyMigrations, MIGRATIONS } from './migrations';
+import { insertQueuedPhotos, selectSaveCounts } from './queries/save-queue';
+import { SAVE_COUNTS_SCHEMA } from './schema/save-counts';
 import { FakeSqlite } from '../../test/fakes/fake-sqlite';
 
 const CREATE_NOTES = 'CREATE TABLE notes (id TEXT)';
@@ -33,4 +35,14 @@ it('refuses a database from a newer version of the app', async () => {
   await applyMigrations(database, [CREATE_NOTES, CREATE_TAGS]);
 
   await expect(applyMigrations(database, [CREATE_NOTES])).rejects.toThrow('user_version 2');
+});
+
+it('counts the photos that were queued before save_counts existed', async () => {
+  const database = await createDatabase();
+  await applyMigrations(database, MIGRATIONS.slice(0, MIGRATIONS.indexOf(SAVE_COUNTS_SCHEMA)));
+  await insertQueuedPhotos(database, [{ file: { sha256: 'a' } }, { file: { sha256: 'b' } }]);
+
+  await applyMigrations(database, MIGRATIONS);
+
+  expect(await selectSaveCounts(database)).toMatchObject({ queued: 2, saved: 0 });
 });

@@ -3,6 +3,7 @@ import { BACKUP_SCHEMA } from './schema/backup';
 import { CLEANUP_SCHEMA } from './schema/cleanup';
 import { LIBRARY_SCHEMA } from './schema/library';
 import { PHOTOS_SCHEMA } from './schema/photos';
+import { SAVE_COUNTS_SCHEMA } from './schema/save-counts';
 import { TRANSFERS_SCHEMA } from './schema/transfers';
 
 /** Append only: `user_version` is the number of these scripts that a database has applied. */
@@ -12,6 +13,7 @@ export const MIGRATIONS: readonly string[] = [
   PHOTOS_SCHEMA,
   CLEANUP_SCHEMA,
   TRANSFERS_SCHEMA,
+  SAVE_COUNTS_SCHEMA,
 ];
 
 export function applyMigrations(database: Database, migrations: readonly string[]): Promise<void> {

@@ -59,8 +59,7 @@ export async function updateSaveState(
 export async function selectSaveCounts(database: SqlExecutor): Promise<SaveCounts> {
   const [counts] = await selectJsonRows<Partial<SaveCounts>>(
     database,
-    `SELECT json_group_object(state, photo_count) AS json
-     FROM (SELECT state, count(*) AS photo_count FROM save_queue GROUP BY state)`,
+    'SELECT json_group_object(state, photo_count) AS json FROM save_counts',
   );
   return { ...EMPTY_SAVE_COUNTS, ...counts };
 }
