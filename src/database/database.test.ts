@@ -56,7 +56,7 @@ it('reports a full disk, after which SQLite has rolled back by itself', async ()
 
 it('runs a statement before the waiting ones of a low-priority view', async () => {
   const database = await createDatabase();
-  const view = database.createLowPriorityView();
+  const view = database.createPriorityView('low');
 
   await Promise.all([
     insertNote(view, 'first'),
@@ -69,7 +69,7 @@ it('runs a statement before the waiting ones of a low-priority view', async () =
 
 it('closes after the waiting statements of a low-priority view', async () => {
   const database = await createDatabase();
-  const view = database.createLowPriorityView();
+  const view = database.createPriorityView('low');
   const insertions = Promise.all([insertNote(view, 'first'), insertNote(view, 'second')]);
 
   await database.close();

@@ -59,9 +59,9 @@ export class Database implements SqlExecutor {
     });
   }
 
-  /** Returns a view of the same connection, whose operations yield to all others. */
-  createLowPriorityView(): Database {
-    return new Database(this.connection, this.lock, 'low');
+  /** Returns a view of the same connection, whose operations wait for it with `priority`. */
+  createPriorityView(priority: Priority): Database {
+    return new Database(this.connection, this.lock, priority);
   }
 
   /** Waits for the pending operations of every view. */
@@ -93,6 +93,27 @@ export async function selectJsonRows<Row>(
 ): Promise<Row[]> {
   const rows = await database.selectRows<{ json: string }>(sql, parameters);
   return rows.map((row) => JSON.parse(row.json) as Row);
+}
+
+/**
+ * For a list as long as the library: parses the `json` column, built with `json_group_array()`.
+ * One array holds the JavaScript thread for far less time than a row for each element.
+ */
+export async function selectJsonArray<Element>(
+  database: SqlExecutor,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<Element[]> {
+  const { json } = await selectSingleRow<{ json: string }>(database, sql, parameters);
+  return JSON.parse(json) as Element[];
+}
+
+export async function hasRows(
+  database: SqlExecutor,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<boolean> {
+  return (await database.selectRows(`${sql} LIMIT 1`, parameters)).length > 0;
 }
 
 /** For a list of ids or hashes: returns the `value` column. */

@@ -31,7 +31,7 @@ it('does not let a small request overtake a waiting large one', async () => {
   expect(startOrder).toEqual(['first', 'large', 'small']);
 });
 
-it('starts a normal task before a waiting task of low priority', async () => {
+it('starts waiting tasks in the order of their priorities', async () => {
   const semaphore = new Semaphore(1);
   const startOrder = [];
 
@@ -39,9 +39,10 @@ it('starts a normal task before a waiting task of low priority', async () => {
     semaphore.runTask(async () => startOrder.push('first')),
     semaphore.runTask(async () => startOrder.push('low'), { priority: 'low' }),
     semaphore.runTask(async () => startOrder.push('normal')),
+    semaphore.runTask(async () => startOrder.push('high'), { priority: 'high' }),
   ]);
 
-  expect(startOrder).toEqual(['first', 'normal', 'low']);
+  expect(startOrder).toEqual(['first', 'high', 'normal', 'low']);
 });
 
 it('releases the permits of a task that rejects', async () => {

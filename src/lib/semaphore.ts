@@ -1,7 +1,7 @@
 import { AbortError, throwIfAborted } from './abort';
 
-/** A `low` task starts only while no `normal` one is waiting. */
-export type Priority = 'normal' | 'low';
+/** A task starts only while none of a higher priority is waiting. */
+export type Priority = 'high' | 'normal' | 'low';
 
 interface TaskOptions {
   permitCount?: number;
@@ -17,7 +17,11 @@ interface Waiter {
 
 /** A counting semaphore. Each priority is FIFO, so small requests never starve a large one. */
 export class Semaphore {
-  private readonly waiters = { normal: new Set<Waiter>(), low: new Set<Waiter>() };
+  private readonly waiters: Record<Priority, Set<Waiter>> = {
+    high: new Set(),
+    normal: new Set(),
+    low: new Set(),
+  };
   private usedPermitCount = 0;
 
   constructor(private readonly capacity: number) {}
@@ -70,7 +74,7 @@ export class Semaphore {
   }
 
   private serveWaiters(): void {
-    for (const queue of [this.waiters.normal, this.waiters.low]) {
+    for (const queue of [this.waiters.high, this.waiters.normal, this.waiters.low]) {
       for (const waiter of queue) {
         if (this.usedPermitCount + waiter.permitCount > this.capacity) return;
         queue.delete(waiter);

@@ -1,5 +1,6 @@
 import type { MediaAlbum } from '../../interfaces/media-library';
 import type { SqlExecutor } from '../database';
+import type { PageRange } from '../pagination';
 
 export interface AlbumSummary extends MediaAlbum {
   assetCount: number;
@@ -53,7 +54,7 @@ export async function deleteAlbumsExcept(
 export function selectAlbumMembers(
   database: SqlExecutor,
   albumId: string,
-  { afterId, limit }: { afterId: string; limit: number },
+  { afterId, limit }: PageRange,
 ): Promise<{ id: string }[]> {
   return database.selectRows(
     `SELECT asset_id AS id FROM album_assets

@@ -1,5 +1,6 @@
 import type { AssetVersion, MediaAsset } from '../../interfaces/media-library';
 import type { Database, SqlExecutor } from '../database';
+import type { PageRange } from '../pagination';
 
 /** The permission under which a scan listed an asset; `none` if limited access hides it. */
 type AssetAccess = 'full' | 'limited' | 'none';
@@ -10,7 +11,7 @@ interface IndexedVersion extends AssetVersion {
 
 export function selectIndexedVersions(
   database: SqlExecutor,
-  { afterId, limit }: { afterId: string; limit: number },
+  { afterId, limit }: PageRange,
 ): Promise<IndexedVersion[]> {
   return database.selectRows(
     'SELECT id, modified_at AS modifiedAt, access FROM assets WHERE id > ? ORDER BY id LIMIT ?',
@@ -109,7 +110,7 @@ export function resetIndexIfRebuilt(database: Database, libraryVersion: string):
        ON CONFLICT DO UPDATE SET library_version = ?1 WHERE library_version != ?1`,
       [libraryVersion],
     );
-    if (changedRowCount > 0)
-      await transaction.executeScript('DELETE FROM assets; DELETE FROM albums');
+    if (changedRowCount === 0) return;
+    await transaction.executeScript('DELETE FROM assets; DELETE FROM albums');
   });
 }

@@ -1,5 +1,5 @@
 import type { AssetVersion } from '../../interfaces/media-library';
-import type { SqlExecutor } from '../database';
+import { hasRows, type SqlExecutor } from '../database';
 
 export type FailureReason =
   'unreadable' | 'device_storage_full' | 'hash_mismatch' | 'too_large' | 'upload_failed' | 'quota';
@@ -36,11 +36,8 @@ export async function deleteFailures(
   );
 }
 
-export async function hasQuotaFailures(database: SqlExecutor): Promise<boolean> {
-  const rows = await database.selectRows(
-    `SELECT 1 FROM backup_failures WHERE reason = 'quota' LIMIT 1`,
-  );
-  return rows.length > 0;
+export function hasQuotaFailures(database: SqlExecutor): Promise<boolean> {
+  return hasRows(database, `SELECT 1 FROM backup_failures WHERE reason = 'quota'`);
 }
 
 /** Takes every asset that needs more than `freeBytes` out of the queue. */

@@ -7,7 +7,7 @@ import {
 } from './cleanup-items';
 import { splitIntoBatches } from '../../lib/batches';
 import { DAY_MS } from '../../lib/time-units';
-import { selectJsonRows, selectSingleRow, type SqlExecutor } from '../database';
+import { selectJsonArray, selectJsonRows, selectSingleRow, type SqlExecutor } from '../database';
 
 const LARGE_VIDEO_BYTES = 100_000_000;
 const OLD_DOWNLOAD_DAYS = 90;
@@ -64,6 +64,7 @@ function buildCategorySql(category: CleanupCategory, minAgeDays: number): string
     SELECT ${ASSET_COLUMNS}, NULL AS reference_id, ${sortKey} AS sort_key
     FROM assets WHERE ${IS_OFFERED} AND ${condition}`;
   const isOldDownload = `added_at < ${Date.now() - OLD_DOWNLOAD_DAYS * DAY_MS}`;
+  const oldDownloadAssetIds = `SELECT asset_id FROM phone_downloads WHERE ${isOldDownload}`;
 
   switch (category) {
     case 'duplicates':
@@ -84,7 +85,7 @@ function buildCategorySql(category: CleanupCategory, minAgeDays: number): string
       );
     case 'old_downloads':
       return `
-        ${buildAssetSql('size_bytes', `id IN (SELECT asset_id FROM phone_downloads WHERE ${isOldDownload})`)}
+        ${buildAssetSql('size_bytes', `id IN (${oldDownloadAssetIds})`)}
         UNION ALL
         SELECT id, size_bytes, false, ${DOWNLOAD_BACKUP_STATE_SQL}, NULL, size_bytes
         FROM phone_downloads LEFT JOIN hash_states USING (sha256)
@@ -104,7 +105,7 @@ export async function selectCandidates(
   category: CleanupCategory,
   { minAgeDays = 0, limit = NO_LIMIT }: { minAgeDays?: number; limit?: number } = {},
 ): Promise<CleanupCandidate[]> {
-  const { json } = await selectSingleRow<{ json: string }>(
+  const entries = await selectJsonArray<[id: string, referenceId: string | null]>(
     database,
     `SELECT json_group_array(json_array(id, reference_id) ORDER BY ${CANDIDATE_ORDER}) AS json
      FROM (
@@ -113,7 +114,6 @@ export async function selectCandidates(
      )`,
     [limit],
   );
-  const entries = JSON.parse(json) as [id: string, referenceId: string | null][];
 
   const candidates: CleanupCandidate[] = [];
   for (const batch of splitIntoBatches(entries, CANDIDATE_BATCH_SIZE)) {

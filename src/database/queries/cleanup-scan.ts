@@ -1,6 +1,7 @@
 import type { AssetVersion } from '../../interfaces/media-library';
 import type { PerceptualHash } from '../../lib/perceptual-hash';
-import { selectSingleRow, type SqlExecutor } from '../database';
+import { selectJsonArray, selectSingleRow, type SqlExecutor } from '../database';
+import type { PageRange } from '../pagination';
 
 interface PerceptualHashEntry extends AssetVersion {
   hash: PerceptualHash | null;
@@ -13,11 +14,18 @@ const NEEDS_CHECK = `
     OR NOT EXISTS (SELECT 1 FROM resources WHERE asset_id = assets.id AND NOT is_local)
   )`;
 
-/** For a whole library, parsing one array blocks the JavaScript thread far less than its rows. */
-async function selectJsonArray<Element>(database: SqlExecutor, sql: string): Promise<Element[]> {
-  const { json } = await selectSingleRow<{ json: string }>(database, sql);
-  return JSON.parse(json) as Element[];
-}
+const IS_COMPARABLE = `media_type = 'photo' AND NOT is_screenshot AND access != 'none'`;
+
+/** `photo` needs a hash only if another photo was captured within parameter 1 milliseconds of it. */
+const NEEDS_PERCEPTUAL_HASH = `
+  ${IS_COMPARABLE} AND NOT EXISTS (
+    SELECT 1 FROM perceptual_hashes WHERE asset_id = photo.id AND modified_at = photo.modified_at
+  ) AND EXISTS (
+    -- SQLite would otherwise build an index on media_type, which takes quadratic time.
+    SELECT 1 FROM assets AS neighbor INDEXED BY assets_by_capture_time
+    WHERE neighbor.captured_at BETWEEN photo.captured_at - ?1 AND photo.captured_at + ?1
+      AND neighbor.id != photo.id AND ${IS_COMPARABLE}
+  )`;
 
 /** Only originals of equal size can have equal hashes. */
 export function selectUnhashedDuplicateIds(database: SqlExecutor): Promise<string[]> {
@@ -44,25 +52,24 @@ export function selectUncheckedAssetIds(database: SqlExecutor): Promise<string[]
   );
 }
 
-/** A photo needs a perceptual hash only if another one was captured within `windowMs` of it. */
+export async function countPhotosToHash(database: SqlExecutor, windowMs: number): Promise<number> {
+  const { photoCount } = await selectSingleRow<{ photoCount: number }>(
+    database,
+    `SELECT count(*) AS photoCount FROM assets AS photo WHERE ${NEEDS_PERCEPTUAL_HASH}`,
+    [windowMs],
+  );
+  return photoCount;
+}
+
 export function selectPhotosToHash(
   database: SqlExecutor,
   windowMs: number,
+  { afterId, limit }: PageRange,
 ): Promise<AssetVersion[]> {
-  return selectJsonArray(
-    database,
-    `SELECT json_group_array(json_object('id', id, 'modifiedAt', modified_at)) AS json
-     FROM (
-       SELECT
-         id, modified_at,
-         lag(captured_at) OVER newest_first - captured_at AS next_gap_ms,
-         captured_at - lead(captured_at) OVER newest_first AS previous_gap_ms
-       FROM assets WHERE media_type = 'photo' AND NOT is_screenshot AND access != 'none'
-       WINDOW newest_first AS (ORDER BY captured_at DESC)
-     ) AS photo
-     WHERE (next_gap_ms <= ${windowMs} OR previous_gap_ms <= ${windowMs}) AND NOT EXISTS (
-       SELECT 1 FROM perceptual_hashes WHERE asset_id = photo.id AND modified_at = photo.modified_at
-     )`,
+  return database.selectRows(
+    `SELECT id, modified_at AS modifiedAt FROM assets AS photo
+     WHERE id > ?2 AND ${NEEDS_PERCEPTUAL_HASH} ORDER BY id LIMIT ?3`,
+    [windowMs, afterId, limit],
   );
 }
 

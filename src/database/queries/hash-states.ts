@@ -1,4 +1,5 @@
-import { type Database, selectValues, type SqlExecutor } from '../database';
+import { type Database, hasRows, selectValues, type SqlExecutor } from '../database';
+import type { PageRange } from '../pagination';
 
 /** `excluded` content is locked in the private area, and is neither backed up nor offered. */
 export type HashState = 'stored' | 'corrupt' | 'trashed' | 'deleted' | 'missing' | 'excluded';
@@ -44,12 +45,9 @@ export function upsertHashStates(
   });
 }
 
-export async function isHashStored(database: SqlExecutor, sha256: string): Promise<boolean> {
-  const rows = await database.selectRows(
-    `SELECT 1 FROM hash_states WHERE sha256 = ? AND state = 'stored'`,
-    [sha256],
-  );
-  return rows.length > 0;
+export function isHashStored(database: SqlExecutor, sha256: string): Promise<boolean> {
+  const sql = `SELECT 1 FROM hash_states WHERE sha256 = ? AND state = 'stored'`;
+  return hasRows(database, sql, [sha256]);
 }
 
 /** Returns those of `hashes` that a resource or download on this phone has. */
@@ -68,14 +66,14 @@ export function selectIndexedHashes(
 /** A check dated in the future is stale too, because the clock was set back since. */
 export function selectStaleHashes(
   database: SqlExecutor,
-  { maxAgeMs, afterHash, limit }: { maxAgeMs: number; afterHash: string; limit: number },
-): Promise<string[]> {
-  return selectValues(
-    database,
-    `SELECT sha256 AS value FROM hash_states
+  maxAgeMs: number,
+  { afterId, limit }: PageRange,
+): Promise<{ id: string }[]> {
+  return database.selectRows(
+    `SELECT sha256 AS id FROM hash_states
      WHERE sha256 > ? AND abs(? - checked_at) >= ?
        AND EXISTS (SELECT 1 FROM resources WHERE resources.sha256 = hash_states.sha256)
      ORDER BY sha256 LIMIT ?`,
-    [afterHash, Date.now(), maxAgeMs, limit],
+    [afterId, Date.now(), maxAgeMs, limit],
   );
 }

@@ -1,13 +1,13 @@
-import { selectValues, type SqlExecutor } from '../database';
+import { selectJsonArray, selectValues, type SqlExecutor } from '../database';
 
 /**
  * Unchecked assets that have the size of a cloud photo or of another asset, newest first. Those
  * that are partly in iCloud are left out, because hashing would download them.
  */
-export function selectMatchCandidates(database: SqlExecutor, limit: number): Promise<string[]> {
-  return selectValues(
+export function selectMatchCandidates(database: SqlExecutor): Promise<string[]> {
+  return selectJsonArray(
     database,
-    `SELECT id AS value FROM assets
+    `SELECT json_group_array(id ORDER BY captured_at DESC, id) AS json FROM assets
      WHERE cloud_state = 'unknown' AND access != 'none'
        AND (
          size_bytes IN (SELECT size_bytes FROM assets WHERE size_bytes > 0 GROUP BY 1 HAVING count(*) > 1)
@@ -17,9 +17,7 @@ export function selectMatchCandidates(database: SqlExecutor, limit: number): Pro
            WHERE asset_id = assets.id
          )
        )
-       AND NOT EXISTS (SELECT 1 FROM resources WHERE asset_id = assets.id AND NOT is_local)
-     ORDER BY captured_at DESC, id LIMIT ?`,
-    [limit],
+       AND NOT EXISTS (SELECT 1 FROM resources WHERE asset_id = assets.id AND NOT is_local)`,
   );
 }
 

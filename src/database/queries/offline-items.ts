@@ -1,4 +1,10 @@
-import { type Database, selectJsonRows, selectValues, type SqlExecutor } from '../database';
+import {
+  type Database,
+  hasRows,
+  selectJsonRows,
+  selectValues,
+  type SqlExecutor,
+} from '../database';
 
 /** The fields that are indexed. The whole item is stored. */
 interface IndexedItem {
@@ -82,15 +88,15 @@ export function deleteOfflineTrees(
   );
 }
 
-export async function hasOfflineItem(
+export function hasOfflineItem(
   database: SqlExecutor,
   itemIds: readonly string[],
 ): Promise<boolean> {
-  const rows = await database.selectRows(
-    'SELECT 1 FROM offline_items WHERE item_id IN (SELECT value FROM json_each(?)) LIMIT 1',
+  return hasRows(
+    database,
+    'SELECT 1 FROM offline_items WHERE item_id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(itemIds)],
   );
-  return rows.length > 0;
 }
 
 export function selectPins<Item>(database: SqlExecutor): Promise<PinTotals<Item>[]> {

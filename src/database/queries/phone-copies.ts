@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '../database';
+import { selectValues, type SqlExecutor } from '../database';
 
 interface PhoneCopy {
   /** The id of an asset or of a download. */
@@ -17,6 +17,19 @@ export function selectPhoneCopies(
      UNION ALL
      SELECT id, sha256 FROM phone_downloads
      WHERE sha256 IN (SELECT value FROM json_each(?1)) AND asset_id IS NULL`,
+    [JSON.stringify(hashes)],
+  );
+}
+
+/** Leaves out assets that limited access hides, because they may have been deleted since. */
+export function selectHashesOnPhone(
+  database: SqlExecutor,
+  hashes: readonly string[],
+): Promise<string[]> {
+  return selectValues(
+    database,
+    `SELECT DISTINCT sha256 AS value FROM resources JOIN assets ON assets.id = asset_id
+     WHERE sha256 IN (SELECT value FROM json_each(?)) AND access != 'none'`,
     [JSON.stringify(hashes)],
   );
 }

@@ -1,5 +1,5 @@
 import type { TilePosition } from './timeline';
-import { selectSingleRow, selectValues, type SqlExecutor } from '../database';
+import { selectJsonArray, selectSingleRow, type SqlExecutor } from '../database';
 
 /** Every tile of `months`, with the tiles of `toggledIds` removed from those or added to them. */
 export interface TileFilter {
@@ -79,9 +79,9 @@ export function selectUnstoredAssetIds(
   database: SqlExecutor,
   filter: TileFilter,
 ): Promise<string[]> {
-  return selectValues(
+  return selectJsonArray(
     database,
-    `SELECT asset_id AS value FROM ${SELECTED_TILES} WHERE ${IS_NOT_BACKED_UP}`,
+    `SELECT json_group_array(asset_id) AS json FROM ${SELECTED_TILES} WHERE ${IS_NOT_BACKED_UP}`,
     [JSON.stringify(filter)],
   );
 }
@@ -98,9 +98,9 @@ export function selectCloudPhotoKeys(
 }
 
 export function selectCloudFileIds(database: SqlExecutor, filter: TileFilter): Promise<string[]> {
-  return selectValues(
+  return selectJsonArray(
     database,
-    `SELECT DISTINCT file_id AS value FROM cloud_photos
+    `SELECT json_group_array(DISTINCT file_id) AS json FROM cloud_photos
      WHERE display_hash IN (SELECT content_key FROM ${SELECTED_TILES})`,
     [JSON.stringify(filter)],
   );

@@ -4,15 +4,12 @@ import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import { selectQueuedAssetIds } from '../../database/queries/backup-queue';
 import { insertSharedResourceRegistrations } from '../../database/queries/pending-registrations';
 import { selectAssetHashes } from '../../database/queries/resource-hashes';
-import { splitIntoBatches } from '../../lib/batches';
 
 // A small first batch starts the uploads at once. Later ones grow to a full lookup request.
 const FIRST_BATCH_SIZE = 16;
 const BATCH_GROWTH_FACTOR = 8;
 /** A batch of slow reads, such as iCloud downloads, ends early rather than starve the uploads. */
 const MAX_BATCH_DURATION_MS = 10_000;
-/** The most assets whose hashes are lost if the app is killed. */
-const ASSETS_PER_COMMIT = 16;
 
 /** Hashes queued assets and asks the server which of them it has, so nothing is sent twice. */
 export class AssetChecker {
@@ -26,21 +23,18 @@ export class AssetChecker {
     const uncheckedIds = await selectQueuedAssetIds(database, 'unchecked', this.batchSize);
     this.batchSize = Math.min(this.batchSize * BATCH_GROWTH_FACTOR, MAX_ITEMS_PER_REQUEST);
 
-    const assetIds = await this.hashUntilDeadline(uncheckedIds, signal);
-    await library.hashStates.lookUpHashes(await selectAssetHashes(database, assetIds), signal);
-    await insertSharedResourceRegistrations(database, assetIds);
-    return assetIds.length;
-  }
-
-  private async hashUntilDeadline(assetIds: string[], signal: AbortSignal): Promise<string[]> {
-    const deadline = Date.now() + MAX_BATCH_DURATION_MS;
-    const attemptedIds: string[] = [];
-    for (const ids of splitIntoBatches(assetIds, ASSETS_PER_COMMIT)) {
-      const assets = await this.dependencies.library.hashAssets(ids, signal);
-      await recordFailures(this.dependencies, { assets, reason: 'unreadable', signal });
-      attemptedIds.push(...ids);
-      if (Date.now() >= deadline) break;
-    }
-    return attemptedIds;
+    const { attemptedIds, unreadableAssets } = await library.hashAssets(
+      uncheckedIds,
+      signal,
+      MAX_BATCH_DURATION_MS,
+    );
+    await recordFailures(this.dependencies, {
+      assets: unreadableAssets,
+      reason: 'unreadable',
+      signal,
+    });
+    await library.hashStates.lookUpHashes(await selectAssetHashes(database, attemptedIds), signal);
+    await insertSharedResourceRegistrations(database, attemptedIds);
+    return attemptedIds.length;
   }
 }

@@ -1,4 +1,8 @@
-import { FIRST_RETRY_DELAY_MS, RESCAN_INTERVAL_MS } from './backup-scheduler';
+import {
+  FIRST_RETRY_DELAY_MS,
+  RESCAN_INTERVAL_MS,
+  SCAN_COOLDOWN_PER_ASSET_MS,
+} from './backup-scheduler';
 import { createBackupFixture } from '../../../test/backup-fixture';
 import { dropRequest } from '../../../test/fakes/request-handlers';
 import { waitForState } from '../../../test/wait-for-state';
@@ -105,6 +109,25 @@ it('finds a change that sent no event at the periodic scan', async () => {
 
   await waitForVerifiedItem(backup);
   expect(listCloudNames()).toEqual(['new.jpg']);
+});
+
+it('scans once more for all the changes that closely follow a scan', async () => {
+  const { library, mediaLibrary, startScheduler } = await createBackupFixture({
+    settings: { isEnabled: false },
+  });
+  const assets = mediaLibrary.addAssets(100);
+  installFakeTimeouts();
+  startScheduler();
+  await jest.advanceTimersByTimeAsync(0);
+  const scan = jest.spyOn(library, 'scan');
+
+  for (let index = 0; index < 5; index++) {
+    mediaLibrary.addAsset();
+    await jest.advanceTimersByTimeAsync(1);
+  }
+  await jest.advanceTimersByTimeAsync(assets.length * SCAN_COOLDOWN_PER_ASSET_MS);
+
+  expect(scan).toHaveBeenCalledTimes(2);
 });
 
 it('leaves no timer behind when it stops', async () => {

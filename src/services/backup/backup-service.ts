@@ -55,7 +55,7 @@ export async function createBackupService(
   const settingsStore = createStore(() => savedSettings);
   const conditionMonitor = await createConditionMonitor(dependencies, savedSettings);
   // A run keeps a query pending for each asset in flight, and screens must not wait behind them.
-  const engineDependencies = { ...dependencies, database: database.createLowPriorityView() };
+  const engineDependencies = { ...dependencies, database: database.createPriorityView('low') };
   const engine = new BackupEngine(engineDependencies, conditionMonitor);
   const statusPublisher = await createStatusPublisher(dependencies, conditionMonitor, engine);
   const workListeners = new Set<() => void>();

@@ -1,15 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { CleanupDependencies } from './cleanup-dependencies';
+import { hashThumbnails } from './hash-thumbnails';
 import {
   checkAssetBackups,
   checkDownloadBackups,
   hashPossibleDuplicates,
-  hashThumbnails,
   indexDownloads,
   rebuildGroups,
   type ScanContext,
   type ScanProgress,
+  type ScanStep,
 } from './scan-steps';
 import { AbortError, throwIfAborted } from '../../lib/abort';
 import { CoalescingTask } from '../../lib/coalescing-task';
@@ -89,17 +90,13 @@ export class CleanupScanner {
     this.publishRevision({ status, progress: null });
   }
 
-  private listSteps(): ((context: ScanContext) => Promise<void>)[] {
+  private listSteps(): ScanStep[] {
     const { permission } = this.dependencies.library.store.getState();
-    const canRead = canReadLibrary(permission);
-    const canHash = canHashAssets(permission);
-    return [
-      indexDownloads,
-      canHash && hashPossibleDuplicates,
-      canRead && hashThumbnails,
-      canRead && rebuildGroups,
-      this.isCheckingBackups && checkDownloadBackups,
-      this.isCheckingBackups && canHash && checkAssetBackups,
-    ].filter((step) => step !== false);
+    const steps: ScanStep[] = [indexDownloads];
+    if (canHashAssets(permission)) steps.push(hashPossibleDuplicates);
+    if (canReadLibrary(permission)) steps.push(hashThumbnails, rebuildGroups);
+    if (this.isCheckingBackups) steps.push(checkDownloadBackups);
+    if (this.isCheckingBackups && canHashAssets(permission)) steps.push(checkAssetBackups);
+    return steps;
   }
 }

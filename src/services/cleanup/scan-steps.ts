@@ -1,27 +1,21 @@
 import type { CleanupDependencies } from './cleanup-dependencies';
-import { rebuildSimilarGroups, SIMILAR_WINDOW_MS } from './similar-groups';
+import { rebuildSimilarGroups } from './similar-groups';
 import { ignoreServerFailure } from '../../api/ignore-server-failure';
 import { selectCandidates } from '../../database/queries/cleanup-candidates';
 import { rebuildDuplicateGroups } from '../../database/queries/cleanup-groups';
 import {
-  selectPhotosToHash,
   selectUncheckedAssetIds,
   selectUnhashedDuplicateIds,
-  upsertPerceptualHashes,
 } from '../../database/queries/cleanup-scan';
 import {
   replacePhoneDownloads,
   selectPhoneDownloads,
   updatePhoneDownload,
 } from '../../database/queries/phone-downloads';
-import { selectAssetHashes } from '../../database/queries/resource-hashes';
 import { throwIfAborted } from '../../lib/abort';
 import { splitIntoBatches } from '../../lib/batches';
-import { computePerceptualHash, THUMBNAIL_SIDE_LENGTH } from '../../lib/perceptual-hash';
 
-/** Without a JIT, one perceptual hash holds the JavaScript thread for about 2 ms. */
-const BATCH_SIZES = { duplicates: 16, similar: 8, backups: 16 };
-const THUMBNAIL_SIZE_BYTES = THUMBNAIL_SIDE_LENGTH ** 2;
+const BATCH_SIZE = 16;
 
 export interface ScanProgress {
   step: 'duplicates' | 'similar' | 'backups';
@@ -35,6 +29,8 @@ export interface ScanContext extends CleanupDependencies {
   onProgress: (progress: ScanProgress) => void;
 }
 
+export type ScanStep = (context: ScanContext) => Promise<void>;
+
 export async function indexDownloads({ adapters, database }: CleanupDependencies): Promise<void> {
   const { phoneStorage } = adapters;
   const isGranted = (await phoneStorage.getAccess()).downloads === 'granted';
@@ -47,23 +43,6 @@ export async function hashPossibleDuplicates(context: ScanContext): Promise<void
   await forEachBatch(context, 'duplicates', assetIds, (batch) => library.hashAssets(batch, signal));
 }
 
-export async function hashThumbnails(context: ScanContext): Promise<void> {
-  const { adapters, database } = context;
-  const photos = await selectPhotosToHash(database, SIMILAR_WINDOW_MS);
-  await forEachBatch(context, 'similar', photos, async (batch) => {
-    const pixels = await adapters.mediaLibrary.readGrayscaleThumbnails(
-      batch.map((photo) => photo.id),
-      THUMBNAIL_SIDE_LENGTH,
-    );
-    const entries = batch.map((photo, index) => {
-      const offset = index * THUMBNAIL_SIZE_BYTES;
-      const hash = computePerceptualHash(pixels.subarray(offset, offset + THUMBNAIL_SIZE_BYTES));
-      return { ...photo, hash };
-    });
-    await upsertPerceptualHashes(database, entries);
-  });
-}
-
 export async function rebuildGroups({ database, signal }: ScanContext): Promise<void> {
   await rebuildDuplicateGroups(database);
   await rebuildSimilarGroups(database, signal);
@@ -71,14 +50,13 @@ export async function rebuildGroups({ database, signal }: ScanContext): Promise<
 
 /** Backup checks only the selected albums, but a photo in any album may have a cloud copy. */
 export async function checkAssetBackups(context: ScanContext): Promise<void> {
-  const { database, library, signal } = context;
+  const { database, library, signal, onProgress } = context;
   const assetIds = await selectUncheckedAssetIds(database);
   if (assetIds.length === 0) return;
   await ignoreServerFailure(() =>
-    forEachBatch(context, 'backups', assetIds, async (batch) => {
-      await library.hashAssets(batch, signal);
-      await library.hashStates.lookUpHashes(await selectAssetHashes(database, batch), signal);
-    }),
+    library.checkAssets(assetIds, signal, (completedCount) =>
+      onProgress({ step: 'backups', completedCount, totalCount: assetIds.length }),
+    ),
   );
   // An asset without a reported size is known to be a duplicate only now.
   await rebuildGroups(context);
@@ -108,9 +86,9 @@ async function forEachBatch<Item>(
   items: readonly Item[],
   processBatch: (batch: Item[]) => Promise<unknown>,
 ): Promise<void> {
-  for (const [index, batch] of splitIntoBatches(items, BATCH_SIZES[step]).entries()) {
+  for (const [index, batch] of splitIntoBatches(items, BATCH_SIZE).entries()) {
     throwIfAborted(signal);
-    onProgress({ step, completedCount: index * BATCH_SIZES[step], totalCount: items.length });
+    onProgress({ step, completedCount: index * BATCH_SIZE, totalCount: items.length });
     await processBatch(batch);
   }
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FileItem } from './file-item';
 import type { SortOrder } from './sort-order';
 import type { Database } from '../../database/database';
-import { selectHashesOnPhone } from '../../database/queries/hashes-on-phone';
+import { selectHashesOnPhone } from '../../database/queries/phone-copies';
 import type { KeyValueStore } from '../../interfaces/key-value-store';
 import { loadJson, saveJson } from '../stored-json';
 

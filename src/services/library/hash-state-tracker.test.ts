@@ -114,3 +114,15 @@ it('ignores a lookup reply that an upload has overtaken', async () => {
 
   expect(await listItems('verified')).toHaveLength(1);
 });
+
+it("runs a screen's query before the waiting writes of finished uploads", async () => {
+  const { library } = await createBackupFixture();
+  const writes = ['a', 'b', 'c'].map((sha256) => library.hashStates.markHashStored(sha256));
+
+  const firstResult = await Promise.race([
+    Promise.all(writes).then(() => 'writes'),
+    library.getSelectionTotals([]).then(() => 'query'),
+  ]);
+
+  expect(firstResult).toBe('query');
+});

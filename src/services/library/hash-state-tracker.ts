@@ -1,6 +1,7 @@
 import { type ApiClient, unwrapResponse } from '../../api/client';
 import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import type { Database } from '../../database/database';
+import { iteratePages } from '../../database/pagination';
 import {
   type HashState,
   selectStaleHashes,
@@ -28,12 +29,12 @@ export class HashStateTracker {
 
   /** Looks up every hash whose last answer is at least `maxAgeMs` old. */
   async lookUpStaleHashes(maxAgeMs: number, signal?: AbortSignal): Promise<void> {
-    const limit = MAX_ITEMS_PER_REQUEST;
-    let afterHash: string | undefined = '';
-    while (afterHash !== undefined) {
-      const hashes = await selectStaleHashes(this.database, { maxAgeMs, afterHash, limit });
+    const pages = iteratePages(MAX_ITEMS_PER_REQUEST, (range) =>
+      selectStaleHashes(this.database, maxAgeMs, range),
+    );
+    for await (const rows of pages) {
+      const hashes = rows.map(({ id }) => id);
       await this.lookUpHashes(hashes, signal);
-      afterHash = hashes[limit - 1];
     }
   }
 

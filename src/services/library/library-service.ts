@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { hashAssets, type HashingDependencies } from './hash-assets';
+import { hashAssets, type HashingDependencies, type HashingResult } from './hash-assets';
 import { HashStateTracker } from './hash-state-tracker';
 import { scanLibrary } from './scan-library';
 import type { ApiClient } from '../../api/client';
+import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import { type AlbumSummary, selectAlbums } from '../../database/queries/albums';
 import { type CleanupItem, selectLargestAssets } from '../../database/queries/cleanup-items';
 import { selectIndexedHashes } from '../../database/queries/hash-states';
@@ -15,17 +16,21 @@ import {
   selectSelectionTotals,
 } from '../../database/queries/library-totals';
 import { selectUnhashedAssetsBySize } from '../../database/queries/match-candidates';
-import type { AssetVersion, MediaAsset, MediaPermission } from '../../interfaces/media-library';
+import { selectAssetHashes } from '../../database/queries/resource-hashes';
+import type { MediaAsset, MediaPermission } from '../../interfaces/media-library';
 import { AbortError, throwIfAborted } from '../../lib/abort';
 import { CoalescingTask } from '../../lib/coalescing-task';
 import { canHashAssets } from '../media-permission';
 
-const SCAN_PROGRESS_INTERVAL_MS = 2_000;
+/** Subscribers read the whole index after each revision, so long work publishes at this interval. */
+const REVISION_INTERVAL_MS = 2_000;
 
 export interface LibraryState {
   /** Null until the first scan has read it. */
   permission: MediaPermission | null;
   scanState: 'pending' | 'scanning' | 'finished' | 'failed';
+  /** The number of assets that the last complete scan listed. */
+  assetCount: number;
   /** Changes when a scan or `refreshCloudStates` has written to the index. */
   revision: number;
 }
@@ -39,6 +44,7 @@ export class LibraryService {
   readonly store = createStore<LibraryState>(() => ({
     permission: null,
     scanState: 'pending',
+    assetCount: 0,
     revision: 0,
   }));
   readonly hashStates: HashStateTracker;
@@ -47,7 +53,9 @@ export class LibraryService {
   private lastPublishedAt = 0;
 
   constructor(private readonly dependencies: LibraryDependencies) {
-    this.hashStates = new HashStateTracker(dependencies.database, dependencies.api);
+    const { api, database } = dependencies;
+    // Each finished upload queues a transaction here, and screens must not wait behind them.
+    this.hashStates = new HashStateTracker(database.createPriorityView('low'), api);
   }
 
   /** Reads the permission and updates the index. A failure is reported through `scanState`. */
@@ -87,9 +95,13 @@ export class LibraryService {
     return selectSelectionTotals(this.dependencies.database, albumIds);
   }
 
-  /** Hashes those of `assetIds` that have no hashes yet, and returns the ones it could not read. */
-  hashAssets(assetIds: readonly string[], signal: AbortSignal): Promise<AssetVersion[]> {
-    return hashAssets(this.dependencies, assetIds, signal);
+  /** Hashes those of `assetIds` that have no hashes yet. It starts no batch after `maxDurationMs`. */
+  hashAssets(
+    assetIds: readonly string[],
+    signal: AbortSignal,
+    maxDurationMs = Infinity,
+  ): Promise<HashingResult> {
+    return hashAssets(this.dependencies, assetIds, { signal, maxDurationMs });
   }
 
   /**
@@ -100,6 +112,25 @@ export class LibraryService {
     if (!canHashAssets(await this.refreshPermission())) return;
     const assetIds = await selectUnhashedAssetsBySize(this.dependencies.database, sizesBytes);
     await this.hashAssets(assetIds, signal);
+  }
+
+  /** Hashes the assets and asks the server for their cloud states, if the permission allows it. */
+  async checkAssets(
+    assetIds: readonly string[],
+    signal: AbortSignal,
+    onProgress?: (checkedCount: number) => void,
+  ): Promise<void> {
+    if (!canHashAssets(await this.refreshPermission())) return;
+    const { database } = this.dependencies;
+    let checkedCount = 0;
+    while (checkedCount < assetIds.length) {
+      onProgress?.(checkedCount);
+      const batch = assetIds.slice(checkedCount, checkedCount + MAX_ITEMS_PER_REQUEST);
+      const { attemptedIds } = await this.hashAssets(batch, signal, REVISION_INTERVAL_MS);
+      await this.hashStates.lookUpHashes(await selectAssetHashes(database, attemptedIds), signal);
+      checkedCount += attemptedIds.length;
+      this.publishRevision();
+    }
   }
 
   /** Call after cloud files changed: with their hashes, or with `'all'` if those are not known. */
@@ -122,16 +153,17 @@ export class LibraryService {
   private async runScan(): Promise<void> {
     const { signal } = this.lifetime;
     const onProgress = () => {
-      if (Date.now() - this.lastPublishedAt >= SCAN_PROGRESS_INTERVAL_MS) this.publishRevision();
+      if (Date.now() - this.lastPublishedAt >= REVISION_INTERVAL_MS) this.publishRevision();
     };
     try {
       throwIfAborted(signal);
       this.store.setState({ scanState: 'scanning' });
       const { access } = await this.refreshPermission();
+      let assetCount = 0;
       if (access === 'full' || access === 'limited') {
-        await scanLibrary({ ...this.dependencies, access, signal, onProgress });
+        assetCount = await scanLibrary({ ...this.dependencies, access, signal, onProgress });
       }
-      this.publishRevision({ scanState: 'finished' });
+      this.publishRevision({ scanState: 'finished', assetCount });
     } catch (error) {
       if (error instanceof AbortError) return;
       console.error('Media library scan failed', error);

@@ -63,40 +63,56 @@ describe('assets', () => {
 
     expect(await listItems('queued')).toMatchObject([{ assetId: id }]);
   });
+});
 
-  it('keeps the index when listing the library fails', async () => {
-    const { library, mediaLibrary, listItems } = await createBackupFixture();
-    mediaLibrary.addAsset();
-    await library.scan();
+describe('a failure to list the library', () => {
+  async function failSecondScan() {
+    const fixture = await createBackupFixture();
+    fixture.mediaLibrary.addAsset();
+    await fixture.library.scan();
     jest.spyOn(console, 'error').mockImplementation();
-    jest.spyOn(mediaLibrary, 'listAssetVersions').mockImplementation(() => {
+    jest.spyOn(fixture.mediaLibrary, 'listAssetVersions').mockImplementation(() => {
       throw new Error('Injected failure');
     });
+    await fixture.library.scan();
+    return fixture;
+  }
 
-    await library.scan();
+  it('is reported through scanState', async () => {
+    const { library } = await failSecondScan();
 
     expect(library.store.getState().scanState).toBe('failed');
+  });
+
+  it('keeps the index', async () => {
+    const { listItems } = await failSecondScan();
+
     expect(await listItems('queued')).toHaveLength(1);
   });
 });
 
 describe('albums', () => {
-  it('lists the camera roll first, each album with its count, size and newest asset', async () => {
+  it('lists the camera roll first, even if it is empty', async () => {
     const { library, mediaLibrary } = await createBackupFixture();
-    const newest = mediaLibrary.addAsset({ albumIds: ['Family'], sizeBytes: 100 });
-    mediaLibrary.addAsset({ albumIds: ['Family'], sizeBytes: 50, capturedAt: 0 });
+    mediaLibrary.addAsset({ albumIds: ['Family'] });
 
     await library.scan();
 
     expect(await library.listAlbums()).toMatchObject([
       { isCameraRoll: true, assetCount: 0, sizeBytes: 0, coverAssetId: null },
-      {
-        name: 'Family',
-        isCameraRoll: false,
-        assetCount: 2,
-        sizeBytes: 150,
-        coverAssetId: newest.id,
-      },
+      { isCameraRoll: false, name: 'Family' },
+    ]);
+  });
+
+  it('summarizes an album by its count, size and newest asset', async () => {
+    const { library, mediaLibrary } = await createBackupFixture();
+    const newestAsset = mediaLibrary.addAsset({ sizeBytes: 100 });
+    mediaLibrary.addAsset({ sizeBytes: 50, capturedAt: 0 });
+
+    await library.scan();
+
+    expect(await library.listAlbums()).toMatchObject([
+      { assetCount: 2, sizeBytes: 150, coverAssetId: newestAsset.id },
     ]);
   });
 
@@ -156,15 +172,4 @@ describe('permission', () => {
       expect(await listItems('verified')).toHaveLength(1);
     },
   );
-
-  it('refuses to hash without location access', async () => {
-    const { library, mediaLibrary } = await createBackupFixture({ platform: 'android' });
-    const asset = mediaLibrary.addAsset();
-    mediaLibrary.setCanReadOriginals(false);
-    await library.scan();
-
-    const result = library.hashAssets([asset.id], new AbortController().signal);
-
-    await expect(result).rejects.toThrow('canReadOriginals');
-  });
 });

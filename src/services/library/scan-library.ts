@@ -1,4 +1,5 @@
 import type { Database } from '../../database/database';
+import { iteratePages, type PageRange } from '../../database/pagination';
 import {
   deleteAlbumMembers,
   deleteAlbumsExcept,
@@ -20,7 +21,7 @@ import { splitIntoBatches } from '../../lib/batches';
 
 // Each step handles this many rows between two native calls, which keeps the UI responsive.
 const ID_BATCH_SIZE = 2_000;
-const ASSET_BATCH_SIZE = 500;
+const ASSET_BATCH_SIZE = 250;
 
 interface ScanContext {
   database: Database;
@@ -34,31 +35,37 @@ interface ScanContext {
 /**
  * Makes the index equal to the phone's library. It compares the two as sets, because an imported
  * photo can be older than every indexed one. An interrupted scan keeps what it has indexed.
+ * Resolves to the number of assets listed.
  */
-export async function scanLibrary(context: ScanContext): Promise<void> {
+export async function scanLibrary(context: ScanContext): Promise<number> {
   const { database, mediaLibrary, access } = context;
   await resetIndexIfRebuilt(database, await mediaLibrary.getLibraryVersion());
 
-  await (access === 'limited' ? indexLimitedSelection(context) : indexFullLibrary(context));
+  const assetCount = await (access === 'limited'
+    ? indexLimitedSelection(context)
+    : indexFullLibrary(context));
   await updateFavorites(database, await mediaLibrary.listFavoriteAssetIds());
+  return assetCount;
 }
 
 /** Albums cannot be listed, and an unlisted asset may still exist, so it keeps its hashes. */
-async function indexLimitedSelection(context: ScanContext): Promise<void> {
-  const hiddenIds = await indexAssets(context);
-  await forEachIdBatch(hiddenIds, (ids) => updateAssetAccess(context.database, ids, 'none'));
+async function indexLimitedSelection(context: ScanContext): Promise<number> {
+  const { listedCount, unlistedIds } = await indexAssets(context);
+  await forEachIdBatch(unlistedIds, (ids) => updateAssetAccess(context.database, ids, 'none'));
+  return listedCount;
 }
 
-async function indexFullLibrary(context: ScanContext): Promise<void> {
+async function indexFullLibrary(context: ScanContext): Promise<number> {
   const { database } = context;
   const formerMembersByAlbum = await indexAlbums(context);
-  const deletedIds = await indexAssets(context);
-  await forEachIdBatch(deletedIds, (ids) => deleteIndexedAssets(database, ids));
+  const { listedCount, unlistedIds } = await indexAssets(context);
+  await forEachIdBatch(unlistedIds, (ids) => deleteIndexedAssets(database, ids));
   // Memberships go last, or the server would be told that a deleted asset has left its albums.
   for (const [albumId, assetIds] of formerMembersByAlbum) {
     await forEachIdBatch(assetIds, (ids) => deleteAlbumMembers(database, albumId, ids));
   }
   await deleteAlbumsExcept(database, [...formerMembersByAlbum.keys()]);
+  return listedCount;
 }
 
 /** Adds new albums and members. Returns, for every album, the indexed members that have left it. */
@@ -70,31 +77,37 @@ async function indexAlbums(context: ScanContext): Promise<Map<string, string[]>>
   const formerMembersByAlbum = new Map<string, string[]>();
   for (const album of albums) {
     throwIfAborted(signal);
-    const unlisted = await loadRowsById((page) => selectAlbumMembers(database, album.id, page));
+    const unlistedRows = await loadRowsById((range) =>
+      selectAlbumMembers(database, album.id, range),
+    );
     await forEachIdBatch(await mediaLibrary.listAlbumAssetIds(album.id), (assetIds) => {
-      const addedIds = assetIds.filter((id) => !unlisted.has(id));
-      for (const id of assetIds) unlisted.delete(id);
+      const addedIds = assetIds.filter((id) => !unlistedRows.has(id));
+      for (const id of assetIds) unlistedRows.delete(id);
       return insertAlbumMembers(database, album.id, addedIds);
     });
-    formerMembersByAlbum.set(album.id, [...unlisted.keys()]);
+    formerMembersByAlbum.set(album.id, [...unlistedRows.keys()]);
   }
   return formerMembersByAlbum;
 }
 
-/** Adds new assets and replaces changed ones. Returns the indexed ids that were not listed. */
-async function indexAssets(context: ScanContext): Promise<string[]> {
+/** Adds new assets and replaces changed ones. `unlistedIds` are in the index only. */
+async function indexAssets(
+  context: ScanContext,
+): Promise<{ listedCount: number; unlistedIds: string[] }> {
   const { database, mediaLibrary, access, signal, onProgress } = context;
-  const unlisted = await loadRowsById((page) => selectIndexedVersions(database, page));
+  const unlistedRows = await loadRowsById((range) => selectIndexedVersions(database, range));
+  let listedCount = 0;
 
   for await (const versions of mediaLibrary.listAssetVersions()) {
     throwIfAborted(signal);
+    listedCount += versions.length;
     const changedIds: string[] = [];
     const accessChangedIds: string[] = [];
     for (const { id, modifiedAt } of versions) {
-      const indexed = unlisted.get(id);
-      unlisted.delete(id);
-      if (indexed?.modifiedAt !== modifiedAt) changedIds.push(id);
-      else if (indexed.access !== access) accessChangedIds.push(id);
+      const indexedVersion = unlistedRows.get(id);
+      unlistedRows.delete(id);
+      if (indexedVersion?.modifiedAt !== modifiedAt) changedIds.push(id);
+      else if (indexedVersion.access !== access) accessChangedIds.push(id);
     }
 
     await updateAssetAccess(database, accessChangedIds, access);
@@ -103,18 +116,15 @@ async function indexAssets(context: ScanContext): Promise<string[]> {
       onProgress();
     }
   }
-  return [...unlisted.keys()];
+  return { listedCount, unlistedIds: [...unlistedRows.keys()] };
 }
 
 async function loadRowsById<Row extends { id: string }>(
-  selectPage: (page: { afterId: string; limit: number }) => Promise<Row[]>,
+  selectPage: (range: PageRange) => Promise<Row[]>,
 ): Promise<Map<string, Row>> {
   const rowsById = new Map<string, Row>();
-  let afterId: string | undefined = '';
-  while (afterId !== undefined) {
-    const rows: Row[] = await selectPage({ afterId, limit: ID_BATCH_SIZE });
+  for await (const rows of iteratePages(ID_BATCH_SIZE, selectPage)) {
     for (const row of rows) rowsById.set(row.id, row);
-    afterId = rows[ID_BATCH_SIZE - 1]?.id;
   }
   return rowsById;
 }

@@ -3,6 +3,8 @@ import { hashText } from '../../../test/fakes/fake-photo-cloud';
 import { createPhotosFixture } from '../../../test/photos-fixture';
 import { TEST_EMAIL } from '../../../test/test-phone';
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('merging', () => {
   it('orders phone and cloud photos together, newest first', async () => {
     const { cloud, addPhonePhoto, synchronize, describeTiles } = await createPhotosFixture();
@@ -153,6 +155,18 @@ describe('merging', () => {
     expect(await describeTiles()).toEqual(['beach.jpg: cloud_only']);
   });
 
+  it('looks up 100 possible copies in one request', async () => {
+    const { httpClient, mediaLibrary, synchronize, checkCopies } = await createPhotosFixture();
+    mediaLibrary.addAssets(100, { sizeBytes: 20 });
+    await synchronize();
+    // A lookup is also sent when hashing has taken 2 s.
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+    await checkCopies();
+
+    expect(httpClient.countRequests(/hashes\/lookup/)).toBe(1);
+  });
+
   it('hashes no photo that cannot be a copy', async () => {
     const { cloud, mediaLibrary, addPhonePhoto, synchronize, checkCopies } =
       await createPhotosFixture();
@@ -199,6 +213,20 @@ describe('deletion', () => {
 });
 
 describe('overview', () => {
+  it('is read before the database work that is already queued', async () => {
+    const { phone, synchronize } = await createPhotosFixture();
+    const { timeline } = phone.account;
+    await synchronize();
+    const queuedWrites = Array.from({ length: 20 }, () => timeline.mirror.recordChangedHashes([]));
+
+    const firstResult = await Promise.race([
+      Promise.all(queuedWrites).then(() => 'writes'),
+      timeline.getOverview().then(() => 'overview'),
+    ]);
+
+    expect(firstResult).toBe('overview');
+  });
+
   it('counts each photo by where it is', async () => {
     const { phone, cloud, addPhonePhoto, synchronize, checkCopies } = await createPhotosFixture();
     for (const content of ['both', 'cloud only', 'cloud only too']) cloud.addPhoto(content);

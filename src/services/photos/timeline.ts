@@ -1,8 +1,8 @@
-import { checkPossibleCopies } from './check-assets';
 import { PhotoMirror } from './photo-mirror';
 import type { ApiClient } from '../../api/client';
 import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import type { Database } from '../../database/database';
+import { selectMatchCandidates } from '../../database/queries/match-candidates';
 import * as timelineQueries from '../../database/queries/timeline';
 import * as selectionQueries from '../../database/queries/timeline-selection';
 import { updateTimeline } from '../../database/queries/update-timeline';
@@ -49,7 +49,8 @@ export class Timeline {
   private readonly updateTask = new CoalescingTask(() => this.applyChanges());
 
   constructor(private readonly dependencies: TimelineDependencies) {
-    this.database = dependencies.database;
+    // A read waits for the operation in progress, never for queued backup, scan or sync work.
+    this.database = dependencies.database.createPriorityView('high');
     this.mirror = new PhotoMirror(dependencies.api, dependencies.database);
     dependencies.changeFeed.addListener((changes) => this.mirror.recordChanges(changes));
   }
@@ -84,20 +85,24 @@ export class Timeline {
 
   /** Undefined unless exactly one tile is selected. */
   async findOnlySelectedTile(filter: TileFilter): Promise<Tile | undefined> {
-    const [first, second] = await selectionQueries.selectSelectedPositions(
+    const [position, otherPosition] = await selectionQueries.selectSelectedPositions(
       this.database,
       filter,
       2,
     );
-    return first && !second ? (await this.listNeighbors(first, 0))[0] : undefined;
+    if (!position || otherPosition) return undefined;
+    const [tile] = await this.listNeighbors(position, 0);
+    return tile;
   }
 
   getSelectionFlags(filter: TileFilter): Promise<selectionQueries.SelectionFlags> {
     return selectionQueries.selectSelectionFlags(this.database, filter);
   }
 
-  checkPossibleCopies(signal: AbortSignal): Promise<void> {
-    return checkPossibleCopies(this.dependencies, signal);
+  /** Backup hashes only its albums. This checks the other assets that may be copies of a photo. */
+  async checkPossibleCopies(signal: AbortSignal): Promise<void> {
+    const { database, library } = this.dependencies;
+    await library.checkAssets(await selectMatchCandidates(database), signal);
   }
 
   /** Resolves to the number of assets that were queued. */

@@ -73,12 +73,19 @@ describe('restoring', () => {
     expect(await describeResources(phone)).toEqual(['original: beach']);
   });
 
-  it('saves the edit as a plain photo on Android, and reports that', async () => {
+  it('saves the edit as a plain photo on Android', async () => {
+    const { phone, cloud } = await createPhotosFixture({ platform: 'android' });
+
+    await saveFiles(phone, cloud.addPhoto('beach', EDITED_LIVE_PHOTO).file);
+
+    expect(await describeResources(phone)).toEqual(['original: edit']);
+  });
+
+  it('counts a photo that was saved without its other files as flattened', async () => {
     const { phone, cloud } = await createPhotosFixture({ platform: 'android' });
 
     const { counts } = await saveFiles(phone, cloud.addPhoto('beach', EDITED_LIVE_PHOTO).file);
 
-    expect(await describeResources(phone)).toEqual(['original: edit']);
     expect(counts.flattened).toBe(1);
   });
 
@@ -106,9 +113,8 @@ describe('restoring', () => {
     expect(await describeResources(phone)).toEqual(['original: gift']);
   });
 
-  it('saves a selection of several batches and leaves no download behind', async () => {
-    const { phone, cloud, fileSystem, mediaLibrary, synchronize, selectAllTiles } =
-      await createPhotosFixture();
+  it('saves a selection of several batches', async () => {
+    const { phone, cloud, mediaLibrary, synchronize, selectAllTiles } = await createPhotosFixture();
     for (let index = 0; index < 150; index++) cloud.addPhoto(`photo ${index}`);
     await synchronize();
 
@@ -116,6 +122,25 @@ describe('restoring', () => {
     await waitForPhase(phone, 'finished');
 
     expect(mediaLibrary.listAllAssets()).toHaveLength(150);
+  });
+
+  it('scans the library only before the first batch and after the last', async () => {
+    const { phone, cloud, mediaLibrary, synchronize, selectAllTiles } = await createPhotosFixture();
+    for (let index = 0; index < 150; index++) cloud.addPhoto(`photo ${index}`);
+    await synchronize();
+    const listAssetVersions = jest.spyOn(mediaLibrary, 'listAssetVersions');
+
+    await phone.account.saveQueue.enqueue({ tiles: await selectAllTiles() });
+    await waitForState(phone.account.library.store, ({ assetCount }) => assetCount === 150);
+
+    expect(listAssetVersions).toHaveBeenCalledTimes(2);
+  });
+
+  it('leaves no download behind', async () => {
+    const { phone, cloud, fileSystem } = await createPhotosFixture();
+
+    await saveFiles(phone, cloud.addPhoto('beach').file);
+
     expect(fileSystem.listFileUris()).toEqual([]);
   });
 });

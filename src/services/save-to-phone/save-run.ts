@@ -2,12 +2,11 @@ import type { SavablePhoto } from './savable-photo';
 import { isInterruption, isStorageFullError, PhotoAccessError } from './save-errors';
 import { type SaveDependencies, savePhoto } from './save-photo';
 import type { Database } from '../../database/database';
-import { selectHashesOnPhone } from '../../database/queries/hashes-on-phone';
+import { selectHashesOnPhone } from '../../database/queries/phone-copies';
 import { type SaveState, selectQueuedPhotos } from '../../database/queries/save-queue';
 import { forEachConcurrently } from '../../lib/concurrency';
 import type { LibraryService } from '../library/library-service';
 import { canReadLibrary } from '../media-permission';
-import { checkAssets } from '../photos/check-assets';
 import { getDisplayHash } from '../photos/cloud-photo';
 
 const PHOTOS_PER_BATCH = 100;
@@ -32,39 +31,46 @@ export async function saveQueuedPhotos(
   options: SaveRunOptions,
 ): Promise<void> {
   const { database, library } = dependencies;
-  const { signal } = options;
   // Finds a photo that was added just before the app was killed, and so is still queued.
   await library.scan();
 
+  const savedAssetIdsByHash = new Map<string, string>();
   while (true) {
     const photos = await selectQueuedPhotos<SavablePhoto>(database, PHOTOS_PER_BATCH);
-    if (photos.length === 0) return;
-    if (!canReadLibrary(library.store.getState().permission)) {
-      throw new PhotoAccessError('Saving requires full or limited media library access');
-    }
-    const hashesOnPhone = await findHashesOnPhone(dependencies, photos, signal);
-    const assetIds: string[] = [];
-
-    await forEachConcurrently(
-      photos,
-      { concurrency: SAVE_CONCURRENCY, signal },
-      async (photo, photoSignal) => {
-        const displayHash = getDisplayHash(photo);
-        if (hashesOnPhone.includes(displayHash)) {
-          return options.onSettled(displayHash, 'already_on_phone');
-        }
-        const assetId = await saveQueuedPhoto(dependencies, photo, {
-          ...options,
-          signal: photoSignal,
-        });
-        if (assetId !== null) assetIds.push(assetId);
-      },
-    );
-
-    // Marks the new assets as backed up, also in albums that backup does not hash.
-    await library.scan();
-    await checkAssets(dependencies, assetIds, signal);
+    if (photos.length === 0) break;
+    await saveBatch(dependencies, photos, savedAssetIdsByHash, options);
   }
+  if (savedAssetIdsByHash.size === 0) return;
+
+  // Marks the new assets as backed up, also in albums that backup does not hash.
+  await library.scan();
+  await library.checkAssets([...savedAssetIdsByHash.values()], options.signal);
+}
+
+/** Adds to `savedAssetIdsByHash`, which covers the photos that no scan has indexed yet. */
+async function saveBatch(
+  dependencies: SaveRunDependencies,
+  photos: readonly SavablePhoto[],
+  savedAssetIdsByHash: Map<string, string>,
+  options: SaveRunOptions,
+): Promise<void> {
+  if (!canReadLibrary(await dependencies.library.refreshPermission())) {
+    throw new PhotoAccessError('Saving requires full or limited media library access');
+  }
+  const hashesOnPhone = await findHashesOnPhone(dependencies, photos, options.signal);
+
+  await forEachConcurrently(
+    photos,
+    { concurrency: SAVE_CONCURRENCY, signal: options.signal },
+    async (photo, signal) => {
+      const displayHash = getDisplayHash(photo);
+      if (hashesOnPhone.includes(displayHash) || savedAssetIdsByHash.has(displayHash)) {
+        return options.onSettled(displayHash, 'already_on_phone');
+      }
+      const assetId = await saveQueuedPhoto(dependencies, photo, { ...options, signal });
+      if (assetId !== null) savedAssetIdsByHash.set(displayHash, assetId);
+    },
+  );
 }
 
 /** Resolves to the new asset's id, or to null if this photo cannot be saved. */
