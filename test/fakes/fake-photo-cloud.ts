@@ -20,6 +20,10 @@ export function hashText(content: string) {
   return createHash('sha256').update(content).digest('hex');
 }
 
+function isListed({ file }: CloudPhoto) {
+  return !file.trashedAt;
+}
+
 /** Answers the photo and content routes, which the in-memory server lacks. */
 export class FakePhotoCloud {
   private readonly photos: CloudPhoto[] = [];
@@ -82,18 +86,18 @@ export class FakePhotoCloud {
       return new Response(this.contentsByFileId.get(pathname.split('/')[2] ?? ''));
     }
 
-    const photos = this.photos.filter(({ file }) => !file.trashedAt);
     if (pathname === '/photos') {
       const startIndex = Number(searchParams.get('cursor'));
       const endIndex = startIndex + Number(searchParams.get('limit'));
-      const nextCursor = endIndex < photos.length ? String(endIndex) : null;
-      return Response.json({ items: photos.slice(startIndex, endIndex), nextCursor });
+      const nextCursor = endIndex < this.photos.length ? String(endIndex) : null;
+      const items = this.photos.slice(startIndex, endIndex).filter(isListed);
+      return Response.json({ items, nextCursor });
     }
     const { hashes, assetKeys } = await request.json();
     if (pathname === '/photos/lookup') {
-      const items = photos.filter(({ resources }) =>
-        resources.some(({ sha256 }) => hashes.includes(sha256)),
-      );
+      const items = this.photos
+        .filter(isListed)
+        .filter(({ resources }) => resources.some(({ sha256 }) => hashes.includes(sha256)));
       return Response.json({ items });
     }
     for (const { file } of this.photos.filter(({ assetKey }) => assetKeys.includes(assetKey))) {
