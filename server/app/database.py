@@ -46,7 +46,9 @@ def acquire_advisory_lock(session: Session, name: str) -> None:
     session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
-def is_any_of(column: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
+def is_any_of(
+    column: InstrumentedAttribute[Any] | ColumnElement[Any], values: Iterable[object]
+) -> ColumnElement[bool]:
     """Like `in_`, with one array parameter. A statement can have at most 65,535 parameters."""
     return column == any_(literal(list(values), ARRAY(column.type)))
 

@@ -20,10 +20,11 @@ IS_FILE_OF_RESOURCE = and_(
 )
 
 
-def untrash_assets(session: Session, condition: ColumnElement[bool]) -> None:
+def untrash_assets(session: Session, owner_id: UUID, condition: ColumnElement[bool]) -> None:
     """Show every asset that includes a matching file."""
     session.connection().execute(
         update(Asset)
+        .where(Asset.owner_id == owner_id, Asset.is_trashed)
         .where(IS_RESOURCE_OF_ASSET, IS_FILE_OF_RESOURCE, condition)
         .values(is_trashed=False)
     )
@@ -39,13 +40,16 @@ def delete_orphaned_assets(session: Session, owner_id: UUID, hashes: Collection[
             ~exists().where(IS_FILE_OF_RESOURCE),
         )
         .returning(AssetResource.asset_key)
+        .execution_options(synchronize_session=False)
     ).all()
     session.execute(
-        delete(Asset).where(
+        delete(Asset)
+        .where(
             Asset.owner_id == owner_id,
             is_any_of(Asset.asset_key, asset_keys),
             ~exists().where(IS_RESOURCE_OF_ASSET),
         )
+        .execution_options(synchronize_session=False)
     )
 
 

@@ -137,7 +137,7 @@ def _attach_unnamed_contents(
     )
     known_hashes = set(session.scalars(select(AssetResource.sha256).where(is_matching_resource)))
     if known_hashes:
-        untrash_assets(session, is_matching_resource)
+        untrash_assets(session, owner_id, is_matching_resource)
     new_contents = [content for content in contents if content.sha256 not in known_hashes]
     if originals := [content for content in new_contents if not content.media.still_sha256]:
         _insert_contents(session, owner_id, originals)

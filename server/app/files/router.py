@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from app.access.service import require_access
 from app.activity.recording import record_view
-from app.files import listing, service
+from app.files import listing, service, summary
 from app.files.content import require_content
 from app.files.file_types import DEFAULT_MIME_TYPE
 from app.files.schemas import (
@@ -82,7 +82,7 @@ def update_item(
 @router.get("/{id}/summary")
 def summarize_folder(id: UUID, caller: CallerDep, session: SessionDep) -> FolderSummary:
     """Count and sum everything inside a folder."""
-    return listing.summarize_folder(session, user_id=caller.user_id, folder_id=id)
+    return summary.summarize_folder(session, user_id=caller.user_id, folder_id=id)
 
 
 @router.get("/{id}/content", response_class=Response, responses=DOWNLOAD_RESPONSES)

@@ -19,7 +19,8 @@ from app.errors import ApiError, ErrorCode, create_id_conflict_error
 from app.files.file_types import DEFAULT_MIME_TYPE, get_category, resolve_mime_type
 from app.files.names import set_name
 from app.files.schemas import CreateFolderRequest, UpdateItemRequest
-from app.files.tree import find_available_name, find_child, get_parent, insert_items, move_subtree
+from app.files.subtrees import move_subtree
+from app.files.tree import find_available_names, find_child, get_parent, insert_items
 from app.models.activity import ActivityAction
 from app.models.file_item import FileCategory, FileItem, ItemKind
 from app.models.share import Role
@@ -44,8 +45,8 @@ def ensure_folder_path(
     destination = lock_destination(session, user_id=user_id, parent_id=parent_id)
     for requested_name in names:
         # If a file has the name, every call resolves to the same numbered folder.
-        name = find_available_name(
-            session, destination, requested_name, conflicting_kinds=[ItemKind.FILE]
+        (name,) = find_available_names(
+            session, destination, [requested_name], conflicting_kinds=[ItemKind.FILE]
         )
         folder = find_child(session, destination, name) or _insert_folder(
             session, destination, name, uuid4(), actor_id=user_id

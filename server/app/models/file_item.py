@@ -2,9 +2,20 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Index,
+    Uuid,
+    column,
+    func,
+    select,
+    table,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from app.clock import get_current_time
 from app.models.base import BINARY_TEXT, Base, CreatedAt, PrimaryKey
@@ -37,6 +48,7 @@ class ThumbnailState(StrEnum):
 _NOT_TRASHED = text("trashed_at IS NULL")
 # In kilobytes. Every lookup scans a GIN index's whole pending list, by default up to 4 MB.
 _GIN_OPTIONS = {"gin_pending_list_limit": 128}
+_PARENT = table("file_items", column("id"), column("folder_path_ids")).alias("parent_folder")
 
 
 def _create_listing_index(sort_column: str) -> Index:
@@ -65,9 +77,16 @@ class FileItem(Base):
         Index(None, "owner_id", "updated_at", "id", postgresql_where=_NOT_TRASHED),
         Index(None, "owner_id", "trashed_at", "id", postgresql_where=text("trash_root_id = id")),
         Index(None, "trash_root_id", postgresql_where=text("trash_root_id IS NOT NULL")),
-        Index(None, "owner_id", "sha256"),
+        # The included columns let duplicates be totaled from the index alone.
+        Index(None, "owner_id", "sha256", postgresql_include=["size_bytes", "trashed_at"]),
         Index(None, "owner_id", "change_sequence", "id"),
-        Index(None, "path_ids", postgresql_using="gin", postgresql_with=_GIN_OPTIONS),
+        Index(
+            None,
+            "folder_path_ids",
+            postgresql_using="gin",
+            postgresql_with=_GIN_OPTIONS,
+            postgresql_where=text("folder_path_ids IS NOT NULL"),
+        ),
         Index(
             "ix_file_items_search",
             "owner_id",
@@ -83,14 +102,39 @@ class FileItem(Base):
             "(kind = 'file') = (object_key IS NOT NULL AND sha256 IS NOT NULL)",
             name="only_files_have_content",
         ),
+        CheckConstraint(
+            "(kind = 'folder') = (folder_path_ids IS NOT NULL)", name="only_folders_have_path"
+        ),
     )
+    # Otherwise every INSERT would return `folder_id`.
+    __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[PrimaryKey] = mapped_column()
     # No cascade: deleting a file must also queue its object for deletion.
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    parent_id: Mapped[UUID | None] = mapped_column(ForeignKey("file_items.id"), index=True)
-    # The ids from the top-level ancestor down to and including this item.
-    path_ids: Mapped[list[UUID]]
+    # Null for a file. Only a folder can therefore be a parent, and deleting a file does not make
+    # PostgreSQL look for its children.
+    folder_id: Mapped[UUID | None] = mapped_column(
+        Computed("CASE WHEN kind = 'folder' THEN id END", persisted=True),
+        unique=True,
+        deferred=True,
+    )
+    parent_id: Mapped[UUID | None] = mapped_column(ForeignKey("file_items.folder_id"), index=True)
+    # A folder's `path_ids`. Files store none, so moving a folder rewrites no file.
+    folder_path_ids: Mapped[list[UUID] | None] = mapped_column(deferred=True)
+    # The ids from the top-level ancestor down to and including this item. Assigning it writes
+    # nothing to the database.
+    path_ids: Mapped[list[UUID]] = column_property(
+        func.array_append(
+            select(_PARENT.c.folder_path_ids)
+            .where(_PARENT.c.id == parent_id)
+            .correlate_except(_PARENT)
+            .scalar_subquery(),
+            id,
+            type_=ARRAY(Uuid, dimensions=1),
+        ),
+        expire_on_flush=False,
+    )
     kind: Mapped[ItemKind]
     category: Mapped[FileCategory]
 

@@ -15,7 +15,7 @@ class FileVersion(Base):
 
     id: Mapped[PrimaryKey]
     # No cascade: deleting a version must also queue its object for deletion.
-    file_id: Mapped[UUID] = mapped_column(ForeignKey("file_items.id"))
+    file_id: Mapped[UUID] = mapped_column(ForeignKey("file_items.id", ondelete="RESTRICT"))
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     version: Mapped[int]
     size_bytes: Mapped[int]

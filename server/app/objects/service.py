@@ -7,7 +7,7 @@ deletes an object merely because no row names it: that would destroy data after 
 from collections.abc import Iterable, Mapping
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import ARRAY, Text, Uuid, delete, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from app.jobs.service import enqueue_job
@@ -26,15 +26,22 @@ def queue_multipart_deletions(
     session: Session, multipart_ids_by_key: Mapping[UUID, str | None]
 ) -> None:
     """Like `queue_object_deletions`, for objects that may still be staged parts."""
-    rows = [
-        {"object_key": object_key, "multipart_id": multipart_id}
-        for object_key, multipart_id in multipart_ids_by_key.items()
-    ]
-    for start in range(0, len(rows), DELETION_BATCH_SIZE):
-        batch_id = uuid4()
-        batch = rows[start : start + DELETION_BATCH_SIZE]
-        session.execute(insert(ObjectDeletion).values(batch_id=batch_id), batch)
-        enqueue_job(session, JobKind.DELETE_OBJECTS, batch_id)
+    batch_ids = []
+    for index in range(len(multipart_ids_by_key)):
+        if index % DELETION_BATCH_SIZE == 0:
+            batch_id = uuid4()
+            enqueue_job(session, JobKind.DELETE_OBJECTS, batch_id)
+        batch_ids.append(batch_id)
+    if not batch_ids:
+        return
+    # One array per column makes it one statement, however many files a purge has.
+    rows = select(
+        func.unnest(literal(batch_ids, ARRAY(Uuid))),
+        func.unnest(literal(list(multipart_ids_by_key), ARRAY(Uuid))),
+        func.unnest(literal(list(multipart_ids_by_key.values()), ARRAY(Text))),
+    )
+    columns = ["batch_id", "object_key", "multipart_id"]
+    session.execute(insert(ObjectDeletion).from_select(columns, rows))
 
 
 def list_queued_deletions(session: Session, batch_id: UUID) -> list[ObjectDeletion]:

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from app.access.grants import create_not_found_error
 from app.errors import ApiError, ErrorCode, create_id_conflict_error
 from app.files.content import StoredContent
-from app.files.tree import MAX_DEPTH
+from app.files.tree import MAX_DEPTH, create_nesting_error
 from app.models.file_item import FileItem, ItemKind
 from app.models.locked_item import LockedItem
 from app.models.private_lock import PrivateLock
@@ -51,7 +51,7 @@ def require_locked_parent(session: Session, owner_id: UUID, parent_id: UUID | No
     if depth is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Locked folder {parent_id} does not exist.")
     if depth >= MAX_DEPTH:
-        raise ApiError(ErrorCode.NESTING_TOO_DEEP, f"Nesting exceeds {MAX_DEPTH} levels.")
+        raise create_nesting_error()
 
 
 def require_current_lock(session: Session, owner_id: UUID, lock_id: UUID) -> None:

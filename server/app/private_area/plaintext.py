@@ -6,10 +6,8 @@ from sqlalchemy import delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, aliased
 
-from app.access.service import Destination
 from app.activity.recording import notify_shared_files_changed
 from app.assets.lifecycle import IS_FILE_OF_RESOURCE
-from app.files.tree import move_subtree
 from app.models.backup_exclusion import BackupExclusion
 from app.models.file_item import FileItem, ItemKind
 from app.models.locked_item import LockedItem
@@ -71,17 +69,23 @@ def _purge_files(session: Session, owner: LockedOwner, files: list[PlaintextFile
 
 
 def _purge_empty_folders(session: Session, owner: LockedOwner, folder_ids: list[UUID]) -> None:
-    child = aliased(FileItem)
-    empty_folders = select(FileItem.id).where(
-        FileItem.owner_id == owner.id,
-        FileItem.id.in_(folder_ids),
-        FileItem.kind == ItemKind.FOLDER,
-        FileItem.trashed_at.is_(None),
-        ~exists().where(child.parent_id == FileItem.id, child.trashed_at.is_(None)),
+    """Purge the folders that contain nothing untrashed, other than each other."""
+    folders = session.execute(
+        select(FileItem.id, FileItem.path_ids).where(
+            FileItem.owner_id == owner.id,
+            FileItem.id.in_(folder_ids),
+            FileItem.kind == ItemKind.FOLDER,
+            FileItem.trashed_at.is_(None),
+        )
     )
-    # Each pass purges one level, which may leave the level above it empty.
-    while empty_ids := session.scalars(empty_folders).all():
-        trashed_children = select(FileItem).where(FileItem.parent_id.in_(empty_ids))
-        for item in session.scalars(trashed_children).all():
-            move_subtree(session, item, Destination(owner, None), item.name)
+    paths_by_id = {folder.id: folder.path_ids for folder in folders}
+    child = aliased(FileItem)
+    has_other_child = exists().where(
+        child.parent_id == FileItem.id, child.trashed_at.is_(None), child.id.not_in(paths_by_id)
+    )
+    nonempty_ids = session.scalars(
+        select(FileItem.id).where(FileItem.id.in_(paths_by_id), has_other_child)
+    )
+    kept_ids = {path_id for folder_id in nonempty_ids for path_id in paths_by_id[folder_id]}
+    if empty_ids := paths_by_id.keys() - kept_ids:
         purge_items(session, owner, FileItem.id.in_(empty_ids), keep_hashes=False)

@@ -8,7 +8,7 @@ from app.files.listing import NEWEST_FIRST
 from app.files.names import build_search_key, build_search_ngrams
 from app.files.schemas import FileItemPage
 from app.files.serialization import serialize_page
-from app.files.tree import is_in_subtrees
+from app.files.subtrees import load_subtree_condition
 from app.models.file_item import FileItem
 from app.models.share import Share
 from app.pagination import fetch_page
@@ -54,5 +54,6 @@ def _list_scopes(session: Session, user_id: UUID) -> list[ColumnElement[bool]]:
     scopes = [FileItem.owner_id == user_id]
     if shares := session.scalars(select(Share).where(Share.user_id == user_id)).all():
         has_sharing_owner = FileItem.owner_id.in_({share.owner_id for share in shares})
-        scopes.append(and_(has_sharing_owner, is_in_subtrees([share.item_id for share in shares])))
+        is_shared = load_subtree_condition(session, [share.item_id for share in shares])
+        scopes.append(and_(has_sharing_owner, is_shared))
     return scopes

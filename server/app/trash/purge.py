@@ -1,19 +1,18 @@
 """Deletes items permanently."""
 
-from collections.abc import Collection
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, delete, literal, null, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session
 
-from app.access.service import Destination
 from app.assets.lifecycle import delete_orphaned_assets
 from app.clock import get_current_time
 from app.database import is_any_of
 from app.events.schemas import EventType
 from app.events.service import queue_event
-from app.files.tree import move_subtree
+from app.files.subtrees import move_to_root
 from app.models.file_item import TRASH_RETENTION, FileItem, ItemKind
 from app.models.file_version import FileVersion
 from app.models.hash_tombstone import HashTombstone
@@ -40,7 +39,6 @@ def purge_trash(session: Session, owner_id: UUID, *conditions: ColumnElement[boo
         session.scalars(select(FileItem.trash_root_id).where(is_owned, is_purge_held()))
     )
     purged_ids = root_ids - held_ids
-    _detach_nested_trash_roots(session, owner, purged_ids)
     purge_items(session, owner, is_any_of(FileItem.trash_root_id, purged_ids))
     return PurgeResult(purged_count=len(purged_ids), held_count=len(held_ids))
 
@@ -54,10 +52,12 @@ def purge_items(
 ) -> None:
     """Delete the owner's matching items with their objects, versions, shares and activity.
 
-    `condition` must match every descendant of a folder that it matches. With `keep_hashes`, each
-    file leaves a hash tombstone; without it, no tombstone of any kind keeps the file's hash.
+    `condition` must match the children of each folder that it matches, except those that were
+    trashed separately, which move to the root. With `keep_hashes`, each file leaves a hash
+    tombstone; without it, no tombstone of any kind keeps the file's hash.
     """
     is_purged = and_(FileItem.owner_id == owner.id, condition)
+    move_to_root(session, owner, _list_surviving_child_ids(session, owner, is_purged))
     member_ids = session.scalars(select(Share.user_id).join(FileItem).where(is_purged))
     queue_event(session, EventType.SHARES_CHANGED, member_ids)
     delete_versions(session, owner, FileVersion.file_id.in_(select(FileItem.id).where(is_purged)))
@@ -67,6 +67,7 @@ def purge_items(
         delete(FileItem)
         .where(is_purged)
         .returning(FileItem.object_key, FileItem.size_bytes, FileItem.sha256)
+        .execution_options(synchronize_session=False)
     ).all()
     owner.used_bytes -= sum(item.size_bytes for item in items)
     queue_object_deletions(session, [item.object_key for item in items if item.object_key])
@@ -76,40 +77,44 @@ def purge_items(
         _erase_hashes_from_tombstones(session, owner.id, hashes)
 
 
-def _detach_nested_trash_roots(
-    session: Session, owner: LockedOwner, purged_root_ids: Collection[UUID]
-) -> None:
-    """Move items that were trashed separately to the root, so they outlive a purged ancestor."""
-    parent = aliased(FileItem)
-    nested_roots = session.scalars(
-        select(FileItem)
-        .join(parent, parent.id == FileItem.parent_id)
-        .where(
+def _list_surviving_child_ids(
+    session: Session, owner: LockedOwner, is_purged: ColumnElement[bool]
+) -> Sequence[UUID]:
+    """Return the trash roots that are not purged, but whose parent is."""
+    folder_ids = session.scalars(
+        select(FileItem.id).where(is_purged, FileItem.kind == ItemKind.FOLDER)
+    )
+    return session.scalars(
+        select(FileItem.id).where(
             FileItem.owner_id == owner.id,
             IS_TRASH_ROOT,
-            ~is_any_of(FileItem.id, purged_root_ids),
-            is_any_of(parent.trash_root_id, purged_root_ids),
+            is_any_of(FileItem.parent_id, folder_ids),
+            ~is_purged,
         )
     ).all()
-    # Innermost first, since a move changes the paths below it.
-    for item in sorted(nested_roots, key=lambda item: len(item.path_ids), reverse=True):
-        move_subtree(session, item, Destination(owner, None), item.name)
 
 
 def _insert_tombstones(
     session: Session, owner: LockedOwner, is_purged: ColumnElement[bool], *, keep_hashes: bool
 ) -> None:
-    item_rows = select(
-        FileItem.owner_id,
-        literal(owner.change_sequence),
-        FileItem.id,
-        FileItem.sha256 if keep_hashes else null(),
-    ).where(is_purged)
+    """Insert in primary key order, which visits each index page once."""
+    item_rows = (
+        select(
+            FileItem.owner_id,
+            literal(owner.change_sequence),
+            FileItem.id,
+            FileItem.sha256 if keep_hashes else null(),
+        )
+        .where(is_purged)
+        .order_by(FileItem.id)
+    )
     item_columns = ["owner_id", "change_sequence", "item_id", "sha256"]
     session.execute(insert(ItemTombstone).from_select(item_columns, item_rows))
     if keep_hashes:
-        hash_rows = select(FileItem.owner_id, FileItem.sha256).where(
-            is_purged, FileItem.kind == ItemKind.FILE
+        hash_rows = (
+            select(FileItem.owner_id, FileItem.sha256)
+            .where(is_purged, FileItem.kind == ItemKind.FILE)
+            .order_by(FileItem.sha256)
         )
         statement = insert(HashTombstone).from_select(["owner_id", "sha256"], hash_rows)
         session.execute(statement.on_conflict_do_nothing())

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, or_, select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from app.access.grants import load_grants
@@ -18,9 +18,9 @@ from app.clock import get_current_time
 from app.database import is_any_of
 from app.files.schemas import FileItemPage
 from app.files.serialization import serialize_page
-from app.files.tree import is_in_subtrees
+from app.files.subtrees import load_subtree_condition
 from app.models.activity import Activity, ActivityAction
-from app.models.file_item import FileItem, ItemKind
+from app.models.file_item import FileItem
 from app.models.share import Role
 from app.pagination import Keyset, PageQuery, fetch_page
 from app.schemas import Timestamp
@@ -86,16 +86,14 @@ def _trash_subtrees(session: Session, owner: LockedOwner, roots: Sequence[FileIt
     # No root contains another, so each path has exactly one.
     path_id = func.unnest(FileItem.path_ids).column_valued("path_id")
     root_id_on_path = select(path_id).where(path_id.in_(root_ids)).scalar_subquery()
-    # Files are matched by id: given many ids, PostgreSQL would not use the path index.
-    folder_ids = [root.id for root in roots if root.kind == ItemKind.FOLDER]
-    is_affected = or_(is_any_of(FileItem.id, root_ids), is_in_subtrees(folder_ids))
     session.execute(
         update(FileItem)
-        .where(FileItem.owner_id == owner.id, is_affected, FileItem.trashed_at.is_(None))
+        .where(load_subtree_condition(session, root_ids), FileItem.trashed_at.is_(None))
         .values(
             trashed_at=get_current_time(),
             trash_root_id=root_id_on_path,
             change_sequence=owner.change_sequence,
         )
+        .execution_options(synchronize_session=False)
     )
     notify_members_within(session, owner.id, root_ids)

@@ -62,9 +62,11 @@ def get_usage(session: Session, owner_id: UUID) -> UsageResponse:
 
 
 def list_largest_files(session: Session, owner_id: UUID, query: ListLargestQuery) -> FileItemPage:
-    statement = select(FileItem).where(is_untrashed_file_of(owner_id))
+    file_ids = select(FileItem.id).where(is_untrashed_file_of(owner_id))
     if query.category is not None:
-        statement = statement.where(FileItem.category == query.category)
+        file_ids = file_ids.where(FileItem.category == query.category)
+    # No index has this order, and sorting ids is faster than sorting whole rows.
+    statement = select(FileItem).where(FileItem.id.in_(LARGEST_FIRST.apply_to(file_ids, query)))
     files, next_cursor = fetch_page(session, statement, LARGEST_FIRST, query)
     return serialize_page(session, owner_id, files, next_cursor)
 
@@ -106,7 +108,10 @@ def _select_duplicate_groups(owner_id: UUID) -> Subquery:
             excess_count.label("excess_count"),
             (excess_count * func.max(FileItem.size_bytes)).label("excess_bytes"),
         )
-        .where(is_untrashed_file_of(owner_id), FileItem.size_bytes > 0)
+        # The size excludes folders. A condition on `kind` would prevent an index-only scan.
+        .where(
+            FileItem.owner_id == owner_id, FileItem.trashed_at.is_(None), FileItem.size_bytes > 0
+        )
         .group_by(FileItem.sha256)
         .having(func.count() > 1)
         .subquery()

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_folder, trash_item, upload_file
-from tests.support.responses import list_names, read_error, read_json
+from tests.support.responses import list_ancestor_names, list_names, read_error, read_json
 
 
 def ensure_path(user, *names):
@@ -59,8 +59,7 @@ def test_ensure_path_creates_the_missing_folders(owner):
 
     folder = read_json(ensure_path(owner, "Backups", "Pixel", "2026"))
 
-    ancestors = read_json(owner.get(f"/files/{folder['id']}"))["ancestors"]
-    assert [item["name"] for item in [*ancestors, folder]] == ["backups", "Pixel", "2026"]
+    assert [*list_ancestor_names(owner, folder), folder["name"]] == ["backups", "Pixel", "2026"]
 
 
 def test_racing_ensure_path_calls_return_one_folder(owner):

@@ -49,6 +49,12 @@ def test_uploads_with_one_name_are_all_kept(owner):
     assert list_names(owner) == ["IMG_0001.JPG", "IMG_0001 (2).JPG", "IMG_0001 (3).JPG"]
 
 
+def test_uploads_with_one_name_of_255_bytes_are_numbered_past_one_digit(owner):
+    names = [upload_file(owner, "a" * 251 + ".txt")["name"] for _ in range(11)]
+
+    assert names[-1] == "a" * 246 + " (11).txt"
+
+
 @pytest.mark.parametrize(
     ("name", "expected_name"),
     [

@@ -22,6 +22,7 @@ def send_random_operation(user, generator, items):
     content = generator.randbytes(generator.randrange(20))
     replaces = {"fileId": item["id"], "baseVersion": 1}
     url = f"/files/{item['id']}"
+    batch = {"ids": [item["id"] for item in generator.choices(items, k=4)]}
     operations = [
         lambda: user.post("/files", json={"kind": "folder", "name": name, "parentId": parent_id}),
         lambda: send_direct_upload(user, name, content, parent=parent),
@@ -30,6 +31,8 @@ def send_random_operation(user, generator, items):
         lambda: user.patch(url, json={"parentId": parent_id}),
         lambda: user.delete(url),
         lambda: user.post(f"{url}/restore"),
+        lambda: user.post("/trash", json=batch),
+        lambda: user.post("/trash/restore", json=batch),
         lambda: user.post("/trash/purge", json={"ids": [item["id"]]}),
     ]
     return generator.choice(operations)()

@@ -2,7 +2,7 @@ from functools import partial
 
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_folder, move_item, rename_item, upload_file
-from tests.support.responses import list_names, read_error, read_json
+from tests.support.responses import list_ancestor_names, list_names, read_error, read_json
 
 
 def send_move(user, item, parent, **fields):
@@ -43,8 +43,7 @@ def test_move_updates_the_ancestors_of_descendants(owner):
 
     move_item(owner, folder, create_folder(owner, "Target"))
 
-    ancestors = read_json(owner.get(f"/files/{file['id']}"))["ancestors"]
-    assert [ancestor["name"] for ancestor in ancestors] == ["Target", "Moved", "Inner"]
+    assert list_ancestor_names(owner, file) == ["Target", "Moved", "Inner"]
 
 
 def test_move_onto_a_used_name_is_refused(owner):
@@ -95,3 +94,9 @@ def test_move_counts_the_depth_of_descendants(owner):
     upload_file(owner, parent=folder)
 
     assert read_error(send_move(owner, folder, target)) == (422, "nesting_too_deep")
+
+
+def test_empty_folder_can_move_to_the_deepest_level(owner):
+    target = read_json(owner.post("/files/paths", json={"names": ["level"] * 63}))
+
+    assert move_item(owner, create_folder(owner), target)["parentId"] == target["id"]

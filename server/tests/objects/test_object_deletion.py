@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from app.adapters.object_store import ObjectStoreUnavailableError
 from app.tasks import PERIODIC_TASKS
-from tests.support.factories import purge_item, upload_file
+from tests.support.factories import create_folder, purge_item, upload_file
 from tests.support.media_files import encode_image
 from tests.support.object_stores import build_failing_method, list_stored_files, override_store
 
@@ -15,6 +15,18 @@ def test_purge_deletes_the_thumbnail_and_preview_too(owner, run_jobs, storage_di
     assert len(list_stored_files(storage_directory)) == 3
 
     purge_item(owner, file)
+    run_jobs()
+
+    assert list_stored_files(storage_directory) == []
+
+
+def test_purge_deletes_the_objects_of_every_batch(owner, run_jobs, storage_directory, monkeypatch):
+    monkeypatch.setattr("app.objects.service.DELETION_BATCH_SIZE", 2)
+    folder = create_folder(owner)
+    for _ in range(3):
+        upload_file(owner, parent=folder)
+
+    purge_item(owner, folder)
     run_jobs()
 
     assert list_stored_files(storage_directory) == []

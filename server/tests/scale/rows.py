@@ -30,6 +30,35 @@ def add_file_in_trashed_folder(scenario):
     return file
 
 
+def add_trashed_file_with_used_name(scenario):
+    folder = factories.create_folder(scenario.owner, str(uuid4()))
+    file = factories.upload_file(scenario.owner, f"{uuid4()}.txt", parent=folder)
+    factories.trash_item(scenario.owner, file)
+    factories.upload_file(scenario.owner, file["name"], parent=folder)
+    return file
+
+
+def add_folder_in_trashed_folder(scenario):
+    parent = factories.create_folder(scenario.owner)
+    folder = factories.create_folder(scenario.owner, str(uuid4()), parent=parent)
+    factories.upload_file(scenario.owner, parent=folder)
+    factories.trash_item(scenario.owner, parent)
+    return folder
+
+
+def add_folder_with_trashed_child(scenario, parent=None):
+    owner = scenario.owner
+    folder = factories.create_folder(owner, str(uuid4()), parent=parent)
+    factories.trash_item(owner, factories.create_folder(owner, parent=folder))
+    return folder
+
+
+def add_trashed_folder_with_trashed_child(scenario):
+    folder = add_folder_with_trashed_child(scenario)
+    factories.trash_item(scenario.owner, folder)
+    return folder
+
+
 def add_photo(scenario):
     asset_key = uuid4().hex
     return {**factories.back_up_photo(scenario.owner, asset_key), "assetKey": asset_key}
@@ -69,6 +98,12 @@ def add_conversion(scenario):
 
 def add_locked_file(scenario):
     return upload_locked_file(get_private_area(scenario.owner))
+
+
+def add_photo_with_locked_copy(scenario):
+    photo = add_photo(scenario)
+    upload_locked_file(get_private_area(scenario.owner), sourceId=photo["id"])
+    return photo
 
 
 def add_trashed_locked_file(scenario):

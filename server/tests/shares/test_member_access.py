@@ -40,6 +40,15 @@ def test_moving_an_item_out_ends_access(owner, viewer, file):
     assert read_error(viewer.get(f"/files/{file['id']}/content")) == (404, "not_found")
 
 
+def test_moving_a_folder_out_ends_access_to_its_descendants(owner, viewer, shared_folder):
+    folder = create_folder(owner, parent=shared_folder)
+    file = upload_file(owner, parent=create_folder(owner, parent=folder))
+
+    move_item(owner, folder, None)
+
+    assert read_error(viewer.get(f"/files/{file['id']}/content")) == (404, "not_found")
+
+
 def test_trashing_an_item_ends_access(owner, viewer, file):
     trash_item(owner, file)
 

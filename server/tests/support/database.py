@@ -17,7 +17,7 @@ DEFAULT_DATABASE_URL = "postgresql:///postgres"
 
 
 @contextmanager
-def create_test_database():
+def create_test_database(revision="head"):
     """Yield the URL of a new database on the server that DATABASE_URL names."""
     server_url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
     name = f"tuckaway_test_{uuid4().hex}"
@@ -28,15 +28,19 @@ def create_test_database():
     _execute_statement(admin_url, f"CREATE DATABASE {name}")
     try:
         _execute_statement(admin_url, f"ALTER DATABASE {name} SET synchronous_commit = off")
-        subprocess.run(
-            [sys.executable, "-m", "alembic", "upgrade", "head"],
-            cwd=SERVER_DIRECTORY,
-            env=os.environ | {"DATABASE_URL": database_url},
-            check=True,
-        )
+        run_alembic(database_url, "upgrade", revision)
         yield database_url
     finally:
         _execute_statement(admin_url, f"DROP DATABASE {name} WITH (FORCE)")
+
+
+def run_alembic(database_url, *arguments):
+    subprocess.run(
+        [sys.executable, "-m", "alembic", *arguments],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | {"DATABASE_URL": database_url},
+        check=True,
+    )
 
 
 def delete_all_rows(context):

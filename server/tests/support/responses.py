@@ -31,6 +31,10 @@ def list_names(user, url="/files", **params):
     return [item["name"] for item in list_all_pages(user, url, **params)]
 
 
+def list_ancestor_names(user, item):
+    return [folder["name"] for folder in read_json(user.get(f"/files/{item['id']}"))["ancestors"]]
+
+
 def get_used_bytes(user):
     return read_json(user.get("/account"))["usedBytes"]
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.factories import create_folder, purge_item, restore_item, trash_item, upload_file
-from tests.support.responses import list_names
+from tests.support.responses import list_ancestor_names, list_names
 
 
 @pytest.fixture
@@ -95,6 +95,57 @@ def test_batch_restores_a_child_into_its_restored_parent(owner, folder, file):
     restore_batch(owner, file, folder)
 
     assert list_names(owner, parent=folder["id"]) == ["a.txt"]
+
+
+def test_item_that_goes_to_the_root_is_numbered_there(owner, folder, file):
+    trash_item(owner, folder)
+    upload_file(owner, "a.txt")
+
+    assert restore_item(owner, file)["name"] == "a (2).txt"
+
+
+def test_batch_gives_no_item_the_available_name_of_another(owner):
+    files = [upload_file(owner, "a.txt"), upload_file(owner, "a (2).txt")]
+    for file in files:
+        trash_item(owner, file)
+    upload_file(owner, "a.txt")
+
+    restore_batch(owner, *files)
+
+    assert list_names(owner) == ["a.txt", "a (2).txt", "a (3).txt"]
+
+
+def test_batch_numbers_a_child_whose_name_returns_with_its_parent(owner, folder, file):
+    trash_item(owner, file)
+    upload_file(owner, "a.txt", parent=folder)
+    trash_item(owner, folder)
+
+    restore_batch(owner, file, folder)
+
+    assert list_names(owner, parent=folder["id"]) == ["a.txt", "a (2).txt"]
+
+
+def test_folder_restored_from_inside_a_trashed_folder_keeps_its_descendants(owner, folder):
+    subfolder = create_folder(owner, "Outer", parent=folder)
+    file = upload_file(owner, parent=create_folder(owner, "Inner", parent=subfolder))
+    trash_item(owner, folder)
+
+    restore_item(owner, subfolder)
+
+    assert list_ancestor_names(owner, file) == ["Outer", "Inner"]
+
+
+def test_batch_moves_nested_folders_to_the_root_separately(owner, folder):
+    outer_folder = create_folder(owner, "Outer", parent=folder)
+    middle_folder = create_folder(owner, "Middle", parent=outer_folder)
+    inner_folder = create_folder(owner, "Inner", parent=middle_folder)
+    file = upload_file(owner, parent=inner_folder)
+    trash_item(owner, middle_folder)
+    trash_item(owner, folder)
+
+    restore_batch(owner, outer_folder, inner_folder)
+
+    assert list_ancestor_names(owner, file) == ["Inner"]
 
 
 def test_repeated_restore_changes_nothing(owner, file):
