@@ -92,7 +92,7 @@ test('a video seeks with the scrubber', async ({ signedInPhone: { page }, accoun
   await openFile(page, 'Ferry.mp4');
   await pausePlayback(page);
 
-  await page.getByRole('slider').click();
+  await page.getByRole('slider', { name: 'Position' }).click();
 
   const getPlayedFraction = () =>
     page.locator('video').evaluate((video) => video.currentTime / video.duration);

@@ -31,7 +31,7 @@ export async function pressButton(page: Page, name: string) {
 
 /** Waits for the first second, because a browser rejects a `play()` that a pause interrupts. */
 export async function pausePlayback(page: Page) {
-  await page.getByRole('slider').filter({ hasNotText: '0:00' }).waitFor();
+  await page.getByRole('slider', { name: 'Position' }).filter({ hasNotText: '0:00' }).waitFor();
   await pressButton(page, 'Pause');
 }
 

@@ -16,7 +16,7 @@ import type { ViewerProps } from '../viewer/viewer-props';
 
 interface ArchiveViewerProps extends Pick<
   ViewerProps,
-  'item' | 'onClose' | 'onOpenMenu' | 'onOpenElsewhere'
+  'item' | 'subtitle' | 'titleAccessory' | 'onClose' | 'onOpenMenu' | 'onOpenElsewhere'
 > {
   onReload: () => void;
   renderViewer: RenderViewer;
@@ -24,6 +24,8 @@ interface ArchiveViewerProps extends Pick<
 
 export function ArchiveViewer({
   item,
+  subtitle,
+  titleAccessory,
   onClose,
   onOpenMenu,
   onOpenElsewhere,
@@ -41,11 +43,14 @@ export function ArchiveViewer({
     <Header
       back={{ onPress: onClose }}
       title={item.name}
-      subtitle={summary}
+      subtitle={subtitle ?? summary}
       actions={
-        onOpenMenu && (
-          <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={onOpenMenu} />
-        )
+        <>
+          {titleAccessory}
+          {onOpenMenu && (
+            <IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={onOpenMenu} />
+          )}
+        </>
       }
     />
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { listInfoFields } from './info-fields';
+import { InfoRow } from './InfoRow';
 import { getSheetHeader } from './sheet-header';
 import { Banner } from '../../components/Banner';
-import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { FileItem } from '../../services/files/file-item';
@@ -48,13 +48,8 @@ function InfoFields({ item }: { item: FileItem }): ReactNode {
           />
         </View>
       )}
-      {listInfoFields(item, detailsQuery.data, summaryQuery.data).map(({ label, value }) => (
-        <Row key={label}>
-          <Text color="textSecondary">{label}</Text>
-          <Text variant="subheadMedium" align="right" selectable style={styles.value}>
-            {value}
-          </Text>
-        </Row>
+      {listInfoFields(item, detailsQuery.data, summaryQuery.data).map((field) => (
+        <InfoRow key={field.label} {...field} />
       ))}
       {item.sha256 ? (
         <View style={styles.checksum}>
@@ -69,6 +64,5 @@ function InfoFields({ item }: { item: FileItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1 },
   checksum: { gap: spacing.xs, paddingVertical: spacing.md, paddingHorizontal: gutters.list },
 });

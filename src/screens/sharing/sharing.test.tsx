@@ -1,11 +1,13 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { insertShare } from '../../../dev/in-memory-server/routes/shares';
+import { createZip } from '../../../test/factories/zip-archive';
 import { respondWithError } from '../../../test/fakes/request-handlers';
 import { chooseItemAction, openFiles, setConnectionType } from '../../../test/file-steps';
 import { fillField, pressControl } from '../../../test/render-app';
 import { createOwnerFixture, OTHER_EMAIL } from '../../../test/sharing-fixture';
 import { TEST_EMAIL } from '../../../test/test-phone';
+import { addServedFile, openFile } from '../../../test/viewer-fixture';
 
 async function openShareSheet() {
   const fixture = await createOwnerFixture();
@@ -155,15 +157,27 @@ describe('members', () => {
 });
 
 describe('presence', () => {
+  const listViewers = async () => Response.json({ items: [{ email: OTHER_EMAIL }] });
+
   it('shows who is viewing a shared folder', async () => {
     const { phone } = await createOwnerFixture();
-    const listViewers = async () => Response.json({ items: [{ email: OTHER_EMAIL }] });
     phone.adapters.httpClient.interceptRequests(/^GET .*\/presence$/, listViewers);
     await openFiles(phone);
 
     await pressControl('Trip');
 
     expect(await screen.findByText(`${OTHER_EMAIL} is viewing`)).toBeOnTheScreen();
+  });
+
+  it('shows who is viewing a shared archive', async () => {
+    const { phone, account } = await createOwnerFixture();
+    const { id } = addServedFile(phone, 'Tickets.zip', createZip([{ name: 'Ferry.pdf' }]));
+    insertShare(account, { itemId: id, email: OTHER_EMAIL });
+    phone.adapters.httpClient.interceptRequests(/^GET .*\/presence$/, listViewers);
+
+    await openFile(phone, 'Tickets.zip');
+
+    expect(await screen.findByLabelText(`${OTHER_EMAIL} is viewing`)).toBeOnTheScreen();
   });
 
   it('ends when the app goes to the background', async () => {

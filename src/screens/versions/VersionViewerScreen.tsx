@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useRestoreAction } from './use-restore-action';
+import { formatBytes } from '../../lib/format-bytes';
 import type { MainScreenProps } from '../../navigation/routes';
 import { createVersionItem } from '../../services/versions/version-item';
 import { useAccount, useServices } from '../../state/services-context';
@@ -11,6 +13,7 @@ export function VersionViewerScreen({
   navigation,
   route,
 }: MainScreenProps<'VersionViewer'>): ReactNode {
+  const { t } = useTranslation('versions');
   const { fileName, fileVersion } = route.params;
   const { api } = useAccount();
   const { fileSystem } = useServices().adapters;
@@ -25,6 +28,10 @@ export function VersionViewerScreen({
     <Viewer
       item={item}
       items={[item]}
+      subtitle={t('viewerSubtitle', {
+        version: fileVersion.version,
+        size: formatBytes(item.sizeBytes),
+      })}
       onItemChange={setItem}
       onClose={closeViewer}
       actions={[restoreAction, sendAction]}

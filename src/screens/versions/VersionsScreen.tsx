@@ -14,6 +14,7 @@ import type { MainScreenProps } from '../../navigation/routes';
 import { useBackLink } from '../../navigation/use-back-link';
 import type { FileItem } from '../../services/files/file-item';
 import type { FileVersion } from '../../services/versions/version-item';
+import { createCloudItem } from '../../services/viewer/viewer-item';
 import { useItemDetailsQuery } from '../../state/files';
 import { useVersionsQuery } from '../../state/versions';
 import { gutters, sizes, spacing } from '../../theme/tokens';
@@ -23,6 +24,7 @@ import { StaleDataBanner } from '../common/StaleDataBanner';
 import { useOverlayTarget } from '../common/use-overlay-target';
 import { describeItem } from '../files/describe-item';
 import { FileThumbnail } from '../files/FileThumbnail';
+import { useOpenViewer } from '../viewer/use-open-viewer';
 
 export function VersionsScreen({ navigation, route }: MainScreenProps<'Versions'>): ReactNode {
   const { t } = useTranslation('versions');
@@ -59,6 +61,7 @@ export function VersionsScreen({ navigation, route }: MainScreenProps<'Versions'
 
 function VersionsHeader({ file }: { file: FileItem }): ReactNode {
   const { t } = useTranslation('versions');
+  const openViewer = useOpenViewer();
   return (
     <>
       <Text variant="footnote" color="textTertiary" style={styles.note}>
@@ -69,6 +72,7 @@ function VersionsHeader({ file }: { file: FileItem }): ReactNode {
         title={file.name}
         subtitle={describeItem(file)}
         indicators={<Badge tone="success" label={t('current')} />}
+        onPress={() => openViewer([createCloudItem(file)], file.id)}
       />
     </>
   );

@@ -35,6 +35,14 @@ it('names who replaced a version', async () => {
   expect(await screen.findByText(/^Replaced by sam@example.com/)).toBeOnTheScreen();
 });
 
+it('names the open version in the viewer', async () => {
+  await openVersions();
+
+  await pressControl('Version 1');
+
+  expect(await screen.findByText('Version 1 · 2 KB')).toBeOnTheScreen();
+});
+
 it('removes a version after confirmation', async () => {
   await openVersions();
 

@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ItemInfoSheet } from './ItemInfoSheet';
 import { MediaPager } from './MediaPager';
+import { getPagerPosition, type PageDirection } from './pager-position';
+import { useItemSummary } from './use-item-summary';
 import { ViewerContext } from './viewer-context';
 import type { ViewerProps } from './viewer-props';
 import { ViewerActionBar } from './ViewerActionBar';
@@ -33,6 +35,7 @@ export function FileViewer<Item extends ViewerItem>({
   onItemChange,
   onClose,
   actions = [],
+  subtitle,
   titleAccessory,
   onOpenMenu,
   onShowInfo,
@@ -49,6 +52,9 @@ export function FileViewer<Item extends ViewerItem>({
   const topInset = useSafeAreaInsets().top + topBarHeight;
   const bottomInset = useBottomInset() + actionBarHeight;
 
+  const summary = useItemSummary(item);
+  const pagerPosition = useMemo(() => getPagerPosition(items, item.id), [items, item.id]);
+  const { previousItem, nextItem } = pagerPosition;
   const format = getItemFormat(item);
   const darkBackground = DARK_BACKGROUNDS[format];
   const scheme = darkBackground ? 'dark' : theme.scheme;
@@ -63,19 +69,26 @@ export function FileViewer<Item extends ViewerItem>({
     openElsewhere: onOpenElsewhere,
   };
 
+  function turnPage(direction: PageDirection) {
+    const neighbor = direction === 'next' ? nextItem : previousItem;
+    if (neighbor) onItemChange(neighbor);
+  }
+
   return (
-    <View style={[styles.viewer, { backgroundColor }]}>
+    <View onAccessibilityEscape={onClose} style={[styles.viewer, { backgroundColor }]}>
       {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
       <ThemeProvider preference={scheme}>
         <ViewerContext value={viewer}>
           {isPhotoOrVideo(item) ? (
-            <MediaPager item={item} items={items} onItemChange={onItemChange} onClose={onClose} />
+            <MediaPager {...pagerPosition} item={item} onTurnPage={turnPage} onClose={onClose} />
           ) : (
             <ViewerPage key={`${getContentKey(item)}/${format}`} item={item} isActive />
           )}
           <ViewerTopBar
+            title={item.name}
+            subtitle={subtitle ?? summary}
             titleAccessory={titleAccessory}
-            item={item}
+            onTurnPage={previousItem || nextItem ? turnPage : undefined}
             onClose={onClose}
             onOpenMenu={onOpenMenu}
             onHeightChange={setTopBarHeight}

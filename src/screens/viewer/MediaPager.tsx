@@ -1,37 +1,34 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import type { PageDirection, PagerPosition } from './pager-position';
 import { usePagerGesture } from './use-pager-gesture';
-import type { ViewerProps } from './viewer-props';
 import { ViewerPage } from './ViewerPage';
-import { isPhotoOrVideo } from '../../services/viewer/file-format';
 import { getContentKey, type ViewerItem } from '../../services/viewer/viewer-item';
 import { spacing } from '../../theme/tokens';
 
-type MediaPagerProps<Item extends ViewerItem> = Pick<
-  ViewerProps<Item>,
-  'item' | 'items' | 'onItemChange' | 'onClose'
->;
+interface MediaPagerProps extends PagerPosition<ViewerItem> {
+  item: ViewerItem;
+  onTurnPage: (direction: PageDirection) => void;
+  onClose: () => void;
+}
 
 /** Swipes through photos and videos. Only the current page and its two neighbors are mounted. */
-export function MediaPager<Item extends ViewerItem>({
+export function MediaPager({
   item,
-  items,
-  onItemChange,
+  index,
+  previousItem,
+  nextItem,
+  onTurnPage,
   onClose,
-}: MediaPagerProps<Item>): ReactNode {
-  const mediaItems = useMemo(() => items.filter(isPhotoOrVideo), [items]);
-  const index = mediaItems.findIndex(({ id }) => id === item.id);
-  const previousItem = mediaItems[index - 1];
-  const nextItem = mediaItems[index + 1];
-
+}: MediaPagerProps): ReactNode {
   const { gesture, ...offsets } = usePagerGesture({
     index,
     hasPrevious: previousItem !== undefined,
     hasNext: nextItem !== undefined,
-    onIndexChange: (nextIndex) => onItemChange(mediaItems[nextIndex] ?? item),
+    onTurnPage,
     onClose,
   });
 

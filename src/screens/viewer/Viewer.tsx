@@ -9,7 +9,7 @@ import { ArchiveViewer } from '../archives/ArchiveViewer';
 /** Shows any item full screen. It opens no route, so it works inside every navigator. */
 export function Viewer<Item extends ViewerItem>(props: ViewerProps<Item>): ReactNode {
   const [attemptCount, setAttemptCount] = useState(0);
-  const { item, onClose, onOpenMenu, onOpenElsewhere } = props;
+  const { item } = props;
   const reloadItem = () => setAttemptCount(attemptCount + 1);
 
   if (getItemFormat(item) !== 'zip' || item.sizeBytes === 0) {
@@ -18,10 +18,7 @@ export function Viewer<Item extends ViewerItem>(props: ViewerProps<Item>): React
   return (
     <ArchiveViewer
       key={`${getContentKey(item)}/${attemptCount}`}
-      item={item}
-      onClose={onClose}
-      onOpenMenu={onOpenMenu}
-      onOpenElsewhere={onOpenElsewhere}
+      {...props}
       onReload={reloadItem}
       renderViewer={(entryProps) => <Viewer {...entryProps} />}
     />

@@ -4,30 +4,26 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FadingControls } from './FadingControls';
-import { useItemSummary } from './use-item-summary';
 import type { ViewerProps } from './viewer-props';
+import { ViewerTitle, type ViewerTitleProps } from './ViewerTitle';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
 import { createThemedStyles, getFloatingStyle } from '../../theme/themed-styles';
 import { radii, sizes, spacing } from '../../theme/tokens';
 
-interface ViewerTopBarProps extends Pick<
-  ViewerProps,
-  'item' | 'titleAccessory' | 'onClose' | 'onOpenMenu'
-> {
+interface ViewerTopBarProps
+  extends ViewerTitleProps, Pick<ViewerProps, 'titleAccessory' | 'onClose' | 'onOpenMenu'> {
   onHeightChange: (height: number) => void;
 }
 
 export function ViewerTopBar({
   titleAccessory,
-  item,
   onClose,
   onOpenMenu,
   onHeightChange,
+  ...titleProps
 }: ViewerTopBarProps): ReactNode {
   const { t } = useTranslation(['viewer', 'common']);
   const styles = useStyles();
-  const summary = useItemSummary(item);
   const { top } = useSafeAreaInsets();
 
   return (
@@ -38,20 +34,7 @@ export function ViewerTopBar({
       <View style={styles.capsule}>
         <IconButton icon="chevron-down" label={t('common:close')} onPress={onClose} />
       </View>
-      <View style={[styles.capsule, styles.title]}>
-        <Text
-          role="heading"
-          variant="subheadStrong"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          align="center"
-        >
-          {item.name}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} align="center">
-          {summary}
-        </Text>
-      </View>
+      <ViewerTitle {...titleProps} />
       {titleAccessory}
       {onOpenMenu ? (
         <View style={styles.capsule}>
@@ -74,6 +57,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.md,
   },
   capsule: { ...getFloatingStyle(colors), borderRadius: radii.capsule },
-  title: { flexShrink: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   spacer: { width: sizes.touchTarget },
 }));

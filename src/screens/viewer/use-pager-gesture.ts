@@ -4,6 +4,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { PageDirection } from './pager-position';
 import { motion } from '../../theme/motion';
 
 /** Greater than that of a zoomed photo's pan and of the scrubber, which therefore win. */
@@ -18,7 +19,7 @@ interface PagerGestureOptions {
   index: number;
   hasPrevious: boolean;
   hasNext: boolean;
-  onIndexChange: (index: number) => void;
+  onTurnPage: (direction: PageDirection) => void;
   onClose: () => void;
 }
 
@@ -34,7 +35,7 @@ export function usePagerGesture({
   index,
   hasPrevious,
   hasNext,
-  onIndexChange,
+  onTurnPage,
   onClose,
 }: PagerGestureOptions): PagerGesture {
   const { width } = useWindowDimensions();
@@ -71,7 +72,8 @@ export function usePagerGesture({
       const targetIndex = isSwipe && hasNeighbor ? index - Math.sign(projectedX) : index;
       dragY.set(withSpring(0, motion.sheetSpring));
       position.set(withSpring(targetIndex, motion.sheetSpring));
-      if (targetIndex !== index) scheduleOnRN(onIndexChange, targetIndex);
+      if (targetIndex !== index)
+        scheduleOnRN(onTurnPage, targetIndex > index ? 'next' : 'previous');
     });
 
   return { gesture, position, dragY };

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { getPagerPosition } from './pager-position';
 import { hasErrorCode } from '../../api/errors';
 import type { MainStackParams } from '../../navigation/routes';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
-import { isPhotoOrVideo } from '../../services/viewer/file-format';
 import {
   type CloudItem,
   createCloudItem,
@@ -37,11 +37,10 @@ export function useViewerSelection(params: MainStackParams['Viewer']): ViewerSel
   }, [isGone, isFocused, navigation]);
 
   function removeItem() {
-    const mediaItems = items.filter(isPhotoOrVideo);
-    const index = mediaItems.findIndex(({ id }) => id === itemId);
-    const neighbor = index < 0 ? undefined : (mediaItems[index + 1] ?? mediaItems[index - 1]);
+    const { previousItem, nextItem } = getPagerPosition(items, itemId);
+    const neighbor = nextItem ?? previousItem;
     if (!neighbor) return navigation.goBack();
-    setSelection({ items: mediaItems.filter(({ id }) => id !== itemId), itemId: neighbor.id });
+    setSelection({ items: items.filter(({ id }) => id !== itemId), itemId: neighbor.id });
   }
 
   // Cached details can be older than the listing that opened the viewer.

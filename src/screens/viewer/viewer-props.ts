@@ -17,6 +17,8 @@ export interface ViewerProps<Item extends ViewerItem = ViewerItem> {
   onClose: () => void;
   /** The buttons of the bottom bar, before Info. */
   actions?: readonly ViewerAction[];
+  /** Replaces the format and size under the title. */
+  subtitle?: string;
   /** Shown in the top bar, after the title. */
   titleAccessory?: ReactNode;
   onOpenMenu?: () => void;

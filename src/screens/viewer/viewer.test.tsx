@@ -37,6 +37,30 @@ it('says that a JPEG that does not decode is damaged or mislabeled', async () =>
   expect(await screen.findByText(/^It is damaged, or isn’t the kind/)).toBeOnTheScreen();
 });
 
+it.each([
+  ['increment', 'Summit.jpg'],
+  ['decrement', 'Fjord.jpg'],
+])("turns the page on a screen reader's %s", async (actionName, expectedName) => {
+  const phone = await createSignedInPhone();
+  for (const name of ['Fjord.jpg', 'Harbor.jpg', 'Route.txt', 'Summit.jpg']) {
+    addServedFile(phone, name, name);
+  }
+  await openFile(phone, 'Harbor.jpg');
+
+  const title = await screen.findByRole('adjustable', { name: 'Current photo or video' });
+  await fireEventAsync(title, 'accessibilityAction', { nativeEvent: { actionName } });
+
+  expect(await screen.findByRole('heading', { name: expectedName })).toBeOnTheScreen();
+});
+
+it("closes on a screen reader's escape gesture", async () => {
+  await openNewFile('Fjord.jpg');
+
+  await fireEventAsync(await screen.findByTestId('image-view'), 'accessibilityEscape');
+
+  expect(await screen.findByRole('heading', { name: 'Files' })).toBeOnTheScreen();
+});
+
 it('streams a video with the token in a header', async () => {
   const { phone, file } = await openNewFile('Ferry.mp4');
 
