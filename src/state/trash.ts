@@ -13,7 +13,7 @@ import { PERSISTED_QUERY_OPTIONS } from './query-persistence';
 import { useAccount } from './services-context';
 import { unwrapResponse } from '../api/client';
 import type { Schemas } from '../api/types';
-import { type PurgeTarget, purgeTrash } from '../services/files/purge-trash';
+import { type PurgeTarget, purgeTrash } from '../services/cloud-storage/purge-trash';
 import type { Listing } from '../services/offline/apply-mutations';
 
 const TRASH_LISTING: Listing = { type: 'trash' };

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { LockedItemList } from './LockedItemList';
 import { LockedItemSheet } from './LockedItemSheet';
-import { LockedPurgeDialog } from './LockedPurgeDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingBar } from '../../components/FloatingBar';
 import { Screen } from '../../components/Screen';
@@ -11,6 +10,7 @@ import { useToast } from '../../components/ToastProvider';
 import type { PrivateScreenProps } from '../../navigation/private-routes';
 import {
   type LockedPurgeTarget,
+  purgeLockedTrash,
   restoreLockedItems,
 } from '../../services/private-area/item-operations';
 import type { LockedItem } from '../../services/private-area/locked-item';
@@ -19,6 +19,7 @@ import { ItemSelectionHeader } from '../common/ItemSelectionHeader';
 import { useErrorToast } from '../common/use-error-toast';
 import { useItemSelection } from '../common/use-item-selection';
 import { useOverlayTarget } from '../common/use-overlay-target';
+import { PurgeDialog } from '../trash/PurgeDialog';
 import { getTrashActions } from '../trash/trash-actions';
 import { TrashHeader } from '../trash/TrashHeader';
 
@@ -31,12 +32,19 @@ export function LockedTrashScreen({ navigation }: PrivateScreenProps<'LockedTras
   const purgeDialog = useOverlayTarget<LockedPurgeTarget>();
   const selection = useItemSelection(query);
   const restoreMutation = usePrivateMutation(restoreLockedItems);
+  const purgeMutation = usePrivateMutation(purgeLockedTrash);
+  const purgeTarget = purgeDialog.target;
 
   function restoreItems(items: readonly LockedItem[]) {
     // A toast can outlast a lock, so it names no file.
     const onSuccess = () => showToast({ message: t('trash.restored') });
     selection.stop();
     restoreMutation.mutate(items, { onSuccess, onError: showError });
+  }
+
+  function finishPurge() {
+    purgeDialog.close();
+    selection.stop();
   }
 
   const getActions = (items: readonly LockedItem[]) =>
@@ -71,7 +79,17 @@ export function LockedTrashScreen({ navigation }: PrivateScreenProps<'LockedTras
       />
       {selection.isActive && <FloatingBar actions={getActions(selection.items)} />}
       <LockedItemSheet menu={menu} getActions={(item) => getActions([item])} />
-      <LockedPurgeDialog dialog={purgeDialog} onPurged={selection.stop} />
+      {purgeTarget && (
+        <PurgeDialog
+          target={purgeTarget === 'all' ? 'all' : purgeTarget.map(({ metadata }) => metadata)}
+          isVisible={purgeDialog.isVisible}
+          onClose={purgeDialog.close}
+          isPurging={purgeMutation.isPending}
+          onConfirm={() =>
+            purgeMutation.mutate(purgeTarget, { onSuccess: finishPurge, onError: showError })
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,45 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../api/types';
 import { Dialog } from '../../components/Dialog';
-import { useToast } from '../../components/ToastProvider';
-import type { PurgeTarget } from '../../services/files/purge-trash';
-import { usePurgeTrashMutation } from '../../state/trash';
-import { useErrorToast } from '../common/use-error-toast';
+import type { OverlayControlProps } from '../../components/Overlay';
 import { getNameAndCount } from '../files/describe-item';
 
-interface PurgeDialogProps {
-  target: PurgeTarget;
-  isVisible: boolean;
-  onClose: () => void;
-  onPurged?: () => void;
+interface PurgeDialogProps extends OverlayControlProps {
+  target: readonly { name: string }[] | 'all';
+  isPurging: boolean;
+  onConfirm: () => void;
 }
 
-export function PurgeDialog({ target, isVisible, onClose, onPurged }: PurgeDialogProps): ReactNode {
+/** Confirms a permanent deletion from the trash of Files or of the private area. */
+export function PurgeDialog({
+  target,
+  isPurging,
+  onConfirm,
+  ...dialogProps
+}: PurgeDialogProps): ReactNode {
   const { t } = useTranslation('files', { keyPrefix: 'trash.purge' });
-  const purgeMutation = usePurgeTrashMutation();
-  const showToast = useToast();
-  const showError = useErrorToast();
-
-  function showResult({ purgedCount, heldCount }: Schemas['PurgeResult']) {
-    onClose();
-    onPurged?.();
-    if (heldCount > 0) showToast({ message: t('held', { count: heldCount }), tone: 'danger' });
-    else showToast({ message: t('done', { count: purgedCount }) });
-  }
-
   return (
     <Dialog
-      isVisible={isVisible}
-      onClose={onClose}
+      {...dialogProps}
       title={target === 'all' ? t('allTitle') : t('title', getNameAndCount(target))}
       message={t('message')}
       confirm={{
         label: t('action'),
         isDestructive: true,
-        isLoading: purgeMutation.isPending,
-        onPress: () => purgeMutation.mutate(target, { onSuccess: showResult, onError: showError }),
+        isLoading: isPurging,
+        onPress: onConfirm,
       }}
     />
   );

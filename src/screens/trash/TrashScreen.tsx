@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { PurgeDialog } from './PurgeDialog';
 import { getTrashActions } from './trash-actions';
 import { TrashHeader } from './TrashHeader';
+import type { Schemas } from '../../api/types';
 import { ActionSheet } from '../../components/ActionSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingBar, useFloatingBarClearance } from '../../components/FloatingBar';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastProvider';
 import { useBackLink } from '../../navigation/use-back-link';
+import type { PurgeTarget } from '../../services/cloud-storage/purge-trash';
 import type { FileItem } from '../../services/files/file-item';
-import type { PurgeTarget } from '../../services/files/purge-trash';
 import { getDaysUntilPurge } from '../../services/files/trash-retention';
-import { useTrashQuery } from '../../state/trash';
+import { usePurgeTrashMutation, useTrashQuery } from '../../state/trash';
 import { BANNER_STYLE } from '../common/banner-style';
 import { ItemSelectionHeader } from '../common/ItemSelectionHeader';
 import { PagedList } from '../common/PagedList';
 import { StaleDataBanner } from '../common/StaleDataBanner';
+import { useErrorToast } from '../common/use-error-toast';
 import { useItemSelection } from '../common/use-item-selection';
 import { useOverlayTarget } from '../common/use-overlay-target';
 import { useEnqueueMutation } from '../files/actions/use-enqueue-mutation';
@@ -35,13 +37,26 @@ export function TrashScreen(): ReactNode {
   const menu = useOverlayTarget<FileItem>();
   const purgeDialog = useOverlayTarget<PurgeTarget>();
   const enqueueMutation = useEnqueueMutation();
+  const purgeMutation = usePurgeTrashMutation();
   const showToast = useToast();
+  const showError = useErrorToast();
+  const purgeTarget = purgeDialog.target;
 
   function restoreItems(items: readonly FileItem[]) {
     enqueueMutation({ type: 'restore', items }, () => {
       selection.stop();
       showToast({ message: t('trash.restored', getNameAndCount(items)) });
     });
+  }
+
+  function finishPurge({ purgedCount, heldCount }: Schemas['PurgeResult']) {
+    purgeDialog.close();
+    selection.stop();
+    showToast(
+      heldCount > 0
+        ? { message: t('trash.purge.held', { count: heldCount }), tone: 'danger' }
+        : { message: t('trash.purge.done', { count: purgedCount }) },
+    );
   }
 
   const getActions = (items: readonly FileItem[]) =>
@@ -97,12 +112,15 @@ export function TrashScreen(): ReactNode {
           onClose={menu.close}
         />
       )}
-      {purgeDialog.target && (
+      {purgeTarget && (
         <PurgeDialog
-          target={purgeDialog.target}
+          target={purgeTarget}
           isVisible={purgeDialog.isVisible}
           onClose={purgeDialog.close}
-          onPurged={selection.stop}
+          isPurging={purgeMutation.isPending}
+          onConfirm={() =>
+            purgeMutation.mutate(purgeTarget, { onSuccess: finishPurge, onError: showError })
+          }
         />
       )}
     </Screen>

@@ -1,13 +1,17 @@
-import type { FileItem } from './file-item';
 import { type ApiClient, unwrapResponse } from '../../api/client';
 import { MAX_ITEMS_PER_REQUEST } from '../../api/limits';
 import type { Schemas } from '../../api/types';
 import { splitIntoBatches } from '../../lib/batches';
-import type { AccountServices } from '../account-services';
+import type { BackupService } from '../backup/backup-service';
+import type { FileItem } from '../files/file-item';
+import type { SyncServices } from '../sync/sync-services';
 
 export type PurgeTarget = readonly FileItem[] | 'all';
 
-type PurgeDependencies = Pick<AccountServices, 'api' | 'backup' | 'changeFeed' | 'mutationQueue'>;
+interface PurgeDependencies extends Pick<SyncServices, 'changeFeed' | 'mutationQueue'> {
+  api: ApiClient;
+  backup: BackupService;
+}
 
 /** Needs the server: an irreversible deletion is never queued for later. */
 export async function purgeTrash(
