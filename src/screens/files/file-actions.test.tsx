@@ -43,6 +43,15 @@ it('allows a rename that changes only the case', async () => {
   await waitFor(() => expect(file.name).toBe('Lease.txt'));
 });
 
+it('keeps the extension of a file that is renamed without one', async () => {
+  const file = addFile('Scan.pdf');
+  await openFiles(phone);
+
+  await renameItem('Scan.pdf', 'Lease');
+
+  await waitFor(() => expect(file.name).toBe('Lease.pdf'));
+});
+
 it('moves a selection into the picked folder', async () => {
   const { id: parentId } = addFolder('Taxes');
   const files = [addFile('a.txt'), addFile('b.txt')];

@@ -45,11 +45,6 @@ export function LockedAddMenu({
     });
   }
 
-  function submitFolderName(name: string) {
-    if (!createFolder.isPending)
-      createFolder.mutate(name, { onSuccess: closeNameDialog, onError: showError });
-  }
-
   const actions: SheetAction[] = [
     {
       icon: 'images-outline',
@@ -83,7 +78,10 @@ export function LockedAddMenu({
         title={t('files:newFolder.title')}
         confirmLabel={t('files:newFolder.confirm')}
         listSiblingNames={() => items.map(({ metadata }) => metadata.name)}
-        onSubmit={submitFolderName}
+        isLoading={createFolder.isPending}
+        onSubmit={(name) =>
+          createFolder.mutate(name, { onSuccess: closeNameDialog, onError: showError })
+        }
         onClose={closeNameDialog}
       />
       {dialogs}

@@ -2,20 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LockedItemSheet } from './LockedItemSheet';
+import { LockedRenameDialog } from './LockedRenameDialog';
 import { useMoveOut } from './use-move-out';
 import { useToast } from '../../components/ToastProvider';
 import { AbortError } from '../../lib/abort';
-import {
-  renameLockedItem,
-  restoreLockedItems,
-  trashLockedItems,
-} from '../../services/private-area/item-operations';
+import { restoreLockedItems, trashLockedItems } from '../../services/private-area/item-operations';
 import type { LockedItem } from '../../services/private-area/locked-item';
 import { usePrivateMutation } from '../../state/locked-items';
 import { useErrorToast } from '../common/use-error-toast';
 import { useOverlayTarget } from '../common/use-overlay-target';
 import type { FileAction } from '../files/actions/file-action';
-import { NameDialog } from '../files/actions/NameDialog';
 
 interface LockedItemActions {
   showMenu: (item: LockedItem) => void;
@@ -37,10 +33,6 @@ export function useLockedItemActions(
   const moveOut = useMoveOut(siblings, onActionStart);
   const trashItems = usePrivateMutation(trashLockedItems);
   const restoreItems = usePrivateMutation(restoreLockedItems);
-  const renameItem = usePrivateMutation(
-    (context, { item, name }: { item: LockedItem; name: string }) =>
-      renameLockedItem(context, item, name),
-  );
 
   /** The toast can outlast the keys. */
   function showUndoError(error: unknown) {
@@ -93,25 +85,14 @@ export function useLockedItemActions(
     ];
   }
 
-  const renamedItem = renameDialog.target;
   const overlays = (
     <>
       <LockedItemSheet menu={menu} getActions={getActions} />
-      {renamedItem && (
-        <NameDialog
+      {renameDialog.target && (
+        <LockedRenameDialog
+          item={renameDialog.target}
+          siblings={siblings}
           isVisible={renameDialog.isVisible}
-          title={t('files:actions.rename')}
-          confirmLabel={t('common:save')}
-          initialValue={renamedItem.metadata.name}
-          listSiblingNames={() =>
-            siblings.filter(({ id }) => id !== renamedItem.id).map(({ metadata }) => metadata.name)
-          }
-          onSubmit={(name) =>
-            renameItem.mutate(
-              { item: renamedItem, name },
-              { onSuccess: renameDialog.close, onError: showError },
-            )
-          }
           onClose={renameDialog.close}
         />
       )}

@@ -34,6 +34,7 @@ export function RenameDialog({ item, isVisible, onClose }: RenameDialogProps): R
       title={t('actions.rename')}
       confirmLabel={t('common:save')}
       initialValue={item.name}
+      isFile={item.kind === 'file'}
       listSiblingNames={listSiblingNames}
       onSubmit={renameItem}
       onClose={onClose}
