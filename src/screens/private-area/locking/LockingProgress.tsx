@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,9 @@ interface LockingProgressProps {
 
 export function LockingProgress({ title, progress, onCancel }: LockingProgressProps): ReactNode {
   const { t } = useTranslation(['privateArea', 'common']);
+  // A step that cannot be canceled also ignores the system's back gesture.
+  usePreventRemove(!onCancel, () => undefined);
+
   return (
     <GroupedScreen
       footer={

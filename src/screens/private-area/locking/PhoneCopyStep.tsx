@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,9 @@ interface PhoneCopyStepProps {
 export function PhoneCopyStep({ count, onChoose }: PhoneCopyStepProps): ReactNode {
   const { t } = useTranslation('privateArea');
   const { device } = useServices().adapters;
+  // The plaintext is still in Files, and is purged only after the choice.
+  usePreventRemove(true, () => undefined);
+
   const footer = (
     <>
       <Button label={t('locking.phone.remove')} onPress={() => onChoose(true)} />
