@@ -37,7 +37,7 @@ export async function lockDraft(phone: SimulatedPhone, random: SeededRandom): Pr
     const { signal } = context.session;
     const plan = await createLockingPlan(context, [draft.id], signal);
     const copies = await createLockedCopies(context, plan, { signal });
-    await finishLocking(context, copies, { shouldRemoveFromPhone: false });
+    await finishLocking(context, copies);
   }, USER_RETRY_OPTIONS);
   phone.ledger.replaceClaim(draft, 'locked');
 }
