@@ -69,6 +69,17 @@ it('drops the least recently fetched query when the cache is too large', async (
   expect(restoredClient.getQueriesData({})).toEqual([[['new'], listing]]);
 });
 
+it('keeps older queries when the newest one alone is too large', async () => {
+  const cache = createCache();
+  await cache.fetchPersistedQuery('plan', () => 'free');
+  cache.queryClient.setQueryData(['plan'], 'free', { updatedAt: 1 });
+  await cache.fetchPersistedQuery('files', () => 'x'.repeat(1_000_000));
+
+  const restoredClient = await cache.restartClient();
+
+  expect(restoredClient.getQueriesData({})).toEqual([[['plan'], 'free']]);
+});
+
 it('stores the first three pages of an infinite query', async () => {
   const cache = createCache();
   await cache.fetchPersistedQuery('files', () => ({

@@ -64,10 +64,11 @@ function serializeClient(client: PersistedClient): string {
   const queries: DehydratedQuery[] = [];
   let totalLength = 0;
   for (const query of newestFirst) {
-    totalLength += JSON.stringify(query).length;
-    if (totalLength > MAX_CACHE_LENGTH) {
-      break;
-    }
+    const { length } = JSON.stringify(query);
+    // A pinned or re-sorted folder is a single page, however many items it has.
+    if (length > MAX_CACHE_LENGTH) continue;
+    totalLength += length;
+    if (totalLength > MAX_CACHE_LENGTH) break;
     queries.push(query);
   }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
