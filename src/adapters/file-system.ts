@@ -8,9 +8,7 @@ export function createFileSystem(): FileSystem {
   return {
     cacheDirectoryUri: Paths.cache.uri,
     documentDirectoryUri: Paths.document.uri,
-    async getDiskSpace() {
-      return { totalBytes: Paths.totalDiskSpace, freeBytes: Paths.availableDiskSpace };
-    },
+    getDiskSpace: () => DeviceMedia.getDiskSpace(),
     async getEntry(uri) {
       const entry = findEntry(uri);
       return entry && toFileEntry(entry);
@@ -20,9 +18,7 @@ export function createFileSystem(): FileSystem {
       return directory.exists ? directory.list().map(toFileEntry) : [];
     },
     readBytes,
-    async appendBytes(fileUri, bytes) {
-      prepareDestination(fileUri).write(bytes, { append: true });
-    },
+    appendBytes,
     async copyFile(sourceUri, destinationUri) {
       await new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true });
     },
@@ -43,6 +39,18 @@ async function readBytes(fileUri: string, range: ByteRange): Promise<Uint8Array>
   try {
     handle.offset = range.offset;
     return handle.readBytes(range.length);
+  } finally {
+    handle.close();
+  }
+}
+
+/** Uses a handle because an appending `File.write` crashes on iOS when the disk is full. */
+async function appendBytes(fileUri: string, bytes: Uint8Array): Promise<void> {
+  const file = prepareDestination(fileUri);
+  if (!file.exists) file.create();
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
   } finally {
     handle.close();
   }

@@ -112,6 +112,10 @@ export class FakeFileSystem implements FileSystem {
   writeRange(source: ByteSource, range: RangeCopy): void {
     const { destinationUri, append } = range;
     const content = sliceSource(source, range);
+    const unreadBytes = range.length - content.sizeBytes;
+    if (unreadBytes > 0) {
+      throw new Error(`The source ended with ${unreadBytes} bytes of the range unread`);
+    }
     const prefix = append ? this.files.get(destinationUri)?.content : undefined;
     this.writeFile(destinationUri, prefix ? concatenateSources([prefix, content]) : content);
   }
