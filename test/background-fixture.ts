@@ -1,6 +1,5 @@
 import { CAMERA_ROLL_ALBUM_ID } from './fakes/fake-asset';
-import type { FakeHttpClient } from './fakes/fake-http-client';
-import { stallRequest } from './fakes/request-handlers';
+import { stallRequests } from './request-spies';
 import { createSignedInPhone, TEST_EMAIL } from './test-phone';
 import { HAND_OFF_DURATION_MS } from '../src/services/background/background-runner';
 import { defineBackgroundTask } from '../src/services/background/define-background-task';
@@ -26,18 +25,6 @@ export async function runPastDeadline(runTask, checkpoint: Promise<unknown>) {
   await checkpoint;
   jest.advanceTimersByTime(RUN_DURATION_MS);
   return result;
-}
-
-/** Leaves matching requests unanswered until `stopStalling` is called. */
-export function stallRequests(httpClient: FakeHttpClient, pattern: RegExp) {
-  let stopStalling;
-  const firstRequest = new Promise((resolve) => {
-    stopStalling = httpClient.interceptRequests(pattern, (request, forward) => {
-      resolve(request);
-      return stallRequest(request, forward);
-    });
-  });
-  return { firstRequest, stopStalling };
 }
 
 /** A signed-in phone with backup and notifications on, whose app is in the background. */

@@ -1,4 +1,4 @@
-import { timeoutManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import type { TestPhone } from './test-phone';
@@ -15,6 +15,12 @@ timeoutManager.setTimeoutProvider({
 // The services update their stores at any time, as on a phone, so no update can be expected in act().
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// Both are singletons, so a test would otherwise start in the state that the previous one left.
+beforeEach(() => {
+  focusManager.setFocused(true);
+  onlineManager.setOnline(true);
 });
 
 /** Renders the whole app on `phone`. Arrange its adapters and server first. */

@@ -1,4 +1,5 @@
 import type { FakeHttpClient } from './fakes/fake-http-client';
+import { stallRequest } from './fakes/request-handlers';
 
 /** Returns a live list of the JSON bodies, or multipart `metadata` fields, of matching requests. */
 export function recordRequestBodies(httpClient: FakeHttpClient, pattern: RegExp) {
@@ -41,4 +42,16 @@ export function holdRequests(httpClient: FakeHttpClient, pattern: RegExp) {
     });
   });
   return { firstRequest, releaseRequests };
+}
+
+/** Leaves matching requests unanswered until `stopStalling` is called. */
+export function stallRequests(httpClient: FakeHttpClient, pattern: RegExp) {
+  let stopStalling;
+  const firstRequest = new Promise((resolve) => {
+    stopStalling = httpClient.interceptRequests(pattern, (request, forward) => {
+      resolve(request);
+      return stallRequest(request, forward);
+    });
+  });
+  return { firstRequest, stopStalling };
 }

@@ -110,7 +110,8 @@ export class FakeBilling implements Billing {
   }
 
   private requireConnection(): void {
-    if (this.store.getState().behavior === 'unreachable')
+    if (this.store.getState().behavior === 'unreachable') {
       throw new Error('The store is unreachable');
+    }
   }
 }

@@ -5,11 +5,10 @@ import {
   FILE_REQUESTS,
   installSkippableClock,
   runPastDeadline,
-  stallRequests,
 } from '../../../test/background-fixture';
 import { createFakeAdapters } from '../../../test/fakes/create-fake-adapters';
 import { CAMERA_ROLL_ALBUM_ID } from '../../../test/fakes/fake-asset';
-import { runBeforeResponse } from '../../../test/request-spies';
+import { runBeforeResponse, stallRequests } from '../../../test/request-spies';
 import { unwrapResponse } from '../../api/client';
 import { createServices } from '../create-services';
 import { saveSession } from '../session/session-storage';

@@ -103,17 +103,25 @@ it('reports storage that is full again after room was made', async () => {
   expect(fixture.notifications.shownIds).toEqual(['storage_full', 'storage_full']);
 });
 
+it('shows nothing while notifications are denied', async () => {
+  const fixture = await createPhoneWithNewPhoto();
+  fixture.setQuota(0);
+  fixture.notifications.setPermission('denied');
+
+  await fixture.runTask();
+
+  expect(listDeliveredIds(fixture)).toEqual([]);
+});
+
 it('reports a lasting problem once notifications are allowed', async () => {
   const fixture = await createPhoneWithNewPhoto();
   fixture.setQuota(0);
   fixture.notifications.setPermission('denied');
   await fixture.runTask();
-  const idsWhileDenied = listDeliveredIds(fixture);
 
   fixture.notifications.setPermission('granted');
   await fixture.runTask();
 
-  expect(idsWhileDenied).toEqual([]);
   expect(listDeliveredIds(fixture)).toEqual(['storage_full']);
 });
 

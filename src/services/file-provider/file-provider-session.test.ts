@@ -100,9 +100,8 @@ it('repeats a failed removal at the next launch', async () => {
   const phone = await createSignedInPhone();
   failNextCall(phone, 'removeAccount');
   await phone.services.session.signOut();
-  await phone.restartServices();
 
-  await phone.services.session.restoreSession();
+  await phone.relaunch();
 
   expect((await waitForRemoval(phone)).account).toBeNull();
 });

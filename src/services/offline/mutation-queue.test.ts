@@ -14,7 +14,11 @@ let phone;
 beforeEach(async () => {
   phone = await createSignedInPhone();
   phone.adapters.networkMonitor.setConnectionType('offline');
+  // A backoff retry would otherwise use up the injected failures on a slow machine.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 });
+
+afterEach(() => jest.useRealTimers());
 
 const addFile = (name) => ({ ...phone.server.addFile(TEST_EMAIL, { name }) });
 const listServerItems = () => [...phone.server.state.ensureAccount(TEST_EMAIL).items.values()];
@@ -30,10 +34,6 @@ function flushOnline() {
   return phone.account.mutationQueue.flush();
 }
 
-async function restartApp() {
-  await phone.relaunch();
-}
-
 it('replays dependent mutations in order after a restart', async () => {
   const file = addFile('a.txt');
   const folder = createFolderItem('Letters');
@@ -42,7 +42,7 @@ it('replays dependent mutations in order after a restart', async () => {
     { type: 'move', items: [file], parentId: folder.id },
     { type: 'rename', items: [file], name: 'b.txt' },
   );
-  await restartApp();
+  await phone.relaunch();
 
   await flushOnline();
 
@@ -66,7 +66,7 @@ it('creates a folder once when the first reply is lost', async () => {
 it('does not send an applied mutation again after a restart', async () => {
   await enqueueOffline({ type: 'rename', items: [addFile('a.txt')], name: 'b.txt' });
   await flushOnline();
-  await restartApp();
+  await phone.relaunch();
 
   await flushOnline();
 
@@ -98,7 +98,7 @@ it('keeps the reason of a refusal across a restart', async () => {
   await enqueueOffline({ type: 'rename', items: [addFile('a.txt')], name: 'b.txt' });
   await flushOnline();
 
-  await restartApp();
+  await phone.relaunch();
 
   expect(getQueueState().refusals).toMatchObject([
     { type: 'rename', code: 'name_conflict', firstItemName: 'a.txt', newName: 'b.txt' },
@@ -126,11 +126,9 @@ it('retries by itself while the server is unavailable', async () => {
   await enqueueOffline({ type: 'rename', items: [addFile('a.txt')], name: 'b.txt' });
   const failRequest = respondWithError(503, 'service_unavailable');
   phone.adapters.httpClient.interceptRequests(/PATCH/, failRequest, 1);
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await expect(flushOnline()).rejects.toMatchObject({ status: 503 });
 
   jest.runOnlyPendingTimers();
-  jest.useRealTimers();
 
   await waitForState(phone.account.mutationQueue.store, ({ pending }) => pending.length === 0);
   expect(listServerItems()).toMatchObject([{ name: 'b.txt' }]);

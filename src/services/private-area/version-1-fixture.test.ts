@@ -1,7 +1,7 @@
 import { decryptEnvelope } from './envelope';
 import { decryptFile } from './file-cipher';
 import { derivePassphraseKeys } from './passphrase-keys';
-import { createByteSource, readSource } from '../../../test/fakes/byte-source';
+import { createByteSource } from '../../../test/fakes/byte-source';
 import { FakeCrypto } from '../../../test/fakes/fake-crypto';
 import { FakeFileSystem } from '../../../test/fakes/fake-file-system';
 // Users have files in this format. If a test here fails, fix the code and never the fixture.
@@ -45,9 +45,7 @@ it('decrypts the content', async () => {
 
   await decryptFile({ crypto, fileSystem }, request);
 
-  expect(decodeText(await readSource(fileSystem.getContent(request.destinationUri)))).toBe(
-    expected.content,
-  );
+  expect(await fileSystem.readText(request.destinationUri)).toBe(expected.content);
 });
 
 it('decrypts the metadata', async () => {

@@ -91,9 +91,8 @@ it('resumes a failed purge at the next launch', async () => {
   jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   jest.spyOn(phone.adapters.sqlite, 'deleteDatabase').mockRejectedValueOnce(new Error('Busy'));
   await phone.services.session.deleteAccount();
-  await phone.restartServices();
 
-  await phone.services.session.restoreSession();
+  await phone.relaunch();
 
   expect(listLocalData()).toEqual([]);
 });

@@ -25,9 +25,8 @@ describe('restoreSession', () => {
   it('opens the stored account while offline', async () => {
     const phone = await createSignedInPhone();
     phone.adapters.networkMonitor.setConnectionType('offline');
-    await phone.restartServices();
 
-    await phone.services.session.restoreSession();
+    await phone.relaunch();
 
     expect(phone.account.user.email).toBe(TEST_EMAIL);
   });
@@ -131,9 +130,8 @@ describe('signOut', () => {
     jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     jest.spyOn(imageCache, 'clearImages').mockRejectedValueOnce(new Error('Interrupted'));
     await phone.services.session.signOut();
-    await phone.restartServices();
 
-    await phone.services.session.restoreSession();
+    await phone.relaunch();
 
     expect(imageCache.clearCount).toBe(1);
   });

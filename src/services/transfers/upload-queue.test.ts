@@ -1,10 +1,10 @@
 import { RESERVED_FREE_BYTES } from './source-copies';
+import { createFolderItem } from '../../../test/factories/file-item';
 import { respondWithError, stallRequest } from '../../../test/fakes/request-handlers';
 import { holdRequests, recordRequestBodies } from '../../../test/request-spies';
 import { TEST_EMAIL } from '../../../test/test-phone';
 import { createTransferFixture } from '../../../test/transfer-fixture';
 import { waitForState } from '../../../test/wait-for-state';
-import { buildFolderItem } from '../files/file-item';
 import { PART_SIZE_BYTES } from '../uploads/parts';
 
 let fixture;
@@ -67,12 +67,7 @@ describe('names and folders', () => {
   });
 
   it('uploads into a folder that was created offline', async () => {
-    const folder = buildFolderItem({
-      id: crypto.randomUUID(),
-      name: 'New',
-      parentId: null,
-      role: 'owner',
-    });
+    const folder = createFolderItem('New');
     fixture.networkMonitor.setConnectionType('offline');
     await fixture.phone.account.mutationQueue.enqueue({ type: 'create_folder', items: [folder] });
     await enqueueFiles([{ name: 'a.txt' }], folder.id);
