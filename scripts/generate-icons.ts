@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { runScript } from '../dev/stack/run-script';
 import { findChromium } from '../e2e/support/find-chromium';
 import { lightColors } from '../src/theme/colors';
 import { markElements, markSilhouetteElements, markTileElements } from '../src/theme/mark';
@@ -67,4 +68,4 @@ async function generateIcons(): Promise<void> {
   }
 }
 
-void generateIcons();
+runScript(generateIcons);

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { cacheByLocale } from './format-cache';
+import { MINUTE_MS } from './time-units';
 
 /** A Date, an ISO 8601 string, or milliseconds since the epoch. */
 type DateInput = Date | string | number;
@@ -29,7 +30,7 @@ export const formatMonth = createDateFormatter({ year: 'numeric', month: 'long' 
 
 /** Formats `date` relative to `nowMs` ("5 min ago") for 7 days, and as a date after that. */
 export function formatAge(date: DateInput, nowMs: number = Date.now()): string {
-  const minutes = Math.floor((nowMs - new Date(date).getTime()) / 60_000);
+  const minutes = Math.floor((nowMs - new Date(date).getTime()) / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);
 

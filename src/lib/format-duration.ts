@@ -1,5 +1,7 @@
 import { t } from 'i18next';
 
+import { MINUTE_MS } from './time-units';
+
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -16,7 +18,7 @@ export function formatDuration(durationMs: number): string {
 
 /** Formats an estimate in its largest unit, and never below a minute: "4 min", "2 hours". */
 export function formatTimeEstimate(durationMs: number): string {
-  const minutes = Math.max(1, Math.round(durationMs / 60_000));
+  const minutes = Math.max(1, Math.round(durationMs / MINUTE_MS));
   if (minutes < 60) return t('common:duration.minutes', { count: minutes });
   const hours = Math.round(minutes / 60);
   if (hours < 24) return t('common:duration.hours', { count: hours });

@@ -11,13 +11,14 @@ import { PERSISTED_QUERY_OPTIONS } from './query-persistence';
 import { useAccount, useServices } from './services-context';
 import { unwrapResponse } from '../api/client';
 import type { Schemas } from '../api/types';
+import { HOUR_MS } from '../lib/time-units';
 import { generateUuid } from '../lib/uuid';
 
 type ConversionJob = Schemas['ConversionJobResponse'];
 type TargetFormat = Schemas['TargetFormat'];
 
-const POLL_INTERVAL_MS = 1000;
-const TARGETS_STALE_TIME_MS = 60 * 60 * 1000;
+const POLL_INTERVAL_MS = 1_000;
+const TARGETS_STALE_TIME_MS = HOUR_MS;
 
 export function isJobActive({ state }: ConversionJob): boolean {
   return state === 'queued' || state === 'running';
@@ -37,7 +38,7 @@ export function useConversionTargetsQuery(): UseQueryResult<Schemas['ConversionT
 export function useConversionJobsQuery(sourceId: string): UseQueryResult<ConversionJob[]> {
   const { api } = useAccount();
   return useQuery({
-    queryKey: getJobsKey(sourceId),
+    queryKey: buildJobsKey(sourceId),
     queryFn: async ({ signal }) => {
       const query = { source: sourceId };
       return (await unwrapResponse(api.GET('/convert', { params: { query }, signal }))).items;
@@ -58,10 +59,10 @@ export function useStartConversionMutation(
         api.POST('/convert', { body: { id: generateUuid(crypto), sourceId, targetFormat } }),
       ),
     // After a lost reply the job may exist, so the list is read again on failure too.
-    onSettled: () => queryClient.invalidateQueries({ queryKey: getJobsKey(sourceId) }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: buildJobsKey(sourceId) }),
   });
 }
 
-function getJobsKey(sourceId: string): string[] {
+function buildJobsKey(sourceId: string): string[] {
   return [...queryKeys.conversions, 'jobs', sourceId];
 }

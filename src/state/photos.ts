@@ -9,9 +9,10 @@ import {
 import { useEffect } from 'react';
 
 import { useScanState } from './library';
-import { subscribeToRevision, throttleRefresh } from './query-invalidation';
+import { subscribeToRevision } from './query-invalidation';
 import { queryKeys } from './query-keys';
 import { useAccount } from './services-context';
+import { throttleRefresh } from './throttle-refresh';
 import type { TileState, TimelineMonth, TimelineTotals } from '../database/queries/timeline';
 import type { SelectionFlags, TileFilter } from '../database/queries/timeline-selection';
 import type { PhotoDeletion, Tile, TimelineOverview } from '../services/photos/timeline';

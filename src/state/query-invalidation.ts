@@ -1,8 +1,9 @@
-import { type QueryClient, type QueryKey, timeoutManager } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import { subscribeToFileChanges } from './file-invalidation';
 import { queryKeys } from './query-keys';
+import { throttleRefresh } from './throttle-refresh';
 import type { Unsubscribe } from '../interfaces/subscription';
 import type { AccountServices } from '../services/account-services';
 
@@ -55,33 +56,4 @@ export function subscribeToRevision(
   return store.subscribe((state, previousState) => {
     if (state.revision !== previousState.revision) listener();
   });
-}
-
-/**
- * Returns a function that invalidates `queryKey` at most once per `intervalMs`. It never cancels a
- * fetch, because a stream of changes would then keep a slow query from ever finishing.
- */
-export function throttleRefresh(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  intervalMs: number,
-): () => void {
-  let isStale = false;
-  let isRefreshing = false;
-
-  async function refreshUntilCurrent(): Promise<void> {
-    isRefreshing = true;
-    while (isStale) {
-      // A fetch in progress may have read its data before the change, so it needs another pass.
-      isStale = queryClient.isFetching({ queryKey }) > 0;
-      await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-      await new Promise((resolve) => timeoutManager.setTimeout(resolve, intervalMs));
-    }
-    isRefreshing = false;
-  }
-
-  return () => {
-    isStale = true;
-    if (!isRefreshing) void refreshUntilCurrent();
-  };
 }

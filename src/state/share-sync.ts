@@ -4,10 +4,10 @@ import { useEffect } from 'react';
 import { DETAILS_KEY, LISTINGS_KEY } from './file-keys';
 import { type ListingData, removeItemsFromCache } from './listing-cache';
 import { flattenPages } from './pagination';
-import { throttleRefresh } from './query-invalidation';
 import { queryKeys } from './query-keys';
 import { useAccount } from './services-context';
 import { ACTIVITY_KEY } from './shares';
+import { throttleRefresh } from './throttle-refresh';
 import type { FileItem } from '../services/files/file-item';
 import { findRevokedItemIds } from '../services/sharing/revoked-items';
 
@@ -43,8 +43,9 @@ function useShareEvents(): void {
       }),
       // Renaming, trashing or restoring a shared item changes its edit requests.
       changeFeed.addListener((changes) => {
-        if (changes === 'all' || changes.some(({ item }) => !item || item.isShared))
+        if (changes === 'all' || changes.some(({ item }) => !item || item.isShared)) {
           refreshShares();
+        }
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -39,8 +39,9 @@ export async function openPdf(sizeBytes: number): Promise<PDFDocumentProxy> {
     offset: 0,
     length: Math.min(sizeBytes, HEADER_SEARCH_BYTES),
   });
-  if (!String.fromCharCode(...header).includes('%PDF-'))
+  if (!String.fromCharCode(...header).includes('%PDF-')) {
     throw new ContentError('unrecognized_format');
+  }
 
   const task = getDocument({
     range: new HostTransport(sizeBytes, null),

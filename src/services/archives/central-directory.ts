@@ -75,8 +75,9 @@ function findExtraField(extraFields: ZipRecord, fieldId: number): Uint8Array {
   for (let offset = 0; offset + EXTRA_FIELD_HEADER_LENGTH <= extraFields.bytes.length;) {
     const dataOffset = offset + EXTRA_FIELD_HEADER_LENGTH;
     const length = extraFields.readUint16(offset + 2);
-    if (extraFields.readUint16(offset) === fieldId)
+    if (extraFields.readUint16(offset) === fieldId) {
       return extraFields.readBytes(dataOffset, length);
+    }
     offset = dataOffset + length;
   }
   return NO_BYTES;

@@ -10,6 +10,9 @@ const MAX_DIRECTORY_BYTES = 40_000_000;
 const ENTRIES_PER_TASK = 500;
 /** Where macOS stores each file's resource fork. */
 const MACOS_METADATA_DIRECTORY = '__MACOSX';
+/** Some Windows tools separate with backslashes. */
+const PATH_SEPARATOR = /[/\\]/;
+const IGNORED_SEGMENTS = ['', '.', '..'];
 
 export interface ArchiveFile {
   /** Unique in the archive, unlike the entry's path. */
@@ -54,10 +57,11 @@ class ArchiveTree {
       throw new ContentError('too_many_entries', `More than ${MAX_ENTRY_COUNT} entries`);
     }
 
-    // Some Windows tools separate with backslashes.
-    const segments = entry.path.split(/[/\\]/).filter((segment) => !/^\.{0,2}$/.test(segment));
+    const storedSegments = entry.path.split(PATH_SEPARATOR);
+    const segments = storedSegments.filter((segment) => !IGNORED_SEGMENTS.includes(segment));
     if (segments[0] === MACOS_METADATA_DIRECTORY) return;
-    const name = /[/\\]$/.test(entry.path) ? undefined : segments.pop();
+    const isDirectory = storedSegments.at(-1) === '';
+    const name = isDirectory ? undefined : segments.pop();
     const directory = segments.reduce(
       (parent, segment) => this.ensureDirectory(parent, segment),
       this.root,

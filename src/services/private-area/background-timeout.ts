@@ -1,7 +1,8 @@
 import type { Device } from '../../interfaces/device';
 import type { Unsubscribe } from '../../interfaces/subscription';
+import { MINUTE_MS } from '../../lib/time-units';
 
-export const BACKGROUND_TIMEOUT_MS = 5 * 60_000;
+export const BACKGROUND_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Calls `onTimeout` once the app has been in the background for `BACKGROUND_TIMEOUT_MS`. */
 export function watchBackgroundTimeout(device: Device, onTimeout: () => void): Unsubscribe {

@@ -100,8 +100,9 @@ async function addPhotoResources(
       const [selectedFile] = photo.resources.flatMap(({ sha256 }) => filesByHash.get(sha256) ?? []);
       for (const { sha256, fileId, role } of photo.resources) {
         mediaByHash.set(sha256, buildMediaMetadata(photo, role));
-        if (!filesByHash.has(sha256))
+        if (!filesByHash.has(sha256)) {
           parentIdsByAddedId.set(fileId, selectedFile?.parentId ?? null);
+        }
       }
     }
   }

@@ -1,6 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
-import { throttleRefresh } from './query-invalidation';
+import { throttleRefresh } from './throttle-refresh';
 import { waitForDelay } from '../lib/delay';
 
 const INTERVAL_MS = 1_000;
