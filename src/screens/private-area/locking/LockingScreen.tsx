@@ -23,7 +23,7 @@ import { UpgradeButton } from '../../plan/UpgradeButton';
 
 /** Review, encrypt and upload, offer to remove the phone's copies, purge the plaintext. */
 export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking'>): ReactNode {
-  const { t } = useTranslation('privateArea');
+  const { t } = useTranslation(['privateArea', 'common']);
   const { mutation: copying, progress } = useTransferMutation(createLockedCopies);
   // Its own mutation, so that its warnings outlive a failed purge and the retry.
   const removal = usePrivateMutation(removePhoneCopies);
@@ -46,7 +46,12 @@ export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking
     if (hasErrorCode(error, 'quota_exceeded')) {
       return (
         <GroupedScreen header={header} footer={<UpgradeButton />}>
-          <EmptyState icon="cloud-outline" title={t('locking.failed')} message={message} />
+          <EmptyState
+            icon="cloud-outline"
+            title={t('locking.failed')}
+            message={message}
+            action={{ label: t('common:tryAgain'), onPress: onRetry }}
+          />
         </GroupedScreen>
       );
     }
