@@ -14,12 +14,13 @@ from app.errors import ApiError, ErrorCode
 from app.schemas import MAX_BATCH_SIZE, ApiModel
 
 T = TypeVar("T")
+PageSize = Annotated[int, Field(ge=1, le=MAX_BATCH_SIZE)]
 
 
 class PageQuery(ApiModel):
     cursor: str | None = None
     """The `nextCursor` of the previous page, with the other parameters unchanged."""
-    limit: Annotated[int, Field(ge=1, le=MAX_BATCH_SIZE)] = 100
+    limit: PageSize = 100
 
 
 class Page(ApiModel, Generic[T]):

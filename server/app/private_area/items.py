@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
 from app.access.grants import create_not_found_error
@@ -12,15 +13,18 @@ from app.files.tree import MAX_DEPTH, create_nesting_error
 from app.models.file_item import FileItem, ItemKind
 from app.models.locked_item import LockedItem
 from app.models.private_lock import PrivateLock
+from app.pagination import Keyset, PageQuery, fetch_page
 from app.private_area.schemas import (
     CreateLockedFolderRequest,
+    ListLockedItemsQuery,
     LockedItemPage,
     LockedItemResponse,
     LockedUploadFields,
 )
 from app.users.owner_lock import LockedOwner, lock_owner
 
-PAGE_SIZE = 500
+# Only the phone can decrypt the names and sort by them.
+_BY_ID = Keyset([LockedItem.id], TypeAdapter(tuple[UUID]))
 
 
 def require_locked_item(session: Session, owner_id: UUID, item_id: UUID) -> LockedItem:
@@ -60,30 +64,24 @@ def require_current_lock(session: Session, owner_id: UUID, lock_id: UUID) -> Non
         raise ApiError(ErrorCode.PRIVATE_AREA_LOCKED, f"lockId={lock_id} is not the current lock.")
 
 
-def list_children(
-    session: Session, owner_id: UUID, *, parent_id: UUID | None, cursor: UUID | None
-) -> LockedItemPage:
-    if parent_id is not None and find_folder_depth(session, owner_id, parent_id) is None:
-        raise create_not_found_error(parent_id)
-    is_child = (LockedItem.parent_id == parent_id) & LockedItem.trashed_at.is_(None)
-    return list_items(session, owner_id, is_child, cursor)
+def list_children(session: Session, owner_id: UUID, query: ListLockedItemsQuery) -> LockedItemPage:
+    if query.parent is not None and find_folder_depth(session, owner_id, query.parent) is None:
+        raise create_not_found_error(query.parent)
+    is_child = and_(LockedItem.parent_id == query.parent, LockedItem.trashed_at.is_(None))
+    return list_items(session, owner_id, is_child, query)
 
 
-def list_unpurged_copies(session: Session, owner_id: UUID, cursor: UUID | None) -> LockedItemPage:
-    return list_items(session, owner_id, LockedItem.source_id.is_not(None), cursor)
+def list_unpurged_copies(session: Session, owner_id: UUID, query: PageQuery) -> LockedItemPage:
+    return list_items(session, owner_id, LockedItem.source_id.is_not(None), query)
 
 
 def list_items(
-    session: Session, owner_id: UUID, condition: ColumnElement[bool], cursor: UUID | None
+    session: Session, owner_id: UUID, condition: ColumnElement[bool], query: PageQuery
 ) -> LockedItemPage:
-    """Page by id. Only the phone can decrypt the names and sort by them."""
     statement = select(LockedItem).where(LockedItem.owner_id == owner_id, condition)
-    if cursor is not None:
-        statement = statement.where(LockedItem.id >= cursor)
-    items = session.scalars(statement.order_by(LockedItem.id).limit(PAGE_SIZE + 1)).all()
+    items, next_cursor = fetch_page(session, statement, _BY_ID, query)
     return LockedItemPage(
-        items=[LockedItemResponse.model_validate(item) for item in items[:PAGE_SIZE]],
-        next_cursor=items[PAGE_SIZE].id if len(items) > PAGE_SIZE else None,
+        items=[LockedItemResponse.model_validate(item) for item in items], next_cursor=next_cursor
     )
 
 

@@ -3,17 +3,20 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Request, Response
+from fastapi import APIRouter, Depends, Header, Query, Request, Response
 
 from app.errors import ApiError, ErrorCode
+from app.files.file_types import DEFAULT_MIME_TYPE
 from app.files.schemas import FileItemList
 from app.files.serialization import serialize_items
 from app.hashes.schemas import HashBatchRequest
 from app.private_area import items, locks, plaintext, trash
 from app.private_area.schemas import (
     CreateLockedFolderRequest,
+    ListLockedItemsQuery,
     LockedItemPage,
     LockedItemResponse,
+    LockedPageQuery,
     LockedThumbnailResponse,
     PurgePlaintextRequest,
     PurgePlaintextResponse,
@@ -39,10 +42,10 @@ router = APIRouter(
 
 @router.get("/items")
 def list_locked_items(
-    caller: CallerDep, session: SessionDep, parent: UUID | None = None, cursor: UUID | None = None
+    query: Annotated[ListLockedItemsQuery, Query()], caller: CallerDep, session: SessionDep
 ) -> LockedItemPage:
     """List a locked folder, or the root of the private area."""
-    return items.list_children(session, caller.user_id, parent_id=parent, cursor=cursor)
+    return items.list_children(session, caller.user_id, query)
 
 
 @router.post("/items")
@@ -82,7 +85,7 @@ def download_locked_file(
         context.adapters.object_store,
         key=str(item.object_key),
         size_bytes=item.size_bytes,
-        media_type="application/octet-stream",
+        media_type=DEFAULT_MIME_TYPE,
         etag=item.sha256,
     )
 
@@ -116,10 +119,10 @@ def purge_moved_item(id: UUID, caller: CallerDep, session: SessionDep) -> None:
 
 @router.get("/trash")
 def list_locked_trash(
-    caller: CallerDep, session: SessionDep, cursor: UUID | None = None
+    query: Annotated[LockedPageQuery, Query()], caller: CallerDep, session: SessionDep
 ) -> LockedItemPage:
     """List the private area's trash."""
-    return trash.list_trash(session, caller.user_id, cursor)
+    return trash.list_trash(session, caller.user_id, query)
 
 
 @router.delete("/trash", status_code=204)
@@ -136,10 +139,10 @@ def purge_locked_item(id: UUID, caller: CallerDep, session: SessionDep) -> None:
 
 @router.get("/plaintext")
 def list_unpurged_copies(
-    caller: CallerDep, session: SessionDep, cursor: UUID | None = None
+    query: Annotated[LockedPageQuery, Query()], caller: CallerDep, session: SessionDep
 ) -> LockedItemPage:
     """List the locked files whose plaintext still exists, to resume an interrupted locking."""
-    return items.list_unpurged_copies(session, caller.user_id, cursor)
+    return items.list_unpurged_copies(session, caller.user_id, query)
 
 
 @router.post("/plaintext/lookup")

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from pydantic import Field, StringConstraints
 
 from app.models.file_item import ItemKind
+from app.pagination import Page, PageQuery, PageSize
 from app.schemas import MAX_BATCH_SIZE, ApiModel, Sha256
 
 Base64Text = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9+/]+={0,2}$")]
@@ -98,9 +99,17 @@ class LockedItemResponse(ApiModel):
     created_at: datetime
 
 
-class LockedItemPage(ApiModel):
-    items: list[LockedItemResponse]
-    next_cursor: UUID | None
+class LockedItemPage(Page[LockedItemResponse]):
+    pass
+
+
+class LockedPageQuery(PageQuery):
+    # The phone reads every page before it can sort by name, so pages are larger than elsewhere.
+    limit: PageSize = 500
+
+
+class ListLockedItemsQuery(LockedPageQuery):
+    parent: UUID | None = None
 
 
 class LockedThumbnailResponse(ApiModel):

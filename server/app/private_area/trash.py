@@ -9,6 +9,7 @@ from app.clock import get_current_time
 from app.models.file_item import TRASH_RETENTION
 from app.models.locked_item import LockedItem
 from app.objects.service import queue_object_deletions
+from app.pagination import PageQuery
 from app.private_area.items import find_folder_depth, list_items, require_locked_item
 from app.private_area.schemas import LockedItemPage
 from app.users.owner_lock import LockedOwner, lock_owner
@@ -23,12 +24,12 @@ def is_in_locked_subtrees(owner_id: UUID, is_root: ColumnElement[bool]) -> Colum
     return LockedItem.id.in_(select(tree.c.id))
 
 
-def is_retention_over() -> ColumnElement[bool]:
+def is_trash_expired() -> ColumnElement[bool]:
     return LockedItem.trashed_at <= get_current_time() - TRASH_RETENTION
 
 
-def list_trash(session: Session, owner_id: UUID, cursor: UUID | None) -> LockedItemPage:
-    return list_items(session, owner_id, IS_TRASH_ROOT, cursor)
+def list_trash(session: Session, owner_id: UUID, query: PageQuery) -> LockedItemPage:
+    return list_items(session, owner_id, IS_TRASH_ROOT, query)
 
 
 def trash_item(session: Session, owner_id: UUID, item_id: UUID) -> None:
