@@ -48,8 +48,8 @@ def try_consume_limit(session: Session, limit: RateLimit, subject: str) -> bool:
     return True
 
 
-def refund_hit(session: Session, limit: RateLimit, subject: str) -> None:
-    """Delete the latest hit, for an action that failed through no fault of the caller."""
+def delete_latest_hit(session: Session, limit: RateLimit, subject: str) -> None:
+    """Undo `record_hit`, for an action that failed through no fault of the caller."""
     latest_hit_id = (
         select(RateLimitHit.id)
         .where(RateLimitHit.key == _build_key(limit, subject))

@@ -8,7 +8,6 @@ from pydantic import SecretStr
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from app.adapters.mailer import Mail
 from app.clock import get_current_time
 from app.errors import ApiError, ErrorCode
 from app.models.sign_in_code import SignInCode
@@ -54,18 +53,6 @@ def redeem_code(session: Session, *, email: str, code: str, secret_key: SecretSt
         return False
     session.delete(issued_code)
     return True
-
-
-def build_code_mail(email: str, code: str) -> Mail:
-    return Mail(
-        recipient=email,
-        subject="Your Tuckaway sign-in code",
-        body=(
-            f"Your sign-in code is {code}\n\n"
-            f"Enter it in Tuckaway within {CODE_LIFETIME_MINUTES} minutes.\n"
-            "If you didn't ask for it, you can ignore this message.\n"
-        ),
-    )
 
 
 def delete_expired_codes(session: Session) -> None:

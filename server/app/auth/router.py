@@ -5,9 +5,10 @@ from fastapi.concurrency import run_in_threadpool
 
 from app.adapters.mailer import MailDeliveryError
 from app.auth import codes, service
+from app.auth.mails import build_code_mail
 from app.auth.schemas import DeviceSessionList, SendCodeRequest, SignInRequest, SignInResponse
 from app.errors import ApiError, ErrorCode
-from app.rate_limits import refund_hit
+from app.rate_limits import delete_latest_hit
 from app.sessions.service import revoke_device_session
 from app.web.dependencies import CallerDep, ContextDep, SessionDep, run_in_transaction
 
@@ -25,11 +26,11 @@ async def send_code(body: SendCodeRequest, request: Request, context: ContextDep
         secret_key=context.settings.secret_key,
     )
     # Sent here, not by a job: the code is never stored, and the user learns of a failure.
-    mail = codes.build_code_mail(body.email, code)
+    mail = build_code_mail(body.email, code)
     try:
         await run_in_threadpool(context.adapters.mailer.send_mail, mail)
     except MailDeliveryError:
-        await run_in_transaction(context, refund_hit, codes.CODES_PER_EMAIL, body.email)
+        await run_in_transaction(context, delete_latest_hit, codes.CODES_PER_EMAIL, body.email)
         raise
 
 

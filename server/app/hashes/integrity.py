@@ -7,14 +7,13 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
-from app.adapters.mailer import Mail
 from app.clock import get_current_time
+from app.hashes.mails import build_corruption_mail
 from app.jobs.service import enqueue_job
 from app.mail.service import queue_mail
 from app.models.file_item import FileItem
 from app.models.job import Job, JobKind
 from app.models.locked_item import LockedItem
-from app.models.user import User
 from app.rate_limits import RateLimit, try_consume_limit
 from app.users.owner_lock import lock_owner
 
@@ -71,21 +70,6 @@ def record_verification(session: Session, read_item: StoredItem, *, is_corrupt: 
     if isinstance(item, FileItem):
         item.change_sequence = owner.change_sequence
     if is_corrupt and try_consume_limit(session, CORRUPTION_MAILS, str(owner.id)):
-        _queue_corruption_mail(session, owner, item)
-
-
-def _queue_corruption_mail(session: Session, owner: User, item: StoredItem) -> None:
-    if isinstance(item, FileItem):
-        body = (
-            f'A check found that the cloud copy of "{item.name}" is damaged.\n\n'
-            "If it is a photo or video that is still on your phone, the next backup repairs it. "
-            "Otherwise, upload the original again if you have it."
-        )
-    else:
-        body = (
-            "A check found that one of your locked files is damaged. Unlock the private area to "
-            "see which one, and add the original again if you have it."
-        )
-    mail = Mail(recipient=owner.email, subject="A file in your Tuckaway is damaged", body=body)
-    item_id = item.id if isinstance(item, FileItem) else None
-    queue_mail(session, mail, user_id=owner.id, item_id=item_id)
+        item_id = item.id if isinstance(item, FileItem) else None
+        mail = build_corruption_mail(owner.email, item)
+        queue_mail(session, mail, user_id=owner.id, item_id=item_id)

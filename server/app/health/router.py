@@ -1,16 +1,10 @@
-from typing import Literal
-
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from app.schemas import ApiModel
+from app.health.schemas import HealthResponse
 from app.web.dependencies import SessionDep
 
 router = APIRouter(tags=["health"])
-
-
-class HealthResponse(ApiModel):
-    status: Literal["ok"]
 
 
 @router.get("/health")

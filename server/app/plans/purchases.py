@@ -53,13 +53,13 @@ def _is_newer(transaction: StoreTransaction, subscription: Subscription | None) 
 def _find_entitled_user_id(
     session: Session, transaction: StoreTransaction, subscription: Subscription | None
 ) -> UUID | None:
-    """Return the live account that made the latest purchase, or else the one that restored it."""
+    """Return the active account that made the latest purchase, or else the one that restored it."""
     buyer_id = transaction.account_token if _is_newer(transaction, subscription) else None
     holder_id = subscription.user_id if subscription else None
-    return _find_live_user_id(session, buyer_id) or _find_live_user_id(session, holder_id)
+    return _find_active_user_id(session, buyer_id) or _find_active_user_id(session, holder_id)
 
 
-def _find_live_user_id(session: Session, user_id: UUID | None) -> UUID | None:
+def _find_active_user_id(session: Session, user_id: UUID | None) -> UUID | None:
     return session.scalar(select(User.id).where(User.id == user_id, User.deleted_at.is_(None)))
 
 
@@ -70,7 +70,7 @@ def _apply_transaction(
     subscription: Subscription | None,
 ) -> None:
     # One store account can subscribe again for another user, which ends the previous user's plan.
-    previous_user_id = _find_live_user_id(session, subscription.user_id) if subscription else None
+    previous_user_id = _find_active_user_id(session, subscription.user_id) if subscription else None
     owner_ids = sorted({user_id, previous_user_id or user_id})
     owners = [lock_owner(session, owner_id) for owner_id in owner_ids]
     is_newer = _is_newer(transaction, subscription)

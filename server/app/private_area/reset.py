@@ -6,11 +6,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete
 from sqlalchemy.orm import Session
 
-from app.adapters.mailer import Mail
 from app.clock import get_current_time
 from app.mail.service import queue_mail
 from app.models.private_lock import PrivateLock
 from app.private_area.locks import require_lock_for_update
+from app.private_area.mails import build_reset_mail
 from app.private_area.trash import purge_locked_items
 from app.sessions.service import Caller
 from app.users.owner_lock import lock_owner
@@ -23,17 +23,7 @@ def schedule_reset(session: Session, caller: Caller) -> PrivateLock:
     lock = require_lock_for_update(session, caller.user_id)
     if lock.reset_at is None:
         lock.reset_at = get_current_time() + RESET_DELAY
-        mail = Mail(
-            recipient=caller.email,
-            subject=f"Your locked files will be deleted in {RESET_DELAY.days} days",
-            body=(
-                "Someone signed in to your Tuckaway account asked to reset the private area. "
-                f"On {lock.reset_at:%d %B %Y at %H:%M} UTC its passphrase and every locked file "
-                "will be deleted. Your other files are not affected.\n\n"
-                "To keep your locked files, unlock the private area before then. If this wasn't "
-                "you, first sign out your other devices in Settings."
-            ),
-        )
+        mail = build_reset_mail(caller.email, reset_at=lock.reset_at, delay=RESET_DELAY)
         queue_mail(session, mail, user_id=caller.user_id)
     return lock
 

@@ -1,6 +1,7 @@
 """Moves items into the trash, and lists it."""
 
 from collections.abc import Collection, Sequence
+from datetime import timedelta
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -19,13 +20,19 @@ from app.database import is_any_of
 from app.files.schemas import FileItemPage
 from app.files.serialization import serialize_page
 from app.files.subtrees import load_subtree_condition
+from app.mail.service import queue_mail
 from app.models.activity import Activity, ActivityAction
 from app.models.file_item import FileItem
 from app.models.share import Role
+from app.models.user import User
 from app.pagination import Keyset, PageQuery, fetch_page
+from app.rate_limits import RateLimit, try_consume_limit
 from app.schemas import Timestamp
-from app.trash.mails import queue_editor_deletion_mail
+from app.trash.mails import build_deletion_mail
 from app.users.owner_lock import LockedOwner
+
+# An app replays queued deletions one request at a time, which must not flood the owner's inbox.
+DELETION_MAILS = RateLimit("deletion mails per editor and owner", 5, timedelta(hours=1))
 
 IS_TRASH_ROOT = FileItem.trash_root_id == FileItem.id
 
@@ -62,7 +69,7 @@ def trash_items(session: Session, *, user_id: UUID, item_ids: Collection[UUID]) 
         if owned_roots := [root for root in roots if root.owner_id == owner.id]:
             _trash_subtrees(session, owner, owned_roots)
             if owner.id != user_id:
-                queue_editor_deletion_mail(session, owner, owned_roots, editor_id=user_id)
+                _queue_deletion_mail(session, owner, owned_roots, editor_id=user_id)
     record_activity(session, ActivityAction.DELETE, roots, actor_id=user_id)
 
 
@@ -97,3 +104,12 @@ def _trash_subtrees(session: Session, owner: LockedOwner, roots: Sequence[FileIt
         .execution_options(synchronize_session=False)
     )
     notify_members_within(session, owner.id, root_ids)
+
+
+def _queue_deletion_mail(
+    session: Session, owner: User, items: Sequence[FileItem], *, editor_id: UUID
+) -> None:
+    if try_consume_limit(session, DELETION_MAILS, f"{editor_id}:{owner.id}"):
+        editor_email = session.get_one(User, editor_id).email
+        mail = build_deletion_mail(items, owner_email=owner.email, editor_email=editor_email)
+        queue_mail(session, mail, user_id=editor_id, item_id=items[0].id)

@@ -7,7 +7,7 @@ from app.files.file_types import DEFAULT_MIME_TYPE
 from app.files.schemas import FileItemResponse
 from app.files.serialization import serialize_item
 from app.pagination import PageQuery
-from app.versions import service
+from app.versions import listing, service
 from app.versions.schemas import FileVersionPage
 from app.web.dependencies import CallerDep, ContextDep, SessionDep
 from app.web.downloads import DOWNLOAD_RESPONSES, create_download_response
@@ -20,7 +20,7 @@ def list_versions(
     id: UUID, query: Annotated[PageQuery, Query()], caller: CallerDep, session: SessionDep
 ) -> FileVersionPage:
     """List a file's replaced contents for its owner, newest first."""
-    return service.list_versions(session, user_id=caller.user_id, file_id=id, query=query)
+    return listing.list_versions(session, user_id=caller.user_id, file_id=id, query=query)
 
 
 @router.get("/versions/{id}/content", response_class=Response, responses=DOWNLOAD_RESPONSES)

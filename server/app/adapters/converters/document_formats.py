@@ -12,7 +12,7 @@ _OPEN_DOCUMENT = "application/vnd.oasis.opendocument"
 
 @dataclass(frozen=True)
 class DocumentFormat:
-    # Naming the filter turns off content detection, which would read a mislabelled file as HTML
+    # Naming the filter turns off content detection, which would read a mislabeled file as HTML
     # and load whatever that links to.
     import_filter: str
     signature: bytes = b""

@@ -1,0 +1,7 @@
+from typing import Literal
+
+from app.schemas import ApiModel
+
+
+class HealthResponse(ApiModel):
+    status: Literal["ok"]
