@@ -15,7 +15,7 @@ def converter():
 
 @pytest.fixture
 def build_request(tmp_path_factory):
-    def build(file_name, content, target_format="jpg", **fields):
+    def build_converter_request(file_name, content, target_format="jpg", **fields):
         directory = tmp_path_factory.mktemp("conversion")
         source_path = directory / "source"
         source_path.write_bytes(content)
@@ -27,14 +27,24 @@ def build_request(tmp_path_factory):
             **{"timeout_seconds": 300, **fields},
         )
 
-    return build
+    return build_converter_request
 
 
 @pytest.fixture
 def convert_content(converter, build_request):
-    def convert(*arguments, **fields):
+    def run_conversion(*arguments, **fields):
         request = build_request(*arguments, **fields)
         converter.convert_file(request)
         return request.output_path.read_bytes()
 
-    return convert
+    return run_conversion
+
+
+@pytest.fixture
+def read_metadata(converter, build_request):
+    """The converter reports a file's metadata when it makes the thumbnail."""
+
+    def read_source_metadata(file_name, content):
+        return converter.convert_file(build_request(file_name, content, max_edge_pixels=10))
+
+    return read_source_metadata

@@ -22,17 +22,17 @@ def converter():
 
 @pytest.fixture
 def install_fake_libreoffice(tmp_path, monkeypatch):
-    def install(shell_script):
+    def install_script(shell_script):
         monkeypatch.setenv("PATH", write_fake_libreoffice(tmp_path, shell_script))
 
-    return install
+    return install_script
 
 
 @pytest.fixture
 def convert_with_signal(converter, build_request, install_fake_libreoffice):
     """Convert a document, sending a signal to the sandbox process in the middle."""
 
-    def convert(signal_number):
+    def run_conversion(signal_number):
         install_fake_libreoffice(PAUSING_SCRIPT)
         request = build_request("report.docx", encode_docx(), "pdf")
         with ThreadPoolExecutor() as executor:
@@ -42,7 +42,7 @@ def convert_with_signal(converter, build_request, install_fake_libreoffice):
         conversion.result()
         return request.output_path.read_bytes()
 
-    return convert
+    return run_conversion
 
 
 @requires_landlock

@@ -55,7 +55,7 @@ def test_document_converts_to_pdf(convert_content, suffix, content, expected_tex
             encode_open_document("", manifest_entry="<manifest:encryption-data/>"),
         ),
     ],
-    ids=["truncated", "mislabelled", "latin-1", "utf-16", "encrypted"],
+    ids=["truncated", "mislabeled", "latin-1", "utf-16", "encrypted"],
 )
 def test_failure_names_the_cause(convert_content, expected_failure, suffix, content):
     with pytest.raises(ConversionError, match=expected_failure):

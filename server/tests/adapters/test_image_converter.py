@@ -75,10 +75,10 @@ def test_pdf_thumbnail_shows_first_page(convert_content):
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "HEIF", "TIFF"])
-def test_metadata_has_upright_dimensions(converter, build_request, image_format):
+def test_metadata_has_upright_dimensions(read_metadata, image_format):
     content = encode_image(image_format, exif=build_exif(orientation=ROTATE_CLOCKWISE))
 
-    metadata = converter.convert_file(build_request("photo.jpg", content, max_edge_pixels=10))
+    metadata = read_metadata("photo.jpg", content)
 
     assert (metadata.width, metadata.height) == (40, 80)
 
@@ -91,10 +91,10 @@ def test_metadata_has_upright_dimensions(converter, build_request, image_format)
         ("0000:00:00 00:00:00", None, None),
     ],
 )
-def test_metadata_has_capture_time(converter, build_request, captured_at, offset, expected):
+def test_metadata_has_capture_time(read_metadata, captured_at, offset, expected):
     content = encode_image(exif=build_exif(captured_at=captured_at, offset=offset))
 
-    metadata = converter.convert_file(build_request("photo.jpg", content, max_edge_pixels=10))
+    metadata = read_metadata("photo.jpg", content)
 
     assert metadata.captured_at == expected
 
@@ -194,7 +194,7 @@ def test_empty_file_is_reported_as_empty(convert_content):
         convert_content("photo.jpg", b"")
 
 
-def test_mislabelled_image_is_reported_as_unrecognized(convert_content):
+def test_mislabeled_image_is_reported_as_unrecognized(convert_content):
     with pytest.raises(ConversionError, match="unrecognized_format"):
         convert_content("photo.jpg", b"plain text")
 

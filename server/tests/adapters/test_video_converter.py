@@ -42,13 +42,19 @@ def test_hdr_video_gets_thumbnail(convert_content):
     assert get_saturated_color(thumbnail, 0.1, 0.5) == RED
 
 
-def test_metadata_describes_upright_video(converter, build_request):
-    content = encode_video(rotation=90, metadata=APPLE_DATE_TAG)
-
-    metadata = converter.convert_file(build_request("video.mov", content, max_edge_pixels=10))
+def test_metadata_has_upright_dimensions(read_metadata):
+    metadata = read_metadata("video.mov", encode_video(rotation=90))
 
     assert (metadata.width, metadata.height) == (40, 80)
-    assert metadata.duration_ms == pytest.approx(2000, abs=50)
+
+
+def test_metadata_has_duration(read_metadata):
+    assert read_metadata("video.mov", encode_video()).duration_ms == pytest.approx(2000, abs=50)
+
+
+def test_metadata_has_capture_time(read_metadata):
+    metadata = read_metadata("video.mov", encode_video(metadata=APPLE_DATE_TAG))
+
     assert metadata.captured_at.isoformat() == "2021-12-31T22:30:00-05:00"
 
 
@@ -96,11 +102,11 @@ def test_conversion_keeps_capture_date(convert_content):
         assert APPLE_DATE_TAG.items() <= container.metadata.items()
 
 
-def test_creation_time_is_read_from_converted_video(converter, build_request, convert_content):
+def test_creation_time_is_read_from_converted_video(read_metadata, convert_content):
     content = encode_video("matroska", metadata={"creation_time": "2022-08-20T14:36:17Z"})
     result = convert_content("video.mkv", content, "mp4")
 
-    metadata = converter.convert_file(build_request("video.mp4", result, max_edge_pixels=10))
+    metadata = read_metadata("video.mp4", result)
 
     assert metadata.captured_at_utc.isoformat() == "2022-08-20T14:36:17+00:00"
 

@@ -28,11 +28,11 @@ def photo(owner):
 
 @pytest.fixture
 def finish_conversion(run_jobs):
-    def finish(user, start_response):
+    def finish_job(user, start_response):
         run_jobs()
         return read_json(user.get(f"/convert/{read_json(start_response)['id']}"))
 
-    return finish
+    return finish_job
 
 
 def test_finished_job_names_its_result(owner, photo, finish_conversion):
@@ -92,7 +92,7 @@ def test_result_that_does_not_fit_fails_the_job(owner, photo, context, finish_co
     assert (job["state"], job["failure"]) == ("failed", "quota_exceeded")
 
 
-def test_mislabelled_source_fails_with_its_cause(owner, finish_conversion):
+def test_mislabeled_source_fails_with_its_cause(owner, finish_conversion):
     file = upload_file(owner, "photo.jpg", b"plain text")
 
     job = finish_conversion(owner, start_conversion(owner, file))

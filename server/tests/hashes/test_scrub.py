@@ -11,12 +11,12 @@ from tests.support.responses import get_hash_state, read_json
 
 @pytest.fixture
 def run_scrub(context, advance_time, run_jobs):
-    def scrub():
+    def run_next_scrub():
         advance_time(timedelta(days=30))
         scrub_objects(context)
         run_jobs()
 
-    return scrub
+    return run_next_scrub
 
 
 def test_scrub_marks_only_the_damaged_file(owner, context, run_scrub):

@@ -1,8 +1,6 @@
-from hashlib import sha256
-
 import pytest
 
-from tests.support.factories import upload_file
+from tests.support.factories import compute_sha256, upload_file
 from tests.support.responses import list_items
 
 STILL_CONTENT = b"still"
@@ -13,7 +11,7 @@ def upload_still(owner):
 
 
 def upload_video(owner):
-    upload_file(owner, "IMG.MOV", media={"stillSha256": sha256(STILL_CONTENT).hexdigest()})
+    upload_file(owner, "IMG.MOV", media={"stillSha256": compute_sha256(STILL_CONTENT)})
 
 
 @pytest.mark.parametrize("uploads", [(upload_still, upload_video), (upload_video, upload_still)])

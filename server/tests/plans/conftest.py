@@ -10,7 +10,7 @@ from tests.support.app_store import FakeAppStore
 def trust_app_store(context, tmp_path):
     """Configure the server with the root certificate of a `FakeAppStore`."""
 
-    def trust(app_store):
+    def install_root_certificate(app_store):
         certificate_path = tmp_path / "root.cer"
         certificate_path.write_bytes(app_store.certificates[-1])
         settings = context.settings.model_copy(
@@ -21,7 +21,7 @@ def trust_app_store(context, tmp_path):
         )
         return app_store
 
-    return trust
+    return install_root_certificate
 
 
 @pytest.fixture

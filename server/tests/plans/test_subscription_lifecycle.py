@@ -21,12 +21,12 @@ def receipt(owner, app_store):
 
 @pytest.fixture
 def send_notification(client, owner, app_store, receipt):
-    def send(*, renewal_claims=None, **claims):
+    def send_claims(*, renewal_claims=None, **claims):
         transaction = app_store.sign_transaction(owner, **claims)
         payload = app_store.sign_notification(transaction, **(renewal_claims or {}))
         client.post(NOTIFICATIONS_URL, json={"signedPayload": payload}).raise_for_status()
 
-    return send
+    return send_claims
 
 
 @pytest.fixture

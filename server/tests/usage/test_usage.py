@@ -2,19 +2,33 @@ from tests.support.factories import create_folder, replace_content, trash_item, 
 from tests.support.responses import list_items, list_names, read_json
 
 
-def test_usage_separates_categories_trash_and_versions(owner):
-    upload_file(owner, "a.jpg", b"1234")
-    upload_file(owner, "b.png", b"567")
-    replace_content(owner, upload_file(owner, "c.txt", b"12"), b"1")
-    trash_item(owner, upload_file(owner, "d.jpg", b"12345"))
+def test_categories_total_the_untrashed_files_largest_first(owner):
+    upload_file(owner, "a.txt", b"1")
+    upload_file(owner, "b.jpg", b"1234")
+    upload_file(owner, "c.png", b"567")
+    trash_item(owner, upload_file(owner, "d.jpg"))
 
-    usage = read_json(owner.get("/usage"))
-
-    assert usage["categories"] == [
+    assert read_json(owner.get("/usage"))["categories"] == [
         {"category": "image", "fileCount": 2, "sizeBytes": 7},
         {"category": "document", "fileCount": 1, "sizeBytes": 1},
     ]
-    assert (usage["trashBytes"], usage["trashItemCount"], usage["versionBytes"]) == (5, 1, 2)
+
+
+def test_trash_total_counts_a_folder_as_one_item_with_its_contents(owner):
+    folder = create_folder(owner)
+    upload_file(owner, content=b"12345", parent=folder)
+    upload_file(owner)
+    trash_item(owner, folder)
+
+    usage = read_json(owner.get("/usage"))
+
+    assert (usage["trashItemCount"], usage["trashBytes"]) == (1, 5)
+
+
+def test_version_total_counts_only_replaced_content(owner):
+    replace_content(owner, upload_file(owner, content=b"12"), b"1")
+
+    assert read_json(owner.get("/usage"))["versionBytes"] == 2
 
 
 def test_duplicate_total_leaves_out_one_copy_of_each_group(owner):
@@ -38,9 +52,15 @@ def test_duplicate_group_lists_the_oldest_copy_first_with_its_folder(owner):
     ]
 
 
-def test_trashed_and_foreign_copies_are_not_duplicates(owner, stranger):
+def test_trashed_copy_is_not_a_duplicate(owner):
     upload_file(owner, content=b"same")
     trash_item(owner, upload_file(owner, content=b"same"))
+
+    assert list_items(owner, "/usage/duplicates") == []
+
+
+def test_copy_in_another_account_is_not_a_duplicate(owner, stranger):
+    upload_file(owner, content=b"same")
     upload_file(stranger, content=b"same")
 
     assert list_items(owner, "/usage/duplicates") == []
