@@ -21,7 +21,7 @@ from app.models.job import JobKind
 from app.objects.tasks import delete_queued_objects, expire_pending_objects, expire_purge_holds
 from app.plans.tasks import expire_subscriptions
 from app.private_area.tasks import apply_due_resets, purge_expired_locked_trash
-from app.thumbnails.tasks import create_thumbnail
+from app.thumbnails.tasks import create_thumbnails
 from app.trash.tasks import purge_expired_trash
 from app.uploads.tasks import cancel_expired_uploads
 from app.versions.tasks import delete_expired_versions
@@ -34,7 +34,7 @@ JOB_HANDLERS: dict[JobKind, JobHandler] = {
     # A queue of its own keeps a scrub's backlog from delaying a cleanup that is waiting.
     JobKind.SCRUB_OBJECT: verify_object,
     JobKind.REPAIR_FILE: repair_file,
-    JobKind.CREATE_THUMBNAIL: create_thumbnail,
+    JobKind.CREATE_THUMBNAILS: create_thumbnails,
     JobKind.CREATE_PREVIEW: create_preview,
     JobKind.CONVERT_FILE: convert_file,
 }

@@ -16,7 +16,7 @@ class JobKind(StrEnum):
     VERIFY_OBJECT = "verify_object"
     SCRUB_OBJECT = "scrub_object"
     REPAIR_FILE = "repair_file"
-    CREATE_THUMBNAIL = "create_thumbnail"
+    CREATE_THUMBNAILS = "create_thumbnails"
     CREATE_PREVIEW = "create_preview"
     CONVERT_FILE = "convert_file"
     PURGE_ACCOUNT = "purge_account"

@@ -1,41 +1,52 @@
+from collections.abc import Mapping
 from uuid import UUID
 
-from app.adapters.converters.contract import ConversionError, TargetFormat
+from app.adapters.converters.contract import ConversionError, SourceMetadata, TargetFormat
 from app.context import Context
+from app.models.file_item import FileItem
 from app.objects.conversion import convert_object
 from app.objects.keys import build_thumbnail_key
-from app.thumbnails.service import find_file_of_object, record_thumbnail
-from app.users.owner_lock import lock_owner
+from app.thumbnails import service
 
 THUMBNAIL_EDGE_PIXELS = 512
 
 
-def create_thumbnail(context: Context, object_key: UUID) -> None:
-    if not _write_thumbnail(context, object_key):
-        # The deletion job may have run before this or an earlier attempt wrote the thumbnail.
-        context.adapters.object_store.delete_object(build_thumbnail_key(object_key))
-
-
-def _write_thumbnail(context: Context, object_key: UUID) -> bool:
-    """Return False if the object has been purged."""
+def create_thumbnails(context: Context, batch_id: UUID) -> None:
     with context.open_transaction() as session:
-        file = find_file_of_object(session, object_key)
-    if file is None:
-        return False
+        object_keys = service.list_batch_keys(session, batch_id)
+        files_by_key = service.find_files_of_objects(session, object_keys)
+    recorded_keys = _write_thumbnails(context, files_by_key)
+    for purged_key in set(object_keys) - recorded_keys:
+        # The deletion job may have run before this or an earlier attempt wrote the thumbnail.
+        context.adapters.object_store.delete_object(build_thumbnail_key(purged_key))
+    with context.open_transaction() as session:
+        service.delete_batch(session, batch_id)
+
+
+def _write_thumbnails(context: Context, files_by_key: Mapping[UUID, FileItem]) -> set[UUID]:
+    """Return the keys of the objects that have not been purged meanwhile."""
+    if not files_by_key:
+        return set()
+    (owner_id,) = {file.owner_id for file in files_by_key.values()}
+    metadata_by_key = {
+        object_key: _write_thumbnail(context, object_key, file.mime_type)
+        for object_key, file in files_by_key.items()
+    }
+    with context.open_transaction() as session:
+        return service.record_thumbnails(session, owner_id, metadata_by_key)
+
+
+def _write_thumbnail(
+    context: Context, object_key: UUID, mime_type: str | None
+) -> SourceMetadata | None:
     try:
-        metadata = convert_object(
+        return convert_object(
             context.adapters,
             source_key=object_key,
-            source_mime_type=file.mime_type,
+            source_mime_type=mime_type,
             output_key=build_thumbnail_key(object_key),
             target_format=TargetFormat.JPG,
             max_edge_pixels=THUMBNAIL_EDGE_PIXELS,
         )
     except ConversionError:
-        metadata = None
-    with context.open_transaction() as session:
-        owner = lock_owner(session, file.owner_id)
-        file = find_file_of_object(session, object_key)
-        if file is not None:
-            record_thumbnail(session, owner, file, object_key, metadata)
-    return file is not None
+        return None

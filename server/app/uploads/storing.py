@@ -18,7 +18,11 @@ from app.models.upload_alias import UploadAlias
 from app.private_area.items import create_locked_file
 from app.private_area.plaintext import delete_backup_exclusion
 from app.private_area.schemas import LockedUploadFields
-from app.thumbnails.service import request_thumbnail
+from app.thumbnails.service import (
+    get_initial_thumbnail_state,
+    request_thumbnail,
+    request_thumbnails,
+)
 from app.uploads.destinations import require_upload_space
 from app.uploads.results import UploadResult
 from app.uploads.schemas import ReplacedFile, UploadRequest
@@ -82,13 +86,14 @@ def store_uploads(
         elif request.replaces:
             items[request.id] = _replace_file(session, owner, user_id, upload, request.replaces)
         else:
-            new_files.append(_prepare_new_file(session, owner, user_id, upload))
+            new_files.append(_build_new_file(owner, user_id, upload))
 
         if request.source_id is not None and user_id == owner.id:
             delete_backup_exclusion(session, owner.id, request.sha256)
 
     for file in create_files(session, destination, new_files, actor_id=user_id):
         items[file.id] = file
+    request_thumbnails(session, {file.content.object_key: file.mime_type for file in new_files})
     for file in corrupt_files:
         enqueue_job(session, JobKind.REPAIR_FILE, file.id)
     return {
@@ -139,9 +144,7 @@ def _replace_file(
     )
 
 
-def _prepare_new_file(
-    session: Session, owner: LockedOwner, user_id: UUID, upload: VerifiedUpload
-) -> NewFile:
+def _build_new_file(owner: LockedOwner, user_id: UUID, upload: VerifiedUpload) -> NewFile:
     request = upload.request
     mime_type = resolve_mime_type(request.name, request.mime_type)
     return NewFile(
@@ -151,5 +154,5 @@ def _prepare_new_file(
         mime_type=mime_type,
         # An editor must not alter the assets, albums or favorites of the owner.
         media=request.media if user_id == owner.id else None,
-        thumbnail_state=request_thumbnail(session, upload.object_key, mime_type),
+        thumbnail_state=get_initial_thumbnail_state(mime_type),
     )
