@@ -2,6 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import { createResponseError, isSessionError, NetworkError } from './errors';
 import type { paths } from './schema';
+import { TextResponse } from './text-response';
 import type { FileUploadRequest, HttpClient, TransferResponse } from '../interfaces/http-client';
 import { AbortError } from '../lib/abort';
 import { runWithStallTimeout } from '../lib/stall-timeout';
@@ -80,7 +81,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const response = await httpClient.fetch(new Request(request, { signal: context.signal }));
       return { status: response.status, body: await response.text() };
     });
-    return new Response(body === '' ? undefined : body, { status });
+    return new TextResponse(body, status);
   }
 
   return {

@@ -12,6 +12,8 @@ from app.models.share import Role
 from app.pagination import Page, PageQuery
 from app.schemas import ApiModel
 
+MAX_CHILDREN_PER_PAGE = 2_500
+
 
 class FileItemResponse(ApiModel):
     id: UUID
@@ -86,6 +88,7 @@ class SortOrder(StrEnum):
 class ListFilesQuery(PageQuery):
     parent: UUID | Literal[""] | None = None
     """A folder id. Empty or omitted for the caller's root."""
+    limit: Annotated[int, Field(ge=1, le=MAX_CHILDREN_PER_PAGE)] = 100
     sort: SortField = SortField.NAME
     order: SortOrder = SortOrder.ASCENDING
     folders_only: bool = False

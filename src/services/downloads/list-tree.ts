@@ -2,7 +2,8 @@ import { type ApiClient, unwrapResponse } from '../../api/client';
 import { hasErrorCode } from '../../api/errors';
 import type { FileItem } from '../files/file-item';
 
-const PAGE_SIZE = 1_000;
+/** The server's maximum. */
+const PAGE_SIZE = 2_500;
 
 /** Returns null when the item is trashed, locked, purged or no longer shared with the caller. */
 export async function fetchVisibleItem(
