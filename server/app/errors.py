@@ -53,6 +53,7 @@ class ErrorCode(StrEnum):
     # Uploads
     UPLOAD_INCOMPLETE = "upload_incomplete", 409
     UPLOAD_EXPIRED = "upload_expired", 410
+    UPLOAD_PURGED = "upload_purged", 410
     QUOTA_EXCEEDED = "quota_exceeded", 413
     FILE_TOO_LARGE = "file_too_large", 413
     HASH_MISMATCH = "hash_mismatch", 422

@@ -12,7 +12,7 @@ class ItemTombstone(Base):
 
     owner_id: Mapped[UserId] = mapped_column(primary_key=True)
     change_sequence: Mapped[int] = mapped_column(primary_key=True)
-    item_id: Mapped[UUID] = mapped_column(primary_key=True)
+    item_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     # Null for a folder, and for a file that moved to the private area.
     sha256: Mapped[str | None]
     created_at: Mapped[CreatedAt] = mapped_column(index=True)

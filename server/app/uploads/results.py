@@ -8,10 +8,11 @@ from sqlalchemy import ARRAY, CompoundSelect, Uuid, any_, bindparam, func, selec
 from sqlalchemy.orm import Session
 
 from app.access.grants import load_grants
-from app.errors import create_id_conflict_error
+from app.errors import ApiError, ErrorCode, create_id_conflict_error
 from app.files.serialization import serialize_items
 from app.models.file_item import FileItem
 from app.models.file_version import FileVersion
+from app.models.item_tombstone import ItemTombstone
 from app.models.locked_item import LockedItem
 from app.models.upload_alias import UploadAlias
 from app.private_area.schemas import LockedItemResponse
@@ -29,6 +30,7 @@ _SELECT_RESULTS: CompoundSelect[UUID, UUID, str | None] = union_all(
         UploadAlias.upload_id == _UPLOAD_IDS
     ),
 )
+_SELECT_PURGED_ID = select(ItemTombstone.item_id).where(ItemTombstone.item_id == _UPLOAD_IDS)
 
 
 @dataclass(frozen=True)
@@ -51,6 +53,7 @@ def find_repeated_results(
 ) -> dict[UUID, UploadResult]:
     """Return the first results by upload id. Raise `id_conflict` if an id has another use."""
     hashes_by_id = {request.id: request.sha256 for request in requests}
+    _require_unpurged(session, list(hashes_by_id))
     rows = session.connection().execute(_SELECT_RESULTS, {"upload_ids": list(hashes_by_id)}).all()
     items = _find_visible_items(session, user_id, [row.id for row in rows]) if rows else {}
     for row in rows:
@@ -76,6 +79,12 @@ def serialize_results(
 
 def serialize_result(session: Session, user_id: UUID, result: UploadResult) -> UploadResultResponse:
     return serialize_results(session, user_id, [result])[0]
+
+
+def _require_unpurged(session: Session, upload_ids: Sequence[UUID]) -> None:
+    """A late repeat must not restore a purged file, or the plaintext of a locked one."""
+    if purged_id := session.connection().scalar(_SELECT_PURGED_ID, {"upload_ids": upload_ids}):
+        raise ApiError(ErrorCode.UPLOAD_PURGED, f"The file of upload {purged_id} has been purged.")
 
 
 def _serialize_if_locked(item: FileItem | LockedItem) -> LockedItemResponse | None:

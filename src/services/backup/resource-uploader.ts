@@ -77,6 +77,8 @@ export class ResourceUploader {
       else await library.hashStates.lookUpHashes([sha256], signal);
       await deleteUpload(database, sha256);
     } else if (['quota', 'hash_mismatch', 'rejected'].includes(outcome.reason)) {
+      // First, because the next attempt has a new id and would restore a purged or locked file.
+      if (isPurged(outcome)) await library.hashStates.lookUpHashes([sha256], signal);
       await cancelUpload(this.dependencies, upload);
     }
     return outcome;
@@ -99,6 +101,10 @@ export async function cancelAbandonedUploads(
 async function cancelUpload({ database, uploader }: BackupDependencies, upload: BackupUpload) {
   await uploader.cancelUpload(upload.uploadId);
   await deleteUpload(database, upload.sha256);
+}
+
+function isPurged(outcome: UploadOutcome): boolean {
+  return outcome.status === 'failed' && hasErrorCode(outcome.error, 'upload_purged');
 }
 
 function isFolderMissing(outcome: UploadOutcome): boolean {

@@ -2,6 +2,7 @@ import type { QueueDependencies } from './queue-dependencies';
 import type { SourceCopies } from './source-copies';
 import { classifyFailure, findExceededLimit } from './upload-failure';
 import { unwrapResponse } from '../../api/client';
+import { hasErrorCode } from '../../api/errors';
 import { retryRequest } from '../../api/retry';
 import {
   type QueuedUpload,
@@ -111,6 +112,10 @@ export class UploadSender {
       return { status: 'completed', savedName: outcome.result.file?.name ?? name };
     }
     if (outcome.status === 'failed') {
+      // An earlier attempt stored the file, and someone has purged or locked it since.
+      if (hasErrorCode(outcome.error, 'upload_purged')) {
+        return { status: 'completed', savedName: name };
+      }
       return { status: 'failed', failure: classifyFailure(outcome.reason, outcome.error) };
     }
     if (outcome.reason === 'quota') {
