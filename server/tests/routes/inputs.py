@@ -3,15 +3,22 @@
 from tests.routes.requests import OPENAPI, OPERATIONS, Request, list_parameter_names, send_request
 
 
-def list_field_paths(schema, path):
-    """Return `path` and the path of every property and first array element below it."""
+def list_fields(schema, path):
+    """Return `(path, schema)` for `schema` and every property and first array element below it."""
     if "$ref" in schema:
         schema = OPENAPI["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
     children = [(child, (*path, name)) for name, child in schema.get("properties", {}).items()]
     children += [(child, path) for child in schema.get("anyOf", [])]
     if "items" in schema:
         children.append((schema["items"], (*path, 0)))
-    paths = [path, *(found for child in children for found in list_field_paths(*child))]
+    return [(path, schema), *(field for child in children for field in list_fields(*child))]
+
+
+def list_body_paths(route, json_type=None):
+    """Return the paths of the JSON body's fields: all, or those that accept `json_type`."""
+    body_schema = get_body_schema(route)
+    fields = list_fields(body_schema, ("body",)) if body_schema else []
+    paths = [path for path, schema in fields if json_type in (None, schema.get("type"))]
     return list(dict.fromkeys(paths))
 
 
@@ -29,9 +36,7 @@ def list_input_paths(route):
     attributes = {"id": "id", "n": "part_number"}
     paths = [(attributes[name],) for name in list_parameter_names(route, "path")]
     paths += [("query", name) for name in list_parameter_names(route, "query")]
-    if schema := get_body_schema(route):
-        paths += list_field_paths(schema, ("body",))
-    return paths
+    return paths + list_body_paths(route)
 
 
 def replace_value(container, path, value):

@@ -7,7 +7,8 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from app.errors import ErrorCode
-from tests.routes.inputs import get_body_schema, list_field_paths, list_input_paths, send_with_input
+from app.schemas import MAX_BATCH_SIZE
+from tests.routes.inputs import get_body_schema, list_body_paths, list_input_paths, send_with_input
 from tests.routes.requests import OPERATIONS
 from tests.routes.route_table import ROUTES
 from tests.support.responses import read_error
@@ -20,6 +21,7 @@ EDGE_VALUES = [
 ]
 BAD_VALUES = st.sampled_from(EDGE_VALUES) | st.text(st.characters()) | st.integers()
 WRONG_TYPE_VALUE = [{"nested": ["\x00", 2**64]}, [[]]]
+LONG_ARRAY = ["a"] * (MAX_BATCH_SIZE + 1)
 # The phone's system supplies these, and refusing one would keep a file from being backed up.
 SANITIZED_FIELDS = {"albumNames", "mimeType"}
 BAD_HEADER_VALUES = [b"Bearer \xff\xfe", b"bytes=" + b"9" * 5_000 + b"-"]
@@ -27,6 +29,8 @@ HEADER_NAMES = ["Authorization", "Content-Type", "Range", "X-Private-Token"]
 
 ROUTES_WITH_INPUT = [route for route in OPERATIONS if list_input_paths(route)]
 ROUTES_WITH_JSON_BODY = [route for route in OPERATIONS if get_body_schema(route)]
+ROUTES_WITH_INTEGER = [route for route in OPERATIONS if list_body_paths(route, "integer")]
+ROUTES_WITH_ARRAY = [route for route in OPERATIONS if list_body_paths(route, "array")]
 ROUTES_WITH_BODY = [route for route, operation in OPERATIONS.items() if "requestBody" in operation]
 
 
@@ -64,6 +68,21 @@ def test_huge_number_is_refused_in_every_input(route, owner, valid_request):
         assert send_with_input(owner, route, valid_request, path, 10**400).is_client_error, path
 
 
+@pytest.mark.parametrize("route", ROUTES_WITH_INTEGER)
+def test_integer_out_of_range_is_refused_in_every_field(route, owner, valid_request):
+    for path, value in product(list_body_paths(route, "integer"), [2**53, -(2**53)]):
+        assert send_with_input(owner, route, valid_request, path, value).is_client_error, path
+
+
+@pytest.mark.parametrize("route", ROUTES_WITH_ARRAY)
+def test_array_over_the_limit_is_refused_in_every_field(route, owner, valid_request):
+    for path in list_body_paths(route, "array"):
+        response = send_with_input(owner, route, valid_request, path, LONG_ARRAY)
+
+        assert read_error(response) == (422, "validation_failed"), path
+        assert "at most" in response.json()["message"], path
+
+
 @pytest.mark.parametrize("route", OPERATIONS)
 def test_no_header_causes_a_server_error(route, owner, valid_request):
     for name, value in product(HEADER_NAMES, BAD_HEADER_VALUES):
@@ -74,7 +93,7 @@ def test_no_header_causes_a_server_error(route, owner, valid_request):
 
 @pytest.mark.parametrize("route", ROUTES_WITH_JSON_BODY)
 def test_wrong_type_is_refused_in_every_field(route, owner, valid_request):
-    for path in list_field_paths(get_body_schema(route), ("body",)):
+    for path in list_body_paths(route):
         response = send_with_input(owner, route, valid_request, path, WRONG_TYPE_VALUE)
 
         assert read_error(response) == (422, "validation_failed"), path
