@@ -6,7 +6,7 @@ import { createThemedStyles } from '../theme/themed-styles';
 import { iconSizes, radii } from '../theme/tokens';
 
 interface CheckboxProps {
-  isChecked: boolean;
+  isChecked: boolean | 'mixed';
   isOnMedia?: boolean;
 }
 
@@ -18,7 +18,9 @@ export function Checkbox({ isChecked, isOnMedia = false }: CheckboxProps): React
       aria-hidden
       style={[styles.circle, isOnMedia && styles.onMedia, isChecked && styles.checked]}
     >
-      {isChecked && <Icon name="checkmark" size="sm" color="onAccent" />}
+      {isChecked && (
+        <Icon name={isChecked === 'mixed' ? 'remove' : 'checkmark'} size="sm" color="onAccent" />
+      )}
     </View>
   );
 }

@@ -78,7 +78,7 @@ export function Chips<Value extends string | number>({
 const useStyles = createThemedStyles(({ colors }) => ({
   viewport: { flexGrow: 0, flexShrink: 0 },
   content: { gap: spacing.sm },
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -19,6 +19,6 @@ export function FieldError({ message }: { message: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   message: { flex: 1 },
 });

@@ -5,7 +5,8 @@ import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useBottomInset } from './use-bottom-inset';
+import { useBottomInset, useTabBarOffset } from './use-bottom-inset';
+import { useHiddenTabBar } from './use-hidden-tab-bar';
 import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
 import { gutters, radii, sizes, spacing } from '../theme/tokens';
 import { useLargeText, useScaledSize } from '../theme/use-large-text';
@@ -24,13 +25,17 @@ interface BulkAction extends Action {
 }
 
 interface FloatingBarProps {
+  /** Inside a tab, a bar with actions replaces the tab bar. */
   actions?: readonly BulkAction[];
   children?: ReactNode;
 }
 
 export function FloatingBar({ actions, children }: FloatingBarProps): ReactNode {
   const styles = useStyles();
-  const bottom = useBottomInset();
+  const bottomInset = useBottomInset();
+  const tabBarOffset = useTabBarOffset();
+  const replacesTabBar = useHiddenTabBar(actions !== undefined);
+  const bottom = replacesTabBar ? tabBarOffset : bottomInset;
   return (
     <View role="toolbar" style={[styles.bar, { bottom }]}>
       {children ? <View style={styles.content}>{children}</View> : null}

@@ -65,6 +65,7 @@ export function ListRow({
       aria-label={accessibilityLabel}
       haptic={isSelectable ? 'light' : undefined}
       onLongPress={menu?.onPress}
+      isReadAsOne={!children}
       trailing={
         menu ? <IconButton {...menu} icon="ellipsis-horizontal" color="textTertiary" /> : trailing
       }

@@ -5,28 +5,45 @@ import { IsInGroupContext } from './SettingsGroup';
 import { Touchable, type TouchableProps } from './Touchable';
 import { createThemedStyles } from '../theme/themed-styles';
 import { gutters, sizes, spacing } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 
 interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
   /** Sits beside the pressable area, since a screen reader cannot reach a control inside another. */
   trailing?: ReactNode;
+  /** False lets a screen reader reach each child of a row that is not pressable. */
+  isReadAsOne?: boolean;
   children: ReactNode;
 }
 
 /** The padding, divider and press handling behind ListRow, SettingsRow and SwitchRow. */
-export function Row({ trailing, children, ...touchableProps }: RowProps): ReactNode {
+export function Row({
+  trailing,
+  isReadAsOne = true,
+  children,
+  ...touchableProps
+}: RowProps): ReactNode {
   const styles = useStyles();
   const isInGroup = useContext(IsInGroupContext);
+  const isLargeText = useLargeText();
   const isPressable = Boolean(touchableProps.onPress ?? touchableProps.onLongPress);
-  const contentStyle = [styles.content, Boolean(trailing) && styles.contentBeforeTrailing];
+  const contentStyle = [
+    styles.content,
+    Boolean(trailing) && styles.contentBeforeTrailing,
+    isLargeText && styles.wideContent,
+  ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {isPressable ? (
         <Touchable {...touchableProps} style={contentStyle}>
           {children}
         </Touchable>
       ) : (
-        <View aria-label={touchableProps['aria-label']} style={contentStyle}>
+        <View
+          accessible={isReadAsOne}
+          aria-label={touchableProps['aria-label']}
+          style={contentStyle}
+        >
           {children}
         </View>
       )}
@@ -40,6 +57,9 @@ export function Row({ trailing, children, ...touchableProps }: RowProps): ReactN
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
+  // A trailing icon stays beside the content, and a text button moves below it.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideContent: { flexBasis: '70%' },
   content: {
     flex: 1,
     minHeight: sizes.row,

@@ -9,6 +9,7 @@ import {
 
 import { Screen, type ScreenProps } from './Screen';
 import { useBottomInset } from './use-bottom-inset';
+import { useScrollEdges } from './use-scroll-edges';
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
 
@@ -34,6 +35,11 @@ export function ScrollScreen({
 }: ScrollScreenProps & ContentSpacing): ReactNode {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges();
+  const dividerColors = {
+    borderTopColor: hasContentAbove ? colors.borderStrong : 'transparent',
+    borderBottomColor: hasContentBelow && footer ? colors.borderStrong : 'transparent',
+  };
   const contentSpacing = {
     gap,
     paddingHorizontal: gutter,
@@ -44,15 +50,16 @@ export function ScrollScreen({
     <KeyboardAvoidingView
       // Edge-to-edge Android does not resize the window, so it needs padding as iOS does.
       behavior="padding"
-      // The keyboard covers the bars that bottomInset clears.
-      keyboardVerticalOffset={spacing.md - bottomInset}
+      // The keyboard may cover the footer's bottomInset, but no part of the scroll view.
+      keyboardVerticalOffset={footer ? spacing.md - bottomInset : 0}
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       <Screen header={header} background={background}>
         <ScrollView
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          style={styles.fill}
+          style={[styles.viewport, dividerColors]}
           contentContainerStyle={[styles.content, contentSpacing]}
         >
           {children}
@@ -69,6 +76,11 @@ export function ScrollScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  viewport: {
+    flex: 1,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   content: { flexGrow: 1, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, paddingTop: spacing.md },
 });

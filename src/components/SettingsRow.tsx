@@ -12,8 +12,6 @@ interface SettingsRowProps {
   onPress?: () => void;
   isDestructive?: boolean;
   disabled?: boolean;
-  /** Replaces the chevron. */
-  trailing?: ReactNode;
 }
 
 export function SettingsRow({
@@ -24,16 +22,10 @@ export function SettingsRow({
   onPress,
   isDestructive = false,
   disabled,
-  trailing,
 }: SettingsRowProps): ReactNode {
-  const hasChevron = onPress !== undefined && !isDestructive && !trailing;
+  const hasChevron = onPress !== undefined && !isDestructive;
   return (
-    <Row
-      onPress={onPress}
-      disabled={disabled}
-      haptic={isDestructive ? 'medium' : undefined}
-      trailing={trailing}
-    >
+    <Row onPress={onPress} disabled={disabled} haptic={isDestructive ? 'medium' : undefined}>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       <RowLabel
         label={label}

@@ -12,7 +12,7 @@ import { useSheetMotion } from './use-sheet-motion';
 import { createThemedStyles } from '../theme/themed-styles';
 import { gutters, radii, spacing } from '../theme/tokens';
 
-const heightFractions = { half: 0.5, tall: 0.72, full: 0.9 };
+const heightFractions = { tall: 0.72, full: 0.9 };
 
 export interface SheetHeaderProps {
   title?: string;
@@ -23,8 +23,6 @@ export interface SheetHeaderProps {
 
 interface SheetProps extends Omit<OverlayControlProps, 'onShown'>, SheetHeaderProps {
   height?: 'content' | keyof typeof heightFractions;
-  /** Pinned below the content and above the keyboard. */
-  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -45,7 +43,6 @@ export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactNode {
 function SheetPanel({
   isVisible,
   height = 'content',
-  footer,
   children,
   ...headerProps
 }: Omit<SheetProps, 'onDismissed'>): ReactNode {
@@ -68,7 +65,6 @@ function SheetPanel({
           </View>
         </GestureDetector>
         <View style={styles.content}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </View>
   );
@@ -123,5 +119,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   headerText: { flex: 1 },
   content: { flexGrow: 1, flexShrink: 1 },
-  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: gutters.list },
 }));

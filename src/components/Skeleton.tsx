@@ -91,7 +91,7 @@ export function CardSkeleton(): ReactNode {
   );
 }
 
-function LoadingRegion({ children }: { children: ReactNode }): ReactNode {
+export function LoadingRegion({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('common');
   return (
     <View accessible role="progressbar" aria-label={t('loading')} aria-busy style={styles.region}>

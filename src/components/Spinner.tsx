@@ -5,14 +5,9 @@ import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
-interface SpinnerProps {
-  color?: ColorName;
-  size?: 'small' | 'large';
-}
-
-export function Spinner({ color = 'textTertiary', size = 'small' }: SpinnerProps): ReactNode {
+export function Spinner({ color = 'textTertiary' }: { color?: ColorName }): ReactNode {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
   // Unlike View, ActivityIndicator does not translate `aria-label` for the native view.
-  return <ActivityIndicator accessibilityLabel={t('loading')} color={colors[color]} size={size} />;
+  return <ActivityIndicator accessibilityLabel={t('loading')} color={colors[color]} />;
 }

@@ -13,7 +13,6 @@ interface SwitchRowProps {
   leading?: ReactNode;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the control; the platform's switch only displays its state. */
@@ -24,7 +23,6 @@ export function SwitchRow({
   leading,
   value,
   onValueChange,
-  disabled,
 }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
@@ -33,7 +31,6 @@ export function SwitchRow({
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
-      disabled={disabled}
       haptic="light"
       onPress={() => onValueChange(!value)}
     >

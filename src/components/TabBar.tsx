@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -9,6 +9,9 @@ import { Touchable } from './Touchable';
 import { useTabBarOffset } from './use-bottom-inset';
 import { createThemedStyles, getFloatingStyle } from '../theme/themed-styles';
 import { gutters, radii, sizes, spacing } from '../theme/tokens';
+
+// iOS maps `tablist` and `tab` to no trait, so VoiceOver would read the tabs as plain text.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 interface Tab<Key extends string> {
   key: Key;
@@ -35,7 +38,7 @@ export function TabBar<Key extends string>({
   const bottom = useTabBarOffset();
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
+    <View accessibilityRole={BAR_ROLE} style={[styles.bar, { bottom }]}>
       {tabs.map(({ key, label, icon, selectedIcon, badgeCount = 0 }) => {
         const isSelected = key === selectedKey;
         return (

@@ -6,7 +6,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { textVariants, type TextVariant } from '../theme/typography';
 
 /** Text follows the system's font scale up to this size, so titles grow less than captions. */
-const MAX_FONT_SIZE = 44;
+const MAX_FONT_SIZE = 38;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

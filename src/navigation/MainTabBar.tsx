@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { TabParams } from './routes';
 import type { IconName } from '../components/Icon';
 import { TabBar } from '../components/TabBar';
+import { HIDDEN_TAB_BAR_STYLE } from '../components/use-hidden-tab-bar';
 import { useEditRequestsQuery } from '../state/shares';
 
 const TAB_ICONS: Record<keyof TabParams, { icon: IconName; selectedIcon: IconName }> = {
@@ -15,7 +16,7 @@ const TAB_ICONS: Record<keyof TabParams, { icon: IconName; selectedIcon: IconNam
   Settings: { icon: 'settings-outline', selectedIcon: 'settings' },
 };
 
-export function MainTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+export function MainTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation('navigation');
   const requestCount = useEditRequestsQuery().data?.length;
   const tabs = state.routes.map((route) => {
@@ -23,7 +24,11 @@ export function MainTabBar({ state, navigation }: BottomTabBarProps): ReactNode 
     const badgeCount = name === 'Shared' ? requestCount : undefined;
     return { key: route.name, label: t(`tabs.${name}`), badgeCount, ...TAB_ICONS[name] };
   });
-  const selectedName = state.routeNames[state.index] ?? 'Home';
+  const selectedTab = Object.values(descriptors).find(
+    ({ route }) => route.name === state.routeNames[state.index],
+  );
+  if (!selectedTab || selectedTab.options.tabBarStyle === HIDDEN_TAB_BAR_STYLE) return null;
+  const selectedName = selectedTab.route.name;
 
   function selectTab(name: string) {
     const target = state.routes.find((route) => route.name === name)?.key;

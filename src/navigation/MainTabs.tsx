@@ -5,6 +5,7 @@ import { FilesStack } from './FilesStack';
 import { MainTabBar } from './MainTabBar';
 import type { TabParams } from './routes';
 import { SharedStack } from './SharedStack';
+import { SetTabOptionsContext } from '../components/use-hidden-tab-bar';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -17,6 +18,9 @@ export function MainTabs(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ navigation, children }) => (
+        <SetTabOptionsContext value={navigation.setOptions}>{children}</SetTabOptionsContext>
+      )}
       tabBar={(props) => <MainTabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />

@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 import { queryKeys } from './query-keys';
 import { useAccount } from './services-context';
 import type { AlbumSummary } from '../database/queries/albums';
-import type { SelectionTotals } from '../database/queries/library-totals';
+import type { LibraryTotals, SelectionTotals } from '../database/queries/library-totals';
 import type { MediaPermission } from '../interfaces/media-library';
 import type { LibraryState } from '../services/library/library-service';
 
@@ -28,6 +28,14 @@ export function useAlbumsQuery(): UseQueryResult<AlbumSummary[]> {
   return useQuery({
     queryKey: [...queryKeys.library, 'albums'],
     queryFn: () => library.listAlbums(),
+  });
+}
+
+export function useLibraryTotalsQuery(): UseQueryResult<LibraryTotals> {
+  const { library } = useAccount();
+  return useQuery({
+    queryKey: [...queryKeys.library, 'totals'],
+    queryFn: () => library.getLibraryTotals(),
   });
 }
 

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useDiskSpaceQuery } from './device';
-import { useMediaPermission } from './library';
+import { useLibraryTotalsQuery, useMediaPermission } from './library';
 import { queryKeys } from './query-keys';
 import { useAccount, useServices } from './services-context';
 import type { CleanupItem } from '../database/queries/cleanup-items';
@@ -38,13 +38,9 @@ export function useSourceListingQuery(source: StorageSource): UseQueryResult<Sou
 }
 
 export function useBreakdownQuery(): BreakdownQuery {
-  const { library } = useAccount();
   const permission = useMediaPermission();
   const diskSpace = useDiskSpaceQuery();
-  const totals = useQuery({
-    queryKey: [...queryKeys.library, 'totals'],
-    queryFn: () => library.getLibraryTotals(),
-  });
+  const totals = useLibraryTotalsQuery();
   const apps = useSourceListingQuery('apps');
   const audio = useSourceListingQuery('audio');
   const downloads = useSourceListingQuery('downloads');

@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { SectionLabel } from '../../components/SectionLabel';
-import { CardSkeleton } from '../../components/Skeleton';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { ListSkeleton } from '../../components/Skeleton';
 import { getErrorMessage } from '../../state/error-messages';
+import { RetryBanner } from '../common/RetryBanner';
 
 /** Takes the place of a settings group whose `query` is loading or has failed. */
 export function GroupPlaceholder({
@@ -16,19 +16,17 @@ export function GroupPlaceholder({
   label: string;
   query: UseQueryResult;
 }): ReactNode {
-  const { t } = useTranslation('common');
+  if (query.isError) {
+    return (
+      <View>
+        <SectionLabel>{label}</SectionLabel>
+        <RetryBanner message={getErrorMessage(query.error)} onRetry={query.refetch} />
+      </View>
+    );
+  }
   return (
-    <View>
-      <SectionLabel>{label}</SectionLabel>
-      {query.isError ? (
-        <Banner
-          icon="cloud-offline-outline"
-          message={getErrorMessage(query.error)}
-          action={{ label: t('tryAgain'), onPress: () => void query.refetch() }}
-        />
-      ) : (
-        <CardSkeleton />
-      )}
-    </View>
+    <SettingsGroup label={label}>
+      <ListSkeleton rowCount={2} />
+    </SettingsGroup>
   );
 }

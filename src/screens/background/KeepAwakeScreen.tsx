@@ -16,6 +16,7 @@ import { tones } from '../../theme/colors';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import {
+  getRingProgress,
   getStatusDetail,
   getStatusName,
   getStatusTitle,
@@ -59,7 +60,7 @@ export function KeepAwakeScreen({ navigation }: MainScreenProps<'KeepAwake'>): R
         <View style={styles.summary}>
           <ProgressRing
             size={RING_SIZE}
-            progress={status.progress}
+            progress={getRingProgress(status)}
             color={tone === 'success' ? 'success' : 'accent'}
             label={translateStatus('progress')}
           >

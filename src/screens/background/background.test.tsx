@@ -37,6 +37,15 @@ describe('a tapped notification', () => {
   });
 });
 
+it('warns on Home that background backup is off', async () => {
+  const phone = await createPhoneWithBackup();
+  phone.adapters.backgroundTasks.setRestrictions(['refresh_disabled']);
+
+  await renderApp(phone);
+
+  expect(await screen.findByText('Background backup is off')).toBeOnTheScreen();
+});
+
 describe('the Backup screen', () => {
   it.each(['refresh_disabled', 'low_power_mode', 'battery_saver'])(
     'links %s to Settings',

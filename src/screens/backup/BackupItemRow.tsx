@@ -26,7 +26,13 @@ function ProgressRow({ item }: { item: BackupItem }): ReactNode {
 
   return (
     <ListRow
-      leading={<ItemThumbnail item={item} />}
+      leading={
+        <AssetThumbnail
+          assetId={item.assetId}
+          mediaType={item.mediaType}
+          size={sizes.touchTarget}
+        />
+      }
       title={item.fileName}
       subtitle={t(`item.${getUploadPhase(uploadedBytes, item.sizeBytes)}`, {
         uploadedSize: formatBytes(uploadedBytes),
@@ -56,7 +62,13 @@ function SkippedRow({ item, skipReason }: { item: BackupItem; skipReason: SkipRe
 
   return (
     <ListRow
-      leading={<ItemThumbnail item={item} />}
+      leading={
+        <AssetThumbnail
+          assetId={item.assetId}
+          mediaType={item.mediaType}
+          size={sizes.touchTarget}
+        />
+      }
       title={item.fileName}
       subtitle={t(`skipReasons.${skipReason}`)}
       trailing={
@@ -70,9 +82,4 @@ function SkippedRow({ item, skipReason }: { item: BackupItem; skipReason: SkipRe
       }
     />
   );
-}
-
-function ItemThumbnail({ item }: { item: BackupItem }): ReactNode {
-  const type = item.mediaType === 'video' ? 'video' : 'image';
-  return <AssetThumbnail assetId={item.assetId} type={type} size={sizes.touchTarget} />;
 }

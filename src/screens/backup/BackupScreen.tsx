@@ -5,6 +5,7 @@ import { AlbumsGroup } from './AlbumsGroup';
 import { BackupItemsGroup } from './BackupItemsGroup';
 import { BackupStatusCard } from './BackupStatusCard';
 import { ConditionRows } from './ConditionRows';
+import { getStatusName } from './status-presentation';
 import { useUpdateBackupSettings } from './use-update-backup-settings';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
@@ -15,18 +16,20 @@ import { useBackupSettings, useBackupStatus } from '../../state/backup';
 import { BackgroundGroup } from '../background/BackgroundGroup';
 import { KeepAwakeLink } from '../background/KeepAwakeLink';
 import { RestrictionBanner } from '../background/RestrictionBanner';
+import { usePhotoAccessAction } from '../common/use-photo-access-action';
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation('backup');
   const backLink = useBackLink();
   const settings = useBackupSettings();
   const updateSettings = useUpdateBackupSettings();
-  const needsPhotoAccess = useBackupStatus((status) => status.pauseReason === 'permission');
+  const statusName = useBackupStatus(getStatusName);
+  const accessAction = usePhotoAccessAction();
 
   return (
     <GroupedScreen header={<Header back={backLink} title={t('title')} />}>
       <BackupStatusCard />
-      {settings.isEnabled && <RestrictionBanner />}
+      <RestrictionBanner />
       <KeepAwakeLink />
       <SettingsGroup>
         <SwitchRow
@@ -38,10 +41,12 @@ export function BackupScreen(): ReactNode {
         />
         <ConditionRows />
       </SettingsGroup>
-      {!needsPhotoAccess && (
+      {statusName !== 'permission' && (
         <AlbumsGroup
           selectedIds={settings.albumIds}
           onChange={(albumIds) => updateSettings({ albumIds })}
+          // The status card already offers it for limited access.
+          accessAction={statusName === 'limited' ? undefined : accessAction}
         />
       )}
       <BackupItemsGroup listName="queued" />

@@ -11,10 +11,13 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useBackupStatus } from '../../state/backup';
 import { spacing } from '../../theme/tokens';
+import { useLargeText } from '../../theme/use-large-text';
 import { UpgradeButton } from '../plan/UpgradeButton';
 
 /** A backup that is waiting can be paused on the Backup screen; Home shows its link instead. */
 const WAITING_STATUS_NAMES: StatusName[] = ['offline', 'wifi', 'charging', 'server_unreachable'];
+/** Nothing is backed up until the user acts. */
+const BLOCKED_STATUS_NAMES: StatusName[] = ['off', 'no_albums', 'permission', 'location_access'];
 
 interface BackupStatusCardProps {
   /** Opens the Backup screen. */
@@ -23,6 +26,7 @@ interface BackupStatusCardProps {
 }
 
 export function BackupStatusCard({ onPress, children }: BackupStatusCardProps): ReactNode {
+  const isLargeText = useLargeText();
   const statusName = useBackupStatus(getStatusName);
   const action = useStatusAction(statusName, onPress);
   const hasPauseButton =
@@ -32,7 +36,7 @@ export function BackupStatusCard({ onPress, children }: BackupStatusCardProps): 
 
   return (
     <Card>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.topAligned]}>
         {onPress ? (
           <Touchable onPress={onPress} style={[styles.row, styles.link]}>
             <BackupStatusSummary />
@@ -45,12 +49,18 @@ export function BackupStatusCard({ onPress, children }: BackupStatusCardProps): 
       </View>
       {children}
       {statusName === 'quota' && <UpgradeButton />}
-      {action && <Button variant={statusName === 'off' ? 'primary' : 'secondary'} {...action} />}
+      {action && (
+        <Button
+          variant={BLOCKED_STATUS_NAMES.includes(statusName) ? 'primary' : 'secondary'}
+          {...action}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  topAligned: { alignItems: 'flex-start' },
   link: { flex: 1 },
 });

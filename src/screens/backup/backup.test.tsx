@@ -58,6 +58,16 @@ it('does not call an album empty before its assets are indexed', async () => {
   await act(async () => resolveAssets([asset]));
 });
 
+it('offers photo access while backup is off', async () => {
+  const phone = await createSignedInPhone();
+  phone.adapters.mediaLibrary.setAccess('undetermined');
+  await openBackupScreen(phone);
+
+  await pressControl('Allow photo access');
+
+  expect(await screen.findByRole('switch', { name: 'Recents' })).toBeOnTheScreen();
+});
+
 it('says that it waits for a charger', async () => {
   const phone = await createBackupPhone({ chargingOnly: true });
   phone.adapters.powerMonitor.setPluggedIn(false);

@@ -1,19 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CandidateListProps } from './candidate-list-props';
 import { CandidateTile } from './CandidateTile';
 import { ComparisonView } from './ComparisonView';
-import { buildGridRows, COLUMN_COUNT, type GridSection } from './grid-rows';
+import { buildGridRows, COLUMN_COUNT } from './grid-rows';
+import { SectionHeading } from './SectionHeading';
 import { useOpenAsset } from './use-open-asset';
 import { Overlay } from '../../components/Overlay';
-import { Text } from '../../components/Text';
-import { formatBytes } from '../../lib/format-bytes';
-import { formatDateTime, formatMonth } from '../../lib/format-date';
 import { isCandidateSelected } from '../../services/cleanup/selection';
-import type { CleanupCandidate, CleanupCategory } from '../../state/cleanup';
+import type { CleanupCandidate } from '../../state/cleanup';
 import { gutters, spacing } from '../../theme/tokens';
 import { useOverlayTarget } from '../common/use-overlay-target';
 
@@ -22,6 +19,7 @@ export function CandidateGrid({
   page: { candidates, remainder },
   selection,
   onToggle,
+  onToggleMonth,
   onEndReached,
   paddingBottom,
 }: CandidateListProps): ReactNode {
@@ -42,7 +40,9 @@ export function CandidateGrid({
               <SectionHeading
                 category={category}
                 section={row.section}
-                hasTotals={row.section !== partialSection}
+                isComplete={row.section !== partialSection}
+                selection={selection}
+                onToggleMonth={onToggleMonth}
               />
             )}
             <View style={styles.row}>
@@ -84,45 +84,7 @@ export function CandidateGrid({
   );
 }
 
-function SectionHeading({
-  category,
-  section,
-  hasTotals,
-}: {
-  category: CleanupCategory;
-  section: GridSection;
-  hasTotals: boolean;
-}): ReactNode {
-  const { t } = useTranslation('cleanup');
-  const { createdAt, referenceId } = section.firstItem;
-  return (
-    <View style={styles.heading}>
-      <Text role="heading" variant="subheadStrong">
-        {referenceId === null ? formatMonth(createdAt) : formatDateTime(createdAt)}
-      </Text>
-      {hasTotals && (
-        <Text variant="footnote" color="textTertiary" isTabular>
-          {t('summaryLine', {
-            first: t(`categories.${category}.count`, { count: section.items.length }),
-            second: formatBytes(section.sizeBytes),
-          })}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-    paddingHorizontal: gutters.list,
-  },
   row: { flexDirection: 'row', paddingHorizontal: gutters.list - spacing.xxs },
   cell: { width: `${100 / COLUMN_COUNT}%`, padding: spacing.xxs },
 });

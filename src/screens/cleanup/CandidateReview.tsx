@@ -15,6 +15,7 @@ import {
   type Selection,
   summarizeSelection,
   toggleCandidate,
+  toggleCandidates,
 } from '../../services/cleanup/selection';
 import type {
   CandidatePage,
@@ -83,6 +84,7 @@ export function CandidateReview({
         page={page}
         selection={selection}
         onToggle={(item) => onSelectionChange(toggleCandidate(selection, item))}
+        onToggleMonth={(items) => onSelectionChange(toggleCandidates(selection, items))}
         onEndReached={source.loadMore}
         paddingBottom={paddingBottom}
       />

@@ -28,6 +28,8 @@ export function CandidateTile({
 }: CandidateTileProps): ReactNode {
   const { t } = useTranslation('cleanup');
   const styles = useStyles();
+  // Every tile outside a group is backed up, so a badge would only hide its picture.
+  const isInGroup = item.referenceId !== null;
   const isKept = item.id === item.referenceId && !isSelected;
 
   return (
@@ -39,7 +41,7 @@ export function CandidateTile({
       >
         <AssetThumbnail
           assetId={item.id}
-          type={item.kind === 'video' ? 'video' : 'image'}
+          mediaType={item.kind === 'video' ? 'video' : 'photo'}
           radius={radii.md}
         />
       </Touchable>
@@ -54,11 +56,8 @@ export function CandidateTile({
             </View>
           )}
         </View>
-        {isKept ? (
-          <Badge tone="media" icon="star" label={t('keep')} />
-        ) : (
-          <BackupBadge item={item} isOnMedia />
-        )}
+        {isKept && <Badge tone="media" icon="star" label={t('keep')} />}
+        {isInGroup && !isKept && <BackupBadge item={item} isOnMedia />}
       </View>
       <Touchable
         role="checkbox"

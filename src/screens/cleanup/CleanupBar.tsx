@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScanProgressBar } from './ScanProgressBar';
 import { Button } from '../../components/Button';
 import { FloatingBar } from '../../components/FloatingBar';
 import { Icon } from '../../components/Icon';
@@ -10,7 +11,7 @@ import { Text } from '../../components/Text';
 import { formatBytes } from '../../lib/format-bytes';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import type { SelectionSummary } from '../../services/cleanup/selection';
-import { useQueuedDownloadIds } from '../../state/cleanup';
+import { useCleanupScan, useQueuedDownloadIds } from '../../state/cleanup';
 import { useIsOnline } from '../../state/device';
 import { sizes, spacing } from '../../theme/tokens';
 
@@ -25,6 +26,7 @@ interface CleanupBarProps {
 export function CleanupBar({ isLoading, onFreeUp, ...offerProps }: CleanupBarProps): ReactNode {
   const { t } = useTranslation('cleanup');
   const isOnline = useIsOnline();
+  const isScanning = useCleanupScan((state) => state.progress !== null);
   const { selectedCount, removableCount, removableBytes } = offerProps.summary;
   const canRemove = removableCount > 0;
   const needsBackup = selectedCount > removableCount;
@@ -32,9 +34,9 @@ export function CleanupBar({ isLoading, onFreeUp, ...offerProps }: CleanupBarPro
 
   return (
     <FloatingBar>
-      {needsBackup ? (
-        <BackupOffer {...offerProps} />
-      ) : (
+      <ScanProgressBar />
+      {needsBackup && <BackupOffer {...offerProps} />}
+      {!needsBackup && !isScanning && (
         <View style={styles.promise}>
           <Icon name="shield-checkmark" size="sm" color="success" />
           <Text variant="caption" color="textSecondary" style={styles.text}>
@@ -95,7 +97,7 @@ function BackupOffer({
 function OfferRow({ message, children }: { message: string; children: ReactNode }): ReactNode {
   return (
     <View style={styles.offer}>
-      <Text variant="footnote" color="textSecondary" style={styles.text}>
+      <Text variant="footnote" color="textSecondary" style={[styles.text, styles.offerText]}>
         {message}
       </Text>
       {children}
@@ -118,5 +120,6 @@ const styles = StyleSheet.create({
     // The touch target extends into the bar's padding.
     marginVertical: -spacing.sm,
   },
+  offerText: { paddingVertical: spacing.sm },
   text: { flexShrink: 1 },
 });

@@ -7,8 +7,8 @@ import { AssetThumbnail } from '../common/AssetThumbnail';
 import { getTileType } from '../common/tile-type';
 
 export function ItemThumbnail({ item }: { item: CleanupItem }): ReactNode {
-  if (item.kind === 'download')
+  if (item.kind === 'download') {
     return <TypeTile type={getTileType(item.name)} size={sizes.touchTarget} />;
-  const type = item.kind === 'video' ? 'video' : 'image';
-  return <AssetThumbnail assetId={item.id} type={type} size={sizes.touchTarget} />;
+  }
+  return <AssetThumbnail assetId={item.id} mediaType={item.kind} size={sizes.touchTarget} />;
 }

@@ -6,6 +6,7 @@ export interface CandidateListProps {
   page: CandidatePage;
   selection: Selection;
   onToggle: (item: CleanupCandidate) => void;
+  onToggleMonth: (items: readonly CleanupCandidate[]) => void;
   onEndReached: () => void;
   paddingBottom: number;
 }

@@ -133,3 +133,27 @@ it('lists a recent backup after the age is changed', async () => {
 
   expect(await screen.findByRole('button', { name: 'Free up 2 KB' })).toBeOnTheScreen();
 });
+
+it('keeps a whole month when its heading is deselected', async () => {
+  const phone = await createSignedInPhone();
+  phone.adapters.mediaLibrary.addAssets(2, { capturedAt: Date.UTC(2025, 5, 15) });
+  phone.adapters.mediaLibrary.addAsset({ capturedAt: Date.UTC(2025, 4, 15) });
+  await backUpLibrary(phone);
+  await renderApp(phone);
+  await pressControl(/Already in your cloud/);
+
+  await pressControl('Select June 2025', 'checkbox');
+
+  expect(await screen.findByRole('button', { name: 'Free up 2 KB' })).toBeOnTheScreen();
+});
+
+it('says on Home that cleanup waits for the backup', async () => {
+  const phone = await createSignedInPhone();
+  phone.adapters.networkMonitor.setConnectionType('cellular');
+  phone.adapters.mediaLibrary.addAsset();
+  await backUpLibrary(phone);
+
+  await renderApp(phone);
+
+  expect(await screen.findByText('Backup comes first')).toBeOnTheScreen();
+});

@@ -1,26 +1,20 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
+import { RetryBanner } from './RetryBanner';
 import { ListSkeleton } from '../../components/Skeleton';
 import { getErrorMessage } from '../../state/error-messages';
 import { gutters } from '../../theme/tokens';
 
 /** The end of a paged list while its next page loads, or after that has failed. */
 export function NextPageFooter({ query }: { query: UseInfiniteQueryResult }): ReactNode {
-  const { t } = useTranslation();
   if (query.isFetchingNextPage) return <ListSkeleton rowCount={2} />;
   if (!query.isFetchNextPageError) return null;
 
   return (
     <View style={styles.footer}>
-      <Banner
-        tone="danger"
-        message={getErrorMessage(query.error)}
-        action={{ label: t('tryAgain'), onPress: () => void query.fetchNextPage() }}
-      />
+      <RetryBanner message={getErrorMessage(query.error)} onRetry={query.fetchNextPage} />
     </View>
   );
 }

@@ -2,15 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoSuggestionsRow } from './NoSuggestionsRow';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { formatBytes } from '../../lib/format-bytes';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
-import { canReadLibrary } from '../../services/media-permission';
 import { useCleanupScan, useSuggestionsQuery } from '../../state/cleanup';
-import { useMediaPermission } from '../../state/library';
 import { CATEGORY_ICONS } from '../cleanup/item-presentation';
 
 export function CleanupSuggestions(): ReactNode {
@@ -18,10 +17,9 @@ export function CleanupSuggestions(): ReactNode {
   const navigation = useMainNavigation();
   const { data: suggestions } = useSuggestionsQuery(useIsFocused());
   const { status, progress } = useCleanupScan((state) => state);
-  const hasPhotoAccess = canReadLibrary(useMediaPermission());
   const categories = suggestions?.categories ?? [];
   const isScanning = status === 'pending' || progress !== null;
-  const isKnownEmpty = suggestions !== undefined && hasPhotoAccess && status === 'finished';
+  const isScanFinished = suggestions !== undefined && status === 'finished';
   const openCleanup = () => navigation.navigate('Cleanup');
 
   return (
@@ -60,13 +58,7 @@ export function CleanupSuggestions(): ReactNode {
         </ListRow>
       )}
       {!isScanning && categories.length === 0 && (
-        <ListRow
-          leading={<IconTile icon="sparkles-outline" />}
-          title={t(isKnownEmpty ? 'suggestions.emptyTitle' : 'suggestions.noAccessTitle')}
-          subtitle={t(isKnownEmpty ? 'suggestions.emptyMessage' : 'suggestions.noAccessMessage')}
-          hasChevron
-          onPress={openCleanup}
-        />
+        <NoSuggestionsRow isScanFinished={isScanFinished} onPress={openCleanup} />
       )}
     </SettingsGroup>
   );

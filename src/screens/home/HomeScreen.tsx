@@ -10,7 +10,9 @@ import { Card } from '../../components/Card';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
+import { useBackupStatus } from '../../state/backup';
 import { usePlanQuery } from '../../state/plan';
+import { RestrictionBanner } from '../background/RestrictionBanner';
 import { BackupStatusCard } from '../backup/BackupStatusCard';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
@@ -20,6 +22,8 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useMainNavigation();
   const planQuery = usePlanQuery();
+  // The backup card then gives the warning and the link to Plan.
+  const isBackupOverQuota = useBackupStatus((status) => status.pauseReason === 'quota');
   const refreshControl = useRefreshControl(planQuery.refetch);
 
   return (
@@ -28,10 +32,11 @@ export function HomeScreen(): ReactNode {
       refreshControl={refreshControl}
     >
       <StaleDataBanner query={planQuery} />
-      <QuotaBanner />
+      {!isBackupOverQuota && <QuotaBanner />}
       <BackupStatusCard onPress={() => navigation.navigate('Backup')}>
         <BackupStrip />
       </BackupStatusCard>
+      <RestrictionBanner omitsTemporary />
       <Card>
         <CloudUsage onPress={() => navigation.navigate('Tabs', { screen: 'Files' })} />
         <PhoneUsage onPress={() => navigation.navigate('PhoneStorage')} />

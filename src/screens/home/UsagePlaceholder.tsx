@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
 import { Skeleton } from '../../components/Skeleton';
 import { getErrorMessage } from '../../state/error-messages';
 import { barHeights } from '../../theme/tokens';
+import { RetryBanner } from '../common/RetryBanner';
 
 /** Replaces a usage bar while its query has no data. */
 export function UsagePlaceholder({
@@ -12,13 +11,8 @@ export function UsagePlaceholder({
 }: {
   query: { error: unknown; refetch: () => unknown };
 }): ReactNode {
-  const { t } = useTranslation();
   if (!query.error) return <Skeleton height={barHeights.regular} />;
   return (
-    <Banner
-      tone="neutral"
-      message={getErrorMessage(query.error)}
-      action={{ label: t('tryAgain'), onPress: () => query.refetch() }}
-    />
+    <RetryBanner tone="neutral" message={getErrorMessage(query.error)} onRetry={query.refetch} />
   );
 }

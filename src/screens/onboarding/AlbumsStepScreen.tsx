@@ -14,7 +14,8 @@ export function AlbumsStepScreen({ navigation }: OnboardingScreenProps<'AlbumsSt
   const { t } = useTranslation(['onboarding', 'common']);
   const { data: albums = [] } = useAlbumsQuery();
   const isLimited = useMediaPermission()?.access === 'limited';
-  const hasNoAlbums = useScanState() === 'finished' && albums.length === 0;
+  const scanState = useScanState();
+  const hasNoAlbums = scanState === 'finished' && albums.length === 0;
   const [chosenAlbumIds, setChosenAlbumIds] = useState<string[]>();
   const accessAction = usePhotoAccessAction();
   const updateSettings = useUpdateBackupSettings();
@@ -34,7 +35,7 @@ export function AlbumsStepScreen({ navigation }: OnboardingScreenProps<'AlbumsSt
       description={t('albums.description')}
       footer={<Button label={t('common:continue')} disabled={!canContinue} onPress={saveAlbums} />}
     >
-      <SelectionSizeCard albumIds={albumIds} />
+      {scanState !== 'failed' && <SelectionSizeCard albumIds={albumIds} />}
       <AlbumsGroup
         selectedIds={albumIds}
         onChange={setChosenAlbumIds}

@@ -57,7 +57,7 @@ function QuotaComparison({
         color={isOverQuota ? 'danger' : 'accent'}
         label={t('albums.spaceNeeded')}
       />
-      <Text variant="footnote" color={isOverQuota ? 'danger' : 'textSecondary'}>
+      <Text variant="footnote" color="textSecondary">
         {t(isOverQuota ? 'albums.overQuota' : withinQuotaKey, {
           size: formatBytes(freeBytes),
         })}

@@ -22,6 +22,7 @@ export function PhoneStorageScreen(): ReactNode {
   const navigation = useMainNavigation();
   const backLink = useBackLink();
   const { data: suggestions } = useSuggestionsQuery(useIsFocused());
+  const { data: breakdown, error, refetch } = useBreakdownQuery();
   const removableBytes = suggestions?.totalBytes;
 
   return (
@@ -29,6 +30,7 @@ export function PhoneStorageScreen(): ReactNode {
       header={<Header back={backLink} title={t('title')} />}
       footer={
         <Button
+          variant={error ? 'secondary' : 'primary'}
           label={
             removableBytes ? t('review', { size: formatBytes(removableBytes) }) : t('cleanup:title')
           }
@@ -38,24 +40,17 @@ export function PhoneStorageScreen(): ReactNode {
         />
       }
     >
-      <Breakdown />
+      {breakdown && (
+        <>
+          <Card>
+            <UsageFigures {...breakdown} />
+            <PhoneStorageBar breakdown={breakdown} size="large" />
+          </Card>
+          <CategoriesGroup breakdown={breakdown} />
+        </>
+      )}
+      {!breakdown &&
+        (error ? <QueryErrorState error={error} refetch={refetch} /> : <UsageSkeleton />)}
     </GroupedScreen>
-  );
-}
-
-function Breakdown(): ReactNode {
-  const { data: breakdown, error, refetch } = useBreakdownQuery();
-
-  if (!breakdown) {
-    return error ? <QueryErrorState error={error} refetch={refetch} /> : <UsageSkeleton />;
-  }
-  return (
-    <>
-      <Card>
-        <UsageFigures {...breakdown} />
-        <PhoneStorageBar breakdown={breakdown} size="large" />
-      </Card>
-      <CategoriesGroup breakdown={breakdown} />
-    </>
   );
 }

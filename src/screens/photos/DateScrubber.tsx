@@ -45,6 +45,7 @@ export function DateScrubber({
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
+    .onBegin(() => setLabel(getLabel(scrollFraction.get())))
     .onChange(({ changeY }) => {
       const previousFraction = dragFraction.get() ?? scrollFraction.get();
       const fraction = clamp(previousFraction + changeY / travelHeight, 0, 1);

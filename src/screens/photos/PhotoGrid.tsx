@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DateScrubber } from './DateScrubber';
 import { MonthHeading } from './MonthHeading';
+import { MonthLabel } from './MonthLabel';
 import { PinchArea } from './PinchArea';
 import { toViewerItem } from './tile-presentation';
 import { TileRow } from './TileRow';
@@ -64,7 +65,7 @@ export function PhotoGrid({
   const barClearance = useFloatingBarClearance();
   const bottomInset = useBottomInset() + (hasFloatingBar ? barClearance : 0);
   const rows = useMemo(() => buildGridRows(months, columnCount), [months, columnCount]);
-  const { onListScroll, ...scrubberProps } = useScrubbing(listRef, rows);
+  const { unlabeledMonth, updatePosition, ...scrubberProps } = useScrubbing(listRef, rows);
 
   const handleOpenTile = useCallback(
     (tile: Tile) => {
@@ -112,12 +113,14 @@ export function PhotoGrid({
           getItemType={({ tileIndex }) => (tileIndex === null ? 'heading' : 'tiles')}
           initialScrollIndex={anchorRowIndex && Math.min(anchorRowIndex, rows.length - 1)}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
-          onScroll={onListScroll}
+          onScroll={updatePosition}
+          onContentSizeChange={updatePosition}
           showsVerticalScrollIndicator={false}
           refreshControl={refreshControl}
           contentContainerStyle={{ paddingBottom: bottomInset }}
         />
       </PinchArea>
+      {unlabeledMonth && <MonthLabel month={unlabeledMonth} />}
       {rows.length >= MIN_SCRUBBER_ROW_COUNT && (
         <DateScrubber {...scrubberProps} bottom={bottomInset} />
       )}

@@ -55,7 +55,7 @@ export const PhotoTile = memo(function PhotoTile({
         {tile.asset ? (
           <AssetThumbnail
             assetId={tile.asset.id}
-            type={isVideo ? 'video' : 'image'}
+            mediaType={tile.asset.mediaType}
             radius={radius}
           />
         ) : (
@@ -78,9 +78,11 @@ export const PhotoTile = memo(function PhotoTile({
             )}
           </View>
         )}
-        <View style={[styles.badge, styles.stateBadge, tile.state === 'damaged' && styles.alert]}>
-          <Icon name={STATE_ICONS[tile.state]} size="xs" color="onMedia" />
-        </View>
+        {tile.state !== 'backed_up' && (
+          <View style={[styles.badge, styles.stateBadge, tile.state === 'damaged' && styles.alert]}>
+            <Icon name={STATE_ICONS[tile.state]} size="xs" color="onMedia" />
+          </View>
+        )}
       </View>
       {isSelecting && (
         <View style={styles.checkbox}>

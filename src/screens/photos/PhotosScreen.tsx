@@ -22,6 +22,7 @@ import { useTimelineOverviewQuery, useTimelineSyncQuery } from '../../state/phot
 import { useIsSaveIdle } from '../../state/save-to-phone';
 import { useAccount } from '../../state/services-context';
 import { gutters, spacing } from '../../theme/tokens';
+import { useErrorToast } from '../common/use-error-toast';
 import { useHardwareBack } from '../common/use-hardware-back';
 import { SaveCard } from '../save-to-phone/SaveCard';
 import { useSaveToPhone } from '../save-to-phone/use-save-to-phone';
@@ -31,6 +32,7 @@ export function PhotosScreen(): ReactNode {
   const syncQuery = useTimelineSyncQuery(useIsFocused());
   const overviewQuery = useTimelineOverviewQuery();
   const { months = [], totals } = overviewQuery.data ?? {};
+  const allTiles = toTileFilter(selectMonths(months));
 
   const listRef = useRef<FlashListRef<GridRow>>(null);
   const density = useGridDensity(listRef, months);
@@ -40,6 +42,7 @@ export function PhotosScreen(): ReactNode {
   const endSelection = () => setSelection(null);
   useHardwareBack(selection !== null, endSelection);
 
+  const showError = useErrorToast();
   const save = useSaveToPhone();
   const hasSaveCard = !useIsSaveIdle() && !save.isProgressVisible && selection === null;
   const { actions, overlays } = useSelectionActions({
@@ -67,7 +70,8 @@ export function PhotosScreen(): ReactNode {
           <View style={styles.summary}>
             <TotalsStrip
               totals={totals}
-              onSaveAll={() => save.startSave({ tiles: toTileFilter(selectMonths(months)) })}
+              onBackUpAll={() => void actions.backUp(allTiles).catch(showError)}
+              onSaveAll={() => save.startSave({ tiles: allTiles })}
             />
             <TimelineBanner
               hasSyncFailed={syncQuery.isError}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useIsOnline } from '../../state/device';
 import { useMediaPermission, useScanState } from '../../state/library';
+import { RetryBanner } from '../common/RetryBanner';
 import { usePhotoAccessAction } from '../common/use-photo-access-action';
 
 interface TimelineBannerProps {
@@ -13,21 +14,16 @@ interface TimelineBannerProps {
 
 /** Gives the first reason why the timeline may be incomplete. */
 export function TimelineBanner({ hasSyncFailed, onRetry }: TimelineBannerProps): ReactNode {
-  const { t } = useTranslation(['photos', 'common']);
+  const { t } = useTranslation('photos');
   const isOnline = useIsOnline();
   const scanState = useScanState();
   const access = useMediaPermission()?.access ?? 'full';
   const accessAction = usePhotoAccessAction();
-  const retryAction = { label: t('common:tryAgain'), onPress: onRetry };
 
   if (!isOnline) return <Banner icon="cloud-offline-outline" message={t('stale.offline')} />;
-  if (hasSyncFailed) {
-    return (
-      <Banner icon="cloud-offline-outline" message={t('stale.syncFailed')} action={retryAction} />
-    );
-  }
+  if (hasSyncFailed) return <RetryBanner message={t('stale.syncFailed')} onRetry={onRetry} />;
   if (scanState === 'failed') {
-    return <Banner message={t('stale.scanFailed')} action={retryAction} />;
+    return <RetryBanner message={t('stale.scanFailed')} onRetry={onRetry} />;
   }
   if (access === 'full') return null;
   const message = t(access === 'limited' ? 'access.limited' : 'access.denied');

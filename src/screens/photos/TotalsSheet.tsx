@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { STATE_ICONS } from './tile-presentation';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { formatCount } from '../../lib/format-number';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
+import { useBackupStatus } from '../../state/backup';
 import type { TimelineTotals } from '../../state/photos';
+import { gutters, spacing } from '../../theme/tokens';
 
 const ROWS = [
   { name: 'backedUp', state: 'backed_up', tone: 'success' },
@@ -21,26 +24,36 @@ interface TotalsSheetProps {
   totals: TimelineTotals;
   isVisible: boolean;
   onClose: () => void;
+  onBackUpAll: () => void;
   onSaveAll: () => void;
 }
 
-/** Also the legend of the badges on the tiles. */
+/** Also the legend of the badges on the tiles. A backed-up tile has none. */
 export function TotalsSheet({
   totals,
   isVisible,
   onClose,
+  onBackUpAll,
   onSaveAll,
 }: TotalsSheetProps): ReactNode {
   const { t } = useTranslation('photos');
   const navigation = useMainNavigation();
+  const isQueueEmpty = useBackupStatus((status) => status.queuedCount === 0);
 
   function closeAndRun(action: () => void) {
     onClose();
     action();
   }
 
-  const footer = (
+  const buttons = (
     <>
+      {totals.notBackedUpCount > 0 && isQueueEmpty && (
+        <Button
+          label={t('totals.backUpAll', { count: totals.notBackedUpCount })}
+          icon="cloud-upload-outline"
+          onPress={() => closeAndRun(onBackUpAll)}
+        />
+      )}
       {totals.cloudOnlyCount > 0 && (
         <Button
           label={t('totals.saveAll', { count: totals.cloudOnlyCount })}
@@ -58,7 +71,7 @@ export function TotalsSheet({
   );
 
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={t('totals.title')} footer={footer}>
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('totals.title')}>
       <ScrollView alwaysBounceVertical={false}>
         {ROWS.map(({ name, state, tone }) => (
           <ListRow
@@ -69,7 +82,17 @@ export function TotalsSheet({
             value={formatCount(totals[`${name}Count`])}
           />
         ))}
+        <View style={styles.footer}>
+          <Text variant="footnote" color="textTertiary">
+            {t('totals.note')}
+          </Text>
+          {buttons}
+        </View>
       </ScrollView>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: gutters.list },
+});

@@ -7,24 +7,30 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { canReadLibrary } from '../../services/media-permission';
-import { useMediaPermission } from '../../state/library';
+import { useLibraryTotalsQuery, useMediaPermission } from '../../state/library';
 import type { TimelineTotals } from '../../state/photos';
 import { createThemedStyles } from '../../theme/themed-styles';
 import { radii, spacing } from '../../theme/tokens';
 
 interface TotalsStripProps {
   totals: TimelineTotals;
+  onBackUpAll: () => void;
   onSaveAll: () => void;
 }
 
-export function TotalsStrip({ totals, onSaveAll }: TotalsStripProps): ReactNode {
+export function TotalsStrip(props: TotalsStripProps): ReactNode {
   const { t } = useTranslation('photos');
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { backedUpCount, notBackedUpCount, cloudCount } = totals;
+  const { backedUpCount, notBackedUpCount, cloudCount } = props.totals;
   const hasAccess = canReadLibrary(useMediaPermission());
+  const { data: libraryTotals } = useLibraryTotalsQuery();
   // Without photo access, the number of photos on the phone is unknown.
-  if (!hasAccess) return null;
+  if (!hasAccess || !libraryTotals) return null;
+
+  // The timeline's own count falls as hashing merges identical assets into one tile.
+  const assetCount = libraryTotals.photo.assetCount + libraryTotals.video.assetCount;
+  const isAllBackedUp = backedUpCount > 0 && notBackedUpCount === 0;
 
   return (
     <>
@@ -32,24 +38,19 @@ export function TotalsStrip({ totals, onSaveAll }: TotalsStripProps): ReactNode 
         <Icon name="phone-portrait-outline" size="sm" color="textSecondary" />
         <View style={styles.counts}>
           <Text variant="footnoteMedium" color="textSecondary" isTabular>
-            {t('totals.onPhone', { count: backedUpCount + notBackedUpCount })}
+            {t('totals.onPhone', { count: assetCount })}
           </Text>
           <Text
             variant="footnoteStrong"
-            color={notBackedUpCount === 0 ? 'success' : 'textSecondary'}
+            color={isAllBackedUp ? 'success' : 'textSecondary'}
             isTabular
           >
-            {t('totals.inCloud', { count: cloudCount })}
+            {isAllBackedUp ? t('totals.allInCloud') : t('totals.inCloud', { count: cloudCount })}
           </Text>
         </View>
         <Icon name="chevron-forward" size="xs" color="textTertiary" />
       </Touchable>
-      <TotalsSheet
-        totals={totals}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        onSaveAll={onSaveAll}
-      />
+      <TotalsSheet {...props} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );
 }

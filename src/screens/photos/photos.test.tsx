@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { CAMERA_ROLL_ALBUM_ID } from '../../../test/fakes/fake-asset';
 import { createPhotosFixture } from '../../../test/photos-fixture';
 import { pressControl, renderApp } from '../../../test/render-app';
 import type { TestPhone } from '../../../test/test-phone';
@@ -65,6 +66,51 @@ it('backs up a selected photo while automatic backup is off', async () => {
   await pressControl('Back up');
 
   expect(await findTile(/beach.jpg.*, Backed up/)).toBeOnTheScreen();
+});
+
+it('counts both identical photos as on this phone', async () => {
+  const { phone, addPhonePhoto } = await createPhotosFixture();
+  addPhonePhoto('beach');
+  addPhonePhoto('beach');
+  await phone.account.backup.updateSettings({ isEnabled: true, albumIds: [CAMERA_ROLL_ALBUM_ID] });
+
+  await openPhotos(phone);
+  await screen.findByText('All in your cloud');
+
+  expect(screen.getByText('2 on this phone')).toBeOnTheScreen();
+});
+
+it('backs up every missing photo from the totals', async () => {
+  const { phone, addPhonePhoto } = await createPhotosFixture();
+  addPhonePhoto('beach');
+  addPhonePhoto('mountain');
+  await openPhotos(phone);
+
+  await pressControl(/2 on this phone/);
+  await pressControl('Back up 2 items');
+
+  expect(await screen.findByText('All in your cloud')).toBeOnTheScreen();
+});
+
+it('hides the tab bar during a selection', async () => {
+  const { phone, addPhonePhoto } = await createPhotosFixture();
+  addPhonePhoto('beach');
+  await openPhotos(phone);
+
+  await selectTile(/beach.jpg/);
+
+  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+});
+
+it('shows the tab bar again after a selection', async () => {
+  const { phone, addPhonePhoto } = await createPhotosFixture();
+  addPhonePhoto('beach');
+  await openPhotos(phone);
+  await selectTile(/beach.jpg/);
+
+  await pressControl('Cancel');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 
 it('warns before deleting the last copy of a photo', async () => {

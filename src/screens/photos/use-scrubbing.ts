@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useRef } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -9,10 +9,12 @@ import { motion } from '../../theme/motion';
 
 interface Scrubbing {
   scrollFraction: SharedValue<number>;
+  /** The month at the top of the grid, unless a heading is there. */
+  unlabeledMonth: string | undefined;
   getLabel: (fraction: number) => string;
   onScrub: (fraction: number) => void;
   onStepMonth: (step: 1 | -1) => void;
-  onListScroll: () => void;
+  updatePosition: () => void;
 }
 
 /** Positions count rows, not points, because FlashList only estimates the offset of a distant row. */
@@ -21,6 +23,7 @@ export function useScrubbing(
   rows: readonly GridRow[],
 ): Scrubbing {
   const scrollFraction = useSharedValue(0);
+  const [unlabeledMonth, setUnlabeledMonth] = useState<string>();
   const targetIndexRef = useRef<number | null>(null);
 
   const getRowIndex = (fraction: number) => Math.round(fraction * (rows.length - 1));
@@ -45,6 +48,7 @@ export function useScrubbing(
 
   return {
     scrollFraction,
+    unlabeledMonth,
     getLabel: (fraction) => getRowLabel(getRowIndex(fraction)),
     onScrub: (fraction) => void jumpToRow(getRowIndex(fraction)),
 
@@ -56,13 +60,22 @@ export function useScrubbing(
       void jumpToRow(index);
     },
 
-    onListScroll() {
+    updatePosition() {
       if (!listRef.current) return;
       const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+      setUnlabeledMonth(findUnlabeledMonth(rows, startIndex));
       const hiddenRowCount = rows.length - 1 - (endIndex - startIndex);
       scrollFraction.set(
         withTiming(Math.max(0, startIndex) / Math.max(1, hiddenRowCount), motion.fade),
       );
     },
   };
+}
+
+function findUnlabeledMonth(rows: readonly GridRow[], startIndex: number): string | undefined {
+  // The first visible row may be almost out of view.
+  const topRows = rows.slice(startIndex, startIndex + 2);
+  return topRows.some(({ tileIndex }) => tileIndex === null)
+    ? undefined
+    : topRows[0]?.section.month;
 }

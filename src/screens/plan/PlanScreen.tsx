@@ -11,7 +11,6 @@ import { UpgradePicker } from './UpgradePicker';
 import { useUnstoredBytes } from './use-unstored-bytes';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { Header } from '../../components/Header';
-import { CardSkeleton } from '../../components/Skeleton';
 import { useBackLink } from '../../navigation/use-back-link';
 import { isSubscribed } from '../../services/plan/store-subscription';
 import { listUpgrades } from '../../services/plan/upgrades';
@@ -20,6 +19,7 @@ import { usePlanQuery } from '../../state/plan';
 import { useOffersQuery } from '../../state/purchases';
 import { useAccount } from '../../state/services-context';
 import { QueryErrorState } from '../common/QueryErrorState';
+import { UsageSkeleton } from '../common/UsageSkeleton';
 import { useRefreshControl } from '../common/use-refresh-control';
 
 export function PlanScreen(): ReactNode {
@@ -36,7 +36,11 @@ export function PlanScreen(): ReactNode {
   if (!plan) {
     return (
       <GroupedScreen header={header}>
-        {error ? <QueryErrorState error={error} refetch={refetch} /> : <CardSkeleton />}
+        {error ? (
+          <QueryErrorState error={error} refetch={refetch} />
+        ) : (
+          <UsageSkeleton rowCount={2} />
+        )}
       </GroupedScreen>
     );
   }

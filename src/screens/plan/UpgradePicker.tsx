@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { PremiumBenefits } from './PremiumBenefits';
 import { UpgradeCard } from './UpgradeCard';
-import { Banner } from '../../components/Banner';
 import { SectionLabel } from '../../components/SectionLabel';
 import { CardSkeleton } from '../../components/Skeleton';
 import type { Upgrade } from '../../services/plan/upgrades';
 import { spacing } from '../../theme/tokens';
+import { RetryBanner } from '../common/RetryBanner';
 
 interface UpgradePickerProps {
   label: string;
@@ -49,13 +49,13 @@ export function UpgradePicker({
 }
 
 function OffersPlaceholder({ query }: { query: UseQueryResult }): ReactNode {
-  const { t } = useTranslation(['plan', 'common']);
+  const { t } = useTranslation('plan');
   if (query.isPending) return <CardSkeleton />;
   return (
-    <Banner
+    <RetryBanner
       icon="storefront-outline"
       message={query.isError ? t('pricesError') : t('tiers.none')}
-      action={{ label: t('common:tryAgain'), onPress: () => void query.refetch() }}
+      onRetry={query.refetch}
     />
   );
 }

@@ -39,13 +39,7 @@ export function CodeScreen({ route }: SignInScreenProps<'Code'>): ReactNode {
   }
 
   return (
-    <FormScreen
-      header={<Header back={backLink} />}
-      footer={<ResendCodeButton email={email} onSent={() => changeCode('')} />}
-    >
-      <Text role="heading" variant="title1">
-        {t('code.title')}
-      </Text>
+    <FormScreen header={<Header back={backLink} title={t('code.title')} />}>
       <View accessible>
         <Text variant="callout" color="textSecondary">
           {t('code.instruction')}
@@ -60,13 +54,14 @@ export function CodeScreen({ route }: SignInScreenProps<'Code'>): ReactNode {
         error={signIn.isError ? getErrorMessage(signIn.error) : undefined}
         disabled={signIn.isPending}
       />
-      <Text variant="footnote" color="textTertiary">
-        {t('code.hint')}
-      </Text>
       {signIn.isPending && <Spinner />}
       {signIn.isError && code !== '' && (
         <Button label={t('common:tryAgain')} onPress={() => submitCode(code)} />
       )}
+      <Text variant="footnote" color="textTertiary">
+        {t('code.hint')}
+      </Text>
+      <ResendCodeButton email={email} onSent={() => changeCode('')} />
     </FormScreen>
   );
 }

@@ -35,7 +35,6 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
     <FormScreen
       footer={
         <View style={styles.form}>
-          {isReturning && <Banner message={t('sessionExpired')} />}
           <Controller
             control={form.control}
             name="email"
@@ -56,6 +55,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
                 autoCorrect={false}
                 inputMode="email"
                 enterKeyHint="send"
+                submitBehavior="submit"
               />
             )}
           />
@@ -68,6 +68,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
       }
     >
       <Introduction hasBenefits={!isReturning} />
+      {isReturning && <Banner message={t('sessionExpired')} />}
     </FormScreen>
   );
 }

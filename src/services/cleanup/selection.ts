@@ -47,8 +47,17 @@ function isSelectedByRule(
 }
 
 export function toggleCandidate(selection: Selection, item: CleanupCandidate): Selection {
+  return toggleCandidates(selection, [item]);
+}
+
+/** Deselects `items` if any of them is selected, and otherwise selects them all. */
+export function toggleCandidates(
+  selection: Selection,
+  items: readonly CleanupCandidate[],
+): Selection {
+  const hasSelectedItem = items.some((item) => isCandidateSelected(selection, item));
   const overrides = new Map(selection.overrides);
-  overrides.set(item.id, !isCandidateSelected(selection, item));
+  for (const { id } of items) overrides.set(id, !hasSelectedItem);
   return { ...selection, overrides };
 }
 

@@ -1,33 +1,21 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { TextField } from '../../components/TextField';
+import { FieldError } from '../../components/FieldError';
 import { useToast } from '../../components/ToastProvider';
 import { useDeleteAccountMutation, useDeletionSummaryQuery } from '../../state/account';
 import { getErrorMessage } from '../../state/error-messages';
 
-export function DeletionForm(): ReactNode {
+export function DeletionFooter({ isConfirmed }: { isConfirmed: boolean }): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'delete' });
   const showToast = useToast();
-  const [confirmation, setConfirmation] = useState('');
   const isLossShown = useDeletionSummaryQuery().data !== undefined;
   const deleteAccount = useDeleteAccountMutation(() => showToast({ message: t('done') }));
-  const isConfirmed = confirmation.trim().toUpperCase() === t('confirmationWord');
 
   return (
-    <Card>
-      <TextField
-        label={t('fieldLabel', { word: t('confirmationWord') })}
-        error={deleteAccount.isError ? getErrorMessage(deleteAccount.error) : undefined}
-        value={confirmation}
-        onChangeText={setConfirmation}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+    <>
+      {deleteAccount.isError && <FieldError message={getErrorMessage(deleteAccount.error)} />}
       <Button
         variant="danger"
         label={t('submit')}
@@ -35,6 +23,6 @@ export function DeletionForm(): ReactNode {
         disabled={!isConfirmed || !isLossShown}
         onPress={() => deleteAccount.mutate()}
       />
-    </Card>
+    </>
   );
 }
