@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { parseLaunchOptions } from './phone/launch-options';
 import { launchPhone } from './phone/launch-phone';
+import { OnScreenKeyboard } from './phone/OnScreenKeyboard';
 import { SystemBars } from './phone/SystemBars';
 import { Workbench } from './workbench/Workbench';
 import { App } from '../src/App';
@@ -16,6 +17,7 @@ if (launchOptions) {
     registerRootComponent(() => (
       <>
         <App services={services} />
+        <OnScreenKeyboard />
         <SystemBars />
       </>
     )),

@@ -81,8 +81,8 @@ test('the date scrubber reaches the oldest month', async ({ signedInPhone: phone
   await phone.takePhoto({ capturedAt: Date.UTC(2009, 5, 15) });
   await openPhotos(page);
 
-  await dragScrubber(page, 640);
-  await page.mouse.up();
+  const releaseScrubber = await dragScrubber(page, 0.95);
+  await releaseScrubber();
 
   await expect(page.getByRole('heading', { name: 'June 2009' })).toBeInViewport();
 });

@@ -5,7 +5,13 @@ import {
   createByteSource,
 } from '../../test/fakes/byte-source';
 import type { PortableFakes } from '../../test/fakes/create-portable-fakes';
-import type { FakeAssetOptions } from '../../test/fakes/fake-asset';
+import { CAMERA_ROLL_ALBUM_ID, type FakeAssetOptions } from '../../test/fakes/fake-asset';
+
+const LARGE_LIBRARY_PHOTO_COUNT = 5_000;
+/** The large library then spans four years, and exceeds the free plan. */
+const LARGE_LIBRARY_INTERVAL_MS = 7 * 3_600_000;
+const LARGE_LIBRARY_PHOTO_BYTES = 500_000;
+const LONG_NAME = 'Grandma’s 90th birthday at the lake house with everyone';
 
 type SampleAsset = FakeAssetOptions & { content: ByteSource };
 
@@ -37,6 +43,21 @@ export class CameraRoll {
   /** Adds a playable video of 200 MB, which uploads in 24 parts. */
   async addLargeVideo(): Promise<MediaAsset> {
     return this.fakes.mediaLibrary.addAsset((await fetchManifest()).largeVideo);
+  }
+
+  /** Adds 5,000 photos with long names. They show the samples, but their bytes are not images. */
+  async addLargeLibrary(): Promise<void> {
+    const { assets } = await fetchManifest();
+    const photos = assets.filter((asset) => asset.mediaType !== 'video' && !asset.isScreenshot);
+    for (let index = 0; index < LARGE_LIBRARY_PHOTO_COUNT; index += 1) {
+      this.fakes.mediaLibrary.addAsset({
+        fileName: `${LONG_NAME} (${index + 1}).jpg`,
+        albumIds: [CAMERA_ROLL_ALBUM_ID, `${LONG_NAME}, day ${(index % 9) + 1}`],
+        capturedAt: Date.now() - index * LARGE_LIBRARY_INTERVAL_MS,
+        sizeBytes: LARGE_LIBRARY_PHOTO_BYTES + index,
+        displayUri: photos[index % photos.length]?.displayUri,
+      });
+    }
   }
 
   async takePhoto(options: FakeAssetOptions = {}): Promise<MediaAsset> {

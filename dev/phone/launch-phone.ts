@@ -1,5 +1,8 @@
 import { CameraRoll } from './camera-roll';
 import { createPreviewAdapters, type PreviewAdapters } from './create-preview-adapters';
+import { fontScaleStore, simulateFontScale } from './font-scale';
+import { simulateKeyboardAvoidance } from './keyboard-avoidance';
+import { keyboardStore, trackFocusedInput } from './keyboard-store';
 import type { LaunchOptions } from './launch-options';
 import { flushPersistentMaps } from './persistence';
 import { addStorageSamples } from './storage-samples';
@@ -12,6 +15,9 @@ export interface Phone {
   services: Services;
   cameraRoll: CameraRoll;
   addStorageSamples(): void;
+  setFontScale(fontScale: number): void;
+  /** While enabled, the on-screen keyboard opens for a focused text input. */
+  setKeyboardEnabled(isEnabled: boolean): void;
   /** Replaces the current session without the sign-in screens. */
   signIn(session: Session): Promise<void>;
   /** Resolves when the files and assets written so far would survive a reload. */
@@ -28,6 +34,9 @@ declare global {
 export async function launchPhone({ platform, apiUrl }: LaunchOptions): Promise<Phone> {
   // phone.css selects the safe-area insets by this attribute.
   document.documentElement.dataset.platform = platform;
+  simulateFontScale();
+  simulateKeyboardAvoidance();
+  trackFocusedInput();
   const adapters = await createPreviewAdapters(platform);
   const services = createServices({ adapters, apiUrl });
   defineBackgroundTask(services);
@@ -36,6 +45,8 @@ export async function launchPhone({ platform, apiUrl }: LaunchOptions): Promise<
     services,
     cameraRoll: new CameraRoll(adapters),
     addStorageSamples: () => addStorageSamples(adapters.phoneStorage),
+    setFontScale: (fontScale) => fontScaleStore.setState({ fontScale }),
+    setKeyboardEnabled: (isEnabled) => keyboardStore.setState({ isEnabled }),
     async signIn(session) {
       await services.session.signOut();
       await saveSession(adapters, session);

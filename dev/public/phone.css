@@ -26,6 +26,12 @@ body > [style*='safe-area-inset-top'] {
   visibility: hidden;
 }
 
+/* FullWindowOverlay is a plain View on the web. */
+div:has(> [data-testid='app-switcher-cover']) {
+  position: fixed;
+  inset: 0;
+}
+
 /* Phones draw neither permanent scroll bars nor a focus outline around text inputs. */
 [data-platform] * {
   scrollbar-width: none;
@@ -35,9 +41,27 @@ body > [style*='safe-area-inset-top'] {
   outline: none;
 }
 
-/* react-native-web paints the thumb of an active Switch teal. */
-div:has(> input[role='switch']) > div:nth-child(2) {
-  background: #fff !important;
+/* react-native-web's Switch is smaller than a phone's, and its active thumb is teal. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    left: 0;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background: #fff !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    left: 20px;
+  }
 }
 
 .status-bar,
@@ -71,4 +95,47 @@ div:has(> input[role='switch']) > div:nth-child(2) {
   height: 5px;
   border-radius: 3px;
   background: #ddd;
+}
+
+.keyboard {
+  position: fixed;
+  z-index: 10000;
+  inset: auto 0 0;
+  box-sizing: border-box;
+  display: grid;
+  gap: 11px;
+  padding: 48px 3px calc(var(--inset-bottom) * 2 + 6px);
+  color-scheme: light dark;
+  background: light-dark(#d1d4da, #2b2b2d);
+  color: light-dark(#000, #fff);
+}
+
+.keyboard > div {
+  display: flex;
+  justify-content: center;
+  gap: 6px;
+}
+
+.keyboard kbd {
+  flex: 0 1 calc(10% - 5.4px);
+  display: grid;
+  place-items: center;
+  border-radius: 5px;
+  background: light-dark(#fff, #6b6b6d);
+  font:
+    18px Inter_400Regular,
+    system-ui,
+    sans-serif;
+}
+
+.keyboard kbd::before {
+  content: attr(data-key);
+}
+
+.keyboard > :last-child kbd {
+  flex: 1;
+}
+
+.keyboard > :last-child [data-key='space'] {
+  flex: 2;
 }

@@ -20,6 +20,7 @@
 .phone-frame {
   --screen-radius: 48px;
 
+  position: relative;
   flex: none;
   align-self: center;
   width: 390px;
@@ -38,10 +39,11 @@
 }
 
 .phone-frame iframe {
+  display: block;
   width: 100%;
   height: 100%;
   border: 0;
-  clip-path: inset(0 round var(--screen-radius));
+  border-radius: var(--screen-radius);
 }
 
 .workbench aside {

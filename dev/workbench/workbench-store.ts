@@ -10,6 +10,8 @@ interface WorkbenchState {
   platform: Device['platform'];
   screenSize: 'regular' | 'small';
   colorScheme: 'light' | 'dark';
+  fontScale: '1' | '1.3' | '1.8';
+  keyboard: 'onScreen' | 'hardware';
   hasCameraRoll: boolean;
   isErasing: boolean;
   /** The key of the phone's iframe. */
@@ -24,6 +26,8 @@ export const useWorkbenchStore = create(
       platform: 'ios',
       screenSize: 'regular',
       colorScheme: 'light',
+      fontScale: '1',
+      keyboard: 'hardware',
       hasCameraRoll: false,
       isErasing: false,
       launchCount: 0,
@@ -31,10 +35,12 @@ export const useWorkbenchStore = create(
     }),
     {
       name: 'workbench',
-      partialize: ({ platform, screenSize, colorScheme, hasCameraRoll }) => ({
+      partialize: ({ platform, screenSize, colorScheme, fontScale, keyboard, hasCameraRoll }) => ({
         platform,
         screenSize,
         colorScheme,
+        fontScale,
+        keyboard,
         hasCameraRoll,
       }),
     },

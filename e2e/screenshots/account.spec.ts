@@ -3,6 +3,8 @@ import { applyStoreEvent, openAccountDeletion, openSetting } from '../support/ac
 import { turnOnBackup } from '../support/backup-steps';
 import { test } from '../support/screenshot-fixtures';
 
+const DEVICES_REQUEST = /^GET \/auth\/sessions$/;
+
 test('settings', async ({ signedInPhone: { page }, captureScreen }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByText('Free plan').waitFor();
@@ -36,9 +38,27 @@ test('devices', async ({ signedInPhone: phone, page, account, stack, email, capt
   await page.getByText('Pixel 9').waitFor();
   await captureScreen('devices');
 
+  await page.getByRole('button', { name: /Pixel 9/ }).click();
+  await captureScreen('device-sign-out');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).waitFor({ state: 'detached' });
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await page.getByText('Sign out of Tuckaway?').waitFor();
   await captureScreen('sign-out');
+});
+
+test('devices that do not load', async ({ signedInPhone: phone, page, captureScreen }) => {
+  await phone.failRequests(DEVICES_REQUEST);
+  await openSetting(page, /^Account, /);
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen('devices-error');
+
+  await phone.restoreRequests();
+  await phone.stallRequests(DEVICES_REQUEST);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen('devices-loading');
 });
 
 test('deletion', async ({ signedInPhone: phone, page, account, baseURL, captureScreen }) => {
@@ -53,6 +73,9 @@ test('deletion', async ({ signedInPhone: phone, page, account, baseURL, captureS
   await page.getByText('Cancel your subscription first').waitFor();
   await page.getByText(/files in all$/).waitFor();
   await captureScreen('delete');
+
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  await captureScreen('delete-confirmed');
 });
 
 test('uncounted photos', async ({

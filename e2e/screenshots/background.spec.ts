@@ -28,10 +28,10 @@ test('restricted', async ({ signedInPhone: phone, page, captureScreen }) => {
     adapters.backgroundTasks.setRestrictions(['refresh_disabled']),
   );
   await turnOnBackup(page);
-  await page.getByRole('button', { name: /All backed up/ }).click();
   await page.getByText('Background backup is off').waitFor();
   await captureScreen('restricted');
 
+  await page.getByRole('button', { name: /All backed up/ }).click();
   await page.getByText(/Swiping the app away/).scrollIntoViewIfNeeded();
   await captureScreen('activity');
 });

@@ -4,6 +4,14 @@ import { test } from '../support/screenshot-fixtures';
 /** The rows that the Backup screen shows. A later one proves that the full list has loaded. */
 const PREVIEW_ROW_COUNT = 5;
 
+test('after skipped onboarding', async ({ phone, page, account, captureScreen }) => {
+  await phone.signIn(account);
+  await phone.skipOnboarding();
+  await page.getByRole('button', { name: 'Set up backup' }).click();
+  await page.getByRole('button', { name: 'Allow photo access' }).waitFor();
+  await captureScreen('off');
+});
+
 test('queue', async ({ signedInPhone: phone, page, captureScreen }) => {
   await phone.loadCameraRoll();
   await phone.setConnectionType('cellular');
@@ -21,11 +29,19 @@ test('queue', async ({ signedInPhone: phone, page, captureScreen }) => {
 });
 
 test('failed item', async ({ signedInPhone: phone, page, captureScreen }) => {
-  await phone.takePhoto({ readBehavior: 'unreadable' });
+  const { id } = await phone.takePhoto({ readBehavior: 'unreadable' });
   await turnOnBackup(page);
   await page.getByRole('button', { name: 'Review items' }).click();
   await page.getByRole('button', { name: 'Retry all' }).waitFor();
   await captureScreen('not-backed-up');
+
+  await phone.evaluate(
+    ({ adapters }, assetId) =>
+      adapters.mediaLibrary.updateAsset(assetId, { readBehavior: 'readable' }),
+    id,
+  );
+  await page.getByText('Nothing to review').waitFor();
+  await captureScreen('nothing-to-review');
 });
 
 test('denied access', async ({ signedInPhone: phone, page, captureScreen }) => {

@@ -111,3 +111,14 @@ test('nothing to show', async ({ signedInPhone: phone, page, captureScreen }) =>
   await page.getByRole('radio', { name: 'Old downloads' }).click();
   await captureScreen('downloads-access');
 });
+
+test('a scan that does not finish', async ({ signedInPhone: phone, page, captureScreen }) => {
+  await page.getByRole('button', { name: /Nothing to clean up/ }).click();
+  await page.getByRole('radio', { name: 'Similar' }).click();
+  await phone.evaluate(({ adapters }) => {
+    adapters.mediaLibrary.readGrayscaleThumbnails = () => new Promise(() => undefined);
+  });
+  await phone.loadCameraRoll();
+  await page.getByText('Comparing shots').waitFor();
+  await captureScreen('scanning');
+});

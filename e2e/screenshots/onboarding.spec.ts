@@ -28,7 +28,7 @@ test('restricted access', async ({ phone, page, account, captureScreen }) => {
 
   await phone.setPhotoAccess('limited');
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
-  await page.getByText('only the photos you selected').waitFor();
+  await page.getByText('1 item').waitFor();
   await captureScreen('limited');
 });
 
@@ -39,4 +39,20 @@ test('over quota', async ({ phone, page, account, stack, email, captureScreen })
   await page.getByRole('button', { name: 'Allow photo access' }).click();
   await page.getByText(/^More than the 10 MB free/).waitFor();
   await captureScreen('over-quota');
+});
+
+test('unreadable albums', async ({ phone, page, account, captureScreen }) => {
+  await phone.evaluate(({ adapters }) => {
+    adapters.mediaLibrary.listAlbums = () => Promise.reject(new Error('Injected library error'));
+  });
+  await phone.signIn(account);
+  await page.getByRole('button', { name: 'Allow photo access' }).click();
+  await page.getByText('Your albums couldn’t be read.').waitFor();
+  await captureScreen('albums-error');
+
+  await phone.evaluate(({ adapters }) => {
+    adapters.mediaLibrary.listAlbums = () => new Promise(() => undefined);
+  });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await captureScreen('albums-loading');
 });

@@ -1,5 +1,5 @@
 import { seedAccount } from '../../dev/accounts/seed-account';
-import { dragScrubber, openPhotos } from '../support/photo-steps';
+import { openPhotos } from '../support/photo-steps';
 import { test } from '../support/screenshot-fixtures';
 
 test('timeline', async ({ signedInPhone: phone, page, account, baseURL, captureScreen }) => {
@@ -33,10 +33,6 @@ test('timeline', async ({ signedInPhone: phone, page, account, baseURL, captureS
   await page.getByText('last copies').waitFor({ state: 'hidden' });
   await page.getByRole('button', { name: 'Cancel' }).click();
 
-  await dragScrubber(page, 250);
-  await captureScreen('scrubber');
-  await page.mouse.up();
-
   await page.getByRole('button', { name: 'Change grid size' }).click();
   await phone.setConnectionType('offline');
   await page.getByText('Cloud photos may be out of date').waitFor();
@@ -54,6 +50,12 @@ test('save to phone', async ({ signedInPhone: phone, page, account, baseURL, cap
     .nth(5)
     .waitFor();
   await captureScreen('cloud-only');
+
+  await page.getByRole('button', { name: 'Select photos' }).click();
+  await page.getByRole('button', { name: 'Select all' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: 'Open Settings' }).waitFor();
+  await captureScreen('save-denied');
 
   await phone.setPhotoAccess('full');
   await phone.relaunch();
@@ -97,4 +99,15 @@ test('without photos', async ({ signedInPhone: phone, page, captureScreen }) => 
   await openPhotos(page);
   await page.getByText('See your photos here').waitFor();
   await captureScreen('denied');
+});
+
+test('limited access', async ({ signedInPhone: phone, page, captureScreen }) => {
+  await phone.setPhotoAccess('limited');
+  await phone.loadCameraRoll();
+  await openPhotos(page);
+  await page
+    .getByRole('button', { name: /Not backed up$/ })
+    .nth(2)
+    .waitFor();
+  await captureScreen('limited');
 });

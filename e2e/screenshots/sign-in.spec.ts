@@ -13,6 +13,10 @@ test('email step', async ({ phone, page, email, captureScreen }) => {
   await page.getByRole('textbox', { name: 'Email' }).waitFor();
   await captureScreen('empty');
 
+  await submitEmail(page, 'alex@example');
+  await page.getByRole('alert').waitFor();
+  await captureScreen('invalid-email');
+
   await phone.stallRequests(CODE_REQUEST);
   await submitEmail(page, email);
   await captureScreen('loading');
@@ -47,5 +51,6 @@ test('expired session', async ({ signedInPhone: phone, page, captureScreen }) =>
   await phone.failRequests(/^GET \/files$/, 401, 'unauthorized');
   await page.getByRole('tab', { name: 'Files' }).click();
   await page.getByText(/^You were signed out/).waitFor();
+  await page.getByRole('textbox', { name: 'Email' }).focus();
   await captureScreen('expired');
 });

@@ -62,6 +62,15 @@ export class PhoneDriver {
     await this.evaluate(({ adapters }, value) => adapters.device.setAppState(value), appState);
   }
 
+  async setFontScale(fontScale: number) {
+    await this.evaluate((phone, value) => phone.setFontScale(value), fontScale);
+  }
+
+  /** While enabled, the on-screen keyboard opens for a focused text input and intercepts taps. */
+  async setKeyboardEnabled(isEnabled: boolean) {
+    await this.evaluate((phone, value) => phone.setKeyboardEnabled(value), isEnabled);
+  }
+
   async setPhotoAccess(access: MediaAccess) {
     await this.evaluate(
       ({ adapters }, value) =>
@@ -100,6 +109,16 @@ export class PhoneDriver {
     }, pattern);
   }
 
+  /** Every request waits `delayMs` before it is sent. */
+  async delayRequests(delayMs: number) {
+    await this.evaluate(({ adapters }, value) => {
+      adapters.httpClient.interceptRequests(/./, async (request, forward) => {
+        await new Promise((resolve) => setTimeout(resolve, value));
+        return forward(request);
+      });
+    }, delayMs);
+  }
+
   /** Matching requests get an API error and never reach the server. */
   async failRequests(pattern: RegExp, status = 500, code = 'internal_error') {
     await this.evaluate(
@@ -112,7 +131,7 @@ export class PhoneDriver {
     );
   }
 
-  /** Ends `stallRequests` and `failRequests` for later requests, as a relaunch also does. */
+  /** Stops stalling, delaying and failing later requests, as a relaunch also does. */
   async restoreRequests() {
     await this.evaluate(({ adapters }) => adapters.httpClient.removeInterceptors());
   }

@@ -6,15 +6,13 @@ export async function openPhotos(page: Page) {
   await page.getByRole('tab', { name: 'Photos' }).click();
 }
 
-/** Presses the date scrubber and drags it down by `distance`, without releasing it. */
-export async function dragScrubber(page: Page, distance: number) {
-  const box = await page.getByRole('slider', { name: 'Scroll by month' }).boundingBox();
-  if (!box) throw new Error('The date scrubber has no bounding box');
-  const x = box.x + box.width / 2;
-  const y = box.y + box.height / 2;
-  await page.mouse.move(x, y);
+/** Drags the date scrubber to `fraction` of the window's height, and returns its release. */
+export async function dragScrubber(page: Page, fraction: number) {
+  await page.getByRole('slider', { name: 'Scroll by month' }).hover();
   await page.mouse.down();
-  await page.mouse.move(x, y + distance, { steps: 10 });
+  const { width, height } = await page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
+  await page.mouse.move(width - 1, height * fraction, { steps: 10 });
+  return () => page.mouse.up();
 }
 
 /** Moves two fingers apart in the middle of the screen, to three times their distance. */

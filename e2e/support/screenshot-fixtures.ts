@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { test as baseTest } from './fixtures';
+import { PhoneDriver } from './phone-driver';
 
 // Each list ends with the default, so a test continues as it was.
 const VIEWPORTS = [
@@ -11,32 +12,71 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 
+/** About the first of iOS's accessibility sizes. */
+const LARGE_FONT_SCALE = 1.8;
+
 // A spinner never yields two identical frames.
 const MAX_FRAME_COUNT = 5;
 
+/** Starts a gesture, and resolves to the function that ends it. */
+type GestureStarter = () => Promise<() => Promise<unknown>>;
+
 interface ScreenshotFixtures {
-  /** Saves `<spec>-<name>-<width>-<color scheme>.png` for each viewport and color scheme. */
+  /** Saves `<spec>-<name>-<variant>.png` for each variant of `applyVariants`. */
   captureScreen(name: string, page?: Page): Promise<void>;
+  /** As `captureScreen`, but repeats the gesture in each variant, since a resize would distort it. */
+  captureGesture(name: string, startGesture: GestureStarter): Promise<void>;
 }
 
 export const test = baseTest.extend<ScreenshotFixtures>({
-  captureScreen: async ({ page: defaultPage }, provide, testInfo) => {
-    const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? testInfo.outputDir;
-    const specName = path.basename(testInfo.file, '.spec.ts');
-
-    await provide(async (name, page = defaultPage) => {
-      await page.evaluate(preserveMediaChangeEvents);
-      for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
-        for (const colorScheme of COLOR_SCHEMES) {
-          await page.emulateMedia({ colorScheme });
-          const fileName = `${specName}-${name}-${viewport.width}-${colorScheme}.png`;
-          await saveStableScreenshot(page, path.join(outputDirectory, fileName));
-        }
+  captureScreen: ({ page: defaultPage }, provide) =>
+    provide(async (name, page = defaultPage) => {
+      for await (const variant of applyVariants(page)) {
+        await saveStableScreenshot(page, getScreenshotPath(name, variant));
       }
-    });
-  },
+    }),
+
+  captureGesture: ({ page }, provide) =>
+    provide(async (name, startGesture) => {
+      for await (const variant of applyVariants(page)) {
+        await page.evaluate(waitForTransitions);
+        const endGesture = await startGesture();
+        await saveStableScreenshot(page, getScreenshotPath(name, variant));
+        await endGesture();
+      }
+    }),
 });
+
+function getScreenshotPath(name: string, variant: string): string {
+  const { file, outputDir } = test.info();
+  const fileName = `${path.basename(file, '.spec.ts')}-${name}-${variant}.png`;
+  return path.join(process.env.SCREENSHOT_DIRECTORY ?? outputDir, fileName);
+}
+
+/** Yields the name of each variant while the phone shows it. */
+async function* applyVariants(page: Page): AsyncGenerator<string> {
+  const phone = new PhoneDriver(page);
+  await page.evaluate(preserveMediaChangeEvents);
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      yield `${viewport.width}-${colorScheme}`;
+    }
+    yield* applyKeyboardVariant(phone, `${viewport.width}-keyboard`);
+  }
+  await phone.setFontScale(LARGE_FONT_SCALE);
+  yield '390-large-text';
+  yield* applyKeyboardVariant(phone, '390-large-text-keyboard');
+  await phone.setFontScale(1);
+}
+
+async function* applyKeyboardVariant(phone: PhoneDriver, variant: string): AsyncGenerator<string> {
+  if (await phone.page.locator(':focus:read-write').isHidden()) return;
+  await phone.setKeyboardEnabled(true);
+  yield variant;
+  await phone.setKeyboardEnabled(false);
+}
 
 async function saveStableScreenshot(page: Page, filePath: string) {
   await page.evaluate(waitForTransitions);

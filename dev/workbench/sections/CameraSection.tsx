@@ -16,6 +16,7 @@ export function CameraSection({ phone: { cameraRoll } }: { phone: Phone }) {
         label="Add an unreadable one"
         onClick={() => cameraRoll.takePhoto({ readBehavior: 'unreadable' })}
       />
+      <ActionButton label="Add 5,000 photos" onClick={() => cameraRoll.addLargeLibrary()} />
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import { Section } from '../Section';
 import { relaunchApp, replacePhone, useWorkbenchStore } from '../workbench-store';
 
 export function DeviceSection() {
-  const { platform, screenSize, colorScheme } = useWorkbenchStore();
+  const { platform, screenSize, colorScheme, fontScale, keyboard } = useWorkbenchStore();
 
   return (
     <Section
@@ -28,6 +28,18 @@ export function DeviceSection() {
         optionLabels={{ light: 'Light', dark: 'Dark' }}
         value={colorScheme}
         onChange={(value) => useWorkbenchStore.setState({ colorScheme: value })}
+      />
+      <RadioGroup
+        label="Text size"
+        optionLabels={{ '1': '100%', '1.3': '130%', '1.8': '180%' }}
+        value={fontScale}
+        onChange={(value) => useWorkbenchStore.setState({ fontScale: value })}
+      />
+      <RadioGroup
+        label="Keyboard"
+        optionLabels={{ hardware: 'Hardware', onScreen: 'On screen' }}
+        value={keyboard}
+        onChange={(value) => useWorkbenchStore.setState({ keyboard: value })}
       />
       <ActionButton label="Kill and relaunch" onClick={relaunchApp} />
       <ActionButton label="Erase phone" onClick={() => replacePhone(platform)} />
