@@ -68,8 +68,8 @@ class UploadBatchRequest(ApiModel):
 
     @model_validator(mode="after")
     def _require_new_sibling_files(self) -> Self:
-        if any(upload.locked or upload.replaces for upload in self.uploads):
-            raise ValueError("uploads must not have locked or replaces")
+        if any(upload.locked or upload.replaces or upload.source_id for upload in self.uploads):
+            raise ValueError("uploads must not have locked, replaces or sourceId")
         if len({upload.parent_id for upload in self.uploads}) > 1:
             raise ValueError("uploads must have the same parentId")
         if len({upload.id for upload in self.uploads}) < len(self.uploads):

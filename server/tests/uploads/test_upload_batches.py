@@ -133,6 +133,7 @@ def test_corrupt_file_is_repaired_by_its_own_content_only(context, owner, run_jo
         ([describe_file(b"x", sizeBytes=2)], (422, "hash_mismatch")),
         ([describe_file(b"x", id=SOME_ID)], (422, "validation_failed")),
         ([describe_file(b"x", parentId=SOME_ID)], (422, "validation_failed")),
+        ([describe_file(b"x", sourceId=SOME_ID)], (422, "validation_failed")),
         (
             [describe_file(b"x", replaces={"fileId": SOME_ID, "baseVersion": 1})],
             (422, "validation_failed"),

@@ -106,8 +106,8 @@ export class UploadBatcher {
   }
 }
 
-function canBeBatched({ sizeBytes, locked, replaces }: UploadMetadata): boolean {
-  return sizeBytes <= MAX_BATCHED_FILE_BYTES && !locked && !replaces;
+function canBeBatched({ sizeBytes, locked, replaces, sourceId }: UploadMetadata): boolean {
+  return sizeBytes <= MAX_BATCHED_FILE_BYTES && !locked && !replaces && !sourceId;
 }
 
 /** `transferredBytes` includes the form's boundaries and its metadata field. */
