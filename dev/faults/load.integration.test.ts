@@ -34,10 +34,12 @@ function openRequest(token, requestLine, headers = {}) {
     headers: { Authorization: `Bearer ${token}`, ...headers },
   });
   const result = once(request, 'response').then(async ([response]) => {
-    const text = Buffer.concat(await response.toArray()).toString();
-    if (response.statusCode >= 400)
-      throw new Error(`${requestLine}: ${response.statusCode} ${text}`);
-    return text && JSON.parse(text);
+    const body = Buffer.concat(await response.toArray());
+    if (response.statusCode >= 400) {
+      throw new Error(`${requestLine}: ${response.statusCode} ${body}`);
+    }
+    const isJson = body.length > 0 && response.headers['content-type'] === 'application/json';
+    return isJson ? JSON.parse(`${body}`) : body;
   });
   return { request, result };
 }
@@ -110,6 +112,8 @@ async function runClient(token) {
   await sendRequest(token, partUpload);
   await sendJson(token, `POST /uploads/${partUpload.uploadId}/complete`);
   await sendJson(token, `GET /files?parent=${folder.id}`);
+  await sendJson(token, `GET /files/${file.id}/content`);
+  await sendJson(token, 'GET /changes');
   await sendJson(token, 'POST /hashes/verify', { hashes: [file.sha256] });
   await sendJson(token, `PATCH /files/${folder.id}`, { name: randomUUID() });
   await sendJson(token, `DELETE /files/${file.id}`);
@@ -127,6 +131,17 @@ it('serves 200 concurrent clients of 10 accounts without an error', async () => 
       reservedBytes: 0,
     });
   }
+});
+
+it('refuses an over-limit Content-Length without waiting for the body', async () => {
+  const { request, result } = openRequest(await createToken(), 'POST /files', {
+    'Content-Length': 10_000_000_000,
+    'Content-Type': 'application/json',
+  });
+
+  request.flushHeaders();
+
+  await expect(result.finally(() => request.destroy())).rejects.toThrow('body_too_large');
 });
 
 describe.each([
