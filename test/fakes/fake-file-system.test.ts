@@ -11,6 +11,16 @@ describe('FakeFileSystem', () => {
     await expect(write).rejects.toThrow('ENOSPC');
   });
 
+  it('refuses to copy a range that ends after its source', async () => {
+    const fileSystem = new FakeFileSystem();
+    fileSystem.writeFile('file:///cache/source', createPatternSource('source', 10));
+    const range = { offset: 5, length: 6, destinationUri: 'file:///cache/part' };
+
+    const copy = fileSystem.copyFileRange('file:///cache/source', range);
+
+    await expect(copy).rejects.toThrow('ended with 1 bytes');
+  });
+
   it('keeps the peak usage after a deletion', async () => {
     const fileSystem = new FakeFileSystem();
     fileSystem.writeFile('file:///cache/staging/part', createPatternSource('part', 500));
