@@ -227,6 +227,20 @@ describe('overview', () => {
     expect(firstResult).toBe('overview');
   });
 
+  it('is updated after a scan without being read', async () => {
+    const { phone, addPhonePhoto } = await createPhotosFixture();
+    const { backup, library, timeline } = phone.account;
+    const { id } = addPhonePhoto('beach');
+    const scheduler = timeline.startScheduler();
+
+    await library.scan();
+    await backup.runBackup();
+    await scheduler.stop();
+
+    const flags = await timeline.getSelectionFlags({ months: [], toggledIds: [id] });
+    expect(flags.hasTiles).toBe(1);
+  });
+
   it('counts each photo by where it is', async () => {
     const { phone, cloud, addPhonePhoto, synchronize, checkCopies } = await createPhotosFixture();
     for (const content of ['both', 'cloud only', 'cloud only too']) cloud.addPhoto(content);

@@ -12,6 +12,7 @@ import type { BackupService } from '../backup/backup-service';
 import type { FileItem } from '../files/file-item';
 import type { LibraryService } from '../library/library-service';
 import { canReadLibrary } from '../media-permission';
+import type { Scheduler } from '../scheduler';
 import type { ChangeFeed } from '../sync/change-feed';
 
 /** A multiple of every column count, so that no row of the grid spans two pages. */
@@ -35,7 +36,7 @@ export interface PhotoDeletion {
 
 interface TimelineDependencies {
   api: ApiClient;
-  backup: Pick<BackupService, 'backUpAssets'>;
+  backup: Pick<BackupService, 'backUpAssets' | 'statusStore'>;
   changeFeed: ChangeFeed;
   database: Database;
   library: LibraryService;
@@ -46,13 +47,32 @@ export class Timeline {
   readonly mirror: PhotoMirror;
   private readonly database: Database;
   /** The overview and the visible pages are read together, and share one update. */
-  private readonly updateTask = new CoalescingTask(() => this.applyChanges());
+  private readonly updateTask = new CoalescingTask(() => this.applyChanges(this.database));
 
   constructor(private readonly dependencies: TimelineDependencies) {
     // A read waits for the operation in progress, never for queued backup, scan or sync work.
     this.database = dependencies.database.createPriorityView('high');
     this.mirror = new PhotoMirror(dependencies.api, dependencies.database);
     dependencies.changeFeed.addListener((changes) => this.mirror.recordChanges(changes));
+  }
+
+  /** Applies the changes of scans and backups as they happen, so that a read finds no backlog. */
+  startScheduler(): Scheduler {
+    const database = this.database.createPriorityView('low');
+    const backgroundTask = new CoalescingTask(() =>
+      this.applyChanges(database).catch((error: unknown) =>
+        console.error('Timeline update failed', error),
+      ),
+    );
+    // The status is published after every change to the library, and at intervals during a run.
+    const { statusStore } = this.dependencies.backup;
+    const unsubscribe = statusStore.subscribe(() => void backgroundTask.requestRun());
+    return {
+      stop() {
+        unsubscribe();
+        return backgroundTask.waitUntilIdle();
+      },
+    };
   }
 
   async getOverview(): Promise<TimelineOverview> {
@@ -147,9 +167,9 @@ export class Timeline {
     }
   }
 
-  private async applyChanges(): Promise<void> {
+  private async applyChanges(database: Database): Promise<void> {
     const { library } = this.dependencies;
     const permission = library.store.getState().permission ?? (await library.refreshPermission());
-    await updateTimeline(this.database, canReadLibrary(permission));
+    await updateTimeline(database, canReadLibrary(permission));
   }
 }
