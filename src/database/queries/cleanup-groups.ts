@@ -33,7 +33,8 @@ export function rebuildDuplicateGroups(database: Database): Promise<void> {
       )
       FROM assets
       WHERE access != 'none' AND asset_key IN (
-        SELECT asset_key FROM assets GROUP BY asset_key HAVING count(*) > 1
+        SELECT asset_key FROM assets WHERE asset_key IS NOT NULL
+        GROUP BY asset_key HAVING count(*) > 1
       );
     `),
   );
@@ -55,7 +56,7 @@ export function selectHashedPhotos(
        AND high_bits IS NOT NULL AND access != 'none' AND cloud_state != 'excluded'
        AND NOT EXISTS (
          SELECT 1 FROM group_members
-         WHERE asset_id = assets.id AND category = 'duplicates' AND reference_id != assets.id
+         WHERE asset_id = hash.asset_id AND category = 'duplicates' AND reference_id != asset_id
        )
      ORDER BY captured_at DESC, id LIMIT ?3`,
     [after.capturedAt, after.id, limit],

@@ -110,7 +110,7 @@ async function indexAssets(
       else if (indexedVersion.access !== access) accessChangedIds.push(id);
     }
 
-    await updateAssetAccess(database, accessChangedIds, access);
+    await forEachIdBatch(accessChangedIds, (ids) => updateAssetAccess(database, ids, access));
     for (const assetIds of splitIntoBatches(changedIds, ASSET_BATCH_SIZE)) {
       await replaceAssets(database, await mediaLibrary.getAssets(assetIds), access);
       onProgress();
