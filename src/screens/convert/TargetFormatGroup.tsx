@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
+import { Checkbox } from '../../components/Checkbox';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
+import { RowLabel } from '../../components/RowLabel';
 import { SettingsGroup } from '../../components/SettingsGroup';
-import { CardSkeleton } from '../../components/Skeleton';
-import { useConversionTargetsQuery } from '../../state/conversions';
-import { QueryErrorState } from '../common/QueryErrorState';
 
 type TargetFormat = Schemas['TargetFormat'];
 
@@ -23,10 +22,7 @@ export function TargetFormatGroup({
   onSelect,
 }: TargetFormatGroupProps): ReactNode {
   const { t } = useTranslation('convert');
-  const { isPending, isLoadingError, error, refetch } = useConversionTargetsQuery();
 
-  if (isPending) return <CardSkeleton />;
-  if (isLoadingError) return <QueryErrorState error={error} refetch={refetch} />;
   if (formats.length === 0)
     return (
       <EmptyState
@@ -39,13 +35,19 @@ export function TargetFormatGroup({
   return (
     <SettingsGroup label={t('convertTo')} note={t('note')}>
       {formats.map((format) => (
-        <ListRow
+        <Row
           key={format}
-          title={t(`formats.${format}.name`)}
-          subtitle={t(`formats.${format}.description`)}
-          isSelected={format === selectedFormat}
+          role="radio"
+          aria-checked={format === selectedFormat}
+          haptic="light"
           onPress={() => onSelect(format)}
-        />
+        >
+          <Checkbox isChecked={format === selectedFormat} />
+          <RowLabel
+            label={t(`formats.${format}.name`)}
+            description={t(`formats.${format}.description`)}
+          />
+        </Row>
       ))}
     </SettingsGroup>
   );

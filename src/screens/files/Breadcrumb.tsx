@@ -2,6 +2,7 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from './use-is-narrow-window';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -24,7 +25,7 @@ interface BreadcrumbProps {
   trailing?: ReactNode;
 }
 
-/** Shows the root, the parent and the current folder. The levels in between are in a menu. */
+/** Shows the root, the parent if it fits, and the current folder. Other levels are in a menu. */
 export function Breadcrumb({
   ancestors,
   currentName,
@@ -38,14 +39,16 @@ export function Breadcrumb({
     accessibilityLabel: name,
     onPress: () => onSelect(index),
   }));
-  const hiddenLinks = links.slice(1, -1);
+  const hiddenLinks = useIsNarrowWindow() ? links.slice(1) : links.slice(1, -1);
   const menuLink = {
     label: '…',
     accessibilityLabel: t('hiddenFolders'),
     onPress: () => setIsMenuVisible(true),
   };
   const visibleLinks =
-    hiddenLinks.length > 0 ? [...links.slice(0, 1), menuLink, ...links.slice(-1)] : links;
+    hiddenLinks.length > 0
+      ? [...links.slice(0, 1), menuLink, ...links.slice(1 + hiddenLinks.length)]
+      : links;
 
   return (
     <View style={styles.bar}>
@@ -55,7 +58,7 @@ export function Breadcrumb({
             role="link"
             aria-label={accessibilityLabel}
             onPress={onPress}
-            style={styles.link}
+            style={[styles.link, index > 0 && styles.shrinkable]}
           >
             <Text variant="captionMedium" color="accentText" numberOfLines={1} align="center">
               {label}
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
     paddingStart: gutters.list - spacing.sm,
     paddingEnd: spacing.md,
   },
-  link: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  shrinkable: { flexShrink: 1 },
+  link: { justifyContent: 'center', paddingHorizontal: spacing.sm },
   current: { flex: 1, minWidth: CURRENT_NAME_MIN_WIDTH, paddingHorizontal: spacing.sm },
 });

@@ -5,13 +5,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { listInfoFields } from './info-fields';
 import { InfoRow } from './InfoRow';
 import { getSheetHeader } from './sheet-header';
-import { Banner } from '../../components/Banner';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { FileItem } from '../../services/files/file-item';
 import { useFolderSummaryQuery, useItemDetailsQuery } from '../../state/files';
 import { gutters, spacing } from '../../theme/tokens';
 import { BANNER_STYLE } from '../common/banner-style';
+import { RetryBanner } from '../common/RetryBanner';
 
 interface FileInfoSheetProps {
   item: FileItem;
@@ -28,23 +28,20 @@ export function FileInfoSheet({ item, ...sheetProps }: FileInfoSheetProps): Reac
 }
 
 function InfoFields({ item }: { item: FileItem }): ReactNode {
-  const { t } = useTranslation(['files', 'common']);
+  const { t } = useTranslation('files');
   const detailsQuery = useItemDetailsQuery(item.id);
   const summaryQuery = useFolderSummaryQuery(item);
   const failedQueries = [detailsQuery, summaryQuery].filter((query) => query.isLoadingError);
-  const retryAction = {
-    label: t('common:tryAgain'),
-    onPress: () => failedQueries.forEach((query) => void query.refetch()),
-  };
+  const retryQueries = () => failedQueries.forEach((query) => void query.refetch());
 
   return (
     <ScrollView alwaysBounceVertical={false}>
       {failedQueries.length > 0 && (
         <View style={BANNER_STYLE}>
-          <Banner
+          <RetryBanner
             icon="cloud-offline-outline"
             message={t('info.unavailable')}
-            action={retryAction}
+            onRetry={retryQueries}
           />
         </View>
       )}

@@ -26,12 +26,12 @@ export function FileShortcuts(): ReactNode {
       label: t('shortcuts.offline'),
       onPress: () => navigate('Downloads'),
     },
+    { icon: 'trash-outline', label: t('trash.title'), onPress: () => navigate('Trash') },
     {
       icon: 'pie-chart-outline',
       label: t('shortcuts.storage'),
       onPress: () => navigate('CloudStorage'),
     },
-    { icon: 'trash-outline', label: t('trash.title'), onPress: () => navigate('Trash') },
   ];
 
   return (

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Breadcrumb } from './Breadcrumb';
 import { FileShortcuts } from './FileShortcuts';
-import { SortSheet } from './SortSheet';
 import { type CurrentFolder, useFolderStack } from './use-folder-navigation';
+import { ViewButtons } from './ViewButtons';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import type { ViewPreferences } from '../../services/files/file-browser';
 import type { FileItem } from '../../services/files/file-item';
-import { useViewPreferences } from '../../state/files';
-import { useAccount } from '../../state/services-context';
 import { spacing } from '../../theme/tokens';
-import { useErrorToast } from '../common/use-error-toast';
+import { ShareFolderButton } from '../sharing/ShareFolderButton';
 
 interface FolderHeaderProps {
   folder: CurrentFolder;
@@ -64,50 +61,19 @@ export function FolderHeader({
             onSelect={(index) => openAncestor(ancestors[index - 1])}
             trailing={
               item && (
-                <IconButton
-                  icon="ellipsis-horizontal-circle-outline"
-                  label={t('folderMenu')}
-                  onPress={() => onOpenMenu(item)}
-                />
+                <>
+                  {item.role === 'owner' && <ShareFolderButton folder={item} />}
+                  <IconButton
+                    icon="ellipsis-horizontal-circle-outline"
+                    label={t('folderMenu')}
+                    onPress={() => onOpenMenu(item)}
+                  />
+                </>
               )
             }
           />
         )}
       </View>
-    </>
-  );
-}
-
-function ViewButtons(): ReactNode {
-  const { t } = useTranslation('files');
-  const { fileBrowser } = useAccount();
-  const { layout, sortOrder } = useViewPreferences();
-  const showError = useErrorToast();
-  const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
-  const otherLayout = layout === 'list' ? 'grid' : 'list';
-
-  function updatePreferences(changes: Partial<ViewPreferences>) {
-    fileBrowser.updatePreferences(changes).catch(showError);
-  }
-
-  return (
-    <>
-      <IconButton
-        icon={`${otherLayout}-outline`}
-        label={t(`layout.${otherLayout}`)}
-        onPress={() => updatePreferences({ layout: otherLayout })}
-      />
-      <IconButton
-        icon="swap-vertical-outline"
-        label={t('sort.title')}
-        onPress={() => setIsSortSheetVisible(true)}
-      />
-      <SortSheet
-        value={sortOrder}
-        isVisible={isSortSheetVisible}
-        onChange={(value) => updatePreferences({ sortOrder: value })}
-        onClose={() => setIsSortSheetVisible(false)}
-      />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { NewFolderDialog } from './actions/NewFolderDialog';
 import { Breadcrumb, type FolderReference } from './Breadcrumb';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -86,9 +87,11 @@ function PickerContent({
             />
           )}
           emptyState={
-            <Text color="textTertiary" align="center" style={styles.emptyText}>
-              {t('picker.empty')}
-            </Text>
+            <EmptyState
+              icon="folder-open-outline"
+              title={t('picker.empty.title')}
+              message={t('picker.empty.message')}
+            />
           }
         />
       </View>
@@ -132,6 +135,5 @@ function selectFolders(query: ListingQuery): ListingQuery {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  emptyText: { padding: spacing.xxl },
   footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: gutters.list },
 });

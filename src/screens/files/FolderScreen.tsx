@@ -78,7 +78,7 @@ export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactN
       />
       {selection.isActive && <SelectionBar items={selection.items} fileActions={fileActions} />}
       {!selection.isActive && openAddMenu && <AddButton label={t('add')} onPress={openAddMenu} />}
-      {!selection.isActive && <UploadCard />}
+      {!selection.isActive && <UploadCard bottomClearance={ADD_BUTTON_CLEARANCE} />}
       <AddMenu
         folderId={folder.id}
         isVisible={isAddMenuVisible}

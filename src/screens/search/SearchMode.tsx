@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { SearchResults } from './SearchResults';
 import type { Schemas } from '../../api/types';
@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { SearchField } from '../../components/SearchField';
+import { useBottomInset } from '../../components/use-bottom-inset';
 import { useIsOnline } from '../../state/device';
 import { BANNER_STYLE } from '../common/banner-style';
 import { useHardwareBack } from '../common/use-hardware-back';
@@ -33,6 +34,7 @@ const FILTERS = Object.keys(CATEGORIES_BY_FILTER) as Filter[];
 export function SearchMode({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('files');
   const isOnline = useIsOnline();
+  const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const hasCriteria = searchText.trim() !== '' || filter !== 'all';
@@ -60,19 +62,28 @@ export function SearchMode({ onClose }: { onClose: () => void }): ReactNode {
         value={filter}
         onChange={setFilter}
       />
-      {hasCriteria ? (
-        <SearchResults searchText={searchText} categories={CATEGORIES_BY_FILTER[filter]} />
-      ) : (
-        <ScrollArea>
-          <View>
+      {/* The keyboard covers the tab bar, which the list already clears. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.results}
+      >
+        {hasCriteria ? (
+          <SearchResults searchText={searchText} categories={CATEGORIES_BY_FILTER[filter]} />
+        ) : (
+          <ScrollArea>
             <EmptyState
               icon="search-outline"
               title={t('search.prompt.title')}
               message={t('search.prompt.message')}
             />
-          </View>
-        </ScrollArea>
-      )}
+          </ScrollArea>
+        )}
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import type { FileItem } from '../../services/files/file-item';
 import { splitByMatches } from '../../services/files/name-search';
 import { useSearchQuery } from '../../state/search';
+import { opacities } from '../../theme/tokens';
 import { PagedList } from '../common/PagedList';
 import { useFileActions } from '../files/actions/use-file-actions';
 import { FileRow } from '../files/FileRow';
@@ -24,6 +25,8 @@ export function SearchResults({ searchText, categories }: SearchResultsProps): R
   const query = useSearchQuery(searchText, categories);
   const fileActions = useFileActions();
   const openItem = useOpenItem();
+  // The previous results stay, dimmed, until those of the new text arrive.
+  const isOutdated = query.isPlaceholderData;
 
   function renderItem({ item }: { item: FileItem }) {
     return (
@@ -50,26 +53,30 @@ export function SearchResults({ searchText, categories }: SearchResultsProps): R
     );
   }
 
-  // The wrapper keeps the message at the top, clear of the keyboard.
   const noMatches = (
-    <View>
-      <EmptyState
-        icon="search-outline"
-        tone="neutral"
-        title={t('search.empty.title')}
-        message={t('search.empty.message')}
-      />
-    </View>
+    <EmptyState
+      icon="search-outline"
+      tone="neutral"
+      title={t('search.empty.title')}
+      message={t('search.empty.message')}
+    />
   );
 
   return (
     <>
-      <PagedList
-        query={query}
-        renderItem={renderItem}
-        emptyState={query.isPlaceholderData ? <ListSkeleton /> : noMatches}
-      />
+      <View aria-busy={isOutdated} style={[styles.results, isOutdated && styles.outdated]}>
+        <PagedList
+          query={query}
+          renderItem={renderItem}
+          emptyState={isOutdated ? <ListSkeleton /> : noMatches}
+        />
+      </View>
       {fileActions.overlays}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+  outdated: { opacity: opacities.pressed },
+});

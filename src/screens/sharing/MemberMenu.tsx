@@ -80,8 +80,8 @@ export function MemberMenu({
         onClose={onClose}
       />
       <Dialog
-        title={t('member.removeTitle', { email })}
-        message={inheritedAccessNotice ?? t('member.removeMessage', { name: itemName })}
+        title={t('member.removeTitle')}
+        message={inheritedAccessNotice ?? t('member.removeMessage', { email, name: itemName })}
         confirm={{
           label: t('member.removeConfirm'),
           isDestructive: true,

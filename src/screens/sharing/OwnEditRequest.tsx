@@ -24,5 +24,5 @@ export function OwnEditRequest({ itemId, shares }: { itemId: string; shares: Sha
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md, padding: gutters.list },
+  section: { gap: spacing.md, paddingHorizontal: gutters.list, paddingBottom: spacing.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { ScrollView } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
 import { EditRequests } from './EditRequests';
 import { type Invitation, InvitationForm } from './InvitationForm';
@@ -10,8 +11,10 @@ import { hasErrorCode } from '../../api/errors';
 import { ListSkeleton } from '../../components/Skeleton';
 import type { FileItem } from '../../services/files/file-item';
 import { useIsOnline } from '../../state/device';
+import { getErrorMessage } from '../../state/error-messages';
 import { useItemSharesQuery } from '../../state/shares';
-import { QueryErrorState } from '../common/QueryErrorState';
+import { BANNER_STYLE } from '../common/banner-style';
+import { RetryBanner } from '../common/RetryBanner';
 
 interface PeopleTabProps {
   item: FileItem;
@@ -19,6 +22,7 @@ interface PeopleTabProps {
 }
 
 export function PeopleTab({ item, invitationForm }: PeopleTabProps): ReactNode {
+  const { t } = useTranslation('sharing');
   const isOnline = useIsOnline();
   const { data, error, isPending, refetch } = useItemSharesQuery(item.id);
   const shares = hasErrorCode(error, 'not_found') ? undefined : data;
@@ -30,10 +34,18 @@ export function PeopleTab({ item, invitationForm }: PeopleTabProps): ReactNode {
     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
       {isOwner && shares && <EditRequests shares={shares} />}
       {isOwner && <InvitationForm item={item} form={invitationForm} />}
-      {shares && <MemberList item={item} shares={shares} />}
       {shares && isViewer && <OwnEditRequest itemId={item.id} shares={shares} />}
+      {shares && <MemberList item={item} shares={shares} />}
       {isPending && <ListSkeleton rowCount={2} />}
-      {!shares && error && isOnline && <QueryErrorState error={error} refetch={refetch} />}
+      {!shares && error && isOnline && (
+        <View style={BANNER_STYLE}>
+          <RetryBanner
+            title={t('sheet.accessFailed')}
+            message={getErrorMessage(error)}
+            onRetry={refetch}
+          />
+        </View>
+      )}
     </ScrollView>
   );
 }

@@ -53,7 +53,8 @@ function ShareSummary({ folder, shares, onPress }: ShareSummaryProps): ReactNode
   const requestState = selectRequestShare(shares, folder.id)?.editRequest?.state;
   const canRequestEdit = folder.role === 'viewer' && requestState !== 'pending';
   const isDeclined = canRequestEdit && requestState === 'declined';
-  const badge = getAccessBadge(folder, shares);
+  const badgeProps = canRequestEdit ? null : getAccessBadge(folder, shares);
+  const badge = badgeProps && <Badge {...badgeProps} />;
   const numberOfLines = isLargeText ? undefined : 1;
 
   return (
@@ -75,13 +76,10 @@ function ShareSummary({ folder, shares, onPress }: ShareSummaryProps): ReactNode
           >
             {hasViewers ? describeViewers(viewerEmails) : t('actions.showDetails')}
           </Text>
+          {isLargeText && badge}
         </View>
-        {!canRequestEdit && (
-          <>
-            {badge && <Badge {...badge} />}
-            <Icon name="chevron-forward" size="sm" color="textTertiary" />
-          </>
-        )}
+        {!isLargeText && badge}
+        {!canRequestEdit && <Icon name="chevron-forward" size="sm" color="textTertiary" />}
       </Touchable>
       {canRequestEdit && <RequestEditButton itemId={folder.id} size="small" variant="text" />}
     </View>

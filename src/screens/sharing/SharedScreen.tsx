@@ -8,7 +8,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { useAccount } from '../../state/services-context';
 import { type ShareDirection, useEditRequestsQuery, useSharedItemsQuery } from '../../state/shares';
 import { gutters, spacing } from '../../theme/tokens';
@@ -18,6 +17,7 @@ import { StaleDataBanner } from '../common/StaleDataBanner';
 import { useFileActions } from '../files/actions/use-file-actions';
 import { RefusalBanner } from '../files/RefusalBanner';
 import { useOpenItem } from '../files/use-folder-navigation';
+import { useGoToFilesAction } from '../files/use-go-to-files-action';
 import { UploadCard, useUploadCardClearance } from '../transfers/UploadCard';
 
 const DIRECTIONS: readonly ShareDirection[] = ['with-me', 'by-me'];
@@ -71,16 +71,15 @@ export function SharedScreen(): ReactNode {
 
 function EmptySharedList({ direction }: { direction: ShareDirection }): ReactNode {
   const { t } = useTranslation('sharing');
-  const navigation = useMainNavigation();
+  const goToFilesAction = useGoToFilesAction();
   const { email } = useAccount().user;
-  const openFiles = () => navigation.navigate('Tabs', { screen: 'Files' });
   const isOwnList = direction === 'by-me';
   return (
     <EmptyState
       icon={isOwnList ? 'person-add-outline' : 'people-outline'}
       title={t(`tab.${direction}.emptyTitle`)}
       message={t(`tab.${direction}.emptyMessage`, { email })}
-      action={isOwnList ? { label: t('tab.openFiles'), onPress: openFiles } : undefined}
+      action={isOwnList ? goToFilesAction : undefined}
     />
   );
 }

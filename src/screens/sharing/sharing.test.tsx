@@ -52,6 +52,18 @@ describe('inviting', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
+  it('shares the open folder from its header', async () => {
+    const { phone } = await createOwnerFixture();
+    phone.server.addFolder(TEST_EMAIL, { name: 'Recipes' });
+    await openFiles(phone);
+    await pressControl('Recipes');
+
+    await pressControl('Share this folder');
+    await sendInvitation('name@example.com');
+
+    expect(await screen.findByRole('button', { name: 'name@example.com' })).toBeOnTheScreen();
+  });
+
   it('names the daily limit', async () => {
     const { phone } = await openShareSheet();
     const handler = respondWithError(429, 'rate_limited');

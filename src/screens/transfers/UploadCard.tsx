@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { UploadProgressSummary } from './UploadProgressSummary';
 import { UploadResultSummary } from './UploadResultSummary';
-import { ADD_BUTTON_CLEARANCE } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
 import { useBottomInset } from '../../components/use-bottom-inset';
@@ -14,7 +13,7 @@ import { useAccount } from '../../state/services-context';
 import { useUploadStatus } from '../../state/uploads';
 import { createThemedStyles, getFloatingStyle } from '../../theme/themed-styles';
 import { gutters, radii, spacing } from '../../theme/tokens';
-import { useScaledSize } from '../../theme/use-large-text';
+import { useLargeText, useScaledSize } from '../../theme/use-large-text';
 import { usePlansAction } from '../common/use-plans-action';
 
 const MIN_HEIGHT = 72;
@@ -26,12 +25,18 @@ export function useUploadCardClearance(): number {
   return useUploadStatus(({ firstUpload }) => (firstUpload ? clearance : 0));
 }
 
-/** Floats above the add button while the upload queue has something to report. */
-export function UploadCard(): ReactNode {
+interface UploadCardProps {
+  /** The height of the controls that the card floats above. */
+  bottomClearance?: number;
+}
+
+/** Appears while the upload queue has something to report. */
+export function UploadCard({ bottomClearance = 0 }: UploadCardProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useLargeText();
   const navigation = useMainNavigation();
   const plansAction = usePlansAction();
-  const bottom = useBottomInset() + ADD_BUTTON_CLEARANCE;
+  const bottom = useBottomInset() + bottomClearance;
   const status = useUploadStatus((currentStatus) => currentStatus);
   const { firstUpload, queuedCount, quotaFailureCount, isWaitingForServer } = status;
   // Locking the screen suspends the app, and these uploads with it.
@@ -40,7 +45,7 @@ export function UploadCard(): ReactNode {
   if (!firstUpload) return null;
 
   return (
-    <View style={[styles.card, { bottom }]}>
+    <View style={[styles.card, !isLargeText && styles.inline, { bottom }]}>
       <Touchable onPress={() => navigation.navigate('Uploads')} style={styles.summary}>
         {queuedCount > 0 ? (
           <UploadProgressSummary status={status} upload={firstUpload} />
@@ -48,7 +53,9 @@ export function UploadCard(): ReactNode {
           <UploadResultSummary status={status} upload={firstUpload} />
         )}
       </Touchable>
-      {queuedCount === 0 && quotaFailureCount > 0 && <Button {...plansAction} size="small" />}
+      {queuedCount === 0 && quotaFailureCount > 0 && (
+        <Button {...plansAction} size="small" variant={isLargeText ? 'text' : 'primary'} />
+      )}
     </View>
   );
 }
@@ -69,14 +76,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: gutters.group,
     right: gutters.group,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: gutters.group,
     borderRadius: radii.floating,
   },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

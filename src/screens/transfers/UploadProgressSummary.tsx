@@ -12,6 +12,7 @@ import type { UploadStatus } from '../../services/transfers/upload-status';
 import { useIsOnline } from '../../state/device';
 import { type QueuedUpload, useUploadProgress } from '../../state/uploads';
 import { sizes, spacing } from '../../theme/tokens';
+import { useIsNarrowWindow } from '../files/use-is-narrow-window';
 
 interface UploadProgressSummaryProps {
   status: UploadStatus;
@@ -29,9 +30,11 @@ export function UploadProgressSummary({ status, upload }: UploadProgressSummaryP
     status.queuedCount > 1
       ? t('card.remaining', { count: status.queuedCount })
       : t('bytes', { sentSize: formatBytes(sentBytes), totalSize: formatBytes(totalBytes) });
-  const detail = bytesPerSecond
-    ? t('card.speed', { amount, size: formatBytes(bytesPerSecond) })
-    : amount;
+  const isNarrow = useIsNarrowWindow();
+  const detail =
+    bytesPerSecond && !isNarrow
+      ? t('card.speed', { amount, size: formatBytes(bytesPerSecond) })
+      : amount;
 
   return (
     <>

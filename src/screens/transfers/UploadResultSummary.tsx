@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/use-announcement';
 import type { UploadStatus } from '../../services/transfers/upload-status';
 import type { QueuedUpload } from '../../state/uploads';
 import { spacing } from '../../theme/tokens';
@@ -18,6 +20,8 @@ export function UploadResultSummary(props: UploadResultSummaryProps): ReactNode 
   const { t } = useTranslation('transfers');
   const { title, detail } = describeResult(props, t);
   const hasFailures = props.status.failedCount > 0;
+  // Every folder in the stack has a card.
+  useAnnouncement(useIsFocused() ? title : undefined);
 
   return (
     <>

@@ -13,7 +13,6 @@ import { useToast } from '../../components/ToastProvider';
 import { useBackLink } from '../../navigation/use-back-link';
 import type { PurgeTarget } from '../../services/cloud-storage/purge-trash';
 import type { FileItem } from '../../services/files/file-item';
-import { getDaysUntilPurge } from '../../services/files/trash-retention';
 import { usePurgeTrashMutation, useTrashQuery } from '../../state/trash';
 import { BANNER_STYLE } from '../common/banner-style';
 import { ItemSelectionHeader } from '../common/ItemSelectionHeader';
@@ -23,7 +22,7 @@ import { useErrorToast } from '../common/use-error-toast';
 import { useItemSelection } from '../common/use-item-selection';
 import { useOverlayTarget } from '../common/use-overlay-target';
 import { useEnqueueMutation } from '../files/actions/use-enqueue-mutation';
-import { describeItem, getNameAndCount } from '../files/describe-item';
+import { getNameAndCount } from '../files/describe-item';
 import { FileRow } from '../files/FileRow';
 import { RefusalBanner } from '../files/RefusalBanner';
 import { getSheetHeader } from '../files/sheet-header';
@@ -63,11 +62,10 @@ export function TrashScreen(): ReactNode {
     getTrashActions(items, { onRestore: restoreItems, onPurge: purgeDialog.open });
 
   function renderItem({ item }: { item: FileItem }) {
-    const count = getDaysUntilPurge(item.trashedAt ?? item.updatedAt);
     return (
       <FileRow
         item={item}
-        subtitle={describeItem(item, t('trash.daysLeft', { count }))}
+
         isSelected={selection.isSelected(item)}
         onPress={() => (selection.isActive ? selection.toggleItem(item) : menu.open(item))}
         onOpenMenu={() => menu.open(item)}

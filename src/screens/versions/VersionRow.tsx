@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { formatBytes } from '../../lib/format-bytes';
 import { formatAge, formatDate } from '../../lib/format-date';
 import type { FileVersion } from '../../services/versions/version-item';
@@ -31,10 +31,13 @@ export function VersionRow({ fileVersion, onPress, onOpenMenu }: VersionRowProps
       leading={<IconTile icon="time-outline" tone="neutral" />}
       title={t('name', { version })}
       subtitle={describeReplacement()}
+      subtitleColor="textSecondary"
       onPress={onPress}
       menuAction={{ label: t('menuFor', { version }), onPress: onOpenMenu }}
     >
-      <Badge label={t('summary', { size: formatBytes(sizeBytes), date: formatDate(expiresAt) })} />
+      <Text variant="caption" color="textTertiary">
+        {t('summary', { size: formatBytes(sizeBytes), date: formatDate(expiresAt) })}
+      </Text>
     </ListRow>
   );
 }

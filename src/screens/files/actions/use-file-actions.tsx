@@ -1,14 +1,18 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FileAction } from './file-action';
-import { MovePicker } from './MovePicker';
-import { RenameDialog } from './RenameDialog';
+import type { FileAction, FileActionSource } from './file-action';
 import { type DeleteItems, useDeleteItems } from './use-delete-items';
-import { useFeatureActionSources } from './use-feature-action-sources';
+import { useOrganizeActions } from './use-organize-actions';
 import { ActionSheet } from '../../../components/ActionSheet';
 import type { FileItem } from '../../../services/files/file-item';
 import { useOverlayTarget } from '../../common/use-overlay-target';
+import { useConvertActions } from '../../convert/use-convert-actions';
+import { useDownloadActions } from '../../downloads/use-download-actions';
+import { useLockActions } from '../../private-area/use-lock-actions';
+import { useSaveActions } from '../../save-to-phone/use-save-actions';
+import { useShareActions } from '../../sharing/use-share-actions';
+import { useVersionActions } from '../../versions/use-version-actions';
 import { FileInfoSheet } from '../FileInfoSheet';
 import { getSheetHeader } from '../sheet-header';
 
@@ -32,45 +36,45 @@ export interface FileActions {
 /** Everything that a user can do with cloud items: the menu, and the dialogs behind it. */
 export function useFileActions({ onDeleted, onDone }: FileActionOptions = {}): FileActions {
   const { t } = useTranslation('files');
-  const featureSources = useFeatureActionSources();
+  const organizeActions = useOrganizeActions(onDone);
+  // In the order of the menu.
+  const sources = [
+    useShareActions(),
+    useSaveActions(),
+    useDownloadActions(),
+    organizeActions,
+    useLockActions(),
+    useConvertActions(),
+    useVersionActions(),
+  ];
   const menu = useOverlayTarget<readonly FileItem[]>();
-  const movePicker = useOverlayTarget<readonly FileItem[]>();
-  const renameDialog = useOverlayTarget<FileItem>();
   const infoSheet = useOverlayTarget<FileItem>();
   const { deleteItems, dialog: deleteDialog } = useDeleteItems((items) => {
     onDeleted?.(items);
     onDone?.();
   });
 
-  function getFeatureActions(items: readonly FileItem[]): FileAction[] {
-    return featureSources
-      .flatMap((source) => source.getActions(items))
-      .map((action) => ({
-        ...action,
-        onPress() {
-          action.onPress();
-          onDone?.();
-        },
-      }));
+  function getSourceActions(source: FileActionSource, items: readonly FileItem[]): FileAction[] {
+    const actions = source.getActions(items);
+    // A canceled move keeps the selection.
+    if (source === organizeActions) return actions;
+    return actions.map((action) => ({
+      ...action,
+      onPress() {
+        action.onPress();
+        onDone?.();
+      },
+    }));
   }
 
   function getActions(items: readonly FileItem[]): FileAction[] {
     const singleItem = items.length === 1 ? items[0] : undefined;
-    const actions = getFeatureActions(items);
-    const canEditParent = items.every((item) => item.canEditParent);
-    if (singleItem && singleItem.role !== 'viewer') {
-      const onPress = () => renameDialog.open(singleItem);
-      actions.push({ icon: 'pencil-outline', label: t('actions.rename'), onPress });
-    }
-    if (canEditParent) {
-      const onPress = () => movePicker.open(items);
-      actions.push({ icon: 'folder-open-outline', label: t('actions.move'), onPress });
-    }
+    const actions = sources.flatMap((source) => getSourceActions(source, items));
     if (singleItem) {
       const onPress = () => infoSheet.open(singleItem);
       actions.push({ icon: 'information-circle-outline', label: t('actions.info'), onPress });
     }
-    if (canEditParent) {
+    if (items.every((item) => item.canEditParent)) {
       const onPress = () => deleteItems(items);
       actions.push({
         icon: 'trash-outline',
@@ -93,21 +97,6 @@ export function useFileActions({ onDeleted, onDone }: FileActionOptions = {}): F
           onClose={menu.close}
         />
       )}
-      {renameDialog.target && (
-        <RenameDialog
-          item={renameDialog.target}
-          isVisible={renameDialog.isVisible}
-          onClose={renameDialog.close}
-        />
-      )}
-      {movePicker.target && (
-        <MovePicker
-          items={movePicker.target}
-          isVisible={movePicker.isVisible}
-          onClose={movePicker.close}
-          onMoved={onDone}
-        />
-      )}
       {infoSheet.target && (
         <FileInfoSheet
           item={infoSheet.target}
@@ -116,7 +105,7 @@ export function useFileActions({ onDeleted, onDone }: FileActionOptions = {}): F
         />
       )}
       {deleteDialog}
-      {featureSources.map(({ overlay }, index) => (
+      {sources.map(({ overlay }, index) => (
         <Fragment key={index}>{overlay}</Fragment>
       ))}
     </>
@@ -126,7 +115,7 @@ export function useFileActions({ onDeleted, onDone }: FileActionOptions = {}): F
     getActions,
     showMenu: menu.open,
     showInfo: infoSheet.open,
-    moveItems: movePicker.open,
+    moveItems: organizeActions.moveItems,
     deleteItems,
     overlays,
   };
