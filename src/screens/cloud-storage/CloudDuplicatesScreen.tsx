@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { DuplicateGroupCard } from './DuplicateGroupCard';
 import { Button } from '../../components/Button';
@@ -8,7 +9,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { FloatingBar, useFloatingBarClearance } from '../../components/FloatingBar';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useToast } from '../../components/ToastProvider';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import { formatBytes } from '../../lib/format-bytes';
 import { useBackLink } from '../../navigation/use-back-link';
@@ -17,6 +21,7 @@ import {
   selectExtraCopies,
 } from '../../services/cloud-storage/duplicate-selection';
 import { useConfirmCopiesMutation, useDuplicateGroupsQuery } from '../../state/cloud-storage';
+import { gutters, spacing } from '../../theme/tokens';
 import { BANNER_STYLE } from '../common/banner-style';
 import { ListPlaceholder } from '../common/ListPlaceholder';
 import { StaleDataBanner } from '../common/StaleDataBanner';
@@ -28,6 +33,7 @@ export function CloudDuplicatesScreen(): ReactNode {
   const backLink = useBackLink();
   const groupsQuery = useDuplicateGroupsQuery();
   const confirmCopies = useConfirmCopiesMutation();
+  const showToast = useToast();
   const showError = useErrorToast();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const { deleteItems, dialog } = useDeleteItems(() => setSelectedIds(new Set()));
@@ -42,6 +48,7 @@ export function CloudDuplicatesScreen(): ReactNode {
     confirmCopies.mutate(selectedIds, {
       onSuccess(copies) {
         if (copies.length > 0) deleteItems(copies, { hasOtherCopies: true });
+        else showToast({ message: t('duplicates.lastCopies'), tone: 'neutral' });
       },
       onError: showError,
     });
@@ -49,8 +56,8 @@ export function CloudDuplicatesScreen(): ReactNode {
 
   if (groups.length === 0) {
     return (
-      <Screen header={header}>
-        <ListPlaceholder query={groupsQuery}>
+      <Screen header={header} background="pageBackground">
+        <ListPlaceholder query={groupsQuery} skeleton={<GroupSkeleton />}>
           <EmptyState
             icon="checkmark-circle-outline"
             tone="success"
@@ -99,3 +106,17 @@ export function CloudDuplicatesScreen(): ReactNode {
     </Screen>
   );
 }
+
+function GroupSkeleton(): ReactNode {
+  return (
+    <View style={styles.skeleton}>
+      <SettingsGroup>
+        <ListSkeleton rowCount={4} />
+      </SettingsGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: gutters.group, paddingTop: spacing.sm },
+});

@@ -19,13 +19,14 @@ import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { UsageSkeleton } from '../common/UsageSkeleton';
 import { useRefreshControl } from '../common/use-refresh-control';
+import { useGoToFilesAction } from '../files/use-go-to-files-action';
 
 export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage'>): ReactNode {
   const { t } = useTranslation('cloudStorage');
   const backLink = useBackLink();
   const usageQuery = useUsageQuery();
   const planQuery = usePlanQuery();
-  const hasUsage = usageQuery.data !== undefined && planQuery.data !== undefined;
+  const goToFilesAction = useGoToFilesAction();
   const refetchAll = () => Promise.all([usageQuery.refetch(), planQuery.refetch()]);
   const refreshControl = useRefreshControl(refetchAll);
   const openPlan = () => navigation.navigate('Plan');
@@ -41,7 +42,12 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
       <>
         <CloudUsageCard plan={planQuery.data} entries={entries} />
         {entries.length === 0 ? (
-          <EmptyState icon="cloud-outline" title={t('empty.title')} message={t('empty.message')} />
+          <EmptyState
+            icon="cloud-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={goToFilesAction}
+          />
         ) : (
           <>
             <FreeUpGroup usage={usageQuery.data} />
@@ -50,6 +56,7 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
                 <UsageEntryRow key={entry.kind} entry={entry} />
               ))}
             </SettingsGroup>
+            <Button label={t('getMore')} variant="secondary" onPress={openPlan} />
           </>
         )}
       </>
@@ -59,7 +66,7 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
   return (
     <GroupedScreen
       header={<Header back={backLink} title={t('title')} />}
-      footer={hasUsage && <Button label={t('getMore')} onPress={openPlan} />}
+
       refreshControl={refreshControl}
     >
       <StaleDataBanner query={usageQuery} />

@@ -11,13 +11,15 @@ import { useMainNavigation } from '../../navigation/use-main-navigation';
 export function FreeUpGroup({ usage }: { usage: Schemas['UsageResponse'] }): ReactNode {
   const { t } = useTranslation('cloudStorage');
   const navigation = useMainNavigation();
+  const formatSavings = (sizeBytes: number) => (sizeBytes > 0 ? formatBytes(sizeBytes) : undefined);
+
   return (
     <SettingsGroup label={t('freeUp')}>
       <ListRow
         leading={<IconTile icon="trash-outline" />}
         title={t('trash.title')}
         subtitle={t('trash.itemCount', { count: usage.trashItemCount })}
-        value={formatBytes(usage.trashBytes)}
+        value={formatSavings(usage.trashBytes)}
         hasChevron
         onPress={() => navigation.navigate('Trash')}
       />
@@ -25,7 +27,7 @@ export function FreeUpGroup({ usage }: { usage: Schemas['UsageResponse'] }): Rea
         leading={<IconTile icon="copy-outline" />}
         title={t('duplicates.title')}
         subtitle={t('duplicates.extraCount', { count: usage.duplicateFileCount })}
-        value={formatBytes(usage.duplicateBytes)}
+        value={formatSavings(usage.duplicateBytes)}
         hasChevron
         onPress={() => navigation.navigate('CloudDuplicates')}
       />

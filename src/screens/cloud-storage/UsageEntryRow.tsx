@@ -11,19 +11,32 @@ import type { UsageEntry } from '../../services/cloud-storage/usage-breakdown';
 export function UsageEntryRow({ entry }: { entry: UsageEntry }): ReactNode {
   const { t } = useTranslation('cloudStorage');
   const navigation = useMainNavigation();
-  const rowProps = {
-    leading: <IconTile {...USAGE_TILES[entry.kind]} />,
-    title: t(`categories.${entry.kind}`),
-    value: formatBytes(entry.sizeBytes),
-  };
 
-  if (!('fileCount' in entry)) return <ListRow {...rowProps} />;
+  function getOpenHandler({ kind }: UsageEntry) {
+    switch (kind) {
+      // Versions are listed per file.
+      case 'versions':
+        return undefined;
+      case 'trash':
+        return () => navigation.navigate('Trash');
+      case 'locked':
+        return () => navigation.navigate('PrivateArea');
+      default:
+        return () => navigation.navigate('LargestFiles', { category: kind });
+    }
+  }
+
+  const onPress = getOpenHandler(entry);
   return (
     <ListRow
-      {...rowProps}
-      subtitle={t('fileCount', { count: entry.fileCount })}
-      hasChevron
-      onPress={() => navigation.navigate('LargestFiles', { category: entry.kind })}
+      leading={<IconTile {...USAGE_TILES[entry.kind]} />}
+      title={t(`categories.${entry.kind}`)}
+      subtitle={
+        'fileCount' in entry ? t('fileCount', { count: entry.fileCount }) : t(`notes.${entry.kind}`)
+      }
+      value={formatBytes(entry.sizeBytes)}
+      hasChevron={onPress !== undefined}
+      onPress={onPress}
     />
   );
 }

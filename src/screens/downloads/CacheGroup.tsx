@@ -28,7 +28,7 @@ export function CacheGroup({ cacheBytes }: { cacheBytes: number }): ReactNode {
         icon="trash-outline"
         label={t('cache.clear')}
         isDestructive
-        disabled={cacheBytes === 0}
+
         onPress={() => void clearCache().catch(showError)}
       />
     </SettingsGroup>

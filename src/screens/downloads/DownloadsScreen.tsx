@@ -10,7 +10,6 @@ import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
 import { useBottomInset } from '../../components/use-bottom-inset';
 import { formatBytes } from '../../lib/format-bytes';
 import { useBackLink } from '../../navigation/use-back-link';
@@ -21,6 +20,7 @@ import { gutters, spacing } from '../../theme/tokens';
 import { BANNER_STYLE } from '../common/banner-style';
 import { useErrorToast } from '../common/use-error-toast';
 import { useRefreshControl } from '../common/use-refresh-control';
+import { useGoToFilesAction } from '../files/use-go-to-files-action';
 
 export function DownloadsScreen(): ReactNode {
   const { t } = useTranslation('downloads');
@@ -32,13 +32,19 @@ export function DownloadsScreen(): ReactNode {
   );
   const { cacheBytes = 0, offlineBytes = 0 } = useDownloadTotalsQuery().data ?? {};
   const openItem = useOpenOfflineItem(pins.map(({ item }) => item));
+  const goToFilesAction = useGoToFilesAction();
   const showError = useErrorToast();
   const syncPins = () => offlineFiles.runSync().catch(showError);
   const refreshControl = useRefreshControl(syncPins);
   const paddingBottom = useBottomInset();
+  const subtitle =
+    pins.length > 0 ? t('pinsLabel', { size: formatBytes(offlineBytes) }) : undefined;
 
   return (
-    <Screen background="pageBackground" header={<Header back={backLink} title={t('title')} />}>
+    <Screen
+      background="pageBackground"
+      header={<Header back={backLink} title={t('title')} subtitle={subtitle} />}
+    >
       {hasDeferredPins && (
         <View style={BANNER_STYLE}>
           <Banner
@@ -52,31 +58,29 @@ export function DownloadsScreen(): ReactNode {
         data={pins}
         keyExtractor={({ item }) => item.id}
         renderItem={({ item: pin }) => <PinRow pin={pin} onPress={() => openItem(pin.item)} />}
-        ListHeaderComponent={
-          <>
+        ListFooterComponent={
+          cacheBytes > 0 ? (
             <View style={styles.group}>
               <CacheGroup cacheBytes={cacheBytes} />
             </View>
-            {pins.length > 0 && (
-              <SectionLabel>{t('pinsLabel', { size: formatBytes(offlineBytes) })}</SectionLabel>
-            )}
-          </>
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState
             icon="arrow-down-circle-outline"
             title={t('empty.title')}
             message={t('empty.message')}
+            action={goToFilesAction}
           />
         }
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { paddingHorizontal: gutters.group, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  group: { paddingHorizontal: gutters.group, paddingTop: spacing.xl },
 });
