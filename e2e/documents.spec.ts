@@ -73,7 +73,7 @@ for (const [name, content, message] of [
   ['Truncated.docx', createDocx(['Text']).subarray(0, 60), 'This file is damaged'],
   ['Mislabeled.pdf', 'plain text', 'This file isn’t what its name says'],
   ['Mislabeled.png', 'plain text', 'This file isn’t what its name says'],
-  ['Latin-1.txt', Buffer.from('café au lait', 'latin1'), 'This isn’t UTF-8 text'],
+  ['Latin-1.txt', Buffer.from('café au lait', 'latin1'), 'This text can’t be shown'],
 ]) {
   test(`${name} shows "${message}"`, async ({ signedInPhone: { page }, account }) => {
     if (String(name).endsWith('.docx')) skipOutsideLinux();

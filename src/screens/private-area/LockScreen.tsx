@@ -1,26 +1,37 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
+import { Headline } from './Headline';
 import { LockPage } from './LockPage';
 import { SetUpForm } from './SetUpForm';
 import { UnlockForm } from './UnlockForm';
+import { Button } from '../../components/Button';
 import { Spinner } from '../../components/Spinner';
+import { useAnnouncement } from '../../components/use-announcement';
+import { getErrorMessage } from '../../state/error-messages';
 import { usePrivateLockQuery } from '../../state/private-area';
-import { QueryErrorState } from '../common/QueryErrorState';
 
 export function LockScreen({ hasItemsToLock }: { hasItemsToLock: boolean }): ReactNode {
-  const { data: lock, error, refetch } = usePrivateLockQuery();
+  const { t } = useTranslation(['privateArea', 'common']);
+  const { data: lock, error, isLoadingError, refetch } = usePrivateLockQuery();
+  const errorMessage = isLoadingError ? getErrorMessage(error) : undefined;
+  useAnnouncement(errorMessage);
+
   if (lock) return <UnlockForm resetAt={lock.resetAt} hasItemsToLock={hasItemsToLock} />;
   if (lock === null) return <SetUpForm />;
   return (
-    <LockPage>
-      <View style={styles.center}>
-        {error ? <QueryErrorState error={error} refetch={refetch} /> : <Spinner />}
-      </View>
+    <LockPage
+      footer={
+        isLoadingError && <Button label={t('common:tryAgain')} onPress={() => void refetch()} />
+      }
+    >
+      <Headline
+        icon="lock-closed"
+        hue="yellow"
+        title={t('title')}
+        message={errorMessage ?? t('connecting')}
+      />
+      {!isLoadingError && <Spinner />}
     </LockPage>
   );
 }
-
-const styles = StyleSheet.create({
-  center: { flexGrow: 1, justifyContent: 'center' },
-});

@@ -43,20 +43,23 @@ export function UnlockForm({ resetAt, hasItemsToLock }: UnlockFormProps): ReactN
     }
   });
 
+  // The field is pinned with its button, so that the keyboard never hides its error.
   const footer = (
     <>
+      <PassphraseField
+        control={form.control}
+        name="currentPassphrase"
+        label={t('passphrase.label')}
+        // The keyboard would cover the notice of a pending reset.
+        autoFocus={isFocused && resetAt === null}
+        enterKeyHint="done"
+        onSubmitEditing={() => void submitForm()}
+      />
       <Button
         label={t('unlock.submit')}
         isLoading={unlock.isPending}
         onPress={() => void submitForm()}
       />
-      {resetAt === null && (
-        <Button
-          label={t('unlock.forgot')}
-          variant="text"
-          onPress={() => setIsResetDialogVisible(true)}
-        />
-      )}
     </>
   );
 
@@ -75,14 +78,13 @@ export function UnlockForm({ resetAt, hasItemsToLock }: UnlockFormProps): ReactN
           message={t('reset.pendingMessage')}
         />
       )}
-      <PassphraseField
-        control={form.control}
-        name="currentPassphrase"
-        label={t('passphrase.label')}
-        autoFocus={isFocused}
-        enterKeyHint="done"
-        onSubmitEditing={() => void submitForm()}
-      />
+      {resetAt === null && (
+        <Button
+          label={t('unlock.forgot')}
+          variant="text"
+          onPress={() => setIsResetDialogVisible(true)}
+        />
+      )}
       <ResetDialog
         isVisible={isResetDialogVisible}
         onClose={() => setIsResetDialogVisible(false)}

@@ -7,12 +7,13 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { AbortError } from '../../lib/abort';
-import { useMainNavigation } from '../../navigation/use-main-navigation';
+import { formatPercent } from '../../lib/format-number';
 import type { PrivateContext } from '../../services/private-area/private-context';
 import type { TransferFailure, TransferOptions } from '../../services/private-area/transfer-run';
 import { getErrorMessage } from '../../state/error-messages';
 import { useTransferMutation } from '../../state/locked-items';
 import { useOverlayTarget } from '../common/use-overlay-target';
+import { usePlansAction } from '../common/use-plans-action';
 
 interface Transfer {
   run: (context: PrivateContext, options: TransferOptions) => Promise<TransferFailure[]>;
@@ -24,8 +25,8 @@ export function useTransferDialog(title: string): {
   startTransfer: (transfer: Transfer) => void;
   dialogs: ReactNode;
 } {
-  const { t } = useTranslation(['privateArea', 'common', 'storage']);
-  const navigation = useMainNavigation();
+  const { t } = useTranslation(['privateArea', 'common']);
+  const plansAction = usePlansAction();
   const showToast = useToast();
   const failureDialog = useOverlayTarget<string>();
   const { mutation, progress, cancelTransfer } = useTransferMutation(
@@ -45,10 +46,12 @@ export function useTransferDialog(title: string): {
     if (!(error instanceof AbortError)) failureDialog.open(getErrorMessage(error));
   }
 
-  const planAction = {
-    label: t('storage:quota.action'),
-    onPress: () => navigation.navigate('Plan'),
-  };
+  function describeProgress() {
+    if (progress.totalCount === 0) return t('transfer.preparing');
+    if (progress.totalCount === 1) return formatPercent(progress.fraction);
+    return t('transfer.count', { ...progress });
+  }
+
   const dialogs = (
     <>
       <Dialog
@@ -60,7 +63,7 @@ export function useTransferDialog(title: string): {
       >
         <ProgressBar progress={progress.fraction} label={title} />
         <Text variant="footnote" color="textSecondary" isTabular>
-          {progress.totalCount > 0 ? t('transfer.count', { ...progress }) : t('transfer.preparing')}
+          {describeProgress()}
         </Text>
       </Dialog>
       <Dialog
@@ -68,7 +71,7 @@ export function useTransferDialog(title: string): {
         onClose={failureDialog.close}
         title={t('transfer.failedTitle')}
         message={failureDialog.target}
-        confirm={hasErrorCode(mutation.error, 'quota_exceeded') ? planAction : undefined}
+        confirm={hasErrorCode(mutation.error, 'quota_exceeded') ? plansAction : undefined}
       />
     </>
   );

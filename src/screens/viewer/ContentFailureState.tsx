@@ -33,7 +33,12 @@ export function ContentFailureState({
   }
 
   const { failure } = error;
-  const text = { title: t(`failures.${failure}.title`), message: t(`failures.${failure}.message`) };
+  // Only a locked file cannot be handed to another app.
+  const needsMoveOut = failure === 'unsupported_type' && !onOpenElsewhere;
+  const text = {
+    title: t(`failures.${failure}.title`),
+    message: needsMoveOut ? t('moveOutHint') : t(`failures.${failure}.message`),
+  };
   if (RETRYABLE_FAILURES.includes(failure)) return <ErrorState {...text} onRetry={onRetry} />;
   const action =
     onOpenElsewhere && failure !== 'empty_file'

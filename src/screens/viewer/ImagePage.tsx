@@ -8,17 +8,17 @@ import { PageProgress } from './PageProgress';
 import { useViewer } from './viewer-context';
 import type { Size } from './zoom-geometry';
 import { ZoomableView } from './ZoomableView';
-import { Banner } from '../../components/Banner';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ContentError } from '../../services/viewer/content-error';
 import type { ViewerItem } from '../../services/viewer/viewer-item';
 import { getErrorMessage } from '../../state/error-messages';
 import { useAccount, useServices } from '../../state/services-context';
 import { useFullImage } from '../../state/viewer-image';
+import { RetryBanner } from '../common/RetryBanner';
 
 /** Shows the thumbnail at once, and the full picture over it when that has loaded. */
 export function ImagePage({ item, isActive }: { item: ViewerItem; isActive: boolean }): ReactNode {
-  const { t } = useTranslation(['viewer', 'common']);
+  const { t } = useTranslation('viewer');
   const { ImageView } = useServices().adapters.mediaViews;
   const { bottomInset, toggleControls, reloadPage } = useViewer();
   const thumbnailSource = useAccount().contentLoader.getThumbnailSource(item);
@@ -46,12 +46,12 @@ export function ImagePage({ item, isActive }: { item: ViewerItem; isActive: bool
           <ProgressBar progress={progress} label={t('opening')} size="small" />
         )}
         {state.status === 'failed' && (
-          <Banner
+          <RetryBanner
             tone="neutral"
             icon="cloud-offline-outline"
             title={t('lowQuality')}
             message={getErrorMessage(state.error)}
-            action={{ label: t('common:tryAgain'), onPress: reloadPage }}
+            onRetry={reloadPage}
           />
         )}
       </FadingControls>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconTile } from '../../../components/IconTile';
+import { Row } from '../../../components/Row';
+import { RowLabel } from '../../../components/RowLabel';
 import { SettingsGroup } from '../../../components/SettingsGroup';
-import { SettingsRow } from '../../../components/SettingsRow';
 import type { FileItem } from '../../../services/files/file-item';
 import { FileRow } from '../../files/FileRow';
 
@@ -22,11 +24,10 @@ export function IdenticalCopiesGroup({ copies, onInclude }: IdenticalCopiesGroup
         <FileRow key={copy.id} item={copy} subtitle={t(copy.trashedAt ? 'trashed' : 'elsewhere')} />
       ))}
       {lockableIds.length > 0 && (
-        <SettingsRow
-          icon="add-circle-outline"
-          label={t('include', { count: lockableIds.length })}
-          onPress={() => onInclude(lockableIds)}
-        />
+        <Row onPress={() => onInclude(lockableIds)}>
+          <IconTile icon="add" />
+          <RowLabel label={t('include', { count: lockableIds.length })} color="accentText" />
+        </Row>
       )}
     </SettingsGroup>
   );
