@@ -44,6 +44,7 @@ test('actions', async ({ signedInPhone: { page }, account, baseURL, captureScree
   await getButton(page, 'Close').click();
 
   await renameItem(page, 'Fjord.jpg', 'harbor.jpg');
+  await page.getByRole('textbox', { name: 'Name' }).focus();
   await captureScreen('rename');
   await getButton(page, 'Cancel').click();
 
@@ -55,53 +56,6 @@ test('actions', async ({ signedInPhone: { page }, account, baseURL, captureScree
   await chooseItemAction(page, 'Fjord.jpg', 'Delete');
   await getButton(page, 'Move to trash').waitFor();
   await captureScreen('last-copy');
-});
-
-test('search', async ({ signedInPhone: phone, page, account, baseURL, captureScreen }) => {
-  await seedAccount(account, baseURL);
-  await openFiles(page);
-  await getButton(page, 'Search').click();
-  await captureScreen('search-prompt');
-
-  await page.getByRole('searchbox').fill('in');
-  await getButton(page, 'More for Prints.zip').waitFor();
-  await captureScreen('search-results');
-
-  await phone.setConnectionType('offline');
-  await page.getByRole('searchbox').fill('passport');
-  await page.getByText('Nothing found').waitFor();
-  await captureScreen('search-offline');
-});
-
-test('trash', async ({ signedInPhone: { page }, account, baseURL, captureScreen }) => {
-  await seedAccount(account, baseURL);
-  await openFiles(page);
-  await getButton(page, 'Trash').click();
-  await page.getByText('Trash is empty').waitFor();
-  await captureScreen('trash-empty');
-
-  const ids = (await account.listFiles()).map(({ id }) => id);
-  await account.api.POST('/trash', { body: { ids } });
-  await getItem(page, 'Prints.zip').waitFor();
-  await captureScreen('trash');
-
-  await getButton(page, 'Select').click();
-  await getItem(page, 'Norway', 'checkbox').click();
-  await captureScreen('trash-selection');
-
-  await getButton(page, 'Delete forever').click();
-  await captureScreen('trash-purge');
-});
-
-test('trash states', async ({ signedInPhone: phone, page, captureScreen }) => {
-  await phone.stallRequests(/^GET \/trash$/);
-  await openFiles(page);
-  await getButton(page, 'Trash').click();
-  await captureScreen('trash-loading');
-
-  await phone.setConnectionType('offline');
-  await getButton(page, 'Try again').waitFor();
-  await captureScreen('trash-offline');
 });
 
 test('states', async ({ signedInPhone: phone, page, account, captureScreen }) => {
@@ -149,4 +103,41 @@ test('nested folders', async ({ signedInPhone: { page }, account, captureScreen 
   await account.api.DELETE('/files/{id}', { params: { path: { id: folder.id } } });
   await getButton(page, 'Go back').waitFor();
   await captureScreen('missing');
+});
+
+test('folder picker', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  await account.createFolder('Taxes');
+  await account.uploadFile('Receipt.txt', 'first');
+  await openFiles(page);
+  await chooseItemAction(page, 'Receipt.txt', 'Move');
+  await phone.stallRequests(/^GET \/files$/);
+  await getButton(page, 'Open Taxes').click();
+  await captureScreen('picker-loading');
+
+  await phone.setConnectionType('offline');
+  await page.getByRole('dialog').getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen('picker-error');
+
+  await phone.restoreRequests();
+  await phone.setConnectionType('wifi');
+  await page.getByText('No folders in here').waitFor();
+  await captureScreen('picker-empty');
+
+  await getButton(page, 'New folder').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Receipts');
+  await captureScreen('new-folder');
+});
+
+test('over quota', async ({ signedInPhone: phone, page, account, stack, captureScreen }) => {
+  await account.createFolder('Taxes');
+  await account.uploadFile('Receipt.txt', 'first');
+  await stack.setUsedBytes(account.email, 2_100_000_000);
+  await phone.relaunch();
+  await openFiles(page);
+  await getItem(page, 'Taxes').waitFor();
+  await captureScreen('over-quota');
+
+  await getItem(page, 'Taxes').click();
+  await page.getByText('This folder is empty').waitFor();
+  await captureScreen('empty-folder');
 });

@@ -3,8 +3,7 @@ import { TestAccount } from '../../dev/accounts/test-account';
 import type { ServerStack } from '../../dev/stack/server-stack';
 import { chooseItemAction, getButton, getItem, openFiles } from '../support/file-steps';
 import { test } from '../support/screenshot-fixtures';
-import { openShared, replaceContent, sendInvitation, shareItem } from '../support/sharing-steps';
-import { getDocument } from '../support/viewer-steps';
+import { openShared, sendInvitation, shareItem } from '../support/sharing-steps';
 
 async function createNamedAccount(stack: ServerStack, name: string) {
   return new TestAccount(stack.apiUrl, await stack.signIn(`${name}@example.com`));
@@ -52,6 +51,7 @@ test('owner', async ({ signedInPhone: phone, page, account, stack, baseURL, capt
   await sendInvitation(page, maya.email);
   await page.getByText('already shared').waitFor();
   await page.getByText('can edit now').last().waitFor({ state: 'hidden' });
+  await page.getByRole('textbox', { name: 'Share with' }).focus();
   await captureScreen('already-shared');
 
   await page.getByRole('radio', { name: 'Activity' }).click();
@@ -78,6 +78,7 @@ test('member', async ({ signedInPhone: { page }, account, stack, baseURL, captur
   const ids = await seedItemIds(owner, baseURL);
   await shareItem(owner, ids.Norway, account.email, 'viewer');
   await shareItem(owner, ids.Recipes, account.email, 'editor');
+  await shareItem(owner, ids['Prints.zip'], account.email, 'viewer');
   await shareItem(owner, ids['Packing list.txt'], account.email, 'editor');
 
   await openShared(page);
@@ -90,6 +91,12 @@ test('member', async ({ signedInPhone: { page }, account, stack, baseURL, captur
   await captureScreen('viewer');
   await getButton(page, 'Close').click();
 
+  await getItem(page, 'Prints.zip').click();
+  await reportPresence(owner, ids['Prints.zip']);
+  await page.getByRole('img', { name: `${owner.email} is viewing` }).waitFor();
+  await captureScreen('archive');
+  await getButton(page, 'Back').click();
+
   await getItem(page, 'Norway').click();
   await getButton(page, 'Request edit').waitFor();
   await captureScreen('member-folder');
@@ -98,7 +105,14 @@ test('member', async ({ signedInPhone: { page }, account, stack, baseURL, captur
   await page.getByRole('button', { name: /People and activity.*Requested/ }).click();
   await page.getByText('Request sent').last().waitFor({ state: 'hidden' });
   await captureScreen('member-people');
+
+  const { data: requests } = await owner.api.GET('/edit-requests');
+  const path = { id: requests.items[0].editRequest.id };
+  await owner.api.POST('/edit-requests/{id}/decline', { params: { path } });
+  await page.getByText('The owner declined').waitFor();
+  await captureScreen('declined');
   await getButton(page, 'Close').click();
+  await captureScreen('declined-folder');
 
   await getButton(page, 'More for this folder').click();
   await getButton(page, 'Leave').waitFor();
@@ -107,31 +121,6 @@ test('member', async ({ signedInPhone: { page }, account, stack, baseURL, captur
   await getButton(page, 'Leave').click();
   await page.getByText('Leave “Norway”?').waitFor();
   await captureScreen('leave');
-});
-
-test('versions', async ({ signedInPhone: phone, page, account, captureScreen }) => {
-  await account.uploadFile('Menu.txt', 'Fish soup\n'.repeat(300));
-  await openFiles(page);
-  await replaceContent(phone, 'Menu.txt', 'Pizza');
-  await getItem(page, 'Menu.txt').filter({ hasText: '5 B ·' }).last().waitFor();
-  await chooseItemAction(page, 'Menu.txt', 'Earlier versions');
-  await getItem(page, 'Version 1').waitFor();
-  await captureScreen('versions');
-
-  await getItem(page, 'Version 1').click();
-  await getDocument(page).getByText('Fish soup').first().waitFor();
-  await captureScreen('version-viewer');
-  await getButton(page, 'Close').click();
-
-  await getButton(page, 'More for version 1').click();
-  await getButton(page, 'Restore').waitFor();
-  await captureScreen('version-menu');
-
-  await getButton(page, 'Remove').click();
-  await getButton(page, 'Remove version').click();
-  await page.getByText('No earlier versions').waitFor();
-  await page.getByText('Version 1 removed').last().waitFor({ state: 'hidden' });
-  await captureScreen('versions-empty');
 });
 
 test('loading', async ({ signedInPhone: phone, page, account, captureScreen }) => {
@@ -152,7 +141,11 @@ test('loading', async ({ signedInPhone: phone, page, account, captureScreen }) =
   await captureScreen('activity-loading');
 
   await phone.restoreRequests();
+  await phone.failRequests(/^GET \/shares\//);
   await page.getByRole('radio', { name: 'People' }).click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen('people-error');
+
   await page.getByRole('radio', { name: 'Activity' }).click();
   await page.getByText('No activity yet').waitFor();
   await captureScreen('activity-empty');

@@ -1,12 +1,10 @@
 import { createDocx, createPdf, createWav } from '../../test/factories/documents';
-import { createZip } from '../../test/factories/zip-archive';
 import { test } from '../support/screenshot-fixtures';
 import {
   getDocument,
   openFile,
   pausePlayback,
   pressButton,
-  pressRow,
   readSample,
 } from '../support/viewer-steps';
 
@@ -90,33 +88,6 @@ test('failures', async ({ signedInPhone: phone, page, account, captureScreen }) 
   await captureScreen('pdf-password');
 });
 
-test('archives', async ({ signedInPhone: { page }, account, captureScreen }) => {
-  const content = readSample('Norway/Summit.jpg');
-  await account.uploadFile('Empty.zip', createZip([]));
-  await account.uploadFile(
-    'Trip.zip',
-    createZip([
-      { name: 'Photos/Summit.jpg', content },
-      { name: 'Tickets.pdf', content, isEncrypted: true },
-      { name: 'Route.txt', content: 'Bergen, Flåm, Oslo' },
-    ]),
-  );
-
-  await openFile(page, 'Empty.zip');
-  await page.getByText('This archive is empty').waitFor();
-  await captureScreen('zip-empty');
-  await pressButton(page, 'Back');
-
-  await openFile(page, 'Trip.zip');
-  await page.getByText('Route.txt').waitFor();
-  await captureScreen('zip');
-  await pressRow(page, 'Photos');
-  await pressRow(page, 'Summit.jpg');
-  await page.getByRole('img', { name: 'Summit.jpg' }).locator('img').waitFor();
-  await pressButton(page, 'Info');
-  await captureScreen('zip-entry-info');
-});
-
 test('editor', async ({ signedInPhone: phone, page, account, captureScreen }) => {
   await account.uploadFile('Packing list.txt', readSample('Packing list.txt'));
   await openFile(page, 'Packing list.txt');
@@ -129,24 +100,4 @@ test('editor', async ({ signedInPhone: phone, page, account, captureScreen }) =>
   await page.getByText('Your changes aren’t saved yet').waitFor();
   await pressButton(page, 'Back');
   await captureScreen('editor-discard');
-});
-
-test('convert', async ({ signedInPhone: phone, page, account, stack, email, captureScreen }) => {
-  await account.uploadFile('Fjord.jpg', readSample('Norway/Fjord.jpg'));
-  await openFile(page, 'Fjord.jpg');
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Convert');
-  await page.getByText('Convert to PNG').waitFor();
-  await captureScreen('convert');
-
-  await pressButton(page, 'Convert to PNG');
-  await page.getByRole('button', { name: 'Open Fjord.png' }).waitFor();
-  await captureScreen('convert-done');
-
-  await stack.setUsedBytes(email, 1_999_999_990);
-  await page.getByText('WebP', { exact: true }).click();
-  await pressButton(page, 'Convert to WebP');
-  await page.getByText('Not converted to WebP').waitFor();
-  await phone.setConnectionType('offline');
-  await captureScreen('convert-failed-offline');
 });
