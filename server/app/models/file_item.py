@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
@@ -107,7 +108,7 @@ class FileItem(Base):
         ),
     )
     # Otherwise every INSERT would return `folder_id`.
-    __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012
+    __mapper_args__: Mapping[str, bool] = {"eager_defaults": False}
 
     id: Mapped[PrimaryKey] = mapped_column()
     # No cascade: deleting a file must also queue its object for deletion.
