@@ -6,6 +6,7 @@ import { LockingReviewStep } from './LockingReviewStep';
 import { LockingSummary } from './LockingSummary';
 import { PhoneCopyStep } from './PhoneCopyStep';
 import { hasErrorCode } from '../../../api/errors';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { GroupedScreen } from '../../../components/GroupedScreen';
@@ -44,14 +45,15 @@ export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking
     const hasWarnings = removal.isSuccess && hasRemovalWarnings(removal.data);
     const message = hasWarnings ? reason : t('locking.failedMessage', { reason });
     if (hasErrorCode(error, 'quota_exceeded')) {
+      const footer = (
+        <>
+          <UpgradeButton />
+          <Button label={t('common:tryAgain')} variant="text" onPress={onRetry} />
+        </>
+      );
       return (
-        <GroupedScreen header={header} footer={<UpgradeButton />}>
-          <EmptyState
-            icon="cloud-outline"
-            title={t('locking.failed')}
-            message={message}
-            action={{ label: t('common:tryAgain'), onPress: onRetry }}
-          />
+        <GroupedScreen header={header} footer={footer}>
+          <EmptyState icon="cloud-outline" title={t('locking.failed')} message={message} />
         </GroupedScreen>
       );
     }
