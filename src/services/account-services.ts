@@ -134,6 +134,7 @@ export async function openAccountServices({
         startSyncScheduler({ adapters, ...sync }),
         transfers.startScheduler(),
         photos.startScheduler(),
+        photos.timeline.startScheduler(),
         purchases.startScheduler(),
       ];
     },
