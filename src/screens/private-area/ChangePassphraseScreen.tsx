@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { EMPTY_PASSPHRASE_VALUES, PassphraseField } from './PassphraseField';
+import { EMPTY_PASSPHRASE_VALUES, PassphraseField, type PassphraseValues } from './PassphraseField';
 import { hasErrorCode } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -18,12 +19,13 @@ export function ChangePassphraseScreen({
   navigation,
 }: PrivateScreenProps<'ChangePassphrase'>): ReactNode {
   const { t } = useTranslation(['privateArea', 'common']);
-  const form = useForm({ defaultValues: EMPTY_PASSPHRASE_VALUES });
+  // An error closes the keyboard, which would hide it under a focused field.
+  const form = useForm({ defaultValues: EMPTY_PASSPHRASE_VALUES, shouldFocusError: false });
   const changePassphrase = useChangePassphraseMutation();
   const showToast = useToast();
   const formError = form.formState.errors.root?.message;
 
-  const submitForm = form.handleSubmit((values) => {
+  function savePassphrase(values: PassphraseValues) {
     if (changePassphrase.isPending) return;
     changePassphrase.mutate(values, {
       onSuccess() {
@@ -32,10 +34,13 @@ export function ChangePassphraseScreen({
       },
       onError(error) {
         const target = hasErrorCode(error, 'wrong_passphrase') ? 'currentPassphrase' : 'root';
+        Keyboard.dismiss();
         form.setError(target, { message: getErrorMessage(error) });
       },
     });
-  });
+  }
+
+  const submitForm = form.handleSubmit(savePassphrase, () => Keyboard.dismiss());
 
   return (
     <FormScreen

@@ -10,7 +10,7 @@ import {
 
 /** A form shows only the fields that it needs. */
 export const EMPTY_PASSPHRASE_VALUES = { currentPassphrase: '', passphrase: '', confirmation: '' };
-type PassphraseValues = typeof EMPTY_PASSPHRASE_VALUES;
+export type PassphraseValues = typeof EMPTY_PASSPHRASE_VALUES;
 
 interface PassphraseFieldProps {
   control: Control<PassphraseValues>;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Headline } from './Headline';
 import { LockPage } from './LockPage';
-import { EMPTY_PASSPHRASE_VALUES, PassphraseField } from './PassphraseField';
+import { EMPTY_PASSPHRASE_VALUES, PassphraseField, type PassphraseValues } from './PassphraseField';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { usePassphraseMutation } from '../../state/private-area';
@@ -12,13 +13,16 @@ import { useErrorToast } from '../common/use-error-toast';
 
 export function SetUpForm(): ReactNode {
   const { t } = useTranslation('privateArea');
-  const form = useForm({ defaultValues: EMPTY_PASSPHRASE_VALUES });
+  // An error closes the keyboard, which would hide it under a focused field.
+  const form = useForm({ defaultValues: EMPTY_PASSPHRASE_VALUES, shouldFocusError: false });
   const createLock = usePassphraseMutation('createLock');
   const showError = useErrorToast();
 
-  const submitForm = form.handleSubmit(({ passphrase }) => {
+  function savePassphrase({ passphrase }: PassphraseValues) {
     if (!createLock.isPending) createLock.mutate(passphrase, { onError: showError });
-  });
+  }
+
+  const submitForm = form.handleSubmit(savePassphrase, () => Keyboard.dismiss());
 
   return (
     <LockPage
