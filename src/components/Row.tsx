@@ -48,7 +48,15 @@ export function Row({
         </View>
       )}
       {trailing ? (
-        <View style={[styles.trailing, isInGroup && styles.trailingInGroup]}>{trailing}</View>
+        <View
+          style={[
+            styles.trailing,
+            isInGroup && styles.trailingInGroup,
+            isLargeText && styles.paddedTrailing,
+          ]}
+        >
+          {trailing}
+        </View>
       ) : null}
       <View style={[styles.divider, isInGroup ? styles.groupDivider : styles.listDivider]} />
     </View>
@@ -60,6 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // A trailing icon stays beside the content, and a text button moves below it.
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wideContent: { flexBasis: '70%' },
+  paddedTrailing: { paddingVertical: spacing.md },
   content: {
     flex: 1,
     minHeight: sizes.row,

@@ -78,11 +78,9 @@ export const PhotoTile = memo(function PhotoTile({
             )}
           </View>
         )}
-        {tile.state !== 'backed_up' && (
-          <View style={[styles.badge, styles.stateBadge, tile.state === 'damaged' && styles.alert]}>
-            <Icon name={STATE_ICONS[tile.state]} size="xs" color="onMedia" />
-          </View>
-        )}
+        <View style={[styles.badge, styles.stateBadge, tile.state === 'damaged' && styles.alert]}>
+          <Icon name={STATE_ICONS[tile.state]} size="xs" color="onMedia" />
+        </View>
       </View>
       {isSelecting && (
         <View style={styles.checkbox}>

@@ -28,7 +28,7 @@ interface TotalsSheetProps {
   onSaveAll: () => void;
 }
 
-/** Also the legend of the badges on the tiles. A backed-up tile has none. */
+/** Also the legend of the badges on the tiles. */
 export function TotalsSheet({
   totals,
   isVisible,
