@@ -22,6 +22,7 @@ function reportFontScale(): void {
   updateDimensions();
   // This listener precedes the app's, and all receive the same object.
   Dimensions.addEventListener('change', updateDimensions);
+  // Dimensions emits `change` only after a resize.
   fontScaleStore.subscribe(() => visualViewport?.dispatchEvent(new Event('resize')));
 }
 

@@ -21,11 +21,16 @@ export function trackFocusedInput(): void {
   const updateFocusedInput = () =>
     keyboardStore.setState({ focusedInput: document.querySelector(':focus:read-write') });
   document.addEventListener('focusin', updateFocusedInput);
-  // A press moves the focus first. Closing then would move the pressed button before its click.
-  document.addEventListener('focusout', () => {
-    if (!document.querySelector(':active')) setTimeout(updateFocusedInput);
-  });
-  document.addEventListener('pointerup', () => setTimeout(updateFocusedInput));
+  document.addEventListener('focusout', () => setTimeout(updateFocusedInput));
+  // On a phone, pressing a control leaves the focus in the text input.
+  document.addEventListener(
+    'mousedown',
+    (event) => {
+      const isControl = (event.target as Element).closest('[tabindex="0"]:not(:read-write)');
+      if (isControl && keyboardStore.getState().isEnabled) event.preventDefault();
+    },
+    { capture: true },
+  );
 }
 
 /** Returns 0 while the on-screen keyboard is closed. */

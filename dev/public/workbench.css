@@ -46,6 +46,16 @@
   border-radius: var(--screen-radius);
 }
 
+/* Covers the antialiased corners, where the page's white canvas shows through. */
+.phone-frame::after {
+  content: '';
+  position: absolute;
+  inset: -2px;
+  border: 3px solid #17140f;
+  border-radius: calc(var(--screen-radius) + 2px);
+  pointer-events: none;
+}
+
 .workbench aside {
   flex: 0 1 700px;
   min-width: 320px;

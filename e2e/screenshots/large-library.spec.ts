@@ -47,10 +47,15 @@ test('the date scrubber', async ({ signedInPhone: { page }, captureGesture }) =>
   await page.getByText('5,000 on this phone').waitFor({ timeout: 120_000 });
   await captureGesture('scrubber', async () => {
     const releaseScrubber = await dragScrubber(page, 0.5);
-    await page
-      .getByRole('button', { name: /\(\d{4}\)\.jpg/ })
-      .nth(20)
-      .waitFor();
+    await page.waitForFunction(hasImageInViewport);
     return releaseScrubber;
   });
 });
+
+/** Runs in the page. After a jump, the grid shows empty cells until their page of tiles loads. */
+function hasImageInViewport() {
+  return [...document.images].some((image) => {
+    const { top } = image.getBoundingClientRect();
+    return top > 0 && top < innerHeight && image.checkVisibility({ opacityProperty: true });
+  });
+}

@@ -80,10 +80,11 @@ async function* applyKeyboardVariant(phone: PhoneDriver, variant: string): Async
 
 async function saveStableScreenshot(page: Page, filePath: string) {
   await page.evaluate(waitForTransitions);
-  // An image that loads lazily stays incomplete while it is hidden or off screen.
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
+  await page.waitForFunction(() => {
+    // A lazy image would stay incomplete while it is hidden or off screen.
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
   let previousFrame = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
     const frame = await page.screenshot({ path: filePath, animations: 'disabled' });
