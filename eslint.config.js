@@ -27,6 +27,43 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) 
   message: 'Imports run one way; see docs/architecture.md.',
 }));
 
+/** The entries of src/services, lowest first. None may import a later one, so there is no cycle. */
+const SERVICE_ORDER = [
+  'files',
+  'file-provider',
+  'library',
+  'phone-storage',
+  'plan',
+  'uploads',
+  'downloads',
+  'convert',
+  'offline',
+  'sharing',
+  'sync',
+  'backup',
+  'background',
+  'cleanup',
+  'cloud-storage',
+  'transfers',
+  'viewer',
+  'archives',
+  'versions',
+  'photos',
+  'save-to-phone',
+  'private-area',
+  'photo-services.ts',
+  'account-services.ts',
+  'account',
+  'session',
+  'create-services.ts',
+].map((entry) => `src/services/${entry}`);
+
+const serviceZones = SERVICE_ORDER.slice(0, -1).map((target, index) => ({
+  target,
+  from: SERVICE_ORDER.slice(index + 1),
+  message: 'A service imports only those before it in SERVICE_ORDER.',
+}));
+
 module.exports = defineConfig([
   globalIgnores(['server', 'ios', 'android', '.data', '**/dist', '**/.expo', 'src/api/schema.ts']),
   expoConfig,
@@ -61,7 +98,13 @@ module.exports = defineConfig([
       'import/no-nodejs-modules': 'error',
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: ['src', 'index.ts'], from: ['dev', 'test'] }] },
+        {
+          zones: [
+            ...layerZones,
+            ...serviceZones,
+            { target: ['src', 'index.ts'], from: ['dev', 'test'] },
+          ],
+        },
       ],
     },
   },

@@ -3,9 +3,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { ApiError, NetworkError } from '../api/errors';
 import { i18n } from '../locales/i18n';
 import { TransferError } from '../services/downloads/transfer-error';
+import { ContentError } from '../services/files/content-error';
 import { StoreError } from '../services/plan/store-error';
 import { PrivateAreaError } from '../services/private-area/private-area-error';
-import { ContentError } from '../services/viewer/content-error';
 
 /** Maps any error to the text that users see. An API code without wording fails the type check. */
 export function getErrorMessage(error: unknown): string {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { type ContentState, useViewerContent } from './viewer-content';
 import type { MediaSource } from '../interfaces/media-views';
-import { ContentError } from '../services/viewer/content-error';
+import { ContentError } from '../services/files/content-error';
 import type { ViewerItem } from '../services/viewer/viewer-item';
 
 interface FullImage {

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 
 import type { ByteRange } from '../interfaces/file-system';
-import { ContentError } from '../services/viewer/content-error';
+import { ContentError } from '../services/files/content-error';
 import {
   type DocumentDescriptor,
   type HostMessage,

@@ -9,7 +9,7 @@ import {
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 import { readDocumentBytes, requestPassword } from './host';
-import { ContentError } from '../services/viewer/content-error';
+import { ContentError } from '../services/files/content-error';
 import { MAX_READ_BYTES } from '../services/viewer/document-messages';
 
 /** Character maps, symbol fonts and image decoders in base64, by file name. The build defines it. */

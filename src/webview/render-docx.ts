@@ -2,7 +2,7 @@ import { convertToHtml } from 'mammoth';
 
 import { readDocumentBytes } from './host';
 import { sanitizeHtml } from './sanitize-html';
-import { ContentError } from '../services/viewer/content-error';
+import { ContentError } from '../services/files/content-error';
 
 /** mammoth holds the whole document, and its pictures again as base64. */
 const MAX_DOCX_BYTES = 50_000_000;

@@ -1,5 +1,5 @@
 import type { FileType } from '../../components/TypeTile';
-import { type FileFormat, getFileFormat } from '../../services/viewer/file-format';
+import { type FileFormat, getFileFormat } from '../../services/files/file-format';
 
 const TILE_TYPES: Partial<Record<FileFormat, FileType>> = {
   image: 'image',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import type { IconName } from '../../components/Icon';
-import { ContentError, type ContentFailure } from '../../services/viewer/content-error';
+import { ContentError, type ContentFailure } from '../../services/files/content-error';
 import { getErrorMessage } from '../../state/error-messages';
 
 const FAILURE_ICONS: Partial<Record<ContentFailure, IconName>> = {

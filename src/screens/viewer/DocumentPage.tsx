@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { DocumentView } from './DocumentView';
 import { PageFailure } from './PageFailure';
 import { PageProgress } from './PageProgress';
+import { getExtension } from '../../services/files/file-format';
 import type { DocumentDescriptor } from '../../services/viewer/document-messages';
-import { getExtension } from '../../services/viewer/file-format';
 import type { ViewerItem } from '../../services/viewer/viewer-item';
 import { useViewerContent } from '../../state/viewer-content';
 

@@ -9,7 +9,7 @@ import { useViewer } from './viewer-context';
 import type { Size } from './zoom-geometry';
 import { ZoomableView } from './ZoomableView';
 import { ProgressBar } from '../../components/ProgressBar';
-import { ContentError } from '../../services/viewer/content-error';
+import { ContentError } from '../../services/files/content-error';
 import type { ViewerItem } from '../../services/viewer/viewer-item';
 import { getErrorMessage } from '../../state/error-messages';
 import { useAccount, useServices } from '../../state/services-context';

@@ -6,7 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import { formatBytes } from '../../lib/format-bytes';
 import { formatDateTime } from '../../lib/format-date';
 import { formatDuration } from '../../lib/format-duration';
-import { getItemFormat } from '../../services/viewer/file-format';
+import { getItemFormat } from '../../services/viewer/item-format';
 import type { ViewerItem } from '../../services/viewer/viewer-item';
 import { useAssetDetailsQuery } from '../../state/viewer-content';
 import { InfoRow } from '../files/InfoRow';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { FileViewer } from './FileViewer';
 import type { ViewerProps } from './viewer-props';
-import { getItemFormat } from '../../services/viewer/file-format';
+import { getItemFormat } from '../../services/viewer/item-format';
 import { getContentKey, type ViewerItem } from '../../services/viewer/viewer-item';
 import { ArchiveViewer } from '../archives/ArchiveViewer';
 

@@ -5,8 +5,8 @@ import { DocumentPage } from './DocumentPage';
 import { ImagePage } from './ImagePage';
 import { PageFailure } from './PageFailure';
 import { VideoPage } from './VideoPage';
-import { ContentError } from '../../services/viewer/content-error';
-import { getItemFormat } from '../../services/viewer/file-format';
+import { ContentError } from '../../services/files/content-error';
+import { getItemFormat } from '../../services/viewer/item-format';
 import type { ViewerItem } from '../../services/viewer/viewer-item';
 
 interface ViewerPageProps {

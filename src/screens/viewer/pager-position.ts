@@ -1,4 +1,4 @@
-import { isPhotoOrVideo } from '../../services/viewer/file-format';
+import { isPhotoOrVideo } from '../../services/viewer/item-format';
 import type { ViewerItem } from '../../services/viewer/viewer-item';
 
 export type PageDirection = 'previous' | 'next';

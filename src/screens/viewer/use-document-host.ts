@@ -4,8 +4,8 @@ import { type RefObject, useCallback, useEffect, useState } from 'react';
 import { useDocumentCssVariables } from './use-document-css-variables';
 import { useViewer } from './viewer-context';
 import type { WebViewHandle } from '../../interfaces/media-views';
+import { ContentError } from '../../services/files/content-error';
 import type { ByteReader } from '../../services/viewer/byte-reader';
-import { ContentError } from '../../services/viewer/content-error';
 import type {
   DocumentDescriptor,
   HostMessage,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatBytes } from '../../lib/format-bytes';
-import { getItemFormat } from '../../services/viewer/file-format';
+import { getItemFormat } from '../../services/viewer/item-format';
 import type { ViewerItem } from '../../services/viewer/viewer-item';
 
 /** Returns text such as "Photo · 2.4 MB". */

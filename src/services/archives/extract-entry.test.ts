@@ -6,7 +6,7 @@ import { extractEntry } from './extract-entry';
 import { readArchive } from './read-archive';
 import { createMemoryReader, createZip } from '../../../test/factories/zip-archive';
 import { AbortError } from '../../lib/abort';
-import { ContentError } from '../viewer/content-error';
+import { ContentError } from '../files/content-error';
 
 const CONTENT = randomBytes(2_500_000).toString('hex');
 

@@ -12,8 +12,8 @@ import {
 import type { ZipEntry } from './central-directory';
 import { readZipRecord } from './zip-records';
 import { yieldToEventLoop } from '../../lib/delay';
+import { ContentError } from '../files/content-error';
 import type { ByteReader } from '../viewer/byte-reader';
-import { ContentError } from '../viewer/content-error';
 import type { ContentOptions } from '../viewer/viewer-item';
 
 // Field offsets are those of PKWARE's APPNOTE.TXT, section 4.3.7.

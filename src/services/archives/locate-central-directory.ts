@@ -1,7 +1,7 @@
 import { readZipRecord, type ZipRecord } from './zip-records';
 import type { ByteRange } from '../../interfaces/file-system';
+import { ContentError } from '../files/content-error';
 import type { ByteReader } from '../viewer/byte-reader';
-import { ContentError } from '../viewer/content-error';
 
 // Field offsets are those of PKWARE's APPNOTE.TXT, sections 4.3.14 to 4.3.16.
 const END_RECORD = {

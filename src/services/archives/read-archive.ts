@@ -2,8 +2,8 @@ import { parseCentralDirectory, type ZipEntry } from './central-directory';
 import { locateCentralDirectory } from './locate-central-directory';
 import { readZipRecord } from './zip-records';
 import { yieldToEventLoop } from '../../lib/delay';
+import { ContentError } from '../files/content-error';
 import type { ByteReader } from '../viewer/byte-reader';
-import { ContentError } from '../viewer/content-error';
 
 const MAX_ENTRY_COUNT = 100_000;
 const MAX_DIRECTORY_BYTES = 40_000_000;

@@ -1,6 +1,6 @@
 import type { ByteRange } from '../../interfaces/file-system';
+import { ContentError } from '../files/content-error';
 import type { ByteReader } from '../viewer/byte-reader';
-import { ContentError } from '../viewer/content-error';
 
 /** Little-endian fields of a ZIP record. Reading past its end means that the archive is damaged. */
 export class ZipRecord {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { getPreviewPath, needsPreview, storePreview } from './preview-download';
+import { waitForPreview } from './server-preview';
 import { type DownloadOptions, downloadVerifiedFile } from './verified-download';
 import type { ApiClient } from '../../api/client';
 import type { Database } from '../../database/database';
@@ -11,7 +12,6 @@ import { runWithLinkedAbort, throwIfAborted } from '../../lib/abort';
 import { KeyedMutex } from '../../lib/keyed-mutex';
 import type { FileItem } from '../files/file-item';
 import { toLocalFileName } from '../files/sanitize-name';
-import { waitForPreview } from '../viewer/server-preview';
 
 export const MAX_CACHE_BYTES = 500_000_000;
 

@@ -16,8 +16,8 @@ import { AbortError, throwIfAborted } from '../../lib/abort';
 import { forEachConcurrently } from '../../lib/concurrency';
 import { runWithStallTimeout } from '../../lib/stall-timeout';
 import { ThrottledTask } from '../../lib/throttled-task';
+import { ContentError } from '../files/content-error';
 import type { FileItem } from '../files/file-item';
-import { ContentError } from '../viewer/content-error';
 
 const DOWNLOAD_CONCURRENCY = 4;
 const REFRESH_DELAY_MS = 300;

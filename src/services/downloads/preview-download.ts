@@ -4,8 +4,8 @@ import { TransferError } from './transfer-error';
 import type { Database } from '../../database/database';
 import { type DownloadKey, upsertPreview } from '../../database/queries/downloads';
 import { throwIfAborted } from '../../lib/abort';
+import { getFileFormat } from '../files/file-format';
 import type { FileItem } from '../files/file-item';
-import { getFileFormat } from '../viewer/file-format';
 
 type PreviewedFile = Pick<FileItem, 'name' | 'sha256'>;
 

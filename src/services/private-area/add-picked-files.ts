@@ -9,8 +9,8 @@ import {
   type TransferOptions,
 } from './transfer-run';
 import type { PickedFile } from '../../interfaces/file-picker';
+import { getExtension, getFileFormat } from '../files/file-format';
 import { sanitizeFileName } from '../files/sanitize-name';
-import { getExtension, getFileFormat } from '../viewer/file-format';
 
 type PreparedFile = PickedFile & Pick<ItemMetadata, 'media'>;
 

@@ -1,6 +1,6 @@
-import { ContentError } from './content-error';
 import type { ApiClient } from '../../api/client';
 import type { ByteRange, FileSystem } from '../../interfaces/file-system';
+import { ContentError } from '../files/content-error';
 
 /** Random access to a file, wherever it is stored. */
 export interface ByteReader {

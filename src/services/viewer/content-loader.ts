@@ -1,5 +1,4 @@
 import { type ByteReader, createRemoteReader, openFileReader } from './byte-reader';
-import { ContentError } from './content-error';
 import { exportAsset } from './export-asset';
 import { TemporaryFiles } from './temporary-files';
 import type { ContentOptions, ViewerItem } from './viewer-item';
@@ -8,6 +7,7 @@ import { NetworkError } from '../../api/errors';
 import type { Adapters } from '../../interfaces/adapters';
 import type { MediaSource } from '../../interfaces/media-views';
 import type { DownloadCache } from '../downloads/download-cache';
+import { ContentError } from '../files/content-error';
 
 /** A larger cloud file is read by range. A smaller one is downloaded, so that it opens offline. */
 const MAX_DOWNLOAD_BYTES = 5_000_000;

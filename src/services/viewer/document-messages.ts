@@ -1,5 +1,5 @@
-import type { ContentFailure } from './content-error';
 import type { ByteRange } from '../../interfaces/file-system';
+import type { ContentFailure } from '../files/content-error';
 
 /** Base64-encoding one read of this size holds the app's JavaScript thread for about a frame. */
 export const MAX_READ_BYTES = 128 * 1024;

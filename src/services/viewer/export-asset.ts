@@ -1,6 +1,6 @@
-import { ContentError } from './content-error';
 import type { TemporaryFiles } from './temporary-files';
 import type { MediaLibrary } from '../../interfaces/media-library';
+import { ContentError } from '../files/content-error';
 
 /** Copies what the library shows for an asset, its edit or else its original, to a temporary file. */
 export async function exportAsset(

@@ -1,8 +1,8 @@
-import { ContentError } from './content-error';
 import type { Crypto } from '../../interfaces/crypto';
 import type { FileSystem } from '../../interfaces/file-system';
 import { throwIfAborted } from '../../lib/abort';
 import { generateUuid } from '../../lib/uuid';
+import { ContentError } from '../files/content-error';
 import { toLocalFileName } from '../files/sanitize-name';
 
 interface TemporaryFileRequest {

@@ -1,8 +1,8 @@
-import { ContentError } from './content-error';
 import type { ContentLoader } from './content-loader';
 import { canEditText, decodeTextFile, encodeTextFile, type TextFile } from './text-file';
 import { type ContentOptions, createCloudItem } from './viewer-item';
 import type { FileSystem } from '../../interfaces/file-system';
+import { ContentError } from '../files/content-error';
 import type { FileItem } from '../files/file-item';
 import { convertOutcomeToError } from '../uploads/upload-outcome';
 import { createFileSource } from '../uploads/upload-source';

@@ -1,6 +1,6 @@
-import { ContentError } from './content-error';
-import { type FileFormat, getFileFormat } from './file-format';
 import type { Schemas } from '../../api/types';
+import { ContentError } from '../files/content-error';
+import { type FileFormat, getFileFormat } from '../files/file-format';
 
 /** A native text field lays out all of its text on each keystroke. */
 const MAX_EDITABLE_BYTES = 200_000;

@@ -1,7 +1,7 @@
-import { ContentError } from './content-error';
 import { type ApiClient, unwrapResponse } from '../../api/client';
 import { hasErrorCode } from '../../api/errors';
 import { waitForDelay } from '../../lib/delay';
+import { ContentError } from '../files/content-error';
 
 const POLL_INTERVAL_MS = 500;
 

@@ -1,5 +1,3 @@
-import type { ViewerItem } from './viewer-item';
-
 const EXTENSIONS_BY_FORMAT = {
   image: 'arw avif bmp cr2 cr3 dng gif heic heif ico jpe jpeg jpg nef png tif tiff webp',
   video: '3gp avi m4v mkv mov mp4 mpeg mpg webm wmv',
@@ -31,19 +29,4 @@ export function getExtension(fileName: string): string {
 export function getFileFormat(fileName: string): FileFormat {
   const extension = getExtension(fileName);
   return extension === '' ? 'text' : (FORMATS_BY_EXTENSION.get(extension) ?? 'other');
-}
-
-export function getItemFormat(item: ViewerItem): FileFormat {
-  if (item.source === 'library') return item.mediaType === 'photo' ? 'image' : 'video';
-  if (item.source === 'cloud' && getExtension(item.name) === '') {
-    const { category } = item.file;
-    if (category === 'image' || category === 'video' || category === 'audio' || category === 'pdf')
-      return category;
-  }
-  return getFileFormat(item.name);
-}
-
-export function isPhotoOrVideo(item: ViewerItem): boolean {
-  const format = getItemFormat(item);
-  return format === 'image' || format === 'video';
 }

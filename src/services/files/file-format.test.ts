@@ -1,5 +1,4 @@
-import { getFileFormat, getItemFormat } from './file-format';
-import { createCloudItem } from './viewer-item';
+import { getFileFormat } from './file-format';
 
 it.each([
   ['IMG_0001.HEIC', 'image'],
@@ -13,8 +12,4 @@ it.each([
   ['a.constructor', 'other'],
 ])('shows %s as %s', (name, format) => {
   expect(getFileFormat(name)).toBe(format);
-});
-
-it('uses the category of a cloud file that has no extension', () => {
-  expect(getItemFormat(createCloudItem({ name: 'Holiday', category: 'image' }))).toBe('image');
 });
