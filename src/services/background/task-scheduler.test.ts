@@ -1,5 +1,6 @@
 import { startTaskScheduler } from './task-scheduler';
 import { createBackgroundFixture } from '../../../test/background-fixture';
+import { waitForState } from '../../../test/wait-for-state';
 
 async function createScheduledPhone() {
   const fixture = await createBackgroundFixture();
@@ -41,6 +42,17 @@ it('starts the task when the app is left with a queue', async () => {
   fixture.networkMonitor.setConnectionType('cellular');
   fixture.mediaLibrary.addAsset();
   await fixture.runTask();
+
+  fixture.device.setAppState('background');
+
+  expect(fixture.backgroundTasks.startRequestCount).toBe(1);
+});
+
+it('starts the task when the app is left before a change was scanned', async () => {
+  const fixture = await createScheduledPhone();
+  await fixture.runTask();
+  fixture.phone.account.library.recordUnscannedChange();
+  await waitForState(fixture.backup.statusStore, ({ state }) => state !== 'complete');
 
   fixture.device.setAppState('background');
 

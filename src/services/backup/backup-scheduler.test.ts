@@ -130,6 +130,35 @@ it('scans once more for all the changes that closely follow a scan', async () =>
   expect(scan).toHaveBeenCalledTimes(2);
 });
 
+describe('a photo that is added during the scan cooldown', () => {
+  async function addPhotoDuringCooldown() {
+    const { backup, mediaLibrary, startScheduler } = await createBackupFixture();
+    installFakeTimeouts();
+    startScheduler();
+    mediaLibrary.addAsset();
+    await waitForVerifiedItem(backup);
+    mediaLibrary.addAsset();
+    return backup;
+  }
+
+  it('keeps the status from being complete', async () => {
+    const backup = await addPhotoDuringCooldown();
+
+    await backup.runBackup();
+
+    expect(backup.statusStore.getState()).toMatchObject({ state: 'scanning', totalCount: 1 });
+  });
+
+  it('is backed up after the cooldown', async () => {
+    const backup = await addPhotoDuringCooldown();
+
+    jest.advanceTimersToNextTimer();
+    await waitForState(backup.statusStore, (status) => status.verifiedCount === 2);
+
+    expect(backup.statusStore.getState().state).toBe('complete');
+  });
+});
+
 it('leaves no timer behind when it stops', async () => {
   const { startScheduler } = await createBackupFixture();
   installFakeTimeouts();

@@ -51,7 +51,10 @@ export function startBackupScheduler(dependencies: SchedulerDependencies): Sched
 
   const subscriptions = [
     backup.addWorkListener(requestRun),
-    adapters.mediaLibrary.addChangeListener(() => changeScanTask.requestRun()),
+    adapters.mediaLibrary.addChangeListener(() => {
+      library.recordUnscannedChange();
+      changeScanTask.requestRun();
+    }),
     adapters.device.addAppStateListener((appState) => {
       if (appState === 'active') requestScan();
     }),

@@ -31,7 +31,7 @@ export async function createStatusPublisher(
 
   async function readStatus(revision: number): Promise<BackupStatus> {
     // Read before the totals, so that `finished` is never combined with counts from before the scan.
-    const { scanState } = library.store.getState();
+    const { scanState, hasUnscannedChanges } = library.store.getState();
     const conditions = conditionMonitor.store.getState();
     const { isRunning, interruption } = engine.store.getState();
     const totals = await selectBackupTotals(database);
@@ -44,7 +44,7 @@ export async function createStatusPublisher(
     return deriveBackupStatus({
       conditions,
       totals,
-      scanState,
+      scanState: hasUnscannedChanges ? 'pending' : scanState,
       interruption,
       bytesPerSecond,
       revision,

@@ -29,6 +29,8 @@ export interface LibraryState {
   /** Null until the first scan has read it. */
   permission: MediaPermission | null;
   scanState: 'pending' | 'scanning' | 'finished' | 'failed';
+  /** The library has changed since the last scan started. */
+  hasUnscannedChanges: boolean;
   /** The number of assets that the last complete scan listed. */
   assetCount: number;
   /** Changes when a scan or `refreshCloudStates` has written to the index. */
@@ -44,6 +46,7 @@ export class LibraryService {
   readonly store = createStore<LibraryState>(() => ({
     permission: null,
     scanState: 'pending',
+    hasUnscannedChanges: false,
     assetCount: 0,
     revision: 0,
   }));
@@ -56,6 +59,12 @@ export class LibraryService {
     const { api, database } = dependencies;
     // Each finished upload queues a transaction here, and screens must not wait behind them.
     this.hashStates = new HashStateTracker(database.createPriorityView('low'), api);
+  }
+
+  /** Call for a change whose scan may be postponed. */
+  recordUnscannedChange(): void {
+    if (this.store.getState().hasUnscannedChanges) return;
+    this.store.setState({ hasUnscannedChanges: true });
   }
 
   /** Reads the permission and updates the index. A failure is reported through `scanState`. */
@@ -157,7 +166,7 @@ export class LibraryService {
     };
     try {
       throwIfAborted(signal);
-      this.store.setState({ scanState: 'scanning' });
+      this.store.setState({ scanState: 'scanning', hasUnscannedChanges: false });
       const { access } = await this.refreshPermission();
       let assetCount = 0;
       if (access === 'full' || access === 'limited') {
