@@ -31,13 +31,13 @@ export async function createBackupFixture({ platform = 'ios', settings = {}, ...
   return fixture;
 }
 
-async function launchServices({ server, adapters, email = EMAIL, readTimeoutMs = undefined }) {
+async function launchServices({ server, adapters, email = EMAIL }) {
   const { fileSystem, httpClient, mediaLibrary } = adapters;
   const { token, user } = server.signIn(email);
   const api = createTestApi({ baseUrl: server.baseUrl, httpClient, token });
   const database = await openAccountDatabase(adapters.sqlite, user.id);
   const uploader = createUploader({ api, fileSystem, retryDelaysMs: [0, 0, 0] });
-  const library = new LibraryService({ api, database, mediaLibrary, readTimeoutMs });
+  const library = new LibraryService({ api, database, mediaLibrary });
   const backup = await createBackupService({ adapters, api, database, library, uploader });
   disposers.push(
     () => database.close(),

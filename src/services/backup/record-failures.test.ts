@@ -3,15 +3,16 @@ import { createBackupFixture } from '../../../test/backup-fixture';
 import { dropRequest, respondWithError } from '../../../test/fakes/request-handlers';
 import { PART_SIZE_BYTES } from '../uploads/parts';
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 describe('failures', () => {
-  it.each(['unreadable', 'hanging'])('verifies 99 of 100 when one is %s', async (readBehavior) => {
-    const { mediaLibrary, scanAndBackUp, listItems, getStatus } = await createBackupFixture({
-      readTimeoutMs: 2_000,
-    });
+  it('verifies 99 of 100 when one is unreadable', async () => {
+    const { mediaLibrary, scanAndBackUp, listItems, getStatus } = await createBackupFixture();
     const assets = mediaLibrary.addAssets(100);
-    mediaLibrary.setReadBehavior(assets[50].id, readBehavior);
+    mediaLibrary.setReadBehavior(assets[50].id, 'unreadable');
 
     await scanAndBackUp();
 
@@ -19,6 +20,21 @@ describe('failures', () => {
     expect(await listItems('skipped')).toMatchObject([
       { assetId: assets[50].id, state: 'unreadable' },
     ]);
+  });
+
+  it('verifies 99 of 100 when the first read never settles', async () => {
+    const { mediaLibrary, scanAndBackUp, listItems, getStatus } = await createBackupFixture();
+    mediaLibrary.addAssets(100);
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    // No other read has started yet, so only this one times out.
+    jest
+      .spyOn(mediaLibrary, 'hashResource')
+      .mockImplementationOnce(() => new Promise(() => jest.runOnlyPendingTimers()));
+
+    await scanAndBackUp();
+
+    expect(getStatus()).toMatchObject({ state: 'incomplete', verifiedCount: 99 });
+    expect(await listItems('skipped')).toMatchObject([{ state: 'unreadable' }]);
   });
 
   it('fails an asset that has no resources', async () => {

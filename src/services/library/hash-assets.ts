@@ -18,8 +18,6 @@ const ASSETS_PER_COMMIT = 16;
 export interface HashingDependencies {
   database: Database;
   mediaLibrary: MediaLibrary;
-  /** How long a read may go without progress before its asset counts as unreadable. */
-  readTimeoutMs?: number;
 }
 
 export interface HashingResult {
@@ -61,7 +59,7 @@ async function hashBatch(
   try {
     await forEachConcurrently(assets, { concurrency: HASH_CONCURRENCY, signal }, async (asset) => {
       try {
-        hashedAssets.push(await hashAsset(dependencies, asset, signal));
+        hashedAssets.push(await hashAsset(mediaLibrary, asset, signal));
       } catch (error) {
         if (error instanceof AbortError) throw error;
         unreadableAssets.push(asset);
@@ -75,7 +73,7 @@ async function hashBatch(
 }
 
 async function hashAsset(
-  { mediaLibrary, readTimeoutMs }: HashingDependencies,
+  mediaLibrary: MediaLibrary,
   { id, modifiedAt, resourceIds }: UnhashedAsset,
   signal: AbortSignal,
 ): Promise<HashedAsset> {
@@ -84,7 +82,7 @@ async function hashAsset(
   for (const resourceId of resourceIds) {
     const digest = await runWithStallTimeout(
       (options) => mediaLibrary.hashResource(resourceId, options),
-      { signal, timeoutMs: readTimeoutMs },
+      { signal },
     );
     resources.push({ ...digest, id: resourceId });
   }
