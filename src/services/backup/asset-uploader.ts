@@ -10,9 +10,9 @@ import type { FailureReason } from '../../database/queries/backup-failures';
 import { deleteAssetHashes } from '../../database/queries/resource-hashes';
 import { AbortError } from '../../lib/abort';
 import { CoalescingTask } from '../../lib/coalescing-task';
-import type { UnverifiedOutcome } from '../uploads/upload-outcome';
+import { isUploadPurged, type UnverifiedOutcome } from '../uploads/upload-outcome';
 
-/** Takes one asset out of the queue: it ends verified or with a failure, or the call rejects. */
+/** Takes one asset out of the queue: it ends verified, purged or failed, or the call rejects. */
 export class AssetUploader {
   private readonly resourceUploader: ResourceUploader;
   private quotaCheck: CoalescingTask | undefined;
@@ -30,7 +30,7 @@ export class AssetUploader {
     if (!asset) return;
 
     const outcome = await this.uploadResources(asset, signal);
-    if (!outcome) return;
+    if (!outcome || isUploadPurged(outcome)) return;
 
     const reason = requireFailureReason(outcome);
     await recordFailures(this.dependencies, { assets: [asset], reason, signal });

@@ -1,6 +1,8 @@
 import { FAILURE_RETRY_DELAY_MS } from './backup-engine';
 import { createBackupFixture } from '../../../test/backup-fixture';
+import { hashSource } from '../../../test/fakes/byte-source';
 import { dropRequest, respondWithError } from '../../../test/fakes/request-handlers';
+import { EMAIL } from '../../../test/upload-fixture';
 import { PART_SIZE_BYTES } from '../uploads/parts';
 
 afterEach(() => {
@@ -80,6 +82,21 @@ describe('failures', () => {
     await scanAndBackUp();
 
     expect(await listItems('skipped')).toMatchObject([{ state }]);
+  });
+
+  it('lists a photo that was purged before a repeated upload as deleted', async () => {
+    const { mediaLibrary, httpClient, server, scanAndBackUp, listItems } =
+      await createBackupFixture();
+    const { id } = mediaLibrary.addAsset();
+    const { sha256 } = await hashSource(mediaLibrary.requireAsset(id).resources[0].content);
+    httpClient.interceptRequests(/direct/, (request, forward) => {
+      server.setHashState(EMAIL, sha256, 'deleted');
+      return respondWithError(410, 'upload_purged')(request, forward);
+    });
+
+    await scanAndBackUp();
+
+    expect(await listItems('skipped')).toMatchObject([{ state: 'deleted' }]);
   });
 
   it('names a full phone as the reason', async () => {

@@ -14,7 +14,11 @@ import { isHashStored } from '../../database/queries/hash-states';
 import { throwIfAborted } from '../../lib/abort';
 import { KeyedMutex } from '../../lib/keyed-mutex';
 import { generateUuid } from '../../lib/uuid';
-import type { UnverifiedOutcome, UploadOutcome } from '../uploads/upload-outcome';
+import {
+  isUploadPurged,
+  type UnverifiedOutcome,
+  type UploadOutcome,
+} from '../uploads/upload-outcome';
 import { createMediaSource } from '../uploads/upload-source';
 
 interface ResourceRequest {
@@ -78,7 +82,7 @@ export class ResourceUploader {
       await deleteUpload(database, sha256);
     } else if (['quota', 'hash_mismatch', 'rejected'].includes(outcome.reason)) {
       // First, because the next attempt has a new id and would restore a purged or locked file.
-      if (isPurged(outcome)) await library.hashStates.lookUpHashes([sha256], signal);
+      if (isUploadPurged(outcome)) await library.hashStates.lookUpHashes([sha256], signal);
       await cancelUpload(this.dependencies, upload);
     }
     return outcome;
@@ -101,10 +105,6 @@ export async function cancelAbandonedUploads(
 async function cancelUpload({ database, uploader }: BackupDependencies, upload: BackupUpload) {
   await uploader.cancelUpload(upload.uploadId);
   await deleteUpload(database, upload.sha256);
-}
-
-function isPurged(outcome: UploadOutcome): boolean {
-  return outcome.status === 'failed' && hasErrorCode(outcome.error, 'upload_purged');
 }
 
 function isFolderMissing(outcome: UploadOutcome): boolean {

@@ -2,7 +2,6 @@ import type { QueueDependencies } from './queue-dependencies';
 import type { SourceCopies } from './source-copies';
 import { classifyFailure, findExceededLimit } from './upload-failure';
 import { unwrapResponse } from '../../api/client';
-import { hasErrorCode } from '../../api/errors';
 import { retryRequest } from '../../api/retry';
 import {
   type QueuedUpload,
@@ -12,7 +11,12 @@ import {
 } from '../../database/queries/queued-uploads';
 import type { FileDigest } from '../../interfaces/file-system';
 import { fetchVisibleItem } from '../downloads/list-tree';
-import { convertErrorToOutcome, UploadError, type UploadOutcome } from '../uploads/upload-outcome';
+import {
+  convertErrorToOutcome,
+  isUploadPurged,
+  UploadError,
+  type UploadOutcome,
+} from '../uploads/upload-outcome';
 import { createFileSource } from '../uploads/upload-source';
 
 export type SendResult =
@@ -111,11 +115,8 @@ export class UploadSender {
     if (outcome.status === 'verified') {
       return { status: 'completed', savedName: outcome.result.file?.name ?? name };
     }
+    if (isUploadPurged(outcome)) return { status: 'completed', savedName: name };
     if (outcome.status === 'failed') {
-      // An earlier attempt stored the file, and someone has purged or locked it since.
-      if (hasErrorCode(outcome.error, 'upload_purged')) {
-        return { status: 'completed', savedName: name };
-      }
       return { status: 'failed', failure: classifyFailure(outcome.reason, outcome.error) };
     }
     if (outcome.reason === 'quota') {

@@ -75,6 +75,11 @@ export function convertOutcomeToError(outcome: UnverifiedOutcome): Error {
   }
 }
 
+/** An earlier attempt stored the file, and someone has purged or locked it since. */
+export function isUploadPurged(outcome: UploadOutcome): boolean {
+  return outcome.status === 'failed' && hasErrorCode(outcome.error, 'upload_purged');
+}
+
 /** The server's other 413 codes name limits that no plan lifts, so those are failures. */
 function isQuotaRefusal(error: ApiError): boolean {
   return error.status === 413 && hasErrorCode(error, 'quota_exceeded', 'unknown');
