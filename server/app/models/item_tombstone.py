@@ -6,7 +6,7 @@ from app.models.base import Base, CreatedAt, UserId
 
 
 class ItemTombstone(Base):
-    """Reports a purged item in the change feed."""
+    """Reports a purged item in the change feed, and refuses a repeat of its upload."""
 
     __tablename__ = "item_tombstones"
 

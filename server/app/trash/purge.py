@@ -18,6 +18,7 @@ from app.models.file_version import FileVersion
 from app.models.hash_tombstone import HashTombstone
 from app.models.item_tombstone import ItemTombstone
 from app.models.share import Share
+from app.models.upload_alias import UploadAlias
 from app.objects.purge_holds import is_purge_held
 from app.objects.service import queue_object_deletions
 from app.trash.schemas import PurgeResult
@@ -110,6 +111,13 @@ def _insert_tombstones(
     )
     item_columns = ["owner_id", "change_sequence", "item_id", "sha256"]
     session.execute(insert(ItemTombstone).from_select(item_columns, item_rows))
+    # An upload that repaired a file has its own id, and its repeat would store the content again.
+    alias_rows = (
+        select(FileItem.owner_id, literal(owner.change_sequence), UploadAlias.upload_id, null())
+        .join_from(UploadAlias, FileItem)
+        .where(is_purged)
+    )
+    session.execute(insert(ItemTombstone).from_select(item_columns, alias_rows))
     if keep_hashes:
         hash_rows = (
             select(FileItem.owner_id, FileItem.sha256)

@@ -1,8 +1,10 @@
+from datetime import timedelta
+
 import pytest
 
-from tests.support.factories import back_up_photo, create_folder, upload_file
+from tests.support.factories import back_up_photo, create_folder, purge_item, upload_file
 from tests.support.object_stores import corrupt_object, list_stored_files
-from tests.support.responses import list_names, read_json
+from tests.support.responses import list_names, read_error, read_json
 from tests.support.uploads import download_content, get_usage, set_quota, start_upload
 
 
@@ -28,6 +30,15 @@ def test_repair_needs_no_free_space(owner, context):
     read_json(start_upload(owner, b"content", media={"assetKey": "asset"}).complete())
 
     assert get_usage(owner) == (7, 0)
+
+
+def test_repeated_repair_of_a_purged_file_is_refused(owner, corrupt_file, advance_time):
+    upload = start_upload(owner, b"content", media={"assetKey": "asset"})
+    upload.complete()
+    advance_time(timedelta(hours=2))  # Verification holds off a purge for an hour.
+    purge_item(owner, corrupt_file)
+
+    assert read_error(upload.create()) == (410, "upload_purged")
 
 
 def test_repair_is_repeatable(owner, corrupt_file):
