@@ -1,7 +1,6 @@
 """An object store in a directory of a POSIX file system."""
 
 import errno
-import os
 import shutil
 import time
 import uuid
@@ -10,6 +9,7 @@ from contextlib import contextmanager, suppress
 from io import FileIO
 from pathlib import Path
 
+from app.adapters.durable_files import sync_directory, write_durably
 from app.adapters.object_store import (
     CHUNK_SIZE_BYTES,
     MultipartUpload,
@@ -37,7 +37,7 @@ class FileSystemObjectStore:
         self._prefix_hasher = PrefixHasher()
         for path in (self._objects_directory, self._staging_directory, self._temporary_directory):
             path.mkdir(mode=0o700, parents=True, exist_ok=True)
-        _sync_directory(root_directory)
+        sync_directory(root_directory)
         self._delete_abandoned_writes()
 
     def write_object(self, key: str, chunks: Iterable[bytes]) -> None:
@@ -45,9 +45,7 @@ class FileSystemObjectStore:
         with self._translate_errors():
             try:
                 with temporary_path.open("xb") as file:
-                    file.writelines(chunks)
-                    file.flush()
-                    os.fsync(file)
+                    write_durably(file, chunks)
                 self._publish_object(temporary_path, key)
             finally:
                 temporary_path.unlink(missing_ok=True)
@@ -59,8 +57,8 @@ class FileSystemObjectStore:
         with self._translate_errors():
             staging.path.mkdir()
             staging.data_path.touch()
-            _sync_directory(staging.path)
-            _sync_directory(self._staging_directory)
+            sync_directory(staging.path)
+            sync_directory(self._staging_directory)
         return upload
 
     def write_part(
@@ -78,7 +76,7 @@ class FileSystemObjectStore:
                 self._publish_object(staging.data_path, upload.key)
             except FileNotFoundError:
                 # An earlier call renamed the data file, and may have failed before its fsync.
-                _sync_directory(self._get_object_path(upload.key).parent)
+                sync_directory(self._get_object_path(upload.key).parent)
             sha256 = self._prefix_hasher.compute_sha256(staging, self._get_object_path(upload.key))
         self.abort_multipart_upload(upload)
         return sha256
@@ -117,9 +115,9 @@ class FileSystemObjectStore:
         object_path = self._get_object_path(key)
         if not object_path.parent.exists():
             object_path.parent.mkdir(exist_ok=True)
-            _sync_directory(self._objects_directory)
+            sync_directory(self._objects_directory)
         source_path.replace(object_path)
-        _sync_directory(object_path.parent)
+        sync_directory(object_path.parent)
 
     def _delete_abandoned_writes(self) -> None:
         """Delete the partial files that a killed process left behind."""
@@ -147,12 +145,3 @@ class FileSystemObjectStore:
             if error.errno in (errno.ENOSPC, errno.EDQUOT):
                 raise ObjectStoreFullError(str(error)) from error
             raise ObjectStoreUnavailableError(str(error)) from error
-
-
-def _sync_directory(path: Path) -> None:
-    """Make the directory's entries durable; fsync on a file does not cover its name."""
-    descriptor = os.open(path, os.O_RDONLY)
-    try:
-        os.fsync(descriptor)
-    finally:
-        os.close(descriptor)

@@ -1,12 +1,15 @@
 """The on-disk state of one multipart upload in a file-system object store."""
 
 import fcntl
-import os
 from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
 
+from app.adapters.durable_files import release_cached_range, write_durably
 from app.adapters.object_store import PART_SIZE_BYTES
+
+# The latest parts stay in the page cache for hashing. Earlier ones would only displace other data.
+CACHED_BYTES = 16 * PART_SIZE_BYTES
 
 
 @dataclass(frozen=True)
@@ -29,10 +32,10 @@ class StagingDirectory:
             if self.has_part(part_number):
                 return
             with self.data_path.open("r+b") as data_file:
-                data_file.seek((part_number - 1) * PART_SIZE_BYTES)
-                data_file.writelines(chunks)
-                data_file.flush()
-                os.fsync(data_file)
+                offset = data_file.seek((part_number - 1) * PART_SIZE_BYTES)
+                write_durably(data_file, chunks)
+                if offset >= CACHED_BYTES:
+                    release_cached_range(data_file, offset - CACHED_BYTES, PART_SIZE_BYTES)
             marker.write(b"complete")
 
     def has_part(self, part_number: int) -> bool:
