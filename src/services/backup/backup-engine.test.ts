@@ -2,8 +2,8 @@ import { createBackupFixture } from '../../../test/backup-fixture';
 import { createByteSource, hashSource } from '../../../test/fakes/byte-source';
 import { dropRequest } from '../../../test/fakes/request-handlers';
 import { holdRequests, runBeforeResponse } from '../../../test/request-spies';
-import { PART_SIZE_BYTES } from '../uploads/parts';
 import { MAX_BATCHED_FILE_BYTES } from '../uploads/batch-limits';
+import { PART_SIZE_BYTES } from '../uploads/parts';
 
 describe('conditions', () => {
   it.each([

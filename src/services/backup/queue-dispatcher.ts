@@ -5,7 +5,7 @@ import { type QueuedAsset, selectQueuedAssets } from '../../database/queries/bac
 import { AbortError, throwIfAborted } from '../../lib/abort';
 import { countFilesPerRequest } from '../uploads/batch-limits';
 
-/** Twice the uploader's connections, so that the next files are staged while four are sent. */
+/** Twice the uploader's connections, so that a full batch waits for each one. */
 const SLOT_COUNT = 8;
 const QUEUE_PAGE_SIZE = 400;
 

@@ -2,7 +2,7 @@ export const MAX_BATCH_FILE_COUNT = 16;
 /** Also the batch size on a slow link, where an interruption must not lose more than a part. */
 export const MAX_BATCHED_FILE_BYTES = 8_000_000;
 
-/** The staging area holds one batch of this size for each connection. */
+/** The staging area holds a batch of this size for each connection, and one more. */
 const MAX_BATCH_BYTES = 16_000_000;
 const TARGET_BATCH_DURATION_MS = 2_000;
 

@@ -8,11 +8,12 @@ import { type Priority, Semaphore } from '../../lib/semaphore';
 import { runWithStallTimeout } from '../../lib/stall-timeout';
 
 /** Shared by all uploads, so that a phone with 100 MB free can send files of any size. */
-export const STAGING_CAPACITY_BYTES = 64 * 1024 * 1024;
+export const STAGING_CAPACITY_BYTES = 80 * 1024 * 1024;
 /** One batch is staged while the other is sent, so the connections never wait for the disk. */
 export const CONCURRENT_BATCH_COUNT = 2;
 
-const BATCH_SIZE_BYTES = STAGING_CAPACITY_BYTES / CONCURRENT_BATCH_COUNT;
+/** A part for each connection. */
+const BATCH_SIZE_BYTES = 32 * 1024 * 1024;
 const TARGET_BATCH_COUNT = 32;
 const MAX_FREE_SPACE_RATIO = 1 / 16;
 

@@ -18,7 +18,8 @@ interface WaitingUpload extends UploadRequest {
 
 /** Sends direct uploads. Files that have to wait for a connection share one request. */
 export class UploadBatcher {
-  private readonly requestSlots = new Semaphore(MAX_CONCURRENT_TRANSFERS);
+  /** One more than the connections, so that the next batch is staged when one becomes free. */
+  private readonly requestSlots = new Semaphore(MAX_CONCURRENT_TRANSFERS + 1);
   private readonly waitingUploads = new Set<WaitingUpload>();
   private batchLimitBytes = MAX_BATCHED_FILE_BYTES;
 

@@ -1,5 +1,5 @@
-import { PART_SIZE_BYTES } from './parts';
 import { MAX_BATCHED_FILE_BYTES } from './batch-limits';
+import { PART_SIZE_BYTES } from './parts';
 import { createFileSource } from './upload-source';
 import { createPatternSource } from '../../../test/fakes/byte-source';
 import { dropRequest } from '../../../test/fakes/request-handlers';
