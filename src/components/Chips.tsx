@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ChoiceProps } from './choice-props';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { ChoiceOption } from './ChoiceOption';
 import { createThemedStyles } from '../theme/themed-styles';
 import { gutters, radii, spacing } from '../theme/tokens';
 
@@ -45,11 +44,14 @@ export function Chips<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <ChoiceOption
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            haptic="light"
+            label={option.label}
+            isSelected={isSelected}
+            textVariant="footnoteMedium"
+            textColor={isSelected ? 'background' : 'textSecondary'}
+            style={styles.target}
+            surfaceStyle={[styles.chip, isSelected && styles.selectedChip]}
             onPress={() => onChange(option.value)}
             onLayout={({ nativeEvent: { layout } }) =>
               setCentersByValue((centers) => ({
@@ -57,18 +59,7 @@ export function Chips<Value extends string | number>({
                 [option.value]: layout.x + layout.width / 2,
               }))
             }
-            style={styles.target}
-          >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text
-                variant="footnoteMedium"
-                color={isSelected ? 'background' : 'textSecondary'}
-                align="center"
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
+          />
         );
       })}
     </ScrollView>

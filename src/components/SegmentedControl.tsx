@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ChoiceProps } from './choice-props';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { ChoiceOption } from './ChoiceOption';
 import { createThemedStyles } from '../theme/themed-styles';
 import { radii, spacing } from '../theme/tokens';
 import { useLargeText } from '../theme/use-large-text';
@@ -20,24 +19,16 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <ChoiceOption
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            haptic="light"
-            onPress={() => onChange(option.value)}
+            label={option.label}
+            isSelected={isSelected}
+            textVariant="footnoteStrong"
+            textColor={isSelected ? 'textPrimary' : 'textSecondary'}
             style={[styles.target, !isLargeText && styles.equalWidth]}
-          >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text
-                variant="footnoteStrong"
-                color={isSelected ? 'textPrimary' : 'textSecondary'}
-                align="center"
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
+            surfaceStyle={[styles.segment, isSelected && styles.selectedSegment]}
+            onPress={() => onChange(option.value)}
+          />
         );
       })}
     </View>
