@@ -1,5 +1,5 @@
 import { seedAccount } from '../../dev/accounts/seed-account';
-import { getButton, getItem, openFiles } from '../support/file-steps';
+import { chooseItemAction, getButton, getItem, openFiles } from '../support/file-steps';
 import { test } from '../support/screenshot-fixtures';
 
 test('items', async ({ signedInPhone: { page }, account, baseURL, captureScreen }) => {
@@ -35,4 +35,15 @@ test('states', async ({ signedInPhone: phone, page, captureScreen }) => {
   await phone.setConnectionType('offline');
   await getButton(page, 'Try again').waitFor();
   await captureScreen('offline');
+});
+
+test('long name', async ({ signedInPhone: { page }, account, captureScreen }) => {
+  const { id, name } = await account.uploadFile(`${'A very long name '.repeat(14)}2.txt`, 'text');
+  await account.api.DELETE('/files/{id}', { params: { path: { id } } });
+  await openFiles(page);
+  await getButton(page, 'Storage').click();
+  await getItem(page, 'Review trash').click();
+  await chooseItemAction(page, name, 'Delete forever');
+  await getButton(page, 'Cancel').waitFor();
+  await captureScreen('purge-long-name');
 });

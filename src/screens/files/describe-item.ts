@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { shortenName } from './shorten-name';
 import { formatBytes } from '../../lib/format-bytes';
 import { formatAge } from '../../lib/format-date';
 import type { FileItem } from '../../services/files/file-item';
@@ -23,5 +24,5 @@ export function getNameAndCount(items: readonly { name: string }[]): {
   name: string;
   count: number;
 } {
-  return { name: items[0]?.name ?? '', count: items.length };
+  return { name: shortenName(items[0]?.name ?? ''), count: items.length };
 }

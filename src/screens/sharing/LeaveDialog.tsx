@@ -7,6 +7,7 @@ import { useMainNavigation } from '../../navigation/use-main-navigation';
 import type { FileItem } from '../../services/files/file-item';
 import { useLeaveShareMutation } from '../../state/share-mutations';
 import { useErrorToast } from '../common/use-error-toast';
+import { shortenName } from '../files/shorten-name';
 
 interface LeaveDialogProps {
   item: FileItem;
@@ -30,14 +31,14 @@ export function LeaveDialog({
   async function leaveItem() {
     await leaveShare.mutateAsync(id);
     onClose();
-    showToast({ message: t('leave.done', { name }) });
+    showToast({ message: t('leave.done', { name: shortenName(name) }) });
     // The screen behind the dialog may be the item that was left.
     navigation.popTo('Tabs', { screen: 'Shared', params: { screen: 'SharedItems', pop: true } });
   }
 
   return (
     <Dialog
-      title={t('leave.title', { name })}
+      title={t('leave.title', { name: shortenName(name) })}
       message={t(isInsideAnotherShare ? 'leave.nestedMessage' : 'leave.message')}
       confirm={{
         label: t('actions.leave'),
