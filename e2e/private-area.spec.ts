@@ -136,6 +136,44 @@ test('a deleted file is restored from the private trash', async ({
   await expect(getItem(page, 'Diary.txt')).toBeVisible();
 });
 
+test('a deleted file leaves the list before the server responds', async ({
+  signedInPhone: phone,
+  page,
+  account,
+}) => {
+  await openAreaWithFile(page, account);
+  await phone.stallRequests(/^DELETE \/private\/items/);
+
+  await chooseItemAction(page, 'Diary.txt', 'Delete');
+
+  await expect(page.getByText('No locked files yet')).toBeVisible();
+});
+
+test('a file returns to the list when its deletion fails', async ({
+  signedInPhone: phone,
+  page,
+  account,
+}) => {
+  await openAreaWithFile(page, account);
+  await phone.failRequests(/^DELETE \/private\/items/);
+
+  await chooseItemAction(page, 'Diary.txt', 'Delete');
+
+  await page.getByText('Something went wrong on our side').waitFor();
+  await expect(getItem(page, 'Diary.txt')).toBeVisible();
+});
+
+test('a deletion from the viewer can be undone', async ({ signedInPhone: { page }, account }) => {
+  await openAreaWithFile(page, account);
+  await getItem(page, 'Diary.txt').click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete').click();
+
+  await getButton(page, 'Undo').click();
+
+  await expect(getItem(page, 'Diary.txt')).toBeVisible();
+});
+
 test('selected files move to Files together', async ({ signedInPhone: { page }, account }) => {
   await openFolderWithTwoFiles(page, account);
 

@@ -39,10 +39,13 @@ it('truncates its title at the default font scale', async () => {
   expect(screen.getByText('Lease.pdf').props.numberOfLines).toBe(1);
 });
 
-it.each([1.3, Math.fround(1.3)])('wraps its title at font scale %d', async (fontScale) => {
-  setFontScale(fontScale);
+it.each([1.3, Math.fround(1.3)])(
+  'wraps its title over at most four lines at font scale %d',
+  async (fontScale) => {
+    setFontScale(fontScale);
 
-  await renderComponent(<ListRow title="Lease.pdf" />);
+    await renderComponent(<ListRow title="Lease.pdf" />);
 
-  expect(screen.getByText('Lease.pdf').props.numberOfLines).toBeUndefined();
-});
+    expect(screen.getByText('Lease.pdf').props.numberOfLines).toBe(4);
+  },
+);

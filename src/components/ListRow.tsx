@@ -6,10 +6,13 @@ import { Checkbox } from './Checkbox';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import type { ColorName } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { useLargeText } from '../theme/use-large-text';
+
+const LARGE_TEXT_TITLE_LINE_COUNT = 4;
 
 interface ListRowProps {
   /** A string, or nested Text elements. */
@@ -30,6 +33,8 @@ interface ListRowProps {
   menuAction?: Action;
   /** When defined, the row is a checkbox and has no menu. */
   isSelected?: boolean;
+  /** A spinner replaces the row's controls, and the row ignores presses. */
+  isLoading?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
 }
@@ -46,12 +51,14 @@ export function ListRow({
   children,
   menuAction,
   isSelected,
+  isLoading = false,
+  disabled,
   accessibilityLabel,
   ...rowProps
 }: ListRowProps): ReactNode {
   const isLargeText = useLargeText();
   const isSelectable = isSelected !== undefined;
-  const menu = isSelectable ? undefined : menuAction;
+  const menu = isSelectable || isLoading ? undefined : menuAction;
   const valueText = value ? (
     <Text variant="subheadMedium" color="textSecondary" isTabular>
       {value}
@@ -63,6 +70,8 @@ export function ListRow({
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isLoading || disabled}
       haptic={isSelectable ? 'light' : undefined}
       onLongPress={menu?.onPress}
       isReadAsOne={!children}
@@ -76,8 +85,9 @@ export function ListRow({
       <View style={styles.text}>
         <Text
           variant="subheadMedium"
-          numberOfLines={isLargeText ? undefined : 1}
-          ellipsizeMode="middle"
+          numberOfLines={isLargeText ? LARGE_TEXT_TITLE_LINE_COUNT : 1}
+          // Android supports `middle` only for a single line.
+          ellipsizeMode={isLargeText ? 'tail' : 'middle'}
           align="left"
         >
           {title}
@@ -92,7 +102,8 @@ export function ListRow({
       </View>
       {indicators ? <View style={styles.indicators}>{indicators}</View> : null}
       {!isLargeText && valueText}
-      {hasChevron && <Icon name="chevron-forward" size="sm" color="textTertiary" />}
+      {isLoading && <Spinner />}
+      {hasChevron && !isLoading && <Icon name="chevron-forward" size="sm" color="textTertiary" />}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import {
   useMutation,
   type UseMutationResult,
+  useMutationState,
   useQuery,
   useQueryClient,
   type UseQueryResult,
@@ -10,7 +11,11 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { DECRYPTED_KEY, usePrivateContext } from './private-area';
 import { queryKeys } from './query-keys';
 import type { FileItem } from '../services/files/file-item';
-import { fetchThumbnailUri } from '../services/private-area/item-operations';
+import {
+  fetchThumbnailUri,
+  restoreLockedItems,
+  trashLockedItems,
+} from '../services/private-area/item-operations';
 import type { LockedItem } from '../services/private-area/locked-item';
 import { listLockedFolder, listLockedTrash } from '../services/private-area/locked-listings';
 import { listInterruptedItems } from '../services/private-area/locking-plan';
@@ -21,12 +26,16 @@ import type { TransferOptions, TransferProgress } from '../services/private-area
 const LISTINGS_KEY = [...DECRYPTED_KEY, 'listing'];
 const THUMBNAIL_GC_TIME_MS = 30_000;
 const INITIAL_PROGRESS: TransferProgress = { fraction: 0, finishedCount: 0, totalCount: 0 };
+const TRASH_OPERATIONS = { trash: trashLockedItems, restore: restoreLockedItems };
+
+type TrashOperationName = keyof typeof TRASH_OPERATIONS;
 
 export function useLockedFolderQuery(folderId: string | null): UseQueryResult<LockedItem[]> {
   const context = usePrivateContext();
   return useQuery({
     queryKey: [...LISTINGS_KEY, 'folder', folderId],
     queryFn: () => listLockedFolder(context, folderId),
+    select: usePendingItemFilter('trash'),
   });
 }
 
@@ -35,7 +44,36 @@ export function useLockedTrashQuery(): UseQueryResult<LockedItem[]> {
   return useQuery({
     queryKey: [...LISTINGS_KEY, 'trash'],
     queryFn: () => listLockedTrash(context),
+    select: usePendingItemFilter('restore'),
   });
+}
+
+/** The items leave their listing at once, and return if the operation fails. */
+export function useLockedTrashMutation(
+  operationName: TrashOperationName,
+): UseMutationResult<void, Error, readonly LockedItem[]> {
+  const context = usePrivateContext();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationKey: [...DECRYPTED_KEY, operationName],
+    mutationFn: (items) => TRASH_OPERATIONS[operationName](context, items),
+    // The promise keeps the mutation pending, and its items hidden, until the refetch ends.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: LISTINGS_KEY }),
+  });
+}
+
+function usePendingItemFilter(operationName: TrashOperationName) {
+  const pendingIdLists = useMutationState({
+    filters: { mutationKey: [...DECRYPTED_KEY, operationName], status: 'pending' },
+    select: ({ state }) => (state.variables as readonly LockedItem[]).map(({ id }) => id),
+  });
+  return useCallback(
+    (items: LockedItem[]) => {
+      const pendingIds = new Set(pendingIdLists.flat());
+      return items.filter(({ id }) => !pendingIds.has(id));
+    },
+    [pendingIdLists],
+  );
 }
 
 export function useInterruptedItemsQuery(): UseQueryResult<FileItem[]> {

@@ -1,7 +1,14 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  type MutationKey,
+  useMutation,
+  type UseMutationResult,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { queryKeys } from './query-keys';
 import { useAccount, useServices } from './services-context';
+import { ITEM_SHARES_KEY } from './shares';
 import { ApiError } from '../api/errors';
 import { generateUuid } from '../lib/uuid';
 import {
@@ -12,7 +19,14 @@ import {
   type Share,
 } from '../services/sharing/share';
 
+const ROLE_CHANGE_KEY = [...queryKeys.shares, 'role-change'];
+
 export type EditDecision = 'approve' | 'decline';
+
+interface RoleChange {
+  shareId: string;
+  role: MemberRole;
+}
 
 type ShareMutation<Variables, Result = unknown> = UseMutationResult<Result, Error, Variables>;
 
@@ -26,11 +40,23 @@ export function useCreateShareMutation(): ShareMutation<Pick<Share, 'itemId' | '
   });
 }
 
-export function useChangeRoleMutation(): ShareMutation<{ shareId: string; role: MemberRole }> {
+export function useChangeRoleMutation(): ShareMutation<RoleChange> {
   const { api } = useAccount();
-  return useShareMutation(({ shareId, role }) =>
-    api.PATCH('/shares/{id}', { params: { path: { id: shareId } }, body: { role } }),
-  );
+  const queryClient = useQueryClient();
+  return useShareMutation(async ({ shareId, role }) => {
+    await api.PATCH('/shares/{id}', { params: { path: { id: shareId } }, body: { role } });
+    // Otherwise the previous role would show until the refetch ends.
+    queryClient.setQueriesData<Share[]>({ queryKey: ITEM_SHARES_KEY }, (shares) =>
+      shares?.map((share) => (share.id === shareId ? { ...share, role } : share)),
+    );
+  }, ROLE_CHANGE_KEY);
+}
+
+export function usePendingRoleChanges(): RoleChange[] {
+  return useMutationState({
+    filters: { mutationKey: ROLE_CHANGE_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as RoleChange,
+  });
 }
 
 /** Takes the share's id. */
@@ -73,9 +99,11 @@ export function useResolveRequestMutation(requestId: string): ShareMutation<Edit
 /** Refetches after a failure too, because a refusal usually means that the screen is out of date. */
 function useShareMutation<Variables, Result>(
   mutationFn: (variables: Variables) => Promise<Result>,
+  mutationKey?: MutationKey,
 ): ShareMutation<Variables, Result> {
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey,
     mutationFn,
     onSettled() {
       for (const queryKey of [queryKeys.shares, queryKeys.files, queryKeys.revokedItems]) {

@@ -19,6 +19,7 @@ import { MATCHES_LISTING } from '../services/offline/apply-mutations';
 import { fetchItemShares, type Share } from '../services/sharing/share';
 
 export const ACTIVITY_KEY = [...queryKeys.files, 'activity'] as const;
+export const ITEM_SHARES_KEY = [...queryKeys.shares, 'item'] as const;
 
 export type ShareDirection = 'with-me' | 'by-me';
 export type SharedItem = FileItem & { shares?: Share[] };
@@ -45,7 +46,7 @@ export function useSharedItemsQuery(
 export function useItemSharesQuery(itemId: string | undefined): UseQueryResult<Share[]> {
   const { api } = useAccount();
   return useQuery({
-    queryKey: [...queryKeys.shares, 'item', itemId],
+    queryKey: [...ITEM_SHARES_KEY, itemId],
     queryFn: itemId ? ({ signal }) => fetchItemShares(api, itemId, signal) : skipToken,
   });
 }

@@ -1,8 +1,10 @@
 import {
+  type MutationKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
+  useMutationState,
   useQueryClient,
 } from '@tanstack/react-query';
 
@@ -11,6 +13,8 @@ import { queryKeys } from './query-keys';
 import { useAccount } from './services-context';
 import { unwrapResponse } from '../api/client';
 import type { FileVersion } from '../services/versions/version-item';
+
+const RESTORE_KEY = [...queryKeys.files, 'restore-version'];
 
 /** Takes the version's id. */
 type VersionMutation = UseMutationResult<unknown, Error, string>;
@@ -30,9 +34,17 @@ export function useVersionsQuery(fileId: string): UseInfiniteQueryResult<FileVer
 
 export function useRestoreVersionMutation(): VersionMutation {
   const { api } = useAccount();
-  return useVersionMutation((id) =>
-    api.POST('/versions/{id}/restore', { params: { path: { id } } }),
+  return useVersionMutation(
+    (id) => api.POST('/versions/{id}/restore', { params: { path: { id } } }),
+    RESTORE_KEY,
   );
+}
+
+export function useRestoringVersionIds(): string[] {
+  return useMutationState({
+    filters: { mutationKey: RESTORE_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as string,
+  });
 }
 
 export function useRemoveVersionMutation(): VersionMutation {
@@ -40,10 +52,14 @@ export function useRemoveVersionMutation(): VersionMutation {
   return useVersionMutation((id) => api.DELETE('/versions/{id}', { params: { path: { id } } }));
 }
 
-function useVersionMutation(mutationFn: (versionId: string) => Promise<unknown>): VersionMutation {
+function useVersionMutation(
+  mutationFn: (versionId: string) => Promise<unknown>,
+  mutationKey?: MutationKey,
+): VersionMutation {
   const { changeFeed } = useAccount();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey,
     mutationFn,
     onSettled() {
       changeFeed.requestPull();

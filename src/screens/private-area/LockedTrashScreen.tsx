@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { LockedItemList } from './LockedItemList';
 import { LockedItemSheet } from './LockedItemSheet';
+import { useLockedTrashActions } from './use-locked-trash-actions';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingBar } from '../../components/FloatingBar';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/ToastProvider';
-import type { PrivateScreenProps } from '../../navigation/private-routes';
+import { useBackLink } from '../../navigation/use-back-link';
 import {
   type LockedPurgeTarget,
   purgeLockedTrash,
-  restoreLockedItems,
 } from '../../services/private-area/item-operations';
 import type { LockedItem } from '../../services/private-area/locked-item';
 import { useLockedTrashQuery, usePrivateMutation } from '../../state/locked-items';
@@ -23,23 +22,21 @@ import { PurgeDialog } from '../trash/PurgeDialog';
 import { getTrashActions } from '../trash/trash-actions';
 import { TrashHeader } from '../trash/TrashHeader';
 
-export function LockedTrashScreen({ navigation }: PrivateScreenProps<'LockedTrash'>): ReactNode {
+export function LockedTrashScreen(): ReactNode {
   const { t } = useTranslation(['privateArea', 'files']);
   const query = useLockedTrashQuery();
-  const showToast = useToast();
+  const backLink = useBackLink();
   const showError = useErrorToast();
   const menu = useOverlayTarget<LockedItem>();
   const purgeDialog = useOverlayTarget<LockedPurgeTarget>();
   const selection = useItemSelection(query);
-  const restoreMutation = usePrivateMutation(restoreLockedItems);
+  const trashActions = useLockedTrashActions();
   const purgeMutation = usePrivateMutation(purgeLockedTrash);
   const purgeTarget = purgeDialog.target;
 
   function restoreItems(items: readonly LockedItem[]) {
-    // A toast can outlast a lock, so it names no file.
-    const onSuccess = () => showToast({ message: t('trash.restored') });
     selection.stop();
-    restoreMutation.mutate(items, { onSuccess, onError: showError });
+    trashActions.restoreItems(items);
   }
 
   function finishPurge() {
@@ -54,7 +51,7 @@ export function LockedTrashScreen({ navigation }: PrivateScreenProps<'LockedTras
     <ItemSelectionHeader selection={selection} />
   ) : (
     <TrashHeader
-      back={{ label: t('title'), onPress: () => navigation.goBack() }}
+      back={backLink}
       title={t('trash.title')}
       hasItems={Boolean(query.data?.length)}
       onSelect={selection.start}

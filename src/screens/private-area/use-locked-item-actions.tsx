@@ -3,13 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { LockedItemSheet } from './LockedItemSheet';
 import { LockedRenameDialog } from './LockedRenameDialog';
+import { useLockedTrashActions } from './use-locked-trash-actions';
 import { useMoveOut } from './use-move-out';
-import { useToast } from '../../components/ToastProvider';
-import { AbortError } from '../../lib/abort';
-import { restoreLockedItems, trashLockedItems } from '../../services/private-area/item-operations';
 import type { LockedItem } from '../../services/private-area/locked-item';
-import { usePrivateMutation } from '../../state/locked-items';
-import { useErrorToast } from '../common/use-error-toast';
 import { useOverlayTarget } from '../common/use-overlay-target';
 import type { FileAction } from '../files/actions/file-action';
 
@@ -25,31 +21,15 @@ export function useLockedItemActions(
   siblings: readonly LockedItem[],
   onActionStart?: () => void,
 ): LockedItemActions {
-  const { t } = useTranslation(['privateArea', 'files', 'common']);
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const { t } = useTranslation(['privateArea', 'files']);
   const menu = useOverlayTarget<LockedItem>();
   const renameDialog = useOverlayTarget<LockedItem>();
   const moveOut = useMoveOut(siblings, onActionStart);
-  const trashItems = usePrivateMutation(trashLockedItems);
-  const restoreItems = usePrivateMutation(restoreLockedItems);
-
-  /** The toast can outlast the keys. */
-  function showUndoError(error: unknown) {
-    if (error instanceof AbortError) showToast({ message: t('item.undoLocked'), tone: 'danger' });
-    else showError(error);
-  }
+  const { trashItems } = useLockedTrashActions();
 
   function deleteItems(items: readonly LockedItem[]) {
-    const action = {
-      label: t('common:undo'),
-      onPress: () => void restoreItems.mutateAsync(items).catch(showUndoError),
-    };
     onActionStart?.();
-    trashItems.mutate(items, {
-      onSuccess: () => showToast({ message: t('item.trashed', { count: items.length }), action }),
-      onError: showError,
-    });
+    trashItems(items);
   }
 
   function getMoveOutAction(items: readonly LockedItem[]): FileAction {

@@ -10,6 +10,8 @@ import { useAccount } from '../../state/services-context';
 interface MemberRowProps {
   email: string;
   role: Schemas['Role'];
+  /** The role that the server has yet to confirm. */
+  pendingRole?: Schemas['Role'];
   isViewing: boolean;
   /** Follows the role, unless the member is viewing now. */
   status?: string;
@@ -21,6 +23,7 @@ interface MemberRowProps {
 export function MemberRow({
   email,
   role,
+  pendingRole,
   isViewing,
   status,
   inheritedFrom,
@@ -28,15 +31,20 @@ export function MemberRow({
 }: MemberRowProps): ReactNode {
   const { t } = useTranslation('sharing');
   const { user } = useAccount();
-  const summary = { role: t(`roles.${role}`), status: isViewing ? t('member.viewingNow') : status };
+  const viewStatus = isViewing ? t('member.viewingNow') : status;
+  const summary = {
+    role: t(`roles.${pendingRole ?? role}`),
+    status: pendingRole ? t('member.saving') : viewStatus,
+  };
 
   return (
     <ListRow
       leading={<MemberAvatar email={email} isViewing={isViewing} />}
       title={email === user.email ? t('you') : email}
       subtitle={summary.status ? t('member.summary', summary) : summary.role}
-      subtitleColor={isViewing ? 'success' : undefined}
+      subtitleColor={isViewing && !pendingRole ? 'success' : undefined}
       hasChevron={onPress !== undefined}
+      isLoading={pendingRole !== undefined}
       onPress={onPress}
     >
       {inheritedFrom ? (

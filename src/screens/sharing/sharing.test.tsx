@@ -2,7 +2,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { insertShare } from '../../../dev/in-memory-server/routes/shares';
 import { createZip } from '../../../test/factories/zip-archive';
-import { respondWithError } from '../../../test/fakes/request-handlers';
+import { respondWithError, stallRequest } from '../../../test/fakes/request-handlers';
 import { chooseItemAction, openFiles, setConnectionType } from '../../../test/file-steps';
 import { fillField, pressControl } from '../../../test/render-app';
 import { createOwnerFixture, OTHER_EMAIL } from '../../../test/sharing-fixture';
@@ -20,6 +20,11 @@ async function openShareSheet() {
 async function sendInvitation(email: string) {
   await fillField('Share with', email);
   await pressControl('Send invitation');
+}
+
+async function makeMemberEditor() {
+  await pressControl(OTHER_EMAIL);
+  await fireEventAsync.press(await screen.findByLabelText('Can edit'));
 }
 
 async function removeMember() {
@@ -98,10 +103,37 @@ describe('members', () => {
   it('changes a role', async () => {
     await openShareSheet();
 
-    await pressControl(OTHER_EMAIL);
-    await fireEventAsync.press(await screen.findByLabelText('Can edit'));
+    await makeMemberEditor();
 
     expect(await screen.findByText('Can edit · Not opened yet')).toBeOnTheScreen();
+  });
+
+  it('marks a role change as pending until the server responds', async () => {
+    const { phone } = await openShareSheet();
+    phone.adapters.httpClient.interceptRequests(/^PATCH \/shares/, stallRequest);
+
+    await makeMemberEditor();
+
+    expect(await screen.findByText('Can edit · Saving…')).toBeOnTheScreen();
+  });
+
+  it('shows a confirmed role before the refetch ends', async () => {
+    const { phone } = await openShareSheet();
+    phone.adapters.httpClient.interceptRequests(/^GET \/shares/, stallRequest);
+
+    await makeMemberEditor();
+
+    expect(await screen.findByText('Can edit · Not opened yet')).toBeOnTheScreen();
+  });
+
+  it('returns to the previous role after a refused change', async () => {
+    const { phone } = await openShareSheet();
+    phone.adapters.httpClient.interceptRequests(/^PATCH/, respondWithError(403, 'forbidden'));
+
+    await makeMemberEditor();
+
+    await screen.findAllByText('You don’t have permission to do that.');
+    expect(await screen.findByText('Can view · Not opened yet')).toBeOnTheScreen();
   });
 
   it('removes a member after confirmation', async () => {

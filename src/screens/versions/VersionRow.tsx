@@ -8,6 +8,7 @@ import { formatBytes } from '../../lib/format-bytes';
 import { formatAge, formatDate } from '../../lib/format-date';
 import type { FileVersion } from '../../services/versions/version-item';
 import { useAccount } from '../../state/services-context';
+import { useRestoringVersionIds } from '../../state/versions';
 
 interface VersionRowProps {
   fileVersion: FileVersion;
@@ -19,6 +20,7 @@ export function VersionRow({ fileVersion, onPress, onOpenMenu }: VersionRowProps
   const { t } = useTranslation('versions');
   const { user } = useAccount();
   const { version, sizeBytes, expiresAt, replacedAt, replacedByEmail: email } = fileVersion;
+  const isRestoring = useRestoringVersionIds().includes(fileVersion.id);
 
   function describeReplacement() {
     const age = formatAge(replacedAt);
@@ -30,8 +32,9 @@ export function VersionRow({ fileVersion, onPress, onOpenMenu }: VersionRowProps
     <ListRow
       leading={<IconTile icon="time-outline" tone="neutral" />}
       title={t('name', { version })}
-      subtitle={describeReplacement()}
+      subtitle={isRestoring ? t('restoring') : describeReplacement()}
       subtitleColor="textSecondary"
+      isLoading={isRestoring}
       onPress={onPress}
       menuAction={{ label: t('menuFor', { version }), onPress: onOpenMenu }}
     >

@@ -13,17 +13,18 @@ export function useRestoreAction(
   const { t } = useTranslation('versions');
   const showToast = useToast();
   const showError = useErrorToast();
-  const { mutate: restoreVersion, isPending } = useRestoreVersionMutation();
+  const restoreMutation = useRestoreVersionMutation();
 
-  function onSuccess() {
+  // The toast also shows after the screen has closed, but `onSuccess` does not run then.
+  async function restoreVersion() {
+    await restoreMutation.mutateAsync(id, { onSuccess: onRestored });
     showToast({ message: t('restored', { version }) });
-    onRestored?.();
   }
 
   return {
     icon: 'arrow-undo-outline',
     label: t('restore'),
-    isLoading: isPending,
-    onPress: () => restoreVersion(id, { onSuccess, onError: showError }),
+    isLoading: restoreMutation.isPending,
+    onPress: () => void restoreVersion().catch(showError),
   };
 }

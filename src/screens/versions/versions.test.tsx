@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { respondWithError } from '../../../test/fakes/request-handlers';
+import { respondWithError, stallRequest } from '../../../test/fakes/request-handlers';
 import { chooseItemAction, openFiles } from '../../../test/file-steps';
 import { pressControl } from '../../../test/render-app';
 import { createSignedInPhone, TEST_EMAIL } from '../../../test/test-phone';
@@ -50,6 +50,15 @@ it('removes a version after confirmation', async () => {
   await pressControl('Remove version');
 
   expect(await screen.findByText('No earlier versions')).toBeOnTheScreen();
+});
+
+it('marks a version as restoring until the server responds', async () => {
+  const httpClient = await openVersions();
+  httpClient.interceptRequests(/\/versions\/first\/restore$/, stallRequest);
+
+  await chooseItemAction('version 1', 'Restore');
+
+  expect(await screen.findByRole('button', { name: 'Restoring…' })).toBeDisabled();
 });
 
 it('reports a refused restore', async () => {
