@@ -1,3 +1,4 @@
+import { getButton, openFiles } from './support/file-steps';
 import { expect, test } from './support/fixtures';
 import { getDocument, openFile, pinchOpen, pressButton } from './support/viewer-steps';
 import { createDocx, createPdf } from '../test/factories/documents';
@@ -49,6 +50,23 @@ test('a locked PDF opens only with its password', async ({ signedInPhone: { page
   await pressButton(page, 'Open');
 
   await expect(getDocument(page).getByText('Page 1')).toBeVisible();
+});
+
+test('a document that was opened offline loads when the phone reconnects', async ({
+  signedInPhone: phone,
+  page,
+  account,
+}) => {
+  await account.uploadFile('List.txt', 'Boots');
+  await openFiles(page);
+  await getButton(page, 'More for List.txt').waitFor();
+  await phone.setConnectionType('offline');
+  await openFile(page, 'List.txt');
+  await page.getByRole('heading', { name: 'You’re offline' }).waitFor();
+
+  await phone.setConnectionType('wifi');
+
+  await expect(getDocument(page).getByText('Boots')).toBeVisible();
 });
 
 test('a Word document that was opened before opens offline', async ({

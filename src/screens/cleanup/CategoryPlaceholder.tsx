@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ScrollArea } from '../../components/ScrollArea';
 import { ListSkeleton } from '../../components/Skeleton';
 import { type CleanupCategory, useCleanupScan } from '../../state/cleanup';
-import { QueryErrorState } from '../common/QueryErrorState';
+import { LoadErrorState } from '../common/LoadErrorState';
 
 interface CategoryPlaceholderProps {
   category: CleanupCategory;
@@ -18,15 +18,15 @@ interface CategoryPlaceholderProps {
 /** The error, loading or empty state of a tab without candidates. */
 export function CategoryPlaceholder({ category, query }: CategoryPlaceholderProps): ReactNode {
   const { t } = useTranslation('cleanup');
-  const isScanning = useCleanupScan(
-    ({ status, progress }) =>
-      status === 'pending' || (progress !== null && progress.step !== 'backups'),
-  );
+  const isScanPending = useCleanupScan(({ status }) => status === 'pending');
+  const scanStep = useCleanupScan(({ progress }) => progress?.step);
+  const isScanning = isScanPending || (scanStep !== undefined && scanStep !== 'backups');
+  const isIncomplete = category === 'backed_up' && scanStep === 'backups';
 
   if (query.error) {
     return (
       <ScrollArea>
-        <QueryErrorState error={query.error} refetch={query.refetch} />
+        <LoadErrorState error={query.error} onRetry={query.refetch} />
       </ScrollArea>
     );
   }
@@ -37,7 +37,7 @@ export function CategoryPlaceholder({ category, query }: CategoryPlaceholderProp
     <ScrollArea>
       <EmptyState
         icon={CATEGORY_ICONS[category]}
-        title={t(`categories.${category}.emptyTitle`)}
+        title={t(isIncomplete ? 'scan.nothingYet' : `categories.${category}.emptyTitle`)}
         message={t(`categories.${category}.emptyMessage`)}
       />
     </ScrollArea>

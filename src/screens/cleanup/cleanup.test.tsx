@@ -157,3 +157,17 @@ it('says on Home that cleanup waits for the backup', async () => {
 
   expect(await screen.findByText('Backup comes first')).toBeOnTheScreen();
 });
+
+it('marks an empty Backed up tab as incomplete while the cloud is being checked', async () => {
+  const phone = await createSignedInPhone();
+  phone.adapters.mediaLibrary.addAssets(1);
+  phone.adapters.httpClient.interceptRequests(/\/hashes\//, stallRequest);
+  await renderApp(phone);
+  await screen.findByText('Nothing to clean up');
+  await pressControl('This phone');
+  await pressControl('Free up space');
+
+  await pressControl('Backed up', 'radio');
+
+  expect(await screen.findByText('Nothing found yet')).toBeOnTheScreen();
+});

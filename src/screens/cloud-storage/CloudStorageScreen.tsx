@@ -14,7 +14,7 @@ import { useBackLink } from '../../navigation/use-back-link';
 import { listUsageEntries } from '../../services/cloud-storage/usage-breakdown';
 import { useUsageQuery } from '../../state/cloud-storage';
 import { usePlanQuery } from '../../state/plan';
-import { QueryErrorState } from '../common/QueryErrorState';
+import { LoadErrorState } from '../common/LoadErrorState';
 import { QuotaBanner } from '../common/QuotaBanner';
 import { StaleDataBanner } from '../common/StaleDataBanner';
 import { UsageSkeleton } from '../common/UsageSkeleton';
@@ -35,7 +35,7 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
     if (!usageQuery.data || !planQuery.data) {
       const error = usageQuery.error ?? planQuery.error;
       if (!error) return <UsageSkeleton />;
-      return <QueryErrorState error={error} refetch={refetchAll} />;
+      return <LoadErrorState error={error} onRetry={refetchAll} />;
     }
     const entries = listUsageEntries(usageQuery.data);
     return (
@@ -66,7 +66,6 @@ export function CloudStorageScreen({ navigation }: MainScreenProps<'CloudStorage
   return (
     <GroupedScreen
       header={<Header back={backLink} title={t('title')} />}
-
       refreshControl={refreshControl}
     >
       <StaleDataBanner query={usageQuery} />

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { QueryErrorState } from './QueryErrorState';
+import { LoadErrorState } from './LoadErrorState';
 import { useRefreshControl } from './use-refresh-control';
 import { ScrollArea } from '../../components/ScrollArea';
 import { ListSkeleton } from '../../components/Skeleton';
@@ -23,7 +23,7 @@ export function ListPlaceholder({
   if (query.isPending) return skeleton;
   return (
     <ScrollArea refreshControl={refreshControl}>
-      {query.data ? children : <QueryErrorState error={query.error} refetch={query.refetch} />}
+      {query.data ? children : <LoadErrorState error={query.error} onRetry={query.refetch} />}
     </ScrollArea>
   );
 }

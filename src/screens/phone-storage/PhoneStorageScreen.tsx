@@ -13,7 +13,7 @@ import { useBackLink } from '../../navigation/use-back-link';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { useSuggestionsQuery } from '../../state/cleanup';
 import { useBreakdownQuery } from '../../state/phone-storage';
-import { QueryErrorState } from '../common/QueryErrorState';
+import { LoadErrorState } from '../common/LoadErrorState';
 import { UsageFigures } from '../common/UsageFigures';
 import { UsageSkeleton } from '../common/UsageSkeleton';
 
@@ -50,7 +50,7 @@ export function PhoneStorageScreen(): ReactNode {
         </>
       )}
       {!breakdown &&
-        (error ? <QueryErrorState error={error} refetch={refetch} /> : <UsageSkeleton />)}
+        (error ? <LoadErrorState error={error} onRetry={refetch} /> : <UsageSkeleton />)}
     </GroupedScreen>
   );
 }

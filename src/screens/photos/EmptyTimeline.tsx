@@ -8,9 +8,9 @@ import { ScrollArea } from '../../components/ScrollArea';
 import { GridSkeleton, Skeleton } from '../../components/Skeleton';
 import { useMainNavigation } from '../../navigation/use-main-navigation';
 import { canReadLibrary } from '../../services/media-permission';
-import { getErrorMessage } from '../../state/error-messages';
 import { useMediaPermission, useScanState } from '../../state/library';
 import { gutters, radii, sizes, spacing } from '../../theme/tokens';
+import { LoadErrorState } from '../common/LoadErrorState';
 import { usePhotoAccessAction } from '../common/use-photo-access-action';
 import { useRefreshControl } from '../common/use-refresh-control';
 
@@ -42,9 +42,9 @@ export function EmptyTimeline({ isLoading, error, onRefresh }: EmptyTimelineProp
   }
 
   function renderState() {
-    if (error || scanState === 'failed') {
-      const message = error ? getErrorMessage(error) : t('stale.scanFailed');
-      return <ErrorState message={message} onRetry={() => void onRefresh()} />;
+    if (error) return <LoadErrorState error={error} onRetry={onRefresh} />;
+    if (scanState === 'failed') {
+      return <ErrorState message={t('stale.scanFailed')} onRetry={() => void onRefresh()} />;
     }
     if (!canReadLibrary(permission)) {
       return (

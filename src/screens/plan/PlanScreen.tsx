@@ -18,7 +18,7 @@ import { getQuotaUsage } from '../../services/quota-usage';
 import { usePlanQuery } from '../../state/plan';
 import { useOffersQuery } from '../../state/purchases';
 import { useAccount } from '../../state/services-context';
-import { QueryErrorState } from '../common/QueryErrorState';
+import { LoadErrorState } from '../common/LoadErrorState';
 import { UsageSkeleton } from '../common/UsageSkeleton';
 import { useRefreshControl } from '../common/use-refresh-control';
 
@@ -37,7 +37,7 @@ export function PlanScreen(): ReactNode {
     return (
       <GroupedScreen header={header}>
         {error ? (
-          <QueryErrorState error={error} refetch={refetch} />
+          <LoadErrorState error={error} onRetry={refetch} />
         ) : (
           <UsageSkeleton rowCount={2} />
         )}

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import type { IconName } from '../../components/Icon';
 import { ContentError, type ContentFailure } from '../../services/files/content-error';
-import { getErrorMessage } from '../../state/error-messages';
+import { LoadErrorState } from '../common/LoadErrorState';
 
 const FAILURE_ICONS: Partial<Record<ContentFailure, IconName>> = {
   empty_file: 'document-outline',
@@ -28,9 +28,7 @@ export function ContentFailureState({
   onOpenElsewhere,
 }: ContentFailureStateProps): ReactNode {
   const { t } = useTranslation('viewer');
-  if (!(error instanceof ContentError)) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
-  }
+  if (!(error instanceof ContentError)) return <LoadErrorState error={error} onRetry={onRetry} />;
 
   const { failure } = error;
   // Only a locked file cannot be handed to another app.

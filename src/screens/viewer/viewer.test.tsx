@@ -101,7 +101,7 @@ it('names the connection when a video fails offline', async () => {
 
   await fireEventAsync(await screen.findByTestId('video-player'), 'error');
 
-  expect(await screen.findByText('You’re offline. Connect and try again.')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
 });
 
 it('skips forward in an audio file', async () => {

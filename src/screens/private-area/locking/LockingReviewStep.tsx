@@ -10,7 +10,7 @@ import { CardSkeleton } from '../../../components/Skeleton';
 import { formatBytes } from '../../../lib/format-bytes';
 import type { LockingPlan } from '../../../services/private-area/locking-plan';
 import { useLockingReviewQuery } from '../../../state/locked-items';
-import { QueryErrorState } from '../../common/QueryErrorState';
+import { LoadErrorState } from '../../common/LoadErrorState';
 import { getNameAndCount } from '../../files/describe-item';
 import { Headline } from '../Headline';
 
@@ -33,7 +33,7 @@ export function LockingReviewStep({
     return (
       <GroupedScreen header={header}>
         {error ? (
-          <QueryErrorState error={error} refetch={refetch} />
+          <LoadErrorState error={error} onRetry={refetch} />
         ) : (
           <>
             <Headline
