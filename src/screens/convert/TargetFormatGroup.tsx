@@ -23,7 +23,7 @@ export function TargetFormatGroup({
 }: TargetFormatGroupProps): ReactNode {
   const { t } = useTranslation('convert');
 
-  if (formats.length === 0)
+  if (formats.length === 0) {
     return (
       <EmptyState
         icon="swap-horizontal"
@@ -31,6 +31,7 @@ export function TargetFormatGroup({
         message={t('unavailableMessage')}
       />
     );
+  }
 
   return (
     <SettingsGroup label={t('convertTo')} note={t('note')}>

@@ -28,7 +28,6 @@ export function CacheGroup({ cacheBytes }: { cacheBytes: number }): ReactNode {
         icon="trash-outline"
         label={t('cache.clear')}
         isDestructive
-
         onPress={() => void clearCache().catch(showError)}
       />
     </SettingsGroup>

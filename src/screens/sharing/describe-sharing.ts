@@ -20,8 +20,9 @@ export function getAccessBadge(
   if (role === 'owner') {
     return count > 0 ? { label: t('sharing:requests.count', { count }), tone: 'accent' } : null;
   }
-  if (role === 'viewer' && count > 0)
+  if (role === 'viewer' && count > 0) {
     return { label: t('sharing:ownRequest.pending'), tone: 'accent' };
+  }
   return { label: t(`sharing:roles.${role}`), tone: 'neutral' };
 }
 

@@ -65,7 +65,6 @@ export function TrashScreen(): ReactNode {
     return (
       <FileRow
         item={item}
-
         isSelected={selection.isSelected(item)}
         onPress={() => (selection.isActive ? selection.toggleItem(item) : menu.open(item))}
         onOpenMenu={() => menu.open(item)}

@@ -21,8 +21,9 @@ export function DocumentPage({ item, format }: DocumentPageProps): ReactNode {
   );
 
   if (state.status === 'failed') return <PageFailure error={state.error} />;
-  if (state.status === 'loading')
+  if (state.status === 'loading') {
     return <PageProgress progress={state.loadedBytes / item.sizeBytes} />;
+  }
   const reader = state.content;
   return (
     <DocumentView

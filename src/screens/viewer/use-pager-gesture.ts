@@ -63,8 +63,9 @@ export function usePagerGesture({
     .onEnd(({ translationX, translationY, velocityX, velocityY }, isCompleted) => {
       const projectedX = translationX + velocityX * PROJECTION_SECONDS;
       const projectedY = translationY + velocityY * PROJECTION_SECONDS;
-      if (isCompleted && !isHorizontal.get() && projectedY > CLOSE_DISTANCE)
+      if (isCompleted && !isHorizontal.get() && projectedY > CLOSE_DISTANCE) {
         return scheduleOnRN(onClose);
+      }
 
       const isSwipe =
         isCompleted && isHorizontal.get() && Math.abs(projectedX) > width * PAGE_TURN_FRACTION;
@@ -72,8 +73,9 @@ export function usePagerGesture({
       const targetIndex = isSwipe && hasNeighbor ? index - Math.sign(projectedX) : index;
       dragY.set(withSpring(0, motion.sheetSpring));
       position.set(withSpring(targetIndex, motion.sheetSpring));
-      if (targetIndex !== index)
+      if (targetIndex !== index) {
         scheduleOnRN(onTurnPage, targetIndex > index ? 'next' : 'previous');
+      }
     });
 
   return { gesture, position, dragY };
