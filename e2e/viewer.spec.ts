@@ -109,7 +109,7 @@ test('a conversion saves its result beside the source after the screen is left',
   await pressButton(page, 'Convert');
 
   await pressButton(page, 'Convert to PNG');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Back to Preview');
   await pressButton(page, 'Close');
 
   await expect(page.getByRole('button', { name: /^Fjord.png/ }).last()).toBeVisible();

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** The screens of the unlocked private area. Locking unmounts the stack with all its params. */
 export type PrivateStackParams = {
   /** Without params it shows the root. */
-  LockedFolder: { folderId: string; name: string; parentName: string } | undefined;
+  LockedFolder: { folderId: string; name: string } | undefined;
   LockedViewer: { folderId: string | null; itemId: string };
   LockedTrash: undefined;
   Locking: { itemIds: string[] };

@@ -1,24 +1,21 @@
-import {
-  getFocusedRouteNameFromRoute,
-  useNavigation,
-  useNavigationState,
-  useRoute,
-} from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 
-import type { TabParams } from './routes';
+import { type AppRoute, getRouteTitle } from './route-title';
 
-/** The `back` prop of a pushed screen's Header. It names the tab when that is the screen below. */
+/** The `back` prop of a pushed screen's Header. It names the screen that it returns to. */
 export function useBackLink(): { label?: string; onPress: () => void } {
-  const { t } = useTranslation('navigation');
   const navigation = useNavigation();
   const { key } = useRoute();
-  const tabName = useNavigationState(({ routes }) => {
-    const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
-    if (previousRoute?.name !== 'Tabs') return undefined;
-    // The tab navigator has no state until the first navigation inside it.
-    return (getFocusedRouteNameFromRoute(previousRoute) ?? 'Home') as keyof TabParams;
+  const label = useNavigationState(({ routes }) => {
+    const index = routes.findIndex((route) => route.key === key);
+    const parentState = navigation.getParent()?.getState();
+    // The first screen of a nested stack returns to the screen below that stack.
+    const previousRoute =
+      index === 0 && parentState?.type === 'stack'
+        ? parentState.routes[parentState.index - 1]
+        : routes[index - 1];
+    return previousRoute && getRouteTitle(previousRoute as AppRoute);
   });
 
-  return { label: tabName && t(`tabs.${tabName}`), onPress: () => navigation.goBack() };
+  return { label, onPress: () => navigation.goBack() };
 }

@@ -75,6 +75,7 @@ export function ArchiveBrowser({
           {...entryViewerProps}
           initialFile={openFile}
           siblings={children}
+          parentName={isRoot ? archiveName : directory.name}
           onClose={goBack}
         />
       )}

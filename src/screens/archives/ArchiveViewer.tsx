@@ -16,7 +16,13 @@ import type { ViewerProps } from '../viewer/viewer-props';
 
 interface ArchiveViewerProps extends Pick<
   ViewerProps,
-  'item' | 'subtitle' | 'titleAccessory' | 'onClose' | 'onOpenMenu' | 'onOpenElsewhere'
+  | 'item'
+  | 'subtitle'
+  | 'titleAccessory'
+  | 'parentName'
+  | 'onClose'
+  | 'onOpenMenu'
+  | 'onOpenElsewhere'
 > {
   onReload: () => void;
   renderViewer: RenderViewer;
@@ -26,6 +32,7 @@ export function ArchiveViewer({
   item,
   subtitle,
   titleAccessory,
+  parentName,
   onClose,
   onOpenMenu,
   onOpenElsewhere,
@@ -41,7 +48,7 @@ export function ArchiveViewer({
 
   const header = (
     <Header
-      back={{ onPress: onClose }}
+      back={{ label: parentName, onPress: onClose }}
       title={item.name}
       subtitle={subtitle ?? summary}
       actions={

@@ -22,6 +22,7 @@ interface EntryViewerProps {
   reader: ByteReader;
   initialFile: ArchiveFile;
   siblings: ArchiveChild[];
+  parentName: string;
   onClose: () => void;
   renderViewer: RenderViewer;
   /** Entries may leave the app only if their archive may. */
@@ -32,6 +33,7 @@ export function EntryViewer({
   reader,
   initialFile,
   siblings,
+  parentName,
   onClose,
   renderViewer,
   onOpenArchiveElsewhere,
@@ -55,6 +57,7 @@ export function EntryViewer({
         items,
         onItemChange: setItem,
         onClose,
+        parentName,
         actions: canSend ? [sendAction] : [],
         onOpenElsewhere: canSend ? sendAction.onPress : onOpenArchiveElsewhere,
       })}

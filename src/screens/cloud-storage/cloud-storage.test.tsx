@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openFiles } from '../../../test/file-steps';
+import { openFiles, setConnectionType } from '../../../test/file-steps';
 import { pressControl } from '../../../test/render-app';
 import { createSignedInPhone, TEST_EMAIL } from '../../../test/test-phone';
 
@@ -28,7 +28,7 @@ async function openCloudStorage() {
   );
   await openFiles(phone);
   await pressControl('Storage');
-  return { httpClient, original, copy, groups };
+  return { phone, httpClient, original, copy, groups };
 }
 
 it('shows the file count and size of a category', async () => {
@@ -57,6 +57,24 @@ it('opens the trash from its share of the usage', async () => {
 });
 
 describe('identical copies', () => {
+  it('links back to Cloud storage', async () => {
+    await openCloudStorage();
+
+    await pressControl('Identical copies');
+
+    expect(await screen.findByRole('button', { name: 'Back to Cloud storage' })).toBeOnTheScreen();
+  });
+
+  it('shows the offline state without a connection', async () => {
+    const { phone } = await openCloudStorage();
+    await screen.findByText('Identical copies');
+    await setConnectionType(phone, 'offline');
+
+    await pressControl('Identical copies');
+
+    expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
+  });
+
   it('moves only the extra copy to the trash', async () => {
     const { original, copy } = await openCloudStorage();
     await pressControl('Identical copies');

@@ -68,7 +68,7 @@ it('names the cause of a failed conversion', async () => {
 it.each(['Ferry.mp4', 'Memo.m4a'])('pauses %s in the viewer that it covers', async (name) => {
   await openConvertScreen([], name);
 
-  await pressControl('Back');
+  await pressControl('Back to Preview');
 
   expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });

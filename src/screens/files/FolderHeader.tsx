@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { type CurrentFolder, useFolderStack } from './use-folder-navigation';
 import { ViewButtons } from './ViewButtons';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { useBackLink } from '../../navigation/use-back-link';
 import type { FileItem } from '../../services/files/file-item';
 import { spacing } from '../../theme/tokens';
 import { ShareFolderButton } from '../sharing/ShareFolderButton';
@@ -29,15 +29,15 @@ export function FolderHeader({
   onOpenMenu,
 }: FolderHeaderProps): ReactNode {
   const { t } = useTranslation('files');
-  const navigation = useNavigation();
-  const { rootName, previousName, openAncestor } = useFolderStack(ancestors);
+  const backLink = useBackLink();
+  const { rootName, openAncestor } = useFolderStack();
   const isRoot = id === null;
 
   return (
     <>
       <Header
         title={name}
-        back={isRoot ? undefined : { label: previousName, onPress: () => navigation.goBack() }}
+        back={isRoot ? undefined : backLink}
         actions={
           <>
             <IconButton

@@ -9,7 +9,7 @@ import { FolderItems } from './FolderItems';
 import { MissingFolder } from './MissingFolder';
 import { RefusalBanner } from './RefusalBanner';
 import { SelectionBar } from './SelectionBar';
-import { useCurrentFolder } from './use-folder-navigation';
+import { useCurrentFolder, useRouteNameSync } from './use-folder-navigation';
 import { hasErrorCode } from '../../api/errors';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/AddButton';
 import { useFloatingBarClearance } from '../../components/FloatingBar';
@@ -44,6 +44,7 @@ export function FolderScreen({ navigation }: FilesScreenProps<'Folder'>): ReactN
       if (items.some(({ id }) => id === folder.id)) navigation.goBack();
     },
   });
+  useRouteNameSync(folder.name);
 
   if (isSearching) return <SearchMode onClose={() => setIsSearching(false)} />;
   if (hasErrorCode(itemsQuery.error, 'not_found')) return <MissingFolder />;

@@ -1,4 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PickedFolder } from './FolderPicker';
@@ -33,6 +34,15 @@ export function useCurrentFolder(): CurrentFolder {
   return { id, name, role, ancestors, item: details && { ...details, name } };
 }
 
+/** Updates the enclosing Folder route after a rename, because back links read its `name`. */
+export function useRouteNameSync(name: string): void {
+  const navigation = useNavigation<ScreenProps['navigation']>();
+  const { params } = useRoute<ScreenProps['route']>();
+  useEffect(() => {
+    if (params && params.name !== name) navigation.setParams({ name });
+  }, [navigation, params, name]);
+}
+
 /** Returns a function that pushes a folder, or shows a file with the other files of `siblings`. */
 export function useOpenItem(): (item: FileItem, siblings: readonly FileItem[]) => void {
   const navigation = useNavigation<ScreenProps['navigation']>();
@@ -53,12 +63,11 @@ export function useOpenItem(): (item: FileItem, siblings: readonly FileItem[]) =
 interface FolderStack {
   /** The title of the stack's first screen: Files, or Shared. */
   rootName: string;
-  previousName: string;
   /** Returns to the ancestor if it is in the stack, and pushes it otherwise. */
   openAncestor: (ancestor: Schemas['Breadcrumb'] | undefined) => void;
 }
 
-export function useFolderStack(ancestors: CurrentFolder['ancestors']): FolderStack {
+export function useFolderStack(): FolderStack {
   const { t } = useTranslation('files');
   const navigation = useNavigation<ScreenProps['navigation']>();
   const { key } = useRoute();
@@ -66,13 +75,9 @@ export function useFolderStack(ancestors: CurrentFolder['ancestors']): FolderSta
   const folders = routes.map(({ params }) => params as FolderParams | undefined);
   const currentIndex = routes.findIndex((route) => route.key === key);
   const rootName = routes[0]?.name === 'Folder' ? t('title') : t('sharedTitle');
-  const previousFolder = folders[currentIndex - 1];
-  // A route keeps the name that its folder had when it was opened.
-  const previousAncestor = ancestors.find(({ id }) => id === previousFolder?.folderId);
 
   return {
     rootName,
-    previousName: previousAncestor?.name ?? previousFolder?.name ?? rootName,
     openAncestor(ancestor) {
       const index = folders.findIndex((folder) => folder?.folderId === ancestor?.id);
       if (index >= 0) navigation.pop(currentIndex - index);

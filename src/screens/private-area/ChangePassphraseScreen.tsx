@@ -12,6 +12,7 @@ import { Header } from '../../components/Header';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import type { PrivateScreenProps } from '../../navigation/private-routes';
+import { useBackLink } from '../../navigation/use-back-link';
 import { getErrorMessage } from '../../state/error-messages';
 import { useChangePassphraseMutation } from '../../state/private-area';
 
@@ -22,6 +23,7 @@ export function ChangePassphraseScreen({
   // An error closes the keyboard, which would hide it under a focused field.
   const form = useForm({ defaultValues: EMPTY_PASSPHRASE_VALUES, shouldFocusError: false });
   const changePassphrase = useChangePassphraseMutation();
+  const backLink = useBackLink();
   const showToast = useToast();
   const formError = form.formState.errors.root?.message;
 
@@ -44,12 +46,7 @@ export function ChangePassphraseScreen({
 
   return (
     <FormScreen
-      header={
-        <Header
-          back={{ label: t('title'), onPress: () => navigation.goBack() }}
-          title={t('change.title')}
-        />
-      }
+      header={<Header back={backLink} title={t('change.title')} />}
       footer={
         <>
           {formError ? <Banner tone="danger" message={formError} /> : null}

@@ -3,28 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { useBackLink } from '../../navigation/use-back-link';
 import { useAccount } from '../../state/services-context';
 
 interface LockedFolderHeaderProps {
   title: string;
-  parentName?: string;
-  onBack: () => void;
   onSelect?: () => void;
   onOpenMenu?: () => void;
 }
 
 export function LockedFolderHeader({
   title,
-  parentName,
-  onBack,
   onSelect,
   onOpenMenu,
 }: LockedFolderHeaderProps): ReactNode {
   const { t } = useTranslation(['privateArea', 'files']);
+  const backLink = useBackLink();
   const { privateArea } = useAccount();
   return (
     <Header
-      back={{ label: parentName, onPress: onBack }}
+      back={backLink}
       title={title}
       subtitle={t('folder.subtitle')}
       actions={

@@ -34,8 +34,7 @@ export function LockedFolderScreen({
   const closeMenu = () => setVisibleMenu(null);
 
   function openItem({ id, kind, metadata: { name } }: LockedItem) {
-    if (kind === 'folder')
-      navigation.push('LockedFolder', { folderId: id, name, parentName: title });
+    if (kind === 'folder') navigation.push('LockedFolder', { folderId: id, name });
     else navigation.navigate('LockedViewer', { folderId, itemId: id });
   }
 
@@ -56,8 +55,6 @@ export function LockedFolderScreen({
   ) : (
     <LockedFolderHeader
       title={title}
-      parentName={params?.parentName}
-      onBack={() => navigation.goBack()}
       onSelect={items.length > 0 ? selection.start : undefined}
       onOpenMenu={params ? undefined : () => setVisibleMenu('area')}
     />

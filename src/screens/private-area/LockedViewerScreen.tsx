@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLockedItemActions } from './use-locked-item-actions';
 import type { PrivateScreenProps } from '../../navigation/private-routes';
+import { useBackLink } from '../../navigation/use-back-link';
 import { createLockedViewerItem } from '../../services/private-area/viewer-items';
 import { useLockedFolderQuery } from '../../state/locked-items';
 import { usePrivateContext } from '../../state/private-area';
@@ -13,6 +14,7 @@ export function LockedViewerScreen({
   route,
 }: PrivateScreenProps<'LockedViewer'>): ReactNode {
   const { t } = useTranslation('privateArea');
+  const backLink = useBackLink();
   const context = usePrivateContext();
   const { data: siblings } = useLockedFolderQuery(route.params.folderId);
   const [itemId, setItemId] = useState(route.params.itemId);
@@ -39,7 +41,8 @@ export function LockedViewerScreen({
           items={viewerItems}
           item={viewerItem}
           onItemChange={({ id }) => setItemId(id)}
-          onClose={() => navigation.goBack()}
+          onClose={backLink.onPress}
+          parentName={backLink.label}
           actions={[{ ...getMoveOutAction([lockedItem]), label: t('item.moveOutShort') }]}
           onOpenMenu={() => showMenu(lockedItem)}
         />

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useRestoreAction } from './use-restore-action';
 import { formatBytes } from '../../lib/format-bytes';
 import type { MainScreenProps } from '../../navigation/routes';
+import { useBackLink } from '../../navigation/use-back-link';
 import { createVersionItem } from '../../services/versions/version-item';
 import { useAccount, useServices } from '../../state/services-context';
 import { useSendAction } from '../viewer/use-send-action';
 import { Viewer } from '../viewer/Viewer';
 
-export function VersionViewerScreen({
-  navigation,
-  route,
-}: MainScreenProps<'VersionViewer'>): ReactNode {
+export function VersionViewerScreen({ route }: MainScreenProps<'VersionViewer'>): ReactNode {
   const { t } = useTranslation('versions');
   const { fileName, fileVersion } = route.params;
   const { api } = useAccount();
@@ -20,8 +18,8 @@ export function VersionViewerScreen({
   const [item, setItem] = useState(() =>
     createVersionItem({ api, fileSystem }, fileName, fileVersion),
   );
-  const closeViewer = () => navigation.goBack();
-  const restoreAction = useRestoreAction(fileVersion, closeViewer);
+  const backLink = useBackLink();
+  const restoreAction = useRestoreAction(fileVersion, backLink.onPress);
   const { action: sendAction } = useSendAction(item);
 
   return (
@@ -33,7 +31,8 @@ export function VersionViewerScreen({
         size: formatBytes(item.sizeBytes),
       })}
       onItemChange={setItem}
-      onClose={closeViewer}
+      onClose={backLink.onPress}
+      parentName={backLink.label}
       actions={[restoreAction, sendAction]}
       onOpenElsewhere={sendAction.onPress}
     />

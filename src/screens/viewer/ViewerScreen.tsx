@@ -5,6 +5,7 @@ import { useSendAction } from './use-send-action';
 import { useViewerSelection } from './use-viewer-selection';
 import { Viewer } from './Viewer';
 import type { MainScreenProps } from '../../navigation/routes';
+import { useBackLink } from '../../navigation/use-back-link';
 import { canSaveToPhone } from '../../services/save-to-phone/savable-photo';
 import { canEditText } from '../../services/viewer/text-file';
 import { useFileActions } from '../files/actions/use-file-actions';
@@ -14,6 +15,7 @@ import { ViewerAvatars } from '../sharing/ViewerAvatars';
 
 export function ViewerScreen({ navigation, route }: MainScreenProps<'Viewer'>): ReactNode {
   const { t } = useTranslation('viewer');
+  const backLink = useBackLink();
   const { items, item, selectItem, removeItem } = useViewerSelection(route.params);
   const { showMenu, showInfo, overlays } = useFileActions({ onDeleted: removeItem });
   const { startSave, overlay: saveOverlay } = useSaveToPhone();
@@ -43,7 +45,8 @@ export function ViewerScreen({ navigation, route }: MainScreenProps<'Viewer'>): 
         items={items}
         item={item}
         onItemChange={selectItem}
-        onClose={() => navigation.goBack()}
+        onClose={backLink.onPress}
+        parentName={backLink.label}
         actions={actions}
         titleAccessory={<ViewerAvatars emails={viewerEmails} />}
         onOpenMenu={file && (() => showMenu([file]))}

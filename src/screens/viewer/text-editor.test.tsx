@@ -17,14 +17,14 @@ async function typeText(text) {
 it('asks before leaving with unsaved text', async () => {
   await typeText('Map');
 
-  await pressControl('Back');
+  await pressControl('Back to Preview');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('returns to the viewer when the changes are discarded', async () => {
   await typeText('Map');
-  await pressControl('Back');
+  await pressControl('Back to Preview');
 
   await pressControl('Discard');
 

@@ -15,6 +15,8 @@ export interface ViewerProps<Item extends ViewerItem = ViewerItem> {
   items: readonly Item[];
   onItemChange: (item: Item) => void;
   onClose: () => void;
+  /** The name of the screen that `onClose` returns to, for an archive's back link. */
+  parentName: string | undefined;
   /** The buttons of the bottom bar, before Info. */
   actions?: readonly ViewerAction[];
   /** Replaces the format and size under the title. */

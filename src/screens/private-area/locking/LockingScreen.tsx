@@ -12,6 +12,7 @@ import { ErrorState } from '../../../components/ErrorState';
 import { GroupedScreen } from '../../../components/GroupedScreen';
 import { Header } from '../../../components/Header';
 import type { PrivateScreenProps } from '../../../navigation/private-routes';
+import { useBackLink } from '../../../navigation/use-back-link';
 import {
   createLockedCopies,
   type LockedCopies,
@@ -29,8 +30,9 @@ export function LockingScreen({ navigation, route }: PrivateScreenProps<'Locking
   // Its own mutation, so that its warnings outlive a failed purge and the retry.
   const removal = usePrivateMutation(removePhoneCopies);
   const finishing = usePrivateMutation(finishLocking);
+  const backLink = useBackLink();
   const goBack = () => navigation.goBack();
-  const header = <Header back={{ onPress: goBack }} />;
+  const header = <Header back={backLink} />;
 
   function finishUnlessOnPhone(copies: LockedCopies) {
     if (copies.phoneItemIds.length === 0) finishing.mutate(copies);
