@@ -22,18 +22,18 @@ test('archives', async ({ signedInPhone: phone, page, account, captureScreen }) 
   await phone.stallRequests(/content$/);
   await openFile(page, 'Scans.zip');
   await captureScreen('loading');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Back to Files');
 
   await phone.restoreRequests();
   await openFile(page, 'Scans.zip');
   await getButton(page, 'Open in another app').waitFor();
   await captureScreen('damaged');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Back to Files');
 
   await openFile(page, 'Empty.zip');
   await page.getByText('This archive is empty').waitFor();
   await captureScreen('empty');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Back to Files');
 
   await openFile(page, 'Trip.zip');
   await page.getByText('Route.txt').waitFor();

@@ -122,3 +122,14 @@ test('a scan that does not finish', async ({ signedInPhone: phone, page, capture
   await page.getByText('Comparing shots').waitFor();
   await captureScreen('scanning');
 });
+
+test('checking backups', async ({ signedInPhone: phone, page, captureScreen }) => {
+  await phone.stallRequests(/\/hashes\//);
+  await phone.takePhoto();
+  await page.getByText('Nothing to clean up').waitFor();
+  await page.getByRole('button', { name: /^This phone/ }).click();
+  await page.getByRole('button', { name: 'Free up space' }).click();
+  await page.getByRole('radio', { name: 'Backed up' }).click();
+  await page.getByText('Nothing found yet').waitFor();
+  await captureScreen('checking-backups');
+});

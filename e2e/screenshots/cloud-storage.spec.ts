@@ -3,13 +3,29 @@ import { getButton, getItem } from '../support/file-steps';
 import { test } from '../support/screenshot-fixtures';
 import { openCloudStorage } from '../support/transfer-steps';
 
-test('usage', async ({ signedInPhone: phone, page, account, baseURL, stack, captureScreen }) => {
+/** The categories, the trash and the versions add up to 2.1 GB. */
+const OVER_QUOTA_USAGE = {
+  categories: [
+    { category: 'image', fileCount: 412, sizeBytes: 1_100_000_000 },
+    { category: 'video', fileCount: 9, sizeBytes: 620_000_000 },
+    { category: 'audio', fileCount: 21, sizeBytes: 130_000_000 },
+    { category: 'document', fileCount: 64, sizeBytes: 70_000_000 },
+  ],
+  trashBytes: 160_000_000,
+  trashItemCount: 37,
+  versionBytes: 20_000_000,
+  lockedBytes: 0,
+  duplicateBytes: 48_000_000,
+  duplicateFileCount: 14,
+};
+
+test('usage', async ({ signedInPhone: phone, page, account, baseURL, captureScreen }) => {
   await phone.stallRequests(/^GET \/usage$/);
   await openCloudStorage(page);
   await captureScreen('loading');
   await phone.setConnectionType('offline');
   await page.getByRole('button', { name: 'Try again' }).waitFor();
-  await captureScreen('error');
+  await captureScreen('offline');
   await phone.restoreRequests();
   await phone.setConnectionType('wifi');
   await page.getByText('Your cloud is empty').waitFor();
@@ -28,15 +44,23 @@ test('usage', async ({ signedInPhone: phone, page, account, baseURL, stack, capt
   await page.getByRole('button', { name: /Largest files/ }).click();
   await page.getByText('Choir rehearsal.mp3').first().waitFor();
   await captureScreen('largest');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await getButton(page, 'Back to Cloud storage').click();
   await page.getByRole('button', { name: /Identical copies/ }).click();
   await page.getByRole('button', { name: 'Select all extra copies' }).click();
   await captureScreen('duplicates');
+});
 
-  await getButton(page, 'Move 6.7 MB to trash').click();
-  await page.getByText('No identical copies').waitFor();
+test('server error', async ({ signedInPhone: phone, page, captureScreen }) => {
+  await phone.failRequests(/^GET \/usage$/);
+  await openCloudStorage(page);
+  await page.getByText('This didn’t load').waitFor();
+  await captureScreen('error');
+});
+
+test('over quota', async ({ signedInPhone: phone, page, account, stack, captureScreen }) => {
   await stack.setUsedBytes(account.email, 2_100_000_000);
   await phone.relaunch();
+  await phone.stubResponses(/^GET \/usage$/, OVER_QUOTA_USAGE);
   await openCloudStorage(page);
   await getItem(page, 'Trash').waitFor();
   await captureScreen('over-quota');
@@ -60,12 +84,12 @@ test('list states', async ({ signedInPhone: phone, page, account, captureScreen 
 
     await phone.setConnectionType('offline');
     await getButton(page, 'Try again').waitFor();
-    await captureScreen(`${name}-error`);
+    await captureScreen(`${name}-offline`);
 
     await phone.restoreRequests();
     await phone.setConnectionType('wifi');
     await page.getByText(emptyTitle).waitFor();
     await captureScreen(`${name}-empty`);
-    await getButton(page, 'Back').click();
+    await getButton(page, 'Back to Cloud storage').click();
   }
 });

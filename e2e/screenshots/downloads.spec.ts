@@ -1,5 +1,5 @@
 import { seedAccount } from '../../dev/accounts/seed-account';
-import { getButton, getItem } from '../support/file-steps';
+import { getButton, getItem, openFiles } from '../support/file-steps';
 import { test } from '../support/screenshot-fixtures';
 import { chooseFileAction } from '../support/transfer-steps';
 
@@ -14,7 +14,7 @@ test('downloads', async ({ signedInPhone: phone, page, account, baseURL, capture
   await page.getByRole('tab', { name: 'Files' }).click();
   await getItem(page, 'Prints.zip').click();
   await getItem(page, 'Harbor.jpg').waitFor();
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Back to Files').click();
   await chooseFileAction(page, 'Norway', 'Make available offline');
   await page.getByLabel('Available offline', { exact: true }).waitFor();
   await phone.stallRequests(/content$/);
@@ -34,4 +34,16 @@ test('downloads', async ({ signedInPhone: phone, page, account, baseURL, capture
   await page.getByRole('button', { name: /^Norway/ }).click();
   await page.getByRole('heading', { name: 'Norway' }).waitFor();
   await captureScreen('folder');
+});
+
+test('empty folder', async ({ signedInPhone: { page }, account, captureScreen }) => {
+  await account.createFolder('Taxes');
+  await openFiles(page);
+  await chooseFileAction(page, 'Taxes', 'Make available offline');
+  await page.getByLabel('Available offline', { exact: true }).waitFor();
+  await getButton(page, 'Offline').click();
+  await getItem(page, 'Taxes').click();
+  await page.getByRole('heading', { name: 'Taxes' }).waitFor();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureScreen('folder-empty');
 });

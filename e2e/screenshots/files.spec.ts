@@ -116,7 +116,7 @@ test('folder picker', async ({ signedInPhone: phone, page, account, captureScree
 
   await phone.setConnectionType('offline');
   await page.getByRole('dialog').getByRole('button', { name: 'Try again' }).waitFor();
-  await captureScreen('picker-error');
+  await captureScreen('picker-offline');
 
   await phone.restoreRequests();
   await phone.setConnectionType('wifi');

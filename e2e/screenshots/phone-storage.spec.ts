@@ -22,7 +22,7 @@ test('without photos', async ({ signedInPhone: phone, page, captureScreen }) => 
   await page.getByRole('button', { name: 'Open Settings' }).waitFor();
   await captureScreen('denied-category');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Back to Phone storage' }).click();
   await captureScreen('denied');
 });
 
@@ -61,7 +61,7 @@ test.describe('Android', () => {
     await page.getByText('Podcasts').waitFor();
     await captureScreen('apps');
 
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await page.getByRole('button', { name: 'Back to Phone storage' }).click();
     await captureScreen('android');
   });
 });

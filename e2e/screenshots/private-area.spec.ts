@@ -193,3 +193,13 @@ test('phone copy', async ({ signedInPhone: phone, page, account, captureScreen }
   await page.getByText('Removed from this phone').waitFor();
   await captureScreen('phone-copy-removed');
 });
+
+test('no preview', async ({ signedInPhone: { page }, account, captureScreen }) => {
+  await account.uploadFile('Kitchen plan.dwg', 'drawing');
+  await openFiles(page);
+  await lockFirstItem(page, 'Kitchen plan.dwg');
+  await getButton(page, 'Open private area').click();
+  await getItem(page, 'Kitchen plan.dwg').click();
+  await page.getByText('Move it out of the private area').waitFor();
+  await captureScreen('no-preview');
+});

@@ -73,6 +73,19 @@ test('owner', async ({ signedInPhone: phone, page, account, stack, baseURL, capt
   await captureScreen('offline');
 });
 
+test('role change', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  const { id } = await account.createFolder('Norway');
+  await shareItem(account, id, 'maya@example.com', 'viewer');
+  await shareItem(account, id, 'jonas@example.com', 'viewer');
+  await phone.stallRequests(/^PATCH \/shares/);
+  await openFiles(page);
+  await chooseItemAction(page, 'Norway', 'Share');
+  await getItem(page, 'maya@example.com').click();
+  await page.getByLabel('Can edit').click();
+  await page.getByText('Saving…').waitFor();
+  await captureScreen('role-change');
+});
+
 test('member', async ({ signedInPhone: { page }, account, stack, baseURL, captureScreen }) => {
   const owner = await createNamedAccount(stack, 'sofia');
   const ids = await seedItemIds(owner, baseURL);
@@ -95,7 +108,7 @@ test('member', async ({ signedInPhone: { page }, account, stack, baseURL, captur
   await reportPresence(owner, ids['Prints.zip']);
   await page.getByRole('img', { name: `${owner.email} is viewing` }).waitFor();
   await captureScreen('archive');
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Back to Shared').click();
 
   await getItem(page, 'Norway').click();
   await getButton(page, 'Request edit').waitFor();

@@ -16,7 +16,7 @@ test('versions', async ({ signedInPhone: phone, page, account, captureScreen }) 
 
   await phone.setConnectionType('offline');
   await getButton(page, 'Try again').waitFor();
-  await captureScreen('error');
+  await captureScreen('offline');
 
   await phone.restoreRequests();
   await phone.setConnectionType('wifi');
@@ -40,4 +40,17 @@ test('versions', async ({ signedInPhone: phone, page, account, captureScreen }) 
   await page.getByText('No earlier versions').waitFor();
   await page.getByText('Version 1 removed').last().waitFor({ state: 'hidden' });
   await captureScreen('empty');
+});
+
+test('restoring', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  await account.uploadFile('Menu.txt', 'Fish soup');
+  await openFiles(page);
+  await replaceContent(phone, 'Menu.txt', 'Pizza');
+  await getItem(page, 'Menu.txt').filter({ hasText: '5 B ·' }).last().waitFor();
+  await phone.stallRequests(/\/restore$/);
+  await chooseItemAction(page, 'Menu.txt', 'Earlier versions');
+  await chooseItemAction(page, 'version 1', 'Restore');
+  await page.getByText('Restoring…').waitFor();
+  await page.getByText('Uploading a new version').waitFor({ state: 'hidden' });
+  await captureScreen('restoring');
 });

@@ -1,5 +1,7 @@
 import { createDocx, createPdf, createWav } from '../../test/factories/documents';
+import { getItem, openFiles } from '../support/file-steps';
 import { test } from '../support/screenshot-fixtures';
+import { replaceContent } from '../support/sharing-steps';
 import {
   getDocument,
   openFile,
@@ -78,14 +80,17 @@ test('failures', async ({ signedInPhone: phone, page, account, captureScreen }) 
   await openFile(page, 'Payslip.pdf');
   await captureScreen('loading');
   await phone.setConnectionType('offline');
-  await page.getByText('This didn’t load').waitFor();
+  await page.getByRole('heading', { name: 'You’re offline' }).waitFor();
   await captureScreen('offline');
 
   await phone.restoreRequests();
   await phone.setConnectionType('wifi');
-  await pressButton(page, 'Try again');
   await page.getByText('This PDF is locked').waitFor();
   await captureScreen('pdf-password');
+
+  await pressButton(page, 'Cancel');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await captureScreen('pdf-password-dismissed');
 });
 
 test('editor', async ({ signedInPhone: phone, page, account, captureScreen }) => {
@@ -98,6 +103,41 @@ test('editor', async ({ signedInPhone: phone, page, account, captureScreen }) =>
   await phone.failRequests(/^POST \/uploads/, 413, 'quota_exceeded');
   await pressButton(page, 'Save');
   await page.getByText('Your changes aren’t saved yet').waitFor();
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Back to Preview');
   await captureScreen('editor-discard');
+});
+
+test('editor states', async ({ signedInPhone: phone, page, account, captureScreen }) => {
+  await account.uploadFile('Packing list.txt', readSample('Packing list.txt'));
+  await openFile(page, 'Packing list.txt');
+  await getDocument(page).getByText('Passports').waitFor();
+  await phone.evaluate(({ services }) => services.session.getAccount().downloads.clearCache());
+  await phone.stallRequests(/content$/);
+  await pressButton(page, 'Edit');
+  await captureScreen('editor-loading');
+
+  await phone.setConnectionType('offline');
+  await page.getByRole('heading', { name: 'You’re offline' }).waitFor();
+  await captureScreen('editor-offline');
+
+  await phone.restoreRequests();
+  await phone.failRequests(/content$/);
+  await phone.setConnectionType('wifi');
+  await page.getByText('This didn’t load').waitFor();
+  await captureScreen('editor-error');
+});
+
+test('editor conflict', async ({ signedInPhone: { page }, account, openPhone, captureScreen }) => {
+  await account.uploadFile('Packing list.txt', readSample('Packing list.txt'));
+  await openFile(page, 'Packing list.txt');
+  await pressButton(page, 'Edit');
+  await page.getByLabel('File contents').fill(`${readSample('Packing list.txt')}Sun cream`);
+  const otherPhone = await openPhone(account);
+  await openFiles(otherPhone.page);
+  await replaceContent(otherPhone, 'Packing list.txt', 'Boots');
+  await getItem(otherPhone.page, 'Packing list.txt').filter({ hasText: '5 B ·' }).last().waitFor();
+
+  await pressButton(page, 'Save');
+  await page.getByText('Saved as a separate file').waitFor();
+  await captureScreen('editor-conflict');
 });

@@ -119,19 +119,24 @@ export class PhoneDriver {
     }, delayMs);
   }
 
-  /** Matching requests get an API error and never reach the server. */
-  async failRequests(pattern: RegExp, status = 500, code = 'internal_error') {
+  /** Matching requests get `body` as JSON and never reach the server. */
+  async stubResponses(pattern: RegExp, body: object, status = 200) {
     await this.evaluate(
       ({ adapters }, value) => {
         adapters.httpClient.interceptRequests(value.pattern, async () =>
-          Response.json({ code: value.code, message: 'Injected error' }, { status: value.status }),
+          Response.json(value.body, { status: value.status }),
         );
       },
-      { pattern, status, code },
+      { pattern, body, status },
     );
   }
 
-  /** Stops stalling, delaying and failing later requests, as a relaunch also does. */
+  /** Matching requests get an API error and never reach the server. */
+  async failRequests(pattern: RegExp, status = 500, code = 'internal_error') {
+    await this.stubResponses(pattern, { code, message: 'Injected error' }, status);
+  }
+
+  /** Stops stalling, delaying, stubbing and failing later requests, as a relaunch also does. */
   async restoreRequests() {
     await this.evaluate(({ adapters }) => adapters.httpClient.removeInterceptors());
   }
