@@ -66,6 +66,24 @@ def test_repeated_assembly_fails_until_the_rename_is_durable(store, monkeypatch,
         store.assemble_parts(upload)
 
 
+def test_part_is_not_acknowledged_until_it_is_durable(store, monkeypatch):
+    upload = store.create_multipart_upload("key")
+    monkeypatch.setattr(os, "fsync", fail_fsync)
+
+    with pytest.raises(ObjectStoreFullError):
+        store.write_part(upload, 1, [b"content"])
+
+
+def test_object_is_not_replaced_until_its_content_is_durable(store, monkeypatch):
+    store.write_object("key", [b"first"])
+    monkeypatch.setattr(os, "fsync", fail_fsync)
+
+    with pytest.raises(ObjectStoreFullError):
+        store.write_object("key", [b"later"])
+
+    assert b"".join(store.read_range("key")) == b"first"
+
+
 def test_full_disk_is_reported_as_full(store, monkeypatch):
     monkeypatch.setattr(os, "fsync", fail_fsync)
 
