@@ -20,6 +20,7 @@ interface DateScrubberProps {
   scrollFraction: SharedValue<number>;
   bottom: number;
   getLabel: (fraction: number) => string;
+  onDragStateChange: (isDragging: boolean) => void;
   onScrub: (fraction: number) => void;
   /** A screen reader's swipe: 1 for the next older month, -1 for the next newer one. */
   onStepMonth: (step: 1 | -1) => void;
@@ -29,6 +30,7 @@ export function DateScrubber({
   scrollFraction,
   bottom,
   getLabel,
+  onDragStateChange,
   onScrub,
   onStepMonth,
 }: DateScrubberProps): ReactNode {
@@ -45,7 +47,10 @@ export function DateScrubber({
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(() => setLabel(getLabel(scrollFraction.get())))
+    .onBegin(() => {
+      setLabel(getLabel(scrollFraction.get()));
+      onDragStateChange(true);
+    })
     .onChange(({ changeY }) => {
       const previousFraction = dragFraction.get() ?? scrollFraction.get();
       const fraction = clamp(previousFraction + changeY / travelHeight, 0, 1);
@@ -58,6 +63,7 @@ export function DateScrubber({
       scrollFraction.set(dragFraction.get() ?? scrollFraction.get());
       dragFraction.set(null);
       setLabel(null);
+      onDragStateChange(false);
     });
 
   return (

@@ -9,9 +9,10 @@ import { motion } from '../../theme/motion';
 
 interface Scrubbing {
   scrollFraction: SharedValue<number>;
-  /** The month at the top of the grid, unless a heading is there. */
+  /** The month at the top of the grid, unless a heading or the scrubber names it. */
   unlabeledMonth: string | undefined;
   getLabel: (fraction: number) => string;
+  onDragStateChange: (isDragging: boolean) => void;
   onScrub: (fraction: number) => void;
   onStepMonth: (step: 1 | -1) => void;
   updatePosition: () => void;
@@ -24,6 +25,7 @@ export function useScrubbing(
 ): Scrubbing {
   const scrollFraction = useSharedValue(0);
   const [unlabeledMonth, setUnlabeledMonth] = useState<string>();
+  const [isDragging, setIsDragging] = useState(false);
   const targetIndexRef = useRef<number | null>(null);
 
   const getRowIndex = (fraction: number) => Math.round(fraction * (rows.length - 1));
@@ -48,8 +50,9 @@ export function useScrubbing(
 
   return {
     scrollFraction,
-    unlabeledMonth,
+    unlabeledMonth: isDragging ? undefined : unlabeledMonth,
     getLabel: (fraction) => getRowLabel(getRowIndex(fraction)),
+    onDragStateChange: setIsDragging,
     onScrub: (fraction) => void jumpToRow(getRowIndex(fraction)),
 
     onStepMonth(step) {
