@@ -75,13 +75,15 @@ export class CleanupService {
     const selectTotals = (categories: readonly CleanupCategory[]) =>
       selectCandidateTotals(this.dependencies.database, categories, DEFAULT_MIN_AGE_DAYS);
     const categories: CleanupSuggestions['categories'] = [];
-    const readableCategories = this.listReadableCategories();
-    for (const category of readableCategories) {
+    for (const category of this.listReadableCategories()) {
       const totals = await selectTotals([category]);
       if (totals.itemCount > 0) categories.push({ ...totals, category });
     }
+    if (categories.length === 0) return { categories, totalBytes: 0 };
     categories.sort((first, second) => second.sizeBytes - first.sizeBytes);
-    return { categories, totalBytes: (await selectTotals(readableCategories)).sizeBytes };
+    // A scan may have filled another category by now, and the total must match the listed ones.
+    const { sizeBytes } = await selectTotals(categories.map(({ category }) => category));
+    return { categories, totalBytes: sizeBytes };
   }
 
   /**
