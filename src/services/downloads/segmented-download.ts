@@ -65,7 +65,8 @@ export async function downloadSegments(
   try {
     await forEachConcurrently(
       splitIntoSegments(startOffset, request.sizeBytes),
-      { concurrency: SEGMENT_CONCURRENCY, signal: request.signal },
+      // Segments that wait to be appended leave their connections to the next ones.
+      { concurrency: 2 * SEGMENT_CONCURRENCY, signal: request.signal },
       (range, signal) => {
         lastTransfer = transferSegment(range, lastTransfer, signal);
         return lastTransfer;
